@@ -1,0 +1,58 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// Each layer may import only those after it.
+const layers = [
+  ['navigation'],
+  ['screens'],
+  ['features'],
+  ['shell'],
+  ['components'],
+  ['platform'],
+  ['lib'],
+  ['templates', 'theme'],
+  ['types'],
+];
+const pureFolders = ['lib', 'templates', 'types'];
+const frameworks = ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*', 'zustand', 'zustand/*'];
+
+const importRules = layers.flatMap((folders, depth) =>
+  folders.map((folder) => {
+    const above = [...layers.slice(0, depth).flat(), ...(folder === 'features' ? ['features'] : [])];
+    const patterns = [
+      { group: ['../*'], message: 'Reach another folder through @/.' },
+      { group: ['@/App', ...above.map((name) => `@/${name}/*`)], message: 'Imports run one way.' },
+    ];
+    if (pureFolders.includes(folder)) {
+      patterns.push({ group: [...frameworks, '@/theme/*'], message: 'This folder is pure TypeScript.' });
+    }
+    return {
+      files: [`src/${folder}/**`],
+      ignores: ['**/*.test.*'],
+      rules: { 'no-restricted-imports': ['error', { patterns }] },
+    };
+  }),
+);
+
+const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'test-results', 'src/templates/generated'] },
+  expoConfig,
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] } },
+  {
+    files: ['src/**'],
+    rules: {
+      // Nothing leaves the device, and no user text reaches a log.
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...networkGlobals],
+      'no-restricted-properties': [
+        'error',
+        ...[...networkGlobals, 'sendBeacon'].map((property) => ({ property })),
+      ],
+    },
+  },
+  ...importRules,
+]);

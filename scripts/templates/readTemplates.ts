@@ -1,0 +1,41 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+
+import type { FormTemplate, Section } from '@/types/template';
+import { sectionSchema, templateSchema, templateSourceSchema } from '@/types/templateSchema';
+
+export const templatesFolder = path.join(__dirname, '../../src/templates');
+
+type SectionSource = z.output<typeof templateSourceSchema>['sections'][number];
+
+const readJson = (...parts: string[]): unknown =>
+  JSON.parse(readFileSync(path.join(templatesFolder, ...parts), 'utf8'));
+
+function expandSection(source: SectionSource): Section {
+  if (!('use' in source)) return source;
+  const { use, omit = [], change = {}, add = [], ...overrides } = source;
+  const shared = sectionSchema.parse(readJson('sections', `${use}.json`));
+  const stray = [...omit, ...Object.keys(change)].find((key) => !shared.fields.some((f) => f.key === key));
+  if (stray) throw new Error(`the shared section ${use} has no field ${stray}`);
+  const kept = shared.fields.filter(({ key }) => !omit.includes(key));
+  const fields = [...kept.map((field) => ({ ...field, ...change[field.key] })), ...add];
+  return { ...shared, ...overrides, fields };
+}
+
+function readTemplate(file: string): FormTemplate {
+  try {
+    const source = templateSourceSchema.parse(readJson('forms', file));
+    return templateSchema.parse({ ...source, sections: source.sections.map(expandSection) });
+  } catch (error) {
+    throw new Error(`${file}: ${error instanceof z.ZodError ? z.prettifyError(error) : String(error)}`);
+  }
+}
+
+/** The forms with shared sections and defaults filled in; all of them unless ids are given. */
+export function readTemplates(ids?: readonly string[]): FormTemplate[] {
+  return readdirSync(path.join(templatesFolder, 'forms'), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.json') && (!ids || ids.includes(path.basename(file, '.json'))))
+    .sort()
+    .map(readTemplate);
+}

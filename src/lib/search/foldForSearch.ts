@@ -1,0 +1,9 @@
+/** Makes search blind to case, spacing, full-width forms, and the commas and hyphens inside numbers. */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/(\d)[,-](?=\d)/g, '$1')
+    .replace(/[\s\u200b\0]+/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,91 @@
+import type { Meaning, ProfileKey, VatMode } from './template';
+
+export type StoredValue = string | number | boolean | null;
+
+/** Text as typed. A repeating section's cells are `career.0.company`, its length `career.rows`. */
+export type Values = Record<string, StoredValue>;
+
+export type DocumentRecord = {
+  id: string;
+  templateId: string;
+  templateVersion: number;
+  title: string;
+  /** Until then the title follows the customer or subject. */
+  titleTyped: boolean;
+  values: Values;
+  vatMode: VatMode;
+  status: 'draft' | 'exported';
+  createdAt: string;
+  updatedAt: string;
+  lastExportedAt: string | null;
+  sourceDocumentId: string | null;
+  /** A copy that has not yet been given, or refused, today's date and a new number. */
+  offersRenewal: boolean;
+};
+
+/** A document in memory. Its line items sit in `values` as the rows of `items`, like any other rows. */
+export type Draft = DocumentRecord;
+
+export type LineItem = {
+  id: string;
+  documentId: string;
+  position: number;
+  name: string;
+  spec: string;
+  unit: string;
+  /** The three texts are as typed, valid or not. */
+  dateText: string;
+  quantityText: string;
+  unitPriceText: string;
+  /** Null where the text is empty or unreadable. */
+  quantity: number | null;
+  unitPrice: number | null;
+  /** Whole won in decimal digits, because the largest line is past 2^53. */
+  amount: string | null;
+};
+
+export type StoredDocument = { document: DocumentRecord; lineItems: LineItem[] };
+
+export type Suggestion =
+  | { kind: 'partner'; name: string; details: Partial<Record<Meaning, string>> }
+  | {
+      kind: 'item';
+      name: string;
+      details: { spec: string; unit: string; unitPrice: string; vatMode: VatMode };
+    };
+
+/** Derived at each save, so that lists and look-ups never read a whole document. */
+export type DocumentIndex = {
+  /** Title, form name, field text and item names, one per line, each through `foldForSearch`. */
+  searchText: string;
+  /** Whole won in decimal digits; null for a form without prices. */
+  total: string | null;
+  imageNames: string[];
+  suggestions: Suggestion[];
+};
+
+export type DocumentSummary = Pick<
+  DocumentRecord,
+  'id' | 'templateId' | 'title' | 'status' | 'updatedAt' | 'lastExportedAt'
+> &
+  Pick<DocumentIndex, 'total'>;
+
+export type Favourite = { templateId: string; createdAt: string };
+
+export type IssuerProfile = Record<Exclude<ProfileKey, 'sealImagePath'>, string> & {
+  /** A name in the image store, never an absolute path. */
+  sealImagePath: string | null;
+  defaultVatMode: VatMode;
+  /** The editor offers only once to keep a typed company as the profile. */
+  keepOfferAnswered: boolean;
+};
+
+export type ExportAction = 'file' | 'share' | 'print';
+
+export type ExportRecord = {
+  id: string;
+  documentId: string;
+  fileName: string;
+  action: ExportAction;
+  createdAt: string;
+};

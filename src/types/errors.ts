@@ -1,0 +1,17 @@
+export type StorageFault =
+  'diskFull' | 'damaged' | 'newerRelease' | 'openElsewhere' | 'unreadableDocument' | 'other';
+
+/** Its message is the fault alone, so that no user text can reach a log through it. */
+export class StorageError extends Error {
+  constructor(readonly fault: StorageFault) {
+    super(fault);
+  }
+}
+
+export type ImageFault = 'unreadable' | 'tooLarge';
+
+export class ImageError extends Error {
+  constructor(readonly fault: ImageFault) {
+    super(fault);
+  }
+}

@@ -1,0 +1,50 @@
+import type { ExportAction } from './document';
+import type { Repository } from './repository';
+import type { PictureKind } from './template';
+
+/** `unknown`: the system dialog does not say whether the user went through with it. */
+export type ExportOutcome = 'done' | 'cancelled' | 'unknown';
+
+export type ExportJob = {
+  documentId: string;
+  html: string;
+  fileName: string;
+  landscape: boolean;
+  /** The pressed button in window coordinates; an iPad's share sheet points at it. */
+  anchor?: { x: number; y: number; width: number; height: number };
+};
+
+export type Exporter = {
+  /** What this platform offers, in button order. */
+  actions: readonly ExportAction[];
+  /** One line to show before saving, where the system's dialog needs explaining. */
+  saveHint: string | null;
+  /**
+   * `onPresented` fires once the PDF is made and the system's dialog is about to open. From then on the
+   * promise may never settle, so nothing may stay locked on it.
+   */
+  run(action: ExportAction, job: ExportJob, onPresented: () => void): Promise<ExportOutcome>;
+  /** Removes a document's cached PDF, unless a system dialog may still be reading it. */
+  forget(documentId: string): Promise<void>;
+  /** Removes every cached file. For start-up and 모든 데이터 삭제. */
+  sweep(): Promise<void>;
+};
+
+/** Images are small, immutable and known by a relative name. */
+export type ImageStore = {
+  /** Null when cancelled. Rejects with an `ImageError`. */
+  pick(kind: PictureKind): Promise<string | null>;
+  /** A `data:` URI, or null when the image is missing. */
+  read(name: string): Promise<string | null>;
+  list(): Promise<string[]>;
+  remove(name: string): Promise<void>;
+};
+
+export type Ports = {
+  /** Rejects with a `StorageError`. */
+  openRepository(): Promise<Repository>;
+  exporter: Exporter;
+  images: ImageStore;
+  now(): Date;
+  newId(): string;
+};
