@@ -1,0 +1,99 @@
+import { useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+
+import { pageViewName, type PageViewProps } from './PageView.types';
+
+const sheetWidths = { portrait: 794, landscape: 1122 };
+const zoomFactor = 1.5;
+const largestScale = 2;
+
+export function PageView({ html, landscape }: PageViewProps) {
+  const scroller = useRef<HTMLDivElement>(null);
+  const [viewWidth, setViewWidth] = useState(0);
+  const [pagesHeight, setPagesHeight] = useState(0);
+  const [zoomSteps, setZoomSteps] = useState(0);
+
+  const pagesWidth = landscape ? sheetWidths.landscape : sheetWidths.portrait;
+  const scale = Math.min(1, viewWidth / pagesWidth) * zoomFactor ** zoomSteps;
+
+  useLayoutEffect(() => {
+    const view = scroller.current;
+    if (!view) return;
+    // Unlike `onLayout`, this width leaves out the scroll bar.
+    const observer = new ResizeObserver(() => setViewWidth(view.clientWidth));
+    observer.observe(view);
+    return () => observer.disconnect();
+  }, []);
+
+  // The spot in the middle of the view stays there through a zoom.
+  const middle = useRef<{ x: number; y: number } | null>(null);
+  useLayoutEffect(() => {
+    const view = scroller.current;
+    if (!view || !middle.current) return;
+    view.scrollLeft = middle.current.x * view.scrollWidth - view.clientWidth / 2;
+    view.scrollTop = middle.current.y * view.scrollHeight - view.clientHeight / 2;
+    middle.current = null;
+  }, [zoomSteps]);
+
+  function zoom(steps: number) {
+    const view = scroller.current;
+    if (!view) return;
+    middle.current = {
+      x: (view.scrollLeft + view.clientWidth / 2) / view.scrollWidth,
+      y: view.scrollTop > 0 ? (view.scrollTop + view.clientHeight / 2) / view.scrollHeight : 0,
+    };
+    setZoomSteps(zoomSteps + steps);
+  }
+
+  return (
+    <View style={styles.view}>
+      <div ref={scroller} role="group" aria-label="문서 페이지" tabIndex={0} style={css.scroller}>
+        <div style={{ ...css.pages, width: pagesWidth * scale, height: pagesHeight * scale }}>
+          <iframe
+            // Changing a frame's `srcdoc` in place would add an entry to the browser's history.
+            key={html}
+            title={pageViewName}
+            srcDoc={html}
+            // No `allow-scripts`. The same origin lets the app read the document's height.
+            sandbox="allow-same-origin"
+            tabIndex={-1}
+            scrolling="no"
+            onLoad={({ currentTarget }) =>
+              setPagesHeight(currentTarget.contentDocument?.documentElement.offsetHeight ?? 0)
+            }
+            style={{ ...css.frame, width: pagesWidth, height: pagesHeight, transform: `scale(${scale})` }}
+          />
+        </div>
+      </div>
+      <View style={styles.zoom}>
+        <IconButton icon="remove" label="축소" onPress={() => zoom(-1)} disabled={zoomSteps === 0} />
+        <IconButton
+          icon="add"
+          label="확대"
+          onPress={() => zoom(1)}
+          disabled={scale * zoomFactor > largestScale}
+        />
+      </View>
+    </View>
+  );
+}
+
+const css = {
+  // A fixed gutter keeps the width from flipping as the scroll bar comes and goes.
+  scroller: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'auto',
+    scrollbarGutter: 'stable',
+    outlineOffset: -2,
+  },
+  pages: { margin: '0 auto', overflow: 'hidden' },
+  frame: { display: 'block', border: 0, transformOrigin: '0 0' },
+} satisfies Record<string, CSSProperties>;
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  zoom: { position: 'absolute', right: 16, bottom: 16, flexDirection: 'row' },
+});

@@ -1,0 +1,45 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
+import type { ExportJob } from '@/types/ports';
+
+import { removeIfPresent } from './removeIfPresent';
+
+/** A4 in whole points. Without a size, both platforms make US Letter. */
+const a4 = { short: 595, long: 842 };
+/** Neither platform notices a dead renderer. */
+const patienceMs = 30_000;
+
+/** Parallel renders hang on Android. */
+let lastRender: Promise<unknown> = Promise.resolve();
+
+async function printToFile({ html, landscape }: ExportJob): Promise<File> {
+  const { uri } = await printToFileAsync({
+    html,
+    width: landscape ? a4.long : a4.short,
+    height: landscape ? a4.short : a4.long,
+    // Otherwise Android applies the system's font scale to the paper.
+    textZoom: 100,
+  });
+  const file = new File(uri);
+  if (file.size > 0) return file;
+  removeIfPresent(file);
+  throw new Error('The PDF is empty');
+}
+
+function printToFileInTime(job: ExportJob): Promise<File> {
+  return new Promise((resolve, reject) => {
+    const printing = printToFile(job);
+    const timer = setTimeout(() => {
+      reject(new Error('The PDF took too long'));
+      printing.then(removeIfPresent).catch(() => undefined);
+    }, patienceMs);
+    printing.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function renderPdf(job: ExportJob): Promise<File> {
+  const render = lastRender.then(() => printToFileInTime(job));
+  lastRender = render.catch(() => undefined);
+  return render;
+}
