@@ -156,7 +156,7 @@ const sectionShape = {
     .strictObject({
       key,
       rowName: z.string().describe('The editor says "<rowName> 추가"'),
-      required: z.boolean().optional().describe('At least one row is needed'),
+      requires: key.optional().describe('A column that at least one row must fill'),
       maxRows: z.int().min(1).max(100).optional(),
       initialRows: z.array(z.record(key, z.string())).optional().describe('One empty row by default'),
       ruledRows: z.int().min(0).optional().describe('Blank rows pad the printed table to this many'),

@@ -1,0 +1,111 @@
+import { addDays } from 'date-fns/addDays';
+
+import { dateReading } from '@/lib/fields/readDate';
+import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
+import { numberReading } from '@/lib/fields/readNumber';
+import { divideHalfUp, productInWon, tenthRoundedDown } from '@/lib/money/rounding';
+import { addUp } from '@/lib/money/totals';
+import type { Derivation, FieldDef } from '@/types/template';
+
+import { ageText, careerText, daysCountingBothEnds, tenureText } from './periods';
+
+type Inputs = {
+  /** One reading for a field, one per used row for a column. */
+  lookUp(reference: string): Reading[];
+  /** The same column in the used row above. */
+  above(): Reading | undefined;
+};
+
+const MINUTES_A_DAY = 24 * 60;
+
+const numbersIn = (readings: Reading[]) => readings.flatMap(({ hundredths }) => hundredths ?? []);
+
+function net(added: Reading[], taken: Reading[]): Reading {
+  const [plus, minus] = [numbersIn(added), numbersIn(taken)];
+  return plus.length + minus.length === 0 ? EMPTY : numberReading(addUp(plus) - addUp(minus));
+}
+
+function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): Reading {
+  const all = (references: string[]) => references.flatMap(lookUp);
+  const one = (reference?: string) => (reference && lookUp(reference)[0]) || EMPTY;
+  const number = (reference: string) => net(lookUp(reference), []).hundredths;
+  const between = (from: string, to: string, describe: (from: Date, to: Date) => Reading) => {
+    const [start, end] = [one(from).day, one(to).day];
+    return start && end && start <= end ? describe(start, end) : EMPTY;
+  };
+
+  switch (rule.op) {
+    case 'sum':
+      return net(all(rule.of), []);
+    case 'difference':
+      // Money can be owed from nothing, but a distance or a stock with no reading is not yet known.
+      if (field.type !== 'won' && numbersIn(all(rule.of)).length === 0) return EMPTY;
+      return net(all(rule.of), all(rule.minus));
+    case 'balance':
+      return net([above() ?? one(rule.opening), ...all(rule.of)], all(rule.minus));
+    case 'product': {
+      const [a, b] = [number(rule.of), number(rule.by)];
+      if (a === undefined || b === undefined) return b === undefined ? EMPTY : UNKNOWN;
+      return numberReading(field.type === 'won' ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
+    }
+    case 'ratio': {
+      const [part, whole] = [number(rule.of), number(rule.over)];
+      if (part === undefined || whole === undefined || whole <= 0n) return EMPTY;
+      return numberReading(divideHalfUp(part * 1000n, whole) * 10n);
+    }
+    case 'count': {
+      const count = lookUp(rule.of).filter(({ text }) => text).length;
+      return count > 0 ? numberReading(BigInt(count * 100)) : EMPTY;
+    }
+    case 'vat': {
+      const supply = net(all(rule.of), []).hundredths;
+      return supply === undefined ? EMPTY : numberReading(tenthRoundedDown(supply / 100n) * 100n);
+    }
+    case 'addDays': {
+      const [day, days] = [one(rule.date).day, number(rule.days)];
+      return day && days !== undefined ? dateReading(addDays(day, Number(days / 100n))) : EMPTY;
+    }
+    case 'days':
+      return between(rule.from, rule.to, (from, to) =>
+        numberReading(BigInt(daysCountingBothEnds(from, to) * 100)),
+      );
+    case 'hours': {
+      const [from, to] = [one(rule.from).minutes, one(rule.to).minutes];
+      if (from === undefined || to === undefined) return EMPTY;
+      // An end before the start is on the next day.
+      const span = to < from ? to - from + MINUTES_A_DAY : to - from;
+      const worked = BigInt(span * 100) - (one(rule.breakMinutes).hundredths ?? 0n);
+      return worked < 0n ? UNKNOWN : numberReading(divideHalfUp(worked, 60n));
+    }
+    case 'age':
+      return between(rule.birth, rule.on, (birth, on) => ({ text: ageText(birth, on) }));
+    case 'tenure':
+      return between(rule.from, rule.to, (from, to) => ({ text: tenureText(from, to) }));
+    case 'career': {
+      const [ends, on] = [lookUp(rule.to), one(rule.on).day];
+      const periods = lookUp(rule.from).flatMap(({ day: from }, row) => {
+        const to = ends[row]?.day ?? on;
+        return from && to ? [[from, to] as const] : [];
+      });
+      return { text: careerText(periods) };
+    }
+    case 'lookup': {
+      const { text } = one(rule.of);
+      return { text: Object.entries(rule.table).find(([option]) => option === text)?.[1] ?? '' };
+    }
+  }
+}
+
+/** A derived value. It is unknown, never a partial figure, when anything it reads is unreadable. */
+export function derive(rule: Derivation, field: FieldDef, inputs: Inputs): Reading {
+  let unreadable = false;
+  const watch = <Found extends Reading | undefined>(reading: Found) => {
+    unreadable ||= Boolean(reading?.unreadable);
+    return reading;
+  };
+  const result = compute(rule, field, {
+    lookUp: (reference) => inputs.lookUp(reference).map(watch),
+    above: () => watch(inputs.above()),
+  });
+  return unreadable ? UNKNOWN : result;
+}

@@ -1,0 +1,66 @@
+import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
+import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
+import type { FieldDef, FormTemplate, Section, VatMode } from '@/types/template';
+
+import { fieldMeaning } from './places';
+import { withFollowingTitle } from './title';
+import { withRows } from './values';
+
+export type DraftSeed = { id: string; now: Date; profile: IssuerProfile | null; serial: number | null };
+
+export function initialValueOf({ initial }: FieldDef, now: Date): StoredValue {
+  if (initial === '@today') return dottedDate(now);
+  if (initial === '@thisMonth') return dottedMonth(now);
+  if (initial === '@thisYear') return String(now.getFullYear());
+  return initial ?? null;
+}
+
+export function initialValues(section: Section, now: Date, profile: IssuerProfile | null = null): Values {
+  const entries = section.fields.map((field) => {
+    const prefilled = field.prefillFrom && profile?.[field.prefillFrom];
+    return [field.key, prefilled || initialValueOf(field, now)] as const;
+  });
+  return Object.fromEntries(entries.filter(([, value]) => value !== null));
+}
+
+/** The form's number field set to, say, 2027-001. */
+export function numberValues(template: FormTemplate, now: Date, serial: number | null): Values {
+  const field = fieldMeaning(template, 'documentNumber');
+  return field && serial ? { [field.key]: `${now.getFullYear()}-${String(serial).padStart(3, '0')}` } : {};
+}
+
+function startingVatMode({ vatMode }: FormTemplate, preferred: VatMode = 'separate'): VatMode {
+  if (vatMode === 'none' || preferred === 'none') return 'none';
+  return vatMode === 'included' ? 'included' : preferred;
+}
+
+/** What makes a record new, whatever its content came from. */
+export const freshRecord = (id: string, now: Date) =>
+  ({
+    id,
+    status: 'draft',
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    lastExportedAt: null,
+  }) as const;
+
+export function newDraft(template: FormTemplate, { id, now, profile, serial }: DraftSeed): Draft {
+  const values = template.sections.reduce((filled: Values, section) => {
+    const initial = initialValues(section, now, profile);
+    if (!section.repeat) return { ...filled, ...initial };
+    const rows = (section.repeat.initialRows ?? [{}]).map((cells) => ({ ...initial, ...cells }));
+    return withRows(filled, section.repeat.key, rows);
+  }, {});
+
+  return withFollowingTitle(template, {
+    ...freshRecord(id, now),
+    templateId: template.id,
+    templateVersion: template.version,
+    title: '',
+    titleTyped: false,
+    values: { ...values, ...numberValues(template, now, serial) },
+    vatMode: startingVatMode(template, profile?.defaultVatMode),
+    sourceDocumentId: null,
+    offersRenewal: false,
+  });
+}

@@ -1,0 +1,92 @@
+import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
+import { errorOf, type Problem, type Reading, warningOf } from '@/lib/fields/reading';
+import { formatWon } from '@/lib/money/digits';
+import { addUp, MAX_TOTAL } from '@/lib/money/totals';
+
+import { type FilledForm, placesIn } from './fillForm';
+import { nameOf, type Place } from './places';
+import { cellKey } from './values';
+
+export const MISSING = errorOf('필수 항목입니다.');
+export const TOTAL_KEY = 'totals.total';
+
+const OVER_LIMIT = errorOf(`합계금액은 ${formatWon(MAX_TOTAL)}을 넘을 수 없습니다.`);
+const DISCOUNT_TOO_LARGE = errorOf('할인이 품목 금액의 합보다 큽니다.');
+
+function magnitudeOf(readings: Reading[]): bigint | undefined {
+  const magnitudes = readings.flatMap(
+    ({ hundredths, day, minutes }) => hundredths ?? day?.getTime() ?? minutes ?? [],
+  );
+  return magnitudes.length > 0 ? addUp(magnitudes.map((value) => BigInt(value))) : undefined;
+}
+
+function failedCheck(form: FilledForm, place: Place): Problem | undefined {
+  const { check } = place.field;
+  const value = check && magnitudeOf([form.read(place.key)]);
+  if (!check || value === undefined) return undefined;
+  const bound = (reference?: string) =>
+    (reference ? magnitudeOf(form.lookUp(reference, place)) : undefined) ?? value;
+  return value < bound(check.atLeast) || value > bound(check.atMost) ? errorOf(check.message) : undefined;
+}
+
+function overCount(form: FilledForm, place: Place): Problem | undefined {
+  const { counter } = place.field;
+  const limit = counter && form.lookUp(counter.limit, place)[0]?.hundredths;
+  if (!counter || !limit) return undefined;
+  const basis = form.lookUp(counter.basis, place)[0]?.text || '공백 포함';
+  const counts = countWithAndWithoutSpaces(form.read(place.key).text);
+  const excess = (basis === '공백 제외' ? counts.withoutSpaces : counts.withSpaces) - Number(limit / 100n);
+  return excess > 0 ? warningOf(`글자 수 제한(${basis})을 ${excess}자 넘었습니다.`) : undefined;
+}
+
+const lacksItsRow = (form: FilledForm, { repeat }: Place['section']) =>
+  repeat?.requires !== undefined &&
+  form.lookUp(`${repeat.key}.${repeat.requires}`).every(({ text }) => !text);
+
+function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
+  if (row === 0 && field.key === section.repeat?.requires && lacksItsRow(form, section)) return true;
+  const shown = !field.showWhen || form.read(field.showWhen).text !== '';
+  return (
+    field.required && !field.derive && shown && (row === undefined || form.usedRows(section).includes(row))
+  );
+}
+
+export function problemAt(form: FilledForm, place: Place): Problem | undefined {
+  const reading = form.read(place.key);
+  if (reading.problem) return reading.problem;
+  if (reading.text === '') return isNeeded(form, place) ? MISSING : undefined;
+  if (place.field.meaning === 'discount' && form.pricing().state === 'discountTooLarge')
+    return DISCOUNT_TOO_LARGE;
+  return failedCheck(form, place) ?? overCount(form, place);
+}
+
+export const totalProblem = (form: FilledForm): Problem | undefined =>
+  (form.pricing().totals?.total ?? 0n) > MAX_TOTAL ? OVER_LIMIT : undefined;
+
+export type ExportWarning = { key: string; name: string; message: string };
+
+/** The errors that export warns about, in the editor's order. */
+export function exportWarnings(form: FilledForm): ExportWarning[] {
+  const places = placesIn(form);
+  const warnings = form.template.sections.flatMap((section): ExportWarning[] => {
+    const { repeat } = section;
+    if (repeat?.requires && form.usedRows(section).length === 0) {
+      return [
+        {
+          key: cellKey(repeat.key, 0, repeat.requires),
+          name: section.title,
+          message: '하나 이상 필요합니다.',
+        },
+      ];
+    }
+    return places.flatMap((place) => {
+      const problem = place.section === section ? problemAt(form, place) : undefined;
+      if (problem?.severity !== 'error') return [];
+      return [{ key: place.key, name: nameOf(form.template, place), message: problem.message }];
+    });
+  });
+  const overLimit = totalProblem(form);
+  return overLimit
+    ? [...warnings, { key: TOTAL_KEY, name: '합계금액', message: overLimit.message }]
+    : warnings;
+}

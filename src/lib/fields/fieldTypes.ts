@@ -1,0 +1,77 @@
+import type { FieldDef, FieldType } from '@/types/template';
+
+import { readBizNo } from './readBizNo';
+import { readBirthDate, readDate, readYearMonth } from './readDate';
+import { EMPTY, type Reading, refuse, toPlainSymbols } from './reading';
+import { readNumber } from './readNumber';
+import { readPhone } from './readPhone';
+import { readTime } from './readTime';
+
+export const TEXT_LIMIT = 200;
+const MULTILINE_LIMIT = 5000;
+
+type FieldKind = {
+  read(typed: string, field: FieldDef, today: Date): Reading;
+  control: 'input' | 'calendar' | 'checkbox' | 'choice' | 'image';
+  keyboard?: 'numeric' | 'decimal' | 'tel' | 'email';
+  example?: string;
+};
+
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+const cleanLines = (typed: string) =>
+  typed
+    .normalize('NFC')
+    .replace(INVISIBLE, '')
+    .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+
+export const cleanLine = (typed: string) =>
+  cleanLines(typed)
+    .replace(/[\n\t]+/g, ' ')
+    .trim();
+
+const readLine = (typed: string): Reading => ({ text: cleanLine(typed) });
+
+// A first line's indent is part of the text.
+const readLines = (typed: string): Reading => ({
+  text: cleanLines(typed)
+    .replace(/^\s*\n/, '')
+    .trimEnd(),
+});
+
+function readEmail(typed: string): Reading {
+  const text = toPlainSymbols(typed).replace(/^mailto:/, '');
+  return /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text)
+    ? { text }
+    : refuse(typed, '이메일은 이름@주소 꼴로 입력해 주십시오. 예: hong@example.com');
+}
+
+const dated = (read: (typed: string, today: Date) => Reading) => (typed: string, _: FieldDef, today: Date) =>
+  read(typed, today);
+
+/** Everything that depends on a field's type. */
+export const fieldTypes: Record<FieldType, FieldKind> = {
+  text: { read: readLine, control: 'input' },
+  multiline: { read: readLines, control: 'input' },
+  date: { read: dated(readDate), control: 'calendar', keyboard: 'decimal', example: '20270106' },
+  birthDate: { read: dated(readBirthDate), control: 'input', keyboard: 'decimal', example: '19951015' },
+  yearMonth: { read: dated(readYearMonth), control: 'input', keyboard: 'decimal', example: '202403' },
+  time: { read: readTime, control: 'input', keyboard: 'numeric', example: '1430' },
+  number: { read: readNumber, control: 'input', keyboard: 'decimal' },
+  won: { read: readNumber, control: 'input', keyboard: 'numeric' },
+  phone: { read: readPhone, control: 'input', keyboard: 'tel', example: '02-000-0000' },
+  bizNo: { read: readBizNo, control: 'input', keyboard: 'numeric', example: '000-00-00000' },
+  email: { read: readEmail, control: 'input', keyboard: 'email', example: 'hong@example.com' },
+  checkbox: { read: readLine, control: 'checkbox' },
+  choice: { read: readLine, control: 'choice' },
+  image: { read: readLine, control: 'image' },
+};
+
+export const readField = (field: FieldDef, typed: string, today: Date): Reading =>
+  cleanLine(typed) === '' ? EMPTY : fieldTypes[field.type].read(typed, field, today);
+
+export const limitOf = (field: Pick<FieldDef, 'type' | 'maxLength'>): number =>
+  field.maxLength ?? (field.type === 'multiline' ? MULTILINE_LIMIT : TEXT_LIMIT);
+
+/** What follows a number wherever it stands outside a table's column. */
+export const unitOf = (field: FieldDef): string => (field.type === 'won' ? '원' : (field.unit ?? ''));

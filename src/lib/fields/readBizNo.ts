@@ -1,0 +1,20 @@
+import { type Reading, toPlainSymbols, warningOf } from './reading';
+
+const WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
+
+function hasValidCheckDigit(digits: string): boolean {
+  const weighted = WEIGHTS.reduce((sum, weight, index) => sum + weight * Number(digits[index]), 0);
+  const sum = weighted + Math.floor(Number(digits[8]) / 2);
+  return (10 - (sum % 10)) % 10 === Number(digits[9]);
+}
+
+export function readBizNo(typed: string): Reading {
+  const digits = toPlainSymbols(typed).replace(/[\s.-]/g, '');
+  if (!/^\d{10}$/.test(digits)) {
+    return { text: typed, problem: warningOf('사업자등록번호는 숫자 10자리(000-00-00000)입니다.') };
+  }
+  const text = digits.replace(/(\d{3})(\d{2})/, '$1-$2-');
+  // Tax office codes start at 101, which also rules out the all-zero number that passes the arithmetic.
+  if (digits >= '101' && hasValidCheckDigit(digits)) return { text };
+  return { text, problem: warningOf('검증 번호가 맞지 않습니다. 사업자등록증과 비교해 주십시오.') };
+}

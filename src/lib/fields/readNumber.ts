@@ -1,0 +1,62 @@
+import { formatHundredths, groupDigits } from '@/lib/money/digits';
+import { MAX_TOTAL } from '@/lib/money/totals';
+import type { FieldDef } from '@/types/template';
+
+import { dropsItsLastUnit, readKoreanNumeral, SCALE, scaleDecimal } from './koreanNumerals';
+import { type Reading, refuse, toPlainSymbols } from './reading';
+
+type NumberField = Pick<FieldDef, 'type' | 'unit' | 'max' | 'signed'>;
+
+const DECIMALS_MESSAGE = '소수는 둘째 자리까지만 입력할 수 있습니다.';
+const WHOLE_WON_MESSAGE = '1원 미만은 입력할 수 없습니다.';
+
+export const numberReading = (hundredths: bigint): Reading => ({
+  text: formatHundredths(hundredths),
+  hundredths,
+});
+
+function withoutUnit(text: string, { type, unit }: NumberField): string {
+  if (type === 'won') return text.replace(/(₩|\\|KRW|^일금|^금)\s*/i, '').replace(/\s*(원\s*정?|KRW)$/i, '');
+  return unit && text.toLowerCase().endsWith(unit.toLowerCase()) ? text.slice(0, -unit.length) : text;
+}
+
+/** The value times `SCALE`, or why it cannot be read. */
+function readMagnitude(spaced: string, isWon: boolean): bigint | string {
+  if (/\d\s+\d/.test(spaced) && !/^[1-9]\d{0,2}(\s\d{3})+(\.\d*)?$/.test(spaced)) {
+    return '숫자 사이에 빈칸이 있습니다. 붙여서 입력해 주십시오.';
+  }
+  const text = spaced.replace(/\s/g, '');
+  if (/^[\d.]+e[+-]?\d+$/i.test(text)) return '지수 표기(e)는 쓸 수 없습니다. 숫자를 모두 적어 주십시오.';
+  if (!/^[\d.,]*\d[\d.,]*$/.test(text)) {
+    const spoken = text ? readKoreanNumeral(text) : null;
+    if (spoken === null) return '숫자로 읽을 수 없는 글자가 있습니다. 숫자만 입력해 주십시오.';
+    return dropsItsLastUnit(text) ? '끝자리의 단위가 분명하지 않습니다. 숫자로 모두 적어 주십시오.' : spoken;
+  }
+  if (isWon && /^\d{1,3}(\.\d{3})+$/.test(text)) {
+    return '점(.)이 소수점인지 자릿점인지 알 수 없습니다. 15,000처럼 입력해 주십시오.';
+  }
+  const [whole = '', fraction = '', ...extra] = text.split('.');
+  if (extra.length > 0) return '소수점(.)이 두 개 이상 있습니다.';
+  if (fraction.includes(',') || !/^(\d*|[1-9]\d{0,2}(,\d{3})+)$/.test(whole)) {
+    return '쉼표(,)는 세 자리마다 찍어 주십시오. 소수에는 점(.)을 씁니다.';
+  }
+  if (fraction.length > 2) return isWon ? WHOLE_WON_MESSAGE : DECIMALS_MESSAGE;
+  return scaleDecimal(text);
+}
+
+/** Reads a number or a won amount as people type it. */
+export function readNumber(typed: string, field: NumberField): Reading {
+  const isWon = field.type === 'won';
+  const signedText = withoutUnit(toPlainSymbols(typed), field).trim();
+  const negative = /^[-△]/.test(signedText);
+  if (negative && !field.signed) return refuse(typed, '음수는 입력할 수 없습니다.');
+
+  const scaled = readMagnitude(signedText.replace(/^[-△+]\s*/, ''), isWon);
+  if (typeof scaled === 'string') return refuse(typed, scaled);
+  if (isWon && scaled % SCALE !== 0n) return refuse(typed, WHOLE_WON_MESSAGE);
+  if ((scaled * 100n) % SCALE !== 0n) return refuse(typed, DECIMALS_MESSAGE);
+
+  const max = BigInt(field.max ?? MAX_TOTAL);
+  if (scaled > max * SCALE) return refuse(typed, `${groupDigits(max)} 이하로 입력해 주십시오.`);
+  return numberReading((scaled * (negative ? -100n : 100n)) / SCALE);
+}

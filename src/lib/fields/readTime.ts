@@ -1,0 +1,20 @@
+import { clockText } from './dateText';
+import { type Reading, refuse, toPlainSymbols } from './reading';
+
+const TIME = /^(오전|오후|am|pm)?(\d{1,2}?)(?:[:.]?(\d{2})|시(?:(\d{1,2})분?|(반))?)?(am|pm)?$/;
+
+export function readTime(typed: string): Reading {
+  const match = TIME.exec(toPlainSymbols(typed).toLowerCase().replace(/\s/g, ''));
+  if (!match) return refuse(typed, '시각을 읽을 수 없습니다. 예: 1430, 오후 2시 30분');
+
+  const [, before, hourText, clockMinute, spokenMinute, half, after] = match;
+  const period = before ?? after;
+  const typedHour = Number(hourText);
+  const afternoon = period === '오후' || period === 'pm';
+  const hour = period && typedHour <= 12 ? (typedHour % 12) + (afternoon ? 12 : 0) : typedHour;
+  const minute = half ? 30 : Number(clockMinute ?? spokenMinute ?? 0);
+  const minutes = hour * 60 + minute;
+  const contradicts = period !== undefined && !afternoon && typedHour > 12;
+  if (minute > 59 || minutes > 24 * 60 || contradicts) return refuse(typed, '없는 시각입니다.');
+  return { text: clockText(minutes), minutes };
+}
