@@ -1,0 +1,65 @@
+import type { Repository } from '@/types/repository';
+
+import { listDocuments, listRecentTemplateIds } from './documentLists';
+import { deleteDocument, getDocument, upsertDocument } from './documents';
+import type { SqlDriver } from './driver';
+import { listExports, recordExport } from './exportRecords';
+import { deleteFavourite, listFavourites, upsertFavourite } from './favourites';
+import { listImageNames } from './imageNames';
+import { inTransaction } from './inTransaction';
+import { getProfile, upsertProfile } from './issuerProfile';
+import { listSuggestions } from './listSuggestions';
+import { prepareDatabase } from './prepareDatabase';
+import { takeNumber } from './takeNumber';
+import { toStorageError } from './toStorageError';
+import { wipe } from './wipe';
+
+type Operation<Args extends unknown[], Result> = (db: SqlDriver, ...args: Args) => Promise<Result>;
+
+/** Rejects with a `StorageError`, and then leaves the file closed and as it was. */
+export async function createSqlRepository(connect: () => Promise<SqlDriver>): Promise<Repository> {
+  const db = await openPrepared(connect);
+  let lastInLine: Promise<unknown> = Promise.resolve();
+
+  // With one connection, a call that ran beside another would land inside that one's transaction.
+  function queued<Args extends unknown[], Result>(operation: Operation<Args, Result>) {
+    return (...args: Args) => {
+      const result = lastInLine.then(() => operation(db, ...args));
+      lastInLine = result.catch(() => undefined);
+      return result.catch((error) => Promise.reject(toStorageError(error)));
+    };
+  }
+  const atomic = <Args extends unknown[]>(operation: Operation<Args, void>) =>
+    queued((_, ...args: Args) => inTransaction(db, () => operation(db, ...args)));
+
+  return {
+    getDocument: queued(getDocument),
+    listDocuments: queued(listDocuments),
+    upsertDocument: atomic(upsertDocument),
+    deleteDocument: atomic(deleteDocument),
+    recordExport: atomic(recordExport),
+    listExports: queued(listExports),
+    listFavourites: queued(listFavourites),
+    upsertFavourite: queued(upsertFavourite),
+    deleteFavourite: queued(deleteFavourite),
+    listRecentTemplateIds: queued(listRecentTemplateIds),
+    getProfile: queued(getProfile),
+    upsertProfile: queued(upsertProfile),
+    takeNumber: queued(takeNumber),
+    listSuggestions: queued(listSuggestions),
+    listImageNames: queued(listImageNames),
+    wipe: queued(wipe),
+  };
+}
+
+async function openPrepared(connect: () => Promise<SqlDriver>): Promise<SqlDriver> {
+  let db: SqlDriver | undefined;
+  try {
+    db = await connect();
+    await prepareDatabase(db);
+    return db;
+  } catch (error) {
+    await db?.close().catch(() => undefined);
+    throw toStorageError(error);
+  }
+}

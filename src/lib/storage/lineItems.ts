@@ -1,0 +1,44 @@
+import type { LineItem } from '@/types/document';
+import { StorageError } from '@/types/errors';
+
+import type { SqlDriver } from './driver';
+import { fromJson, isRecord, toJson } from './storedText';
+
+type Item = Omit<LineItem, 'documentId' | 'position'>;
+
+const typedTexts = ['name', 'spec', 'unit', 'dateText', 'quantityText', 'unitPriceText'] as const;
+
+const isItem = (item: unknown): item is Item =>
+  isRecord(item) && typedTexts.every((key) => typeof item[key] === 'string');
+
+export async function readLineItems(db: SqlDriver, documentId: string): Promise<LineItem[]> {
+  const rows = await db.query<{ position: number; json: string }>(
+    'SELECT position, item AS json FROM line_items WHERE document_id = ?1 ORDER BY position',
+    [documentId],
+  );
+  return rows.map(({ position, json }) => {
+    const item = fromJson(json);
+    if (!isItem(item)) throw new StorageError('unreadableDocument');
+    return { ...item, documentId, position };
+  });
+}
+
+/** Two statements for any number of rows, and only the rows that differ are written. */
+export async function writeLineItems(
+  db: SqlDriver,
+  documentId: string,
+  lineItems: LineItem[],
+): Promise<void> {
+  const itemsByPosition = toJson(
+    Object.fromEntries(lineItems.map(({ documentId: _, position, ...item }) => [position, item])),
+  );
+  await db.query(
+    'DELETE FROM line_items WHERE document_id = ?1 AND position NOT IN (SELECT value FROM json_each(?2))',
+    [documentId, toJson(lineItems.map(({ position }) => position))],
+  );
+  await db.query(
+    `INSERT INTO line_items (document_id, position, item) SELECT ?1, key, value FROM json_each(?2) WHERE true
+     ON CONFLICT DO UPDATE SET item = excluded.item WHERE item <> excluded.item`,
+    [documentId, itemsByPosition],
+  );
+}

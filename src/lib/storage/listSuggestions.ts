@@ -1,0 +1,47 @@
+import type { Suggestion } from '@/types/document';
+import type { Repository } from '@/types/repository';
+
+import type { SqlDriver } from './driver';
+import { fromJson, isRecord, textFromJson } from './storedText';
+import { keyPrefixOf } from './suggestionKeys';
+
+type SuggestionQuery = Parameters<Repository['listSuggestions']>[0];
+
+const otherUses = 'FROM suggestion_uses WHERE name_id = id AND document_id <> ?3';
+const newestFirst = 'ORDER BY used_at DESC, document_id DESC';
+
+// One JSON text per line, newest first. A regular customer's thousand papers hold only a few variants.
+const detailsSql: Record<Suggestion['kind'], string> = {
+  item: `SELECT details ${otherUses} ${newestFirst} LIMIT 1`,
+  partner: `SELECT group_concat(details, char(10)) FROM (SELECT DISTINCT details ${otherUses} ${newestFirst})`,
+};
+
+export async function listSuggestions(
+  db: SqlDriver,
+  { kind, text, exceptDocumentId, limit }: SuggestionQuery,
+): Promise<Suggestion[]> {
+  const rows = await db.query<{ name: string; variants: string }>(
+    `WITH matches AS MATERIALIZED (
+       SELECT id, name, (SELECT used_at ${otherUses} ${newestFirst} LIMIT 1) AS last_used_at
+       FROM suggestion_names WHERE kind = ?1 AND instr(keys, ?2)
+       ORDER BY last_used_at DESC, name LIMIT ?4
+     )
+     SELECT name, (${detailsSql[kind]}) AS variants FROM matches
+     WHERE last_used_at IS NOT NULL ORDER BY last_used_at DESC, name`,
+    [kind, keyPrefixOf(text), exceptDocumentId, limit],
+  );
+  return rows.flatMap((row) => {
+    const variants = row.variants.split('\n').map(fromJson).filter(isRecord);
+    if (variants.length === 0) return [];
+    const details = kind === 'item' ? variants[0] : newestFilledValues(variants);
+    return { kind, name: textFromJson(row.name), details } as Suggestion;
+  });
+}
+
+const newestFilledValues = (variants: Record<string, unknown>[]) =>
+  Object.fromEntries(
+    variants
+      .flatMap((details) => Object.entries(details))
+      .filter(([, value]) => value !== '')
+      .reverse(),
+  );

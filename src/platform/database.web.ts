@@ -1,0 +1,33 @@
+import { createSqlRepository } from '@/lib/storage/createSqlRepository';
+import { StorageError } from '@/types/errors';
+import type { Repository } from '@/types/repository';
+
+import { connectSqlite } from './connectSqlite';
+
+/** Long enough for the page that this one replaces, on a reload, to let go. */
+const HANDOVER_MS = 1500;
+
+let claimed = false;
+
+/**
+ * Only one tab can hold the database's files, and a worker that has once failed to get them stays broken
+ * until a reload. So a tab first takes a lock, which it keeps for life, and asking again later can succeed.
+ */
+function claimDatabase(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('documents.db', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+        claimed = true;
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new StorageError('openElsewhere')));
+  });
+}
+
+export function openRepository(): Promise<Repository> {
+  return createSqlRepository(async () => {
+    if (!claimed) await claimDatabase();
+    return connectSqlite();
+  });
+}
