@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { theme } from '@/theme/theme';
+
+import { Copy } from './Copy';
+import { Wrap } from './Wrap';
+
+type Props = { text: string; /** Its buttons. */ children?: ReactNode };
+
+export function Notice({ text, children }: Props) {
+  return (
+    <View style={styles.notice}>
+      <Copy look="note">{text}</Copy>
+      {children && <Wrap>{children}</Wrap>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    gap: theme.gap.snug,
+    padding: 12,
+    borderRadius: theme.corner.notice,
+    borderWidth: 1,
+    borderColor: theme.color.hairline,
+    backgroundColor: theme.color.brandWash,
+  },
+});

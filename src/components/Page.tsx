@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { theme } from '@/theme/theme';
+
+/** A screen's ground, clear of the status bar and notches. What sits at its foot clears the home bar. */
+export function Page({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: theme.color.page } });

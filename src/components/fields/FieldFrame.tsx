@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Announced } from '@/components/Announced';
+import { Copy } from '@/components/Copy';
+import type { Problem } from '@/lib/fields/reading';
+import { theme } from '@/theme/theme';
+
+export type FrameProps = {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  problem?: Problem;
+  /** Takes half the line. */
+  half?: boolean;
+};
+
+type Props = FrameProps & { focused?: boolean; children: ReactNode };
+
+/** A label above a control, and under its line whatever there is to say about the value. */
+export function FieldFrame({ label, required, hint, problem, half, focused, children }: Props) {
+  const wrong = problem?.severity === 'error';
+  return (
+    <View style={[styles.frame, half && styles.half]}>
+      <Copy look="caption" tone={focused ? 'brand' : 'softInk'}>
+        {label}
+        {required && (
+          <Copy aria-hidden look="caption" tone="error">
+            {' *'}
+          </Copy>
+        )}
+      </Copy>
+      <View style={[styles.control, wrong && styles.wrong, focused && styles.focused]}>{children}</View>
+      {problem && <Announced text={problem.message} look="detail" tone={wrong ? 'error' : 'caution'} />}
+      {hint && (
+        <Copy look="note" tone="softInk">
+          {hint}
+        </Copy>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', paddingTop: theme.gap.snug },
+  half: { width: 'auto', flexBasis: '40%', flexGrow: 1 },
+  control: {
+    minHeight: theme.size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    marginBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: theme.color.hairline,
+  },
+  wrong: { borderColor: theme.color.error },
+  focused: { borderColor: theme.color.brand, boxShadow: `0 1px 0 ${theme.color.brand}` },
+});

@@ -1,0 +1,113 @@
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { Platform, type TextInput } from 'react-native';
+
+import { Copy } from '@/components/Copy';
+import { Input } from '@/components/Input';
+import { capEdit } from '@/lib/fields/characters';
+import { fieldTypes, limitOf, unitOf } from '@/lib/fields/fieldTypes';
+import { warningOf } from '@/lib/fields/reading';
+import { groupDigits } from '@/lib/money/digits';
+import type { TypeStyle } from '@/theme/theme';
+import type { FieldDef } from '@/types/template';
+
+import { FieldFrame, type FrameProps } from './FieldFrame';
+
+// Half-typed values are mostly wrong, so a message waits for a pause.
+const PAUSE_MS = 700;
+
+type Props = Pick<FrameProps, 'problem' | 'half' | 'hint'> & {
+  field: FieldDef;
+  /** The accessible name, where the label alone is not enough. */
+  name?: string;
+  value: string;
+  look?: TypeStyle;
+  /** The value is the app's proposal, so typing replaces it. */
+  proposed?: boolean;
+  autoFocus?: boolean;
+  onChange(text: string): void;
+  onFocus?(): void;
+  onBlur?(): void;
+  /** The keyboard's next key. */
+  onNext?(): void;
+  ref?: Ref<TextInput>;
+  /** Sits at the end of the line. */
+  children?: ReactNode;
+};
+
+function inputModeOf(field: FieldDef) {
+  // The number pads have no minus sign.
+  if (field.signed && Platform.OS !== 'web') return undefined;
+  const { keyboard } = fieldTypes[field.type];
+  // A browser's e-mail box rewrites what is typed into it.
+  return keyboard === 'email' && Platform.OS === 'web' ? undefined : keyboard;
+}
+
+/** Echoes the text exactly as typed, because any change mid-syllable breaks the Korean keyboard. */
+export function TypedField({ field, name, value, look, proposed, problem, children, ref, ...props }: Props) {
+  const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(false);
+  const [leftOut, setLeftOut] = useState(0);
+  const limit = limitOf(field);
+  const multiline = field.type === 'multiline';
+
+  useEffect(() => {
+    if (!typing) return;
+    const timer = setTimeout(() => setTyping(false), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typing, value]);
+
+  function change(text: string) {
+    const capped = capEdit(value, text, limit);
+    setLeftOut(capped.leftOut);
+    setTyping(!problem);
+    props.onChange(capped.text);
+  }
+
+  const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${groupDigits(leftOut)}자는 넣지 않았습니다.`;
+  const shown = leftOut > 0 ? warningOf(overflow) : typing ? undefined : problem;
+  const unit = unitOf(field);
+
+  return (
+    <FieldFrame
+      label={field.label}
+      required={field.required}
+      hint={props.hint ?? field.hint}
+      half={props.half}
+      problem={shown}
+      focused={focused}
+    >
+      <Input
+        ref={ref}
+        aria-label={name ?? field.label}
+        aria-required={field.required || undefined}
+        aria-invalid={shown?.severity === 'error' || undefined}
+        look={look}
+        value={value}
+        placeholder={field.placeholder ?? fieldTypes[field.type].example}
+        multiline={multiline}
+        inputMode={inputModeOf(field)}
+        enterKeyHint={multiline ? undefined : props.onNext ? 'next' : 'done'}
+        inputAccessoryViewButtonLabel={props.onNext ? '다음' : '완료'}
+        blurOnSubmit={!multiline && !props.onNext}
+        selectTextOnFocus={proposed}
+        autoFocus={props.autoFocus}
+        onChangeText={change}
+        onSubmitEditing={multiline ? undefined : props.onNext}
+        onFocus={() => {
+          setFocused(true);
+          props.onFocus?.();
+        }}
+        onBlur={() => {
+          setFocused(false);
+          props.onBlur?.();
+        }}
+      />
+      {unit !== '' && (
+        <Copy aria-hidden tone="softInk">
+          {unit}
+        </Copy>
+      )}
+      {children}
+    </FieldFrame>
+  );
+}

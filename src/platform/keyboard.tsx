@@ -1,0 +1,12 @@
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+
+// Leaves room under the caret for the field's message and its first suggestions.
+const CLEARANCE = 112;
+
+/** Keeps the focused field above the keyboard, which edge-to-edge Android no longer does by itself. */
+export function FormScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled" {...props} />;
+}
