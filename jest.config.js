@@ -1,13 +1,23 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const scripts = '\\.[jt]sx?$';
+// Jest runs CommonJS, where `import()` has to become `require`.
+const plugins = ['@babel/plugin-transform-dynamic-import'];
 
-const phone = (platform) => ({
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
-  moduleNameMapper,
-});
+function phone(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[scripts];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    moduleNameMapper,
+    transform: { [scripts]: [transformer, { ...options, plugins }] },
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  };
+}
 
 module.exports = {
+  // A suite's first test also compiles whatever the app loads lazily.
+  testTimeout: 30_000,
   projects: [
     {
       displayName: 'logic',
@@ -15,6 +25,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/platform/'],
       moduleNameMapper,
+      transform: { [scripts]: ['babel-jest', { plugins }] },
     },
     phone('ios'),
     phone('android'),

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+import { theme } from '@/theme/theme';
+
 import { pageViewName, type PageViewProps } from './PageView.types';
 
 /** The library opens whatever is outside this list in the system's browser, without asking the handler. */
@@ -41,5 +43,5 @@ export function PageView({ html, landscape }: PageViewProps) {
 }
 
 const styles = StyleSheet.create({
-  pages: { flex: 1, backgroundColor: 'transparent' },
+  pages: { flex: 1, backgroundColor: theme.color.desk },
 });

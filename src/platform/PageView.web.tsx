@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { theme } from '@/theme/theme';
 
 import { pageViewName, type PageViewProps } from './PageView.types';
 
@@ -94,6 +95,14 @@ const css = {
 } satisfies Record<string, CSSProperties>;
 
 const styles = StyleSheet.create({
-  view: { flex: 1 },
-  zoom: { position: 'absolute', right: 16, bottom: 16, flexDirection: 'row' },
+  view: { flex: 1, backgroundColor: theme.color.desk },
+  zoom: {
+    position: 'absolute',
+    right: theme.gap.side,
+    bottom: theme.gap.side,
+    flexDirection: 'row',
+    borderRadius: theme.corner.round,
+    backgroundColor: theme.color.card,
+    boxShadow: theme.lift.floating,
+  },
 });

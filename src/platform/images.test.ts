@@ -1,0 +1,91 @@
+import { disk, photoLibrary, photoPicker } from '@test/phone';
+
+import { ImageError, StorageError } from '@/types/errors';
+
+import { images } from './images';
+
+const stored = (name) => JSON.parse(disk.text(`/document/images/${name}`));
+const failure = (kind) => images.pick(kind).catch((error) => [error.constructor, error.fault]);
+
+// However a pick ends, it leaves no copy and no bitmap behind.
+afterEach(() => expect([disk.paths('/cache'), photoLibrary.unreleased]).toEqual([[], 0]));
+
+it('keeps a seal as a small transparent PNG', async () => {
+  photoLibrary.picture = { width: 2000, height: 1000, format: 'png', transparent: true };
+  const name = await images.pick('seal');
+  expect(name).toMatch(/^[\da-f-]{36}\.png$/);
+  expect(stored(name)).toEqual({ width: 480, height: 240, format: 'png', transparent: true });
+});
+
+it('keeps a camera photo as a JPEG without its location', async () => {
+  expect(stored(await images.pick('photo'))).toEqual({
+    width: 1050,
+    height: 1400,
+    format: 'jpeg',
+    transparent: false,
+  });
+});
+
+it.each([
+  ['small', [120, 160], [120, 160]],
+  ['hair-thin', [9000, 1], [1400, 1]],
+  ['50-megapixel', [8160, 6120], [1400, 1050]],
+])('sizes a %s image', async (_, [width, height], expected) => {
+  photoLibrary.picture = { width, height, format: 'jpeg' };
+  const result = stored(await images.pick('photo'));
+  expect([result.width, result.height]).toEqual(expected);
+});
+
+it('opens the picker in the way that needs no permission and keeps transparency', async () => {
+  await images.pick('seal');
+  expect(photoPicker.opened).toEqual([{ mediaTypes: ['images'], quality: 1 }]);
+});
+
+it('changes nothing on a cancel', async () => {
+  photoPicker.answer = 'cancel';
+  expect(await images.pick('seal')).toBeNull();
+  expect(await images.list()).toEqual([]);
+});
+
+it('refuses a 200-megapixel image without decoding it', async () => {
+  photoLibrary.picture = { width: 16320, height: 12240, format: 'jpeg' };
+  expect(await failure('photo')).toEqual([ImageError, 'tooLarge']);
+  expect(photoLibrary.decoded).toBe(0);
+});
+
+it('refuses a broken image', async () => {
+  photoLibrary.picture = { width: -1, height: -1, format: 'jpeg', broken: true };
+  expect(await failure('photo')).toEqual([ImageError, 'unreadable']);
+});
+
+it('reports a picker that fails', async () => {
+  photoPicker.answer = 'fail';
+  expect(await failure('seal')).toEqual([ImageError, 'unreadable']);
+});
+
+it('reports a full disk', async () => {
+  disk.full = true;
+  expect(await failure('seal')).toEqual([StorageError, 'diskFull']);
+  expect(await images.list()).toEqual([]);
+});
+
+it('gives each pick a name of its own, to read, list and remove', async () => {
+  const [first, second] = [await images.pick('seal'), await images.pick('photo')];
+  const base64 = (name) => disk.bytes(`/document/images/${name}`).toString('base64');
+  expect(await images.read(first)).toBe(`data:image/png;base64,${base64(first)}`);
+  expect(await images.read(second)).toBe(`data:image/jpeg;base64,${base64(second)}`);
+  await images.remove(first);
+  await images.remove(first);
+  expect(await images.list()).toEqual([second]);
+  expect(await images.read(first)).toBeNull();
+});
+
+it.each(['', '..', '../SQLite/documents.db', '[1].png'])(
+  'treats the damaged name "%s" as missing',
+  async (name) => {
+    disk.write('/document/SQLite/documents.db', 'rows');
+    expect(await images.read(name)).toBeNull();
+    await images.remove(name);
+    expect(disk.paths()).toEqual(['/document/SQLite/documents.db']);
+  },
+);

@@ -1,0 +1,35 @@
+import { randomUUID as mockRandomUUID } from 'node:crypto';
+
+import { disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet } from '.';
+import { nativeFileSystem as mockFileSystem } from './fileSystem';
+import { expoImageManipulator as mockManipulator, expoImagePicker as mockPicker } from './photos';
+import { expoPrint as mockPrint } from './print';
+import { expoSharing as mockSharing } from './sharing';
+
+// These are imported above, not in the factories, so the phone outlives a `jest.resetModules()` restart.
+jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
+  __esModule: true,
+  default: mockFileSystem,
+}));
+jest.mock('expo-print', () => mockPrint);
+jest.mock('expo-sharing', () => mockSharing);
+jest.mock('expo-image-picker', () => mockPicker);
+jest.mock('expo-image-manipulator', () => mockManipulator);
+jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }));
+
+jest.mock('react-native-webview', () => jest.requireActual('./WebView'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => {
+  for (const part of [disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet]) {
+    part.reset();
+  }
+});
