@@ -8,7 +8,7 @@ const macApplications = [
 ];
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
   const onPath = programNames.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
   const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...macApplications];
   return candidates.find((path) => existsSync(path));

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumLaunchOptions } from './scripts/chromium';
+
+const { E2E_PORT = '4173', E2E_SITE = 'dist/web', CI } = process.env;
+const baseURL = `http://127.0.0.1:${E2E_PORT}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    launchOptions: chromiumLaunchOptions(),
+    locale: 'ko-KR',
+    timezoneId: 'Asia/Seoul',
+    viewport: { width: 390, height: 844 },
+    screenshot: 'only-on-failure',
+  },
+  // A plain static server: no fallback page and no special headers.
+  webServer: { command: `npx sirv "${E2E_SITE}" --host 127.0.0.1 --port ${E2E_PORT} --quiet`, url: baseURL },
+});
