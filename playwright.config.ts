@@ -2,13 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './scripts/chromium';
 
-const { E2E_PORT = '4173', E2E_SITE = 'dist/web', CI } = process.env;
-const baseURL = `http://127.0.0.1:${E2E_PORT}`;
+const port = process.env.E2E_PORT ?? '4173';
+const site = process.env.E2E_SITE ?? 'dist/web';
+const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  forbidOnly: Boolean(CI),
+  forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -21,5 +22,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   // A plain static server: no fallback page and no special headers.
-  webServer: { command: `npx sirv "${E2E_SITE}" --host 127.0.0.1 --port ${E2E_PORT} --quiet`, url: baseURL },
+  webServer: { command: `npx sirv "${site}" --host 127.0.0.1 --port ${port} --quiet`, url: baseURL },
 });

@@ -8,9 +8,10 @@ const macApplications = [
 ];
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
-  const onPath = programNames.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
-  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...macApplications];
+  const chosen: string | undefined = process.env.CHROMIUM_PATH;
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = programNames.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const candidates = chosen ? [chosen] : [...onPath, ...macApplications];
   return candidates.find((path) => existsSync(path));
 }
 

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+// eslint-disable-next-line no-restricted-imports -- only the browser needs zoom buttons, and they are the app's own
 import { IconButton } from '@/components/IconButton';
 import { theme } from '@/theme/theme';
 
@@ -9,6 +10,9 @@ import { pageViewName, type PageViewProps } from './PageView.types';
 const sheetWidths = { portrait: 794, landscape: 1122 };
 const zoomFactor = 1.5;
 const largestScale = 2;
+
+const heightOfPages = (view: HTMLElement | null) =>
+  view?.querySelector('iframe')?.contentDocument?.documentElement?.offsetHeight ?? 0;
 
 export function PageView({ html, landscape }: PageViewProps) {
   const scroller = useRef<HTMLDivElement>(null);
@@ -22,8 +26,12 @@ export function PageView({ html, landscape }: PageViewProps) {
   useLayoutEffect(() => {
     const view = scroller.current;
     if (!view) return;
-    // Unlike `onLayout`, this width leaves out the scroll bar.
-    const observer = new ResizeObserver(() => setViewWidth(view.clientWidth));
+    const observer = new ResizeObserver(() => {
+      // Unlike `onLayout`, this width leaves out the scroll bar.
+      setViewWidth(view.clientWidth);
+      // Pages that loaded on a hidden screen had no height then.
+      setPagesHeight(heightOfPages(view));
+    });
     observer.observe(view);
     return () => observer.disconnect();
   }, []);
@@ -61,9 +69,7 @@ export function PageView({ html, landscape }: PageViewProps) {
             sandbox="allow-same-origin"
             tabIndex={-1}
             scrolling="no"
-            onLoad={({ currentTarget }) =>
-              setPagesHeight(currentTarget.contentDocument?.documentElement.offsetHeight ?? 0)
-            }
+            onLoad={() => setPagesHeight(heightOfPages(scroller.current))}
             style={{ ...css.frame, width: pagesWidth, height: pagesHeight, transform: `scale(${scale})` }}
           />
         </div>

@@ -11,6 +11,7 @@ import {
   newImageName,
   refuseOversized,
   storedSize,
+  type PixelSize,
 } from './imageRules';
 
 async function folder(): Promise<FileSystemDirectoryHandle> {
@@ -34,10 +35,10 @@ function chooseFile(): Promise<File | null> {
   }).finally(() => input.remove());
 }
 
-/** An image element knows its upright size at `load`, and decodes its pixels only when drawn. */
-function loadImage(file: File): Promise<HTMLImageElement> {
+/** An image element knows its upright size at `load`, before it decodes a pixel. */
+function measure(file: File): Promise<PixelSize> {
   const url = URL.createObjectURL(file);
-  return new Promise<HTMLImageElement>((resolve, reject) => {
+  return new Promise<PixelSize>((resolve, reject) => {
     const image = new Image();
     image.onload = () => resolve(image);
     image.onerror = () => reject(new ImageError('unreadable'));
@@ -46,9 +47,9 @@ function loadImage(file: File): Promise<HTMLImageElement> {
 }
 
 async function reencode(file: File, kind: PictureKind): Promise<Blob> {
-  const image = await loadImage(file);
-  refuseOversized(image);
-  const { width, height } = storedSize(image, kind);
+  const original = await measure(file);
+  refuseOversized(original);
+  const { width, height } = storedSize(original, kind);
   const { format } = imageEncodings[kind];
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d');
@@ -59,7 +60,10 @@ async function reencode(file: File, kind: PictureKind): Promise<Blob> {
     pen.fillRect(0, 0, width, height);
   }
   pen.imageSmoothingQuality = 'high';
-  pen.drawImage(image, 0, 0, width, height);
+  // A bitmap is decoded off the main thread, and a file that is cut short is refused.
+  const bitmap = await createImageBitmap(file);
+  pen.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
   return canvas.convertToBlob({ type: `image/${format}`, quality: jpegQuality });
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID as mockRandomUUID } from 'node:crypto';
 
+import * as mockSqlite from '@test/storage/expoSqliteDouble';
+
 import { disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet } from '.';
 import { nativeFileSystem as mockFileSystem } from './fileSystem';
 import { expoImageManipulator as mockManipulator, expoImagePicker as mockPicker } from './photos';
@@ -11,6 +13,7 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: mockFileSystem,
 }));
+jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-print', () => mockPrint);
 jest.mock('expo-sharing', () => mockSharing);
 jest.mock('expo-image-picker', () => mockPicker);
@@ -29,6 +32,7 @@ jest.mock(
 );
 
 beforeEach(() => {
+  mockSqlite.resetDatabase();
   for (const part of [disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet]) {
     part.reset();
   }
