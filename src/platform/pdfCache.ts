@@ -12,7 +12,7 @@ const libraryFolders = ['Print', 'ImagePicker', 'ImageManipulator'];
 const copiesInUse = new Set<string>();
 let copyCount = 0;
 
-export type CachedPdf = { file: File; release(): void };
+type CachedPdf = { file: File; release(): void };
 
 export function removeIdlePdfs(documentId: string): void {
   const folder = new Directory(Paths.cache, exportsFolder, documentId);
