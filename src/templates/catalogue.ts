@@ -12,3 +12,7 @@ export const findSummary = (id: string) => formSummaries.find((form) => form.id 
 
 export const categoryNameOf = (form: FormSummary) =>
   categories.find(({ id }) => id === form.categoryId)?.name ?? '';
+
+const place = ({ featured }: FormSummary) => featured ?? formSummaries.length;
+
+export const featuredFirst: readonly FormSummary[] = [...formSummaries].sort((a, b) => place(a) - place(b));

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@/lib/search/foldForSearch';
+import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { toJson, toMatchable } from '@/lib/storage/storedText';
 import { keyPrefixOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
 import type {
@@ -56,7 +56,7 @@ export function createMemoryRepository(): Repository {
     getDocument: async (id) => copy(entries.get(id)?.stored ?? null),
 
     async listDocuments({ text, limit, after }) {
-      const words = text.split(/\s+/).map((word) => toMatchable(foldForSearch(word)));
+      const words = queryWordsOf(text).map(toMatchable);
       const newestFirst = (a: NonNullable<typeof after>, b: NonNullable<typeof after>) =>
         descending(a.updatedAt, b.updatedAt) || descending(a.id, b.id);
       return [...entries.values()]

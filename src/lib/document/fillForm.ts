@@ -2,7 +2,7 @@ import { readField } from '@/lib/fields/fieldTypes';
 import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
 import type { Draft } from '@/types/document';
-import type { FormTemplate, Section } from '@/types/template';
+import type { Derivation, FieldDef, FormTemplate, Repeat, Section } from '@/types/template';
 
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
@@ -102,9 +102,15 @@ export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCac
 }
 
 /** Every place that counts: single fields, and the cells of used rows, in the editor's order. */
-export const placesIn = (form: FilledForm): Place[] =>
-  form.template.sections.flatMap((section) =>
+export const placesIn = (form: FilledForm, sections = form.template.sections): Place[] =>
+  sections.flatMap((section) =>
     (section.repeat ? form.usedRows(section) : [undefined]).flatMap((row) =>
       section.fields.map((field) => placeOf(section, field, row)),
     ),
   );
+
+/** The figure in a table's last row; unknown if a cell is unreadable. */
+export function columnSum(form: FilledForm, { key }: Repeat, field: FieldDef): Reading {
+  const rule: Derivation = { op: 'sum', of: [`${key}.${field.key}`] };
+  return derive(rule, field, { lookUp: form.lookUp, above: () => undefined });
+}

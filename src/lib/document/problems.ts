@@ -67,7 +67,6 @@ export type ExportWarning = { key: string; name: string; message: string };
 
 /** The errors that export warns about, in the editor's order. */
 export function exportWarnings(form: FilledForm): ExportWarning[] {
-  const places = placesIn(form);
   const warnings = form.template.sections.flatMap((section): ExportWarning[] => {
     const { repeat } = section;
     if (repeat?.requires && form.usedRows(section).length === 0) {
@@ -79,8 +78,8 @@ export function exportWarnings(form: FilledForm): ExportWarning[] {
         },
       ];
     }
-    return places.flatMap((place) => {
-      const problem = place.section === section ? problemAt(form, place) : undefined;
+    return placesIn(form, [section]).flatMap((place) => {
+      const problem = problemAt(form, place);
       if (problem?.severity !== 'error') return [];
       return [{ key: place.key, name: nameOf(form.template, place), message: problem.message }];
     });

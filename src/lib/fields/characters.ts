@@ -9,6 +9,8 @@ const MAY_BE_LONG = /[\r\u0300-\u036f\u1160-\u11ff\u200d\u20e3\ud800-\udbff\ufe0
 export const countCharacters = (text: string): number =>
   (MAY_BE_LONG.test(text) ? text.replace(LONG_CHARACTERS, '_') : text).length;
 
+export const charactersOf = (text: string): string[] => text.match(CHARACTERS) ?? [];
+
 export function takeCharacters(text: string, count: number): string {
   let taken = 0;
   for (const { index } of text.matchAll(CHARACTERS)) {

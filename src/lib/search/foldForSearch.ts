@@ -7,3 +7,6 @@ export function foldForSearch(text: string): string {
     .replace(/[\s\u200b\0]+/g, '')
     .toLowerCase();
 }
+
+/** The words that a document must all contain. */
+export const queryWordsOf = (text: string): string[] => text.split(/\s+/).map(foldForSearch).filter(Boolean);

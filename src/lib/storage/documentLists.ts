@@ -1,4 +1,4 @@
-import { foldForSearch } from '@/lib/search/foldForSearch';
+import { queryWordsOf } from '@/lib/search/foldForSearch';
 import type { DocumentSummary } from '@/types/document';
 import type { DocumentQuery } from '@/types/repository';
 
@@ -15,9 +15,8 @@ export async function listDocuments(
   { text, limit, after = beforeFirstPage }: DocumentQuery,
 ): Promise<DocumentSummary[]> {
   // The longest word is the likeliest to rule a document out, which spares it the dearer subquery.
-  const [longestWord = '', ...otherWords] = text
-    .split(/\s+/)
-    .map((word) => toMatchable(foldForSearch(word)))
+  const [longestWord = '', ...otherWords] = queryWordsOf(text)
+    .map(toMatchable)
     .sort((a, b) => b.length - a.length);
   const rows = await db.query<DocumentSummary>(
     `SELECT ${documentColumns}, total FROM documents

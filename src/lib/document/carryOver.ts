@@ -1,0 +1,48 @@
+import type { Draft } from '@/types/document';
+import type { FieldDef, FormTemplate } from '@/types/template';
+
+import type { FilledForm } from './fillForm';
+import { type DraftSeed, newDraft } from './newDraft';
+import { fieldMeaning, singleFieldsOf } from './places';
+import { withFollowingTitle } from './title';
+import { ITEMS, rowsOf, typedAt, withRows } from './values';
+
+/** Whether the other form can show the same grand total. */
+export function canCarryOver({ template, draft, read }: FilledForm, target: FormTemplate): boolean {
+  const discount = read(fieldMeaning(template, 'discount')?.key ?? '');
+  const discounted = discount.text !== '' && discount.hundredths !== 0n;
+  return (
+    template.hasLineItems &&
+    target.hasLineItems &&
+    target.id !== template.id &&
+    (target.vatMode !== 'none' || draft.vatMode === 'none') &&
+    (!discounted || fieldMeaning(target, 'discount') !== undefined)
+  );
+}
+
+/** What two forms' fields must share to be the same thing. A paper's date and number are its own. */
+function identityOf({ meaning, prefillFrom, showWhen }: FieldDef): string | undefined {
+  if (meaning === 'documentDate' || meaning === 'documentNumber') return undefined;
+  return meaning ?? (prefillFrom ? `issuer.${prefillFrom}` : showWhen && `switch.${showWhen}`);
+}
+
+export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftSeed): Draft {
+  const sourceValues = source.draft.values;
+  const fresh = newDraft(target, seed);
+  const values = withRows(fresh.values, ITEMS, rowsOf(sourceValues, ITEMS));
+
+  for (const field of singleFieldsOf(target)) {
+    const identity = identityOf(field);
+    const twin = identity && singleFieldsOf(source.template).find((other) => identityOf(other) === identity);
+    if (!twin || field.derive) continue;
+    const value = sourceValues[twin.key] ?? null;
+    // A blank leaves room for the profile or the initial value, but a switch that is off stays off.
+    if (value === false || typedAt(sourceValues, twin.key) !== '') values[field.key] = value;
+  }
+  return withFollowingTitle(target, {
+    ...fresh,
+    values,
+    vatMode: source.draft.vatMode,
+    sourceDocumentId: source.draft.id,
+  });
+}

@@ -1,0 +1,30 @@
+import type { IssuerProfile } from '@/types/document';
+
+import type { FilledForm } from './fillForm';
+import { singleFieldsOf } from './places';
+
+export const EMPTY_PROFILE: IssuerProfile = {
+  companyName: '',
+  bizNo: '',
+  representative: '',
+  phone: '',
+  address: '',
+  businessType: '',
+  businessItem: '',
+  fax: '',
+  email: '',
+  bankName: '',
+  accountNumber: '',
+  accountHolder: '',
+  sealImagePath: null,
+  defaultVatMode: 'separate',
+  keepOfferAnswered: false,
+};
+
+/** The issuer's details as this document has them. */
+export const profileTypedIn = ({ template, read }: FilledForm): Partial<IssuerProfile> =>
+  Object.fromEntries(
+    singleFieldsOf(template)
+      .filter(({ key, prefillFrom }) => prefillFrom && read(key).text !== '')
+      .map(({ key, prefillFrom }) => [prefillFrom, read(key).text]),
+  );
