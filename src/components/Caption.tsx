@@ -5,12 +5,16 @@ import { theme } from '@/theme/theme';
 import { Copy } from './Copy';
 
 /** The small heading above a list or a card. */
-export function Caption({ children }: { children: string }) {
+export function Caption({ children, place = 'column' }: { children: string; place?: keyof typeof styles }) {
   return (
-    <Copy role="heading" aria-level={2} look="caption" tone="softInk" style={styles.caption}>
+    <Copy role="heading" aria-level={2} look="caption" tone="softInk" style={styles[place]}>
       {children}
     </Copy>
   );
 }
 
-const styles = StyleSheet.create({ caption: { marginLeft: 4, marginTop: theme.gap.tight } });
+const styles = StyleSheet.create({
+  column: { marginLeft: 4, marginTop: theme.gap.tight },
+  list: { marginLeft: 4, marginTop: theme.gap.tight, marginBottom: theme.gap.snug },
+  sheet: { marginTop: theme.gap.tight },
+});

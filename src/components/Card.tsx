@@ -15,5 +15,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.gap.card,
     paddingVertical: theme.gap.tight,
   },
-  listed: { borderRadius: theme.corner.card },
+  listed: { borderRadius: theme.corner.card, marginBottom: theme.gap.card },
 });

@@ -1,16 +1,29 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FormScrollView } from '@/platform/keyboard';
+import { type FormScroller, FormScrollView } from '@/platform/keyboard';
 import { theme } from '@/theme/theme';
+
+/** Scrolls the enclosing column to one of its views. */
+export const ScrollToView = createContext((_view: View) => {});
 
 /** A scrolling column of cards, centred on wide screens. */
 export function Column({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<FormScroller>(null);
+  const column = useRef<View>(null);
+
+  function scrollTo(view: View) {
+    if (!column.current) return;
+    view.measureLayout(column.current, (_, y) => scroller.current?.scrollTo({ y: y - theme.size.bar }));
+  }
+
   return (
-    <FormScrollView style={styles.scroller}>
-      <View style={[styles.column, { marginBottom: bottom + theme.gap.wide }]}>{children}</View>
+    <FormScrollView ref={scroller} style={styles.scroller}>
+      <View ref={column} style={[styles.column, { marginBottom: bottom + theme.gap.wide }]}>
+        <ScrollToView value={scrollTo}>{children}</ScrollToView>
+      </View>
     </FormScrollView>
   );
 }

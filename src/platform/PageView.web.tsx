@@ -1,7 +1,6 @@
 import { useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-// eslint-disable-next-line no-restricted-imports -- only the browser needs zoom buttons, and they are the app's own
 import { IconButton } from '@/components/IconButton';
 import { theme } from '@/theme/theme';
 
@@ -10,6 +9,7 @@ import { pageViewName, type PageViewProps } from './PageView.types';
 const sheetWidths = { portrait: 794, landscape: 1122 };
 const zoomFactor = 1.5;
 const largestScale = 2;
+const margin = theme.gap.tight;
 
 const heightOfPages = (view: HTMLElement | null) =>
   view?.querySelector('iframe')?.contentDocument?.documentElement?.offsetHeight ?? 0;
@@ -21,7 +21,7 @@ export function PageView({ html, landscape }: PageViewProps) {
   const [zoomSteps, setZoomSteps] = useState(0);
 
   const pagesWidth = landscape ? sheetWidths.landscape : sheetWidths.portrait;
-  const scale = Math.min(1, viewWidth / pagesWidth) * zoomFactor ** zoomSteps;
+  const scale = Math.min(1, Math.max(0, viewWidth - 2 * margin) / pagesWidth) * zoomFactor ** zoomSteps;
 
   useLayoutEffect(() => {
     const view = scroller.current;
@@ -93,10 +93,11 @@ const css = {
     position: 'absolute',
     inset: 0,
     overflow: 'auto',
-    scrollbarGutter: 'stable',
+    scrollbarGutter: 'stable both-edges',
+    scrollbarWidth: 'thin',
     outlineOffset: -2,
   },
-  pages: { margin: '0 auto', overflow: 'hidden' },
+  pages: { margin: `${theme.gap.side}px auto`, overflow: 'hidden' },
   frame: { display: 'block', border: 0, transformOrigin: '0 0' },
 } satisfies Record<string, CSSProperties>;
 

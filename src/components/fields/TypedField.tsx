@@ -27,8 +27,9 @@ type Props = Pick<FrameProps, 'problem' | 'half' | 'hint'> & {
   onChange(text: string): void;
   onFocus?(): void;
   onBlur?(): void;
-  /** The keyboard's next key. */
-  onNext?(): void;
+  /** The keyboard's next key, which reads as done on the last field. */
+  onNext(): void;
+  last?: boolean;
   ref?: Ref<TextInput>;
   /** Sits at the end of the line. */
   children?: ReactNode;
@@ -66,6 +67,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${groupDigits(leftOut)}자는 넣지 않았습니다.`;
   const shown = leftOut > 0 ? warningOf(overflow) : typing ? undefined : problem;
   const unit = unitOf(field);
+  const example = field.placeholder ?? fieldTypes[field.type].example;
 
   return (
     <FieldFrame
@@ -83,12 +85,13 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         aria-invalid={shown?.severity === 'error' || undefined}
         look={look}
         value={value}
-        placeholder={field.placeholder ?? fieldTypes[field.type].example}
+        // Grey that passes the contrast rule is dark enough to be taken for a value.
+        placeholder={example && `예: ${example}`}
         multiline={multiline}
         inputMode={inputModeOf(field)}
-        enterKeyHint={multiline ? undefined : props.onNext ? 'next' : 'done'}
-        inputAccessoryViewButtonLabel={props.onNext ? '다음' : '완료'}
-        blurOnSubmit={!multiline && !props.onNext}
+        enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
+        inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
+        blurOnSubmit={false}
         selectTextOnFocus={proposed}
         autoFocus={props.autoFocus}
         onChangeText={change}

@@ -1,0 +1,70 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LateScreensContext } from '@/navigation/lateScreens';
+import { Navigation } from '@/navigation/Navigation';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { StartFailureScreen } from '@/screens/StartFailureScreen';
+import { CrashBoundary } from '@/shell/CrashBoundary';
+import { SheetHost } from '@/shell/SheetHost';
+import { ToastHost } from '@/shell/ToastHost';
+import { WorkspaceContext } from '@/shell/workspaceContext';
+import { StorageError, type StorageFault } from '@/types/errors';
+
+import type { finishStartUp } from './finishStartUp';
+
+type Started = Awaited<ReturnType<typeof finishStartUp>>;
+
+const afterFirstPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+function beginStartUp() {
+  const started = afterFirstPaint()
+    .then(() => import('./finishStartUp'))
+    .then((late) => late.finishStartUp());
+  // A failure takes over the whole screen, so taps that wait for the workspace just never go on.
+  const ready = new Promise<Started['workspace']>((resolve) =>
+    started.then(
+      ({ workspace }) => resolve(workspace),
+      () => undefined,
+    ),
+  );
+  return { started, ready };
+}
+
+function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
+  const [{ started, ready }] = useState(beginStartUp);
+  const [late, setLate] = useState<Started>();
+
+  useEffect(() => {
+    started.then(setLate, (error) => onFailure(error instanceof StorageError ? error.fault : 'other'));
+  }, [started, onFailure]);
+
+  return (
+    <WorkspaceContext value={{ ready, workspace: late?.workspace }}>
+      <LateScreensContext value={late?.screens}>
+        <CrashBoundary>
+          <Navigation />
+          <SheetHost />
+        </CrashBoundary>
+        <ToastHost />
+      </LateScreensContext>
+    </WorkspaceContext>
+  );
+}
+
+export function App() {
+  const [fault, setFault] = useState<StorageFault | null>(null);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        {fault ? (
+          <StartFailureScreen fault={fault} onRetry={() => setFault(null)} />
+        ) : (
+          <Run onFailure={setFault} />
+        )}
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}

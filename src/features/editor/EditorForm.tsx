@@ -1,0 +1,43 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { Column } from '@/components/Column';
+import { Notice } from '@/components/Notice';
+import { ITEMS } from '@/lib/document/values';
+
+import { useEditor } from './editorContext';
+import { OfferInEditor } from './OfferInEditor';
+import { RenewalOffer } from './RenewalOffer';
+import { SectionCard } from './SectionCard';
+import { TitleCard } from './TitleCard';
+import { TotalsCard } from './TotalsCard';
+
+const DISCLAIMERS = {
+  taxInvoice: '일반 거래 문서이며 세금계산서를 대신하지 않습니다.',
+  issuance: '작성자가 직접 입력하는 문서입니다. 앱은 발급이나 진위 확인을 하지 않습니다.',
+} as const;
+
+/** The template's sections, top to bottom; the children end the column. */
+export function EditorForm({ children }: { children?: ReactNode }) {
+  const { sections, disclaimer } = useEditor().template;
+  const lastPriced = sections.findLastIndex(
+    ({ repeat, fields }) => repeat?.key === ITEMS || fields.some(({ meaning }) => meaning === 'discount'),
+  );
+  return (
+    <Column>
+      <RenewalOffer />
+      {disclaimer && <Notice text={DISCLAIMERS[disclaimer]} />}
+      <TitleCard />
+      {sections.map((section, index) => {
+        const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
+        return (
+          <Fragment key={index}>
+            <SectionCard section={section} />
+            {company && <OfferInEditor companyKey={company.key} />}
+            {index === lastPriced && <TotalsCard />}
+          </Fragment>
+        );
+      })}
+      {children}
+    </Column>
+  );
+}

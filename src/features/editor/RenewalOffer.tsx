@@ -1,0 +1,33 @@
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { fieldMeaning } from '@/lib/document/places';
+import { useOneAtATime } from '@/shell/useOneAtATime';
+import { useWorkspace } from '@/shell/workspaceContext';
+
+import { useEditor, useEditorState } from './editorContext';
+
+/** A copy keeps its original's date and number until the user says otherwise. */
+export function RenewalOffer() {
+  const { renewalValues } = useWorkspace();
+  const { template, edit, setValues } = useEditor();
+  const offered = useEditorState(({ form }) => form.draft.offersRenewal);
+  const once = useOneAtATime();
+  const parts = [
+    fieldMeaning(template, 'documentDate') && '오늘 날짜',
+    fieldMeaning(template, 'documentNumber') && '새 번호',
+  ];
+  const renewed = parts.filter(Boolean).join('와 ');
+  if (!offered || !renewed) return null;
+
+  async function renew() {
+    setValues(await renewalValues(template));
+    edit({ offersRenewal: false });
+  }
+
+  return (
+    <Notice text="복제한 서류여서 내용이 모두 원본과 같습니다.">
+      <Button kind="solid" label={`${renewed}로 바꾸기`} onPress={() => once(renew)} />
+      <Button kind="plain" label="그대로 두기" onPress={() => edit({ offersRenewal: false })} />
+    </Notice>
+  );
+}

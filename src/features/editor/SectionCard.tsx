@@ -1,0 +1,82 @@
+import { Caption } from '@/components/Caption';
+import { Card } from '@/components/Card';
+import { Copy } from '@/components/Copy';
+import { MenuRow } from '@/components/MenuRow';
+import { type FilledForm, placesIn } from '@/lib/document/fillForm';
+import { locate } from '@/lib/document/places';
+import { problemAt } from '@/lib/document/problems';
+import { takeCharacters } from '@/lib/fields/characters';
+import { cleanLine, fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
+import type { Section } from '@/types/template';
+
+import { useEditor, useEditorState } from './editorContext';
+import { FieldGroup } from './FieldGroup';
+import { RowList } from './RowList';
+import { useFold } from './useWanted';
+
+const SUMMARY_VALUES = 3;
+const SUMMARY_CHARACTERS = 30;
+
+function startsOpen(form: FilledForm, section: Section): boolean {
+  if (section.collapsed !== 'whenComplete') return section.collapsed === undefined;
+  return placesIn(form, [section]).some((place) => problemAt(form, place));
+}
+
+function summaryOf(form: FilledForm, section: Section): string {
+  const texts = placesIn(form, [section])
+    .filter(
+      ({ key, field }) =>
+        form.read(key).text && !['image', 'checkbox'].includes(fieldTypes[field.type].control),
+    )
+    .slice(0, SUMMARY_VALUES)
+    .map(({ key, field }) => {
+      const whole = cleanLine(form.read(key).text);
+      const start = takeCharacters(whole, SUMMARY_CHARACTERS);
+      return start === whole ? whole + unitOf(field) : `${start}…`;
+    });
+  return texts.join(' · ') || '필요할 때 입력합니다';
+}
+
+function ClosedSection({ section, onOpen }: { section: Section; onOpen(): void }) {
+  const summary = useEditorState(({ form }) => summaryOf(form, section));
+  return (
+    <Card>
+      <MenuRow
+        icon="chevron-down"
+        label={section.title}
+        aria-label={`${section.title} 펼치기`}
+        aria-expanded={false}
+        detail={summary}
+        onPress={onOpen}
+      />
+    </Card>
+  );
+}
+
+export function SectionCard({ section }: { section: Section }) {
+  const { template, store } = useEditor();
+  const [open, setOpen] = useFold(
+    () => startsOpen(store.getState().form, section),
+    (key) => locate(template, key)?.section === section,
+  );
+  if (section.fields.every(({ derive }) => derive?.op === 'lookup')) return null;
+  if (!open) return <ClosedSection section={section} onOpen={() => setOpen(true)} />;
+
+  return (
+    <>
+      <Caption>{section.title}</Caption>
+      {section.hint && (
+        <Copy look="note" tone="softInk">
+          {section.hint}
+        </Copy>
+      )}
+      {section.repeat ? (
+        <RowList section={section} repeat={section.repeat} />
+      ) : (
+        <Card>
+          <FieldGroup section={section} />
+        </Card>
+      )}
+    </>
+  );
+}

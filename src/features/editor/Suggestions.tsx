@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { VAT_MODE_NAMES } from '@/components/fields/VatModeField';
+import { MenuRow } from '@/components/MenuRow';
+import type { Place } from '@/lib/document/places';
+import { valuesFromSuggestion } from '@/lib/document/suggestions';
+import { useWorkspace } from '@/shell/workspaceContext';
+import { theme } from '@/theme/theme';
+import type { Suggestion } from '@/types/document';
+import type { VatMode } from '@/types/template';
+
+import { useEditor, useEditorState } from './editorContext';
+
+const SHOWN = 3;
+
+function describe({ kind, details }: Suggestion, vatMode: VatMode): string {
+  if (kind === 'partner') {
+    return [
+      details['partner.bizNo'],
+      details['partner.contact'],
+      details['partner.phone'],
+      details['partner.address'],
+    ]
+      .filter(Boolean)
+      .slice(0, 2)
+      .join(' · ');
+  }
+  const basis = details.vatMode === vatMode ? '' : ` (${VAT_MODE_NAMES[details.vatMode]} 기준 단가)`;
+  return [details.spec, details.unit, details.unitPrice && `${details.unitPrice}원${basis}`]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+type Props = { place: Place; kind: Suggestion['kind']; text: string };
+
+/** Customers or items from the user's other documents. They stay until another field is entered. */
+export function Suggestions({ place, kind, text }: Props) {
+  const { listSuggestions } = useWorkspace();
+  const { template, store, setValues, focusOrder } = useEditor();
+  const documentId = useEditorState(({ form }) => form.draft.id);
+  const vatMode = useEditorState(({ form }) => form.draft.vatMode);
+  const [found, setFound] = useState<Suggestion[]>([]);
+
+  useEffect(() => {
+    let wanted = true;
+    listSuggestions({ kind, text, exceptDocumentId: documentId, limit: SHOWN })
+      .catch(() => [])
+      .then((list) => wanted && setFound(list));
+    return () => {
+      wanted = false;
+    };
+  }, [listSuggestions, kind, text, documentId]);
+
+  function accept(suggestion: Suggestion) {
+    // Leaving the field first ends a syllable in the making, which would otherwise be typed again.
+    if (kind === 'item') focusOrder.focusAfter(place.key);
+    else focusOrder.leave(place.key);
+    setValues(valuesFromSuggestion(template, place, suggestion));
+    store.setState(({ active }) => ({ active: active === place.key ? null : active }));
+  }
+
+  if (found.length === 0) return null;
+  return (
+    <View role="group" aria-label="전에 쓴 내용" style={styles.list}>
+      {found.map((suggestion) => {
+        const detail = describe(suggestion, vatMode);
+        return (
+          <MenuRow
+            key={suggestion.name}
+            icon="add-circle-outline"
+            label={suggestion.name}
+            detail={detail}
+            onPress={() => accept(suggestion)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    width: '100%',
+    marginTop: theme.gap.tight,
+    paddingHorizontal: 12,
+    borderRadius: theme.corner.notice,
+    backgroundColor: theme.color.brandWash,
+  },
+});

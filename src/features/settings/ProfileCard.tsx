@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { FieldGrid } from '@/components/fields/FieldGrid';
+import { TypedField } from '@/components/fields/TypedField';
+import { useLargeText } from '@/components/useLayout';
+import { readField } from '@/lib/fields/fieldTypes';
+import { useWorkspace } from '@/shell/workspaceContext';
+import type { IssuerProfile } from '@/types/document';
+
+import type { ProfileField } from './profileFields';
+
+type Props = {
+  fields: ProfileField[];
+  profile: IssuerProfile;
+  onChange(change: Partial<IssuerProfile>): void;
+};
+
+export function ProfileCard({ fields, profile, onChange }: Props) {
+  const { now } = useWorkspace();
+  const largeText = useLargeText();
+  const inputs = useRef<(TextInput | null)[]>([]);
+
+  return (
+    <Card>
+      <FieldGrid>
+        {fields.map((field, index) => {
+          const value = profile[field.key];
+          const { text, problem } = readField(field, value, now());
+          const last = index === fields.length - 1;
+          return (
+            <TypedField
+              key={field.key}
+              ref={(input) => {
+                inputs.current[index] = input;
+              }}
+              field={field}
+              half={field.half && !largeText}
+              value={value}
+              problem={problem}
+              last={last}
+              onChange={(typed) => onChange({ [field.key]: typed })}
+              onBlur={() => text !== value && onChange({ [field.key]: text })}
+              onNext={() => (last ? Keyboard.dismiss() : inputs.current[index + 1]?.focus())}
+            />
+          );
+        })}
+      </FieldGrid>
+    </Card>
+  );
+}

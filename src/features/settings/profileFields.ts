@@ -1,0 +1,22 @@
+import { plainField } from '@/lib/fields/plainField';
+import type { FieldDef, ProfileKey } from '@/types/template';
+
+export type ProfileField = FieldDef & { key: Exclude<ProfileKey, 'sealImagePath'> };
+
+export const COMPANY_FIELDS: ProfileField[] = [
+  plainField({ key: 'companyName', label: '상호', placeholder: '가나상사', half: true }),
+  plainField({ key: 'representative', label: '대표자', placeholder: '홍길동', half: true }),
+  plainField({ key: 'bizNo', label: '사업자등록번호', type: 'bizNo' }),
+  plainField({ key: 'address', label: '주소', placeholder: '서울특별시 가나구 다라로 12' }),
+  plainField({ key: 'businessType', label: '업태', placeholder: '도소매', half: true }),
+  plainField({ key: 'businessItem', label: '종목', placeholder: '사무용품', half: true }),
+  plainField({ key: 'phone', label: '전화', type: 'phone', half: true }),
+  plainField({ key: 'fax', label: '팩스', type: 'phone', half: true }),
+  plainField({ key: 'email', label: '이메일', type: 'email' }),
+];
+
+export const ACCOUNT_FIELDS: ProfileField[] = [
+  plainField({ key: 'bankName', label: '은행', placeholder: '가나은행', half: true }),
+  plainField({ key: 'accountHolder', label: '예금주', placeholder: '가나상사', half: true }),
+  plainField({ key: 'accountNumber', label: '계좌번호', placeholder: '000-1234-567890' }),
+];

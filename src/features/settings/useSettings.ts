@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { createAutosave } from '@/lib/workspace/autosave';
+import type { Workspace } from '@/lib/workspace/createWorkspace';
+import { confirmLoss } from '@/shell/confirm';
+import { reportFailure, reportUnsaved, showToast } from '@/shell/toast';
+import { useSaveOnLeaving } from '@/shell/useSaveOnLeaving';
+import { useWorkspace } from '@/shell/workspaceContext';
+import type { IssuerProfile } from '@/types/document';
+
+const FIRST_QUESTION = {
+  title: '모든 데이터를 삭제하시겠습니까?',
+  text: '작성한 서류, 즐겨찾기, 내 정보와 도장을 이 기기에서 모두 지웁니다. 이미 내보낸 PDF는 지우지 않습니다.',
+  yes: '계속',
+};
+const SECOND_QUESTION = {
+  title: '정말 삭제하시겠습니까?',
+  text: '삭제한 데이터는 되살릴 수 없습니다.',
+  yes: '모두 삭제',
+};
+
+function createSettings(workspace: Workspace) {
+  const store = createStore(() => workspace.profile());
+  const { touch, flush } = createAutosave(() =>
+    workspace.updateProfile(store.getState()).catch(reportUnsaved),
+  );
+
+  function change(changed: Partial<IssuerProfile>) {
+    store.setState(changed);
+    touch();
+  }
+
+  async function wipe() {
+    if (!(await confirmLoss(FIRST_QUESTION)) || !(await confirmLoss(SECOND_QUESTION))) return;
+    flush();
+    await workspace
+      .wipe()
+      .then(() => showToast('모든 데이터를 삭제했습니다.'), reportFailure('삭제하지 못했습니다.'));
+    store.setState(workspace.profile());
+  }
+
+  return { store, flush, change, wipe };
+}
+
+export function useSettings() {
+  const workspace = useWorkspace();
+  const [{ store, flush, change, wipe }] = useState(() => createSettings(workspace));
+  useSaveOnLeaving(flush);
+  return { profile: useStore(store), change, wipe };
+}

@@ -1,0 +1,22 @@
+// The web build's one lazy chunk. With more than one, Metro would move what they share into start-up.
+import { createWorkspace } from '@/lib/workspace/createWorkspace';
+import type { LateScreens } from '@/navigation/lateScreens';
+import { ports } from '@/platform/ports';
+import { DocumentsScreen } from '@/screens/DocumentsScreen';
+import { EditorScreen } from '@/screens/EditorScreen';
+import { PreviewScreen } from '@/screens/PreviewScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+
+const screens: LateScreens = {
+  Documents: DocumentsScreen,
+  Editor: EditorScreen,
+  Preview: PreviewScreen,
+  Settings: SettingsScreen,
+};
+
+export async function finishStartUp() {
+  const workspace = await createWorkspace(ports);
+  // No dialog of the last run can still be reading a file. What cannot be cleared now is at the next start.
+  void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
+  return { workspace, screens };
+}

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { linking } from '@/platform/linking';
+import { CatalogueScreen } from '@/screens/CatalogueScreen';
+import { dismissSheet } from '@/shell/sheet';
+import { theme } from '@/theme/theme';
+import type { StackRoutes, TabRoutes } from '@/types/routes';
+
+import { lateScreen } from './lateScreens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const Documents = lateScreen('Documents');
+const Editor = lateScreen('Editor');
+const Preview = lateScreen('Preview');
+const Settings = lateScreen('Settings');
+
+const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.color.page } };
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Catalogue" component={CatalogueScreen} />
+      <Tab.Screen name="Documents" component={Documents} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation() {
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onStateChange={dismissSheet}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Editor" component={Editor} />
+        <Stack.Screen name="Preview" component={Preview} />
+        <Stack.Screen name="Settings" component={Settings} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

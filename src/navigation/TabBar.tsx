@@ -1,0 +1,90 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { Bar } from '@/components/Bar';
+import { Copy } from '@/components/Copy';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Touch } from '@/components/Touch';
+import { useNewDocumentSheet } from '@/features/catalogue/useNewDocumentSheet';
+import { theme } from '@/theme/theme';
+
+const TABS = [
+  { route: 'Catalogue', label: '서식', icon: 'documents' },
+  { route: 'Documents', label: '내 서류', icon: 'folder-open' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const openSheet = useNewDocumentSheet(
+    (id) => navigation.navigate('Editor', { id }),
+    () => navigation.navigate('Catalogue'),
+  );
+  return (
+    <Bar role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, label, icon }, index) => {
+          const current = index === state.index;
+          const tone = current ? 'brand' : 'softInk';
+          return (
+            <Touch
+              key={route}
+              role="tab"
+              aria-label={label}
+              aria-selected={current}
+              style={[styles.tab, current && styles.current]}
+              onPress={() => navigation.navigate(route)}
+            >
+              <Icon name={current ? icon : `${icon}-outline`} tone={tone} />
+              <Copy look="caption" tone={tone}>
+                {label}
+              </Copy>
+            </Touch>
+          );
+        })}
+      </View>
+      <IconButton
+        icon="create-outline"
+        tone="onFill"
+        label="새 서류"
+        style={styles.raised}
+        onPress={openSheet}
+      />
+    </Bar>
+  );
+}
+
+const { raisedButton } = theme.size;
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderColor: theme.color.hairline,
+    backgroundColor: theme.color.card,
+  },
+  tabs: {
+    width: '100%',
+    maxWidth: theme.size.dialog,
+    flexDirection: 'row',
+    gap: raisedButton + 2 * theme.gap.wide,
+    paddingHorizontal: theme.gap.wide,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 62,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: theme.gap.tight,
+    borderTopWidth: 2,
+    borderColor: theme.color.card,
+  },
+  current: { borderColor: theme.color.brand },
+  raised: {
+    position: 'absolute',
+    top: -theme.gap.wide,
+    width: raisedButton,
+    height: raisedButton,
+    backgroundColor: theme.color.brand,
+    boxShadow: theme.lift.floating,
+  },
+});

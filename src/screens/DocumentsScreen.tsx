@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Caption } from '@/components/Caption';
+import { Page } from '@/components/Page';
+import { SearchBox } from '@/components/SearchBox';
+import { TabHeader } from '@/components/TabHeader';
+import { tabListProps } from '@/components/tabListProps';
+import { useLargeText, useWideScreen } from '@/components/useLayout';
+import { DocumentCard } from '@/features/documents/DocumentCard';
+import { NoDocuments } from '@/features/documents/NoDocuments';
+import { SelectedDocument } from '@/features/documents/SelectedDocument';
+import { useDocumentActions } from '@/features/documents/useDocumentActions';
+import { useDocumentList } from '@/features/documents/useDocumentList';
+import { theme } from '@/theme/theme';
+
+import { useStack } from './useStack';
+
+export function DocumentsScreen() {
+  const stack = useStack();
+  const [wide, largeText, visible] = [useWideScreen(), useLargeText(), useIsFocused()];
+  const { query, search, listing, reload, loadMore } = useDocumentList(visible);
+  const open = (id: string) => stack.navigate('Editor', { id });
+  const actions = useDocumentActions(open);
+  const [chosenId, setChosenId] = useState<string>();
+
+  const rows = listing?.rows ?? [];
+  const selected = wide ? (rows.find(({ id }) => id === chosenId) ?? rows[0]) : undefined;
+
+  return (
+    <Page>
+      <View style={styles.split}>
+        <View style={selected && !largeText ? styles.sidebar : styles.whole}>
+          <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')} />
+          <SearchBox
+            label="서류 검색"
+            placeholder="제목, 거래처, 품목으로 검색"
+            value={query}
+            onChange={search}
+          />
+          <FlatList
+            {...tabListProps}
+            style={styles.list}
+            data={rows}
+            initialNumToRender={6}
+            onEndReached={loadMore}
+            onEndReachedThreshold={2}
+            ListHeaderComponent={rows.length > 0 ? <Caption place="list">최근에 고친 순</Caption> : null}
+            ListEmptyComponent={
+              <NoDocuments
+                listing={listing}
+                onRetry={reload}
+                onClearSearch={() => search('')}
+                onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
+              />
+            }
+            renderItem={({ item }) => (
+              <DocumentCard
+                document={item}
+                selected={selected && item === selected}
+                actions={actions}
+                onPress={wide ? setChosenId : open}
+              />
+            )}
+          />
+        </View>
+        {selected && visible && (
+          <SelectedDocument
+            document={selected}
+            onOpen={open}
+            onPreview={(id) => stack.navigate('Preview', { id })}
+          />
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  whole: { flex: 1 },
+  sidebar: { width: 360 },
+  list: { marginTop: theme.gap.snug },
+});

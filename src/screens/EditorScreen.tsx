@@ -1,0 +1,73 @@
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Page } from '@/components/Page';
+import { StackHeader } from '@/components/StackHeader';
+import { EditorContext } from '@/features/editor/editorContext';
+import { EditorForm } from '@/features/editor/EditorForm';
+import { StatusStrip } from '@/features/editor/StatusStrip';
+import { useEditorSession } from '@/features/editor/useEditorSession';
+import type { FilledForm } from '@/lib/document/fillForm';
+import { DocumentGate } from '@/shell/DocumentGate';
+import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
+import type { StackRoutes } from '@/types/routes';
+
+import { useStack } from './useStack';
+
+// A field cannot take the focus while the preview is still sliding off it.
+const TRANSITION_MS = Platform.OS === 'web' ? 0 : 450;
+
+function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
+  const stack = useStack();
+  const { editor, handOver, goToField } = useEditorSession(opened);
+  const carryOver = useCarryOver((id) => stack.replace('Editor', { id }));
+  const { id } = opened.draft;
+
+  useEffect(() => stack.addListener('beforeRemove', handOver), [stack, handOver]);
+
+  useEffect(() => {
+    if (!field) return;
+    const timer = setTimeout(() => {
+      goToField(field);
+      stack.setParams({ field: undefined });
+    }, TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [stack, field, goToField]);
+
+  const afterSaving = (next: () => void) => () => {
+    handOver();
+    next();
+  };
+
+  return (
+    <EditorContext value={editor}>
+      <StackHeader title={opened.template.name} onBack={stack.goBack}>
+        <Button
+          kind="solid"
+          label="미리보기"
+          onPress={afterSaving(() => stack.navigate('Preview', { id }))}
+        />
+      </StackHeader>
+      <StatusStrip />
+      <EditorForm>
+        {opened.template.hasLineItems && (
+          <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
+        )}
+      </EditorForm>
+    </EditorContext>
+  );
+}
+
+export function EditorScreen() {
+  const stack = useStack();
+  const { id, field } = useRoute<RouteProp<StackRoutes, 'Editor'>>().params;
+  return (
+    <Page>
+      <DocumentGate key={id} id={id} header={<StackHeader title="서류" onBack={stack.goBack} />}>
+        {(form) => <OpenEditor opened={form} field={field} />}
+      </DocumentGate>
+    </Page>
+  );
+}

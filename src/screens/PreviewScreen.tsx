@@ -1,0 +1,66 @@
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Page } from '@/components/Page';
+import { StackHeader } from '@/components/StackHeader';
+import { ExportBar } from '@/features/preview/ExportBar';
+import { ExportWarnings } from '@/features/preview/ExportWarnings';
+import { OfferInPreview } from '@/features/preview/OfferInPreview';
+import type { FilledForm } from '@/lib/document/fillForm';
+import { exportWarnings } from '@/lib/document/problems';
+import { DocumentGate } from '@/shell/DocumentGate';
+import { PagesPane } from '@/shell/PagesPane';
+import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
+import type { StackRoutes } from '@/types/routes';
+
+import { useStack } from './useStack';
+
+function OpenPreview({ form }: { form: FilledForm }) {
+  const stack = useStack();
+  const [warnings, setWarnings] = useState(() => exportWarnings(form));
+  const carryOver = useCarryOver((id) => stack.popTo('Editor', { id }));
+  const { id } = form.draft;
+
+  if (warnings.length > 0) {
+    return (
+      <ExportWarnings
+        warnings={warnings}
+        onFix={(field) => stack.popTo('Editor', { id, field })}
+        onContinue={() => setWarnings([])}
+      />
+    );
+  }
+  return (
+    <>
+      <OfferInPreview form={form} />
+      <PagesPane form={form}>
+        {(pages) => (
+          <ExportBar form={form} pages={pages}>
+            {form.template.hasLineItems && (
+              <Button
+                kind="plain"
+                icon="arrow-redo-outline"
+                label={CARRY_OVER}
+                onPress={() => carryOver(id)}
+              />
+            )}
+          </ExportBar>
+        )}
+      </PagesPane>
+    </>
+  );
+}
+
+export function PreviewScreen() {
+  const stack = useStack();
+  const { id } = useRoute<RouteProp<StackRoutes, 'Preview'>>().params;
+  return (
+    <Page>
+      <StackHeader title="PDF 미리보기" onBack={stack.goBack} />
+      <DocumentGate key={id} id={id}>
+        {(form) => <OpenPreview form={form} />}
+      </DocumentGate>
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import { Button } from '@/components/Button';
+import { Caption } from '@/components/Caption';
+import { Card } from '@/components/Card';
+import { Column } from '@/components/Column';
+import { FieldGrid } from '@/components/fields/FieldGrid';
+import { VatModeField } from '@/components/fields/VatModeField';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { StackHeader } from '@/components/StackHeader';
+import { ProfileCard } from '@/features/settings/ProfileCard';
+import { ACCOUNT_FIELDS, COMPANY_FIELDS } from '@/features/settings/profileFields';
+import { StorageNotice } from '@/features/settings/StorageNotice';
+import { useSettings } from '@/features/settings/useSettings';
+import { PictureField } from '@/shell/PictureField';
+
+import { useStack } from './useStack';
+
+export function SettingsScreen() {
+  const stack = useStack();
+  const { profile, change, wipe } = useSettings();
+  return (
+    <Page>
+      <StackHeader title="설정" onBack={stack.goBack} />
+      <Column>
+        <Notice text="여기에 적은 내용은 자동으로 저장되고, 새로 만드는 서류에 미리 채워집니다. 이미 만든 서류는 바뀌지 않습니다." />
+        <Caption>내 정보</Caption>
+        <ProfileCard fields={COMPANY_FIELDS} profile={profile} onChange={change} />
+        <Caption>입금계좌</Caption>
+        <ProfileCard fields={ACCOUNT_FIELDS} profile={profile} onChange={change} />
+        <Caption>도장과 부가세</Caption>
+        <Card>
+          <FieldGrid>
+            <PictureField
+              label="도장"
+              name="도장"
+              kind="seal"
+              hint="흰 종이에 찍어 가까이에서 촬영한 사진이나 배경이 투명한 PNG를 고르십시오."
+              value={profile.sealImagePath ?? ''}
+              onChange={(sealImagePath) => change({ sealImagePath })}
+            />
+            <VatModeField
+              label="기본 부가세 방식"
+              value={profile.defaultVatMode}
+              onChoose={(defaultVatMode) => change({ defaultVatMode })}
+            />
+          </FieldGrid>
+        </Card>
+        <Caption>데이터 보관</Caption>
+        <StorageNotice />
+        <Button kind="danger" icon="trash-outline" label="모든 데이터 삭제" onPress={wipe} />
+      </Column>
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { StackRoutes } from '@/types/routes';
+
+export const useStack = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();

@@ -1,0 +1,42 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { Column } from '@/components/Column';
+import { EmptyState } from '@/components/EmptyState';
+import { Waiting } from '@/components/Waiting';
+import type { FilledForm } from '@/lib/document/fillForm';
+
+import { useLoaded } from './useLoaded';
+import { useWorkspace } from './workspaceContext';
+
+type Props = {
+  id: string;
+  /** Shown above the waiting and failure states. */ header?: ReactNode;
+  children(form: FilledForm): ReactNode;
+};
+
+/** Opens a document for its children, or says why it cannot. */
+export function DocumentGate({ id, header, children }: Props) {
+  const workspace = useWorkspace();
+  const { value: form, failed } = useLoaded(useCallback(() => workspace.open(id), [workspace, id]));
+  if (form) return children(form);
+  return (
+    <>
+      {header}
+      {form === undefined && !failed ? (
+        <Waiting />
+      ) : (
+        <Column>
+          <EmptyState
+            icon="alert-circle-outline"
+            title="서류를 열 수 없습니다"
+            text={
+              failed
+                ? '저장된 내용을 읽지 못했습니다. 다른 서류에는 영향이 없습니다.'
+                : '이미 삭제된 서류입니다.'
+            }
+          />
+        </Column>
+      )}
+    </>
+  );
+}

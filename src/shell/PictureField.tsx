@@ -1,0 +1,65 @@
+import { useCallback } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Copy } from '@/components/Copy';
+import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
+import { Wrap } from '@/components/Wrap';
+import { theme } from '@/theme/theme';
+import type { PictureKind } from '@/types/template';
+
+import { reportFailure } from './toast';
+import { useLoaded } from './useLoaded';
+import { useWorkspace } from './workspaceContext';
+
+type Props = FrameProps & {
+  name: string;
+  kind: PictureKind;
+  value: string;
+  onChange(value: string | null): void;
+};
+
+/** A seal or a photo from the system's picker. */
+export function PictureField({ name, kind, value, onChange, ...frame }: Props) {
+  const { images } = useWorkspace();
+  const { value: uri } = useLoaded(
+    useCallback(async () => (value ? images.read(value) : null), [images, value]),
+  );
+
+  const pick = () =>
+    images.pick(kind).then((picked) => picked && onChange(picked), reportFailure('사진을 넣지 못했습니다.'));
+
+  return (
+    <FieldFrame {...frame}>
+      <Wrap style={styles.line}>
+        {uri && (
+          <Image
+            accessibilityLabel={`${name} 이미지`}
+            source={{ uri }}
+            resizeMode="contain"
+            style={styles.picture}
+          />
+        )}
+        {value !== '' && uri === null && (
+          <Copy look="note" tone="caution">
+            이미지를 찾을 수 없습니다.
+          </Copy>
+        )}
+        <Button
+          icon="image-outline"
+          label={value ? '바꾸기' : '사진에서 고르기'}
+          aria-label={`${name} ${value ? '바꾸기' : '사진에서 고르기'}`}
+          onPress={pick}
+        />
+        {value !== '' && (
+          <Button kind="quiet" label="지우기" aria-label={`${name} 지우기`} onPress={() => onChange(null)} />
+        )}
+      </Wrap>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, gap: theme.gap.snug, paddingTop: theme.gap.tight, paddingBottom: theme.gap.snug },
+  picture: { width: 72, height: 72 },
+});

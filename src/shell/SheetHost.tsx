@@ -1,0 +1,74 @@
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Bar } from '@/components/Bar';
+import { Copy } from '@/components/Copy';
+import { IconButton } from '@/components/IconButton';
+import { useWideScreen } from '@/components/useLayout';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
+import { theme } from '@/theme/theme';
+
+import { dismissSheet, useSheet } from './sheet';
+
+/** A bottom sheet on a phone, a centred dialog on a wide screen. */
+export function SheetHost() {
+  const { sheet, visible } = useSheet();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useWideScreen();
+  if (!sheet) return null;
+
+  return (
+    <Modal
+      aria-label={sheet.title}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={dismissSheet}
+    >
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={dismissSheet} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
+        <View
+          key={sheet.id}
+          style={[styles.panel, wide && styles.widePanel, { marginTop: top + theme.gap.wide }]}
+        >
+          <Bar style={styles.heading}>
+            <Copy role="heading" aria-level={2} look="heading">
+              {sheet.title}
+            </Copy>
+            <IconButton icon="close" tone="softInk" label="닫기" onPress={dismissSheet} />
+          </Bar>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: theme.gap.wide + (wide ? 0 : bottom) }]}
+          >
+            {sheet.content}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: theme.color.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideStage: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: theme.corner.card,
+    borderTopRightRadius: theme.corner.card,
+    backgroundColor: theme.color.card,
+  },
+  widePanel: { width: theme.size.dialog, marginBottom: theme.gap.wide, borderRadius: theme.corner.card },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: theme.gap.snug,
+    paddingLeft: theme.gap.wide,
+  },
+  content: { gap: theme.gap.tight, paddingHorizontal: theme.gap.wide },
+});

@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Announced } from '@/components/Announced';
+import { Bar } from '@/components/Bar';
+import { Button } from '@/components/Button';
+import { theme } from '@/theme/theme';
+
+import { hideToast, useToast } from './toast';
+
+const BRIEF_MS = 2500;
+const MS_PER_CHARACTER = 60;
+const WITH_ACTION_MS = 8000;
+
+/** At the top, where the keyboard cannot hide it. Taps go through, except on its button. */
+export function ToastHost() {
+  const { toast } = useToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const duration = toast.action ? WITH_ACTION_MS : BRIEF_MS + toast.message.length * MS_PER_CHARACTER;
+    const timer = setTimeout(() => hideToast(toast), duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <Bar aria-live="polite" style={[styles.area, { top: top + theme.size.bar + theme.gap.snug }]}>
+      <View style={styles.toast}>
+        <View style={styles.message}>
+          <Announced text={message} look="control" tone="onFill" />
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            onPress={() => {
+              hideToast(toast);
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    left: theme.gap.side,
+    right: theme.gap.side,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: theme.gap.tight,
+    borderRadius: theme.corner.card,
+    backgroundColor: theme.color.ink,
+    boxShadow: theme.lift.floating,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    maxWidth: theme.size.dialog,
+    paddingHorizontal: theme.gap.snug,
+    paddingVertical: theme.gap.tight,
+    pointerEvents: 'none',
+  },
+});

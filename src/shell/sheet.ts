@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+type Sheet = { id: number; title: string; content: ReactNode; dismiss(): void };
+
+/** The last sheet stays in the store, so that it is still there to be drawn while it fades. */
+export const useSheet = create<{ sheet: Sheet | null; visible: boolean }>(() => ({
+  sheet: null,
+  visible: false,
+}));
+
+let sheetCount = 0;
+
+/** Shows the app's one dialog. Resolves with what the content answers, or undefined when it is dismissed. */
+export function ask<Answer>(title: string, render: (answer: (value?: Answer) => void) => ReactNode) {
+  Keyboard.dismiss();
+  return new Promise<Answer | undefined>((resolve) => {
+    const id = ++sheetCount;
+    function answer(value?: Answer) {
+      resolve(value);
+      // iOS drops a modal presented while another is leaving, so a follow-up question reuses this one.
+      setTimeout(() => id === sheetCount && useSheet.setState({ visible: false }));
+    }
+    dismissSheet();
+    useSheet.setState({
+      sheet: { id, title, content: render(answer), dismiss: () => answer() },
+      visible: true,
+    });
+  });
+}
+
+export function dismissSheet() {
+  const { sheet, visible } = useSheet.getState();
+  if (visible) sheet?.dismiss();
+}

@@ -1,0 +1,37 @@
+import { Copy } from '@/components/Copy';
+import { MenuRow } from '@/components/MenuRow';
+
+import { ask } from './sheet';
+import { reportFailure } from './toast';
+import { useOneAtATime } from './useOneAtATime';
+import { useWorkspace } from './workspaceContext';
+
+export const CARRY_OVER = '다른 서식으로 이어 쓰기';
+
+/** Asks which form to go on in, and makes the new draft. */
+export function useCarryOver(onCreated: (id: string) => void) {
+  const workspace = useWorkspace();
+  const once = useOneAtATime();
+
+  async function carry(id: string) {
+    const targets = await workspace.carryOverTargets(id);
+    const templateId = await ask<string>(CARRY_OVER, (answer) => (
+      <>
+        <Copy look="note" tone="softInk">
+          거래처와 품목, 합계금액을 그대로 옮겨 새 서류를 만듭니다.
+        </Copy>
+        {targets.map((form) => (
+          <MenuRow
+            key={form.id}
+            label={form.name}
+            detail={form.description}
+            onPress={() => answer(form.id)}
+          />
+        ))}
+      </>
+    ));
+    if (templateId) onCreated(await workspace.carryOver(id, templateId));
+  }
+
+  return (id: string) => once(() => carry(id).catch(reportFailure('이어 쓰지 못했습니다.')));
+}
