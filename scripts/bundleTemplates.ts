@@ -1,5 +1,5 @@
 // Checks every form and writes what the app imports, so that adding a form needs no code.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -33,6 +33,11 @@ function writeModule(name: string, data: unknown) {
 mkdirSync(path.join(templatesFolder, 'generated'), { recursive: true });
 writeModule('summaries', summaries);
 writeModule('forms', Object.fromEntries(forms.map((form) => [form.id, JSON.stringify(form)])));
+// Print views are given neither the app's fonts nor its files, so the serif travels inside the page.
+const serif = readFileSync(
+  require.resolve('@fontsource/nanum-myeongjo/files/nanum-myeongjo-korean-700-normal.woff2'),
+);
+writeModule('serifFont', `data:font/woff2;base64,${serif.toString('base64')}`);
 writeFileSync(
   path.join(templatesFolder, 'form.schema.json'),
   `${JSON.stringify(z.toJSONSchema(templateSourceSchema, { io: 'input', reused: 'ref' }), null, 2)}\n`,

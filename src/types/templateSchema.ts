@@ -88,6 +88,27 @@ const derivation = z.discriminatedUnion('op', [
   operation('lookup', { of: reference, table: z.record(z.string(), z.string()) }),
 ]);
 
+const cellShape = {
+  weight: z.number().positive().optional().describe("The column's share of the table's width"),
+  lines: z
+    .int()
+    .min(1)
+    .max(30)
+    .optional()
+    .describe('Lines of room in the cell or box, where the page has it'),
+  align: z.enum(['left', 'center', 'right']).optional(),
+  mark: z.string().optional().describe('Where to sign or stamp, at the end of the cell: (인)'),
+};
+
+/** A cell that is only on paper: blank for the pen, or holding a sentence. */
+const paperCell = z.strictObject({
+  label: sentence,
+  text: sentence.optional(),
+  half: z.boolean().optional(),
+  printed: z.enum(['always', 'whenFilled']).optional(),
+  ...cellShape,
+});
+
 const field = z.strictObject({
   key,
   label: z.string().min(1),
@@ -124,7 +145,8 @@ const field = z.strictObject({
   half: z.boolean().optional().describe('Shares a line with its neighbour, in the editor and in a grid'),
 
   sum: z.boolean().optional().describe("The table's last row adds this column up"),
-  weight: z.number().positive().optional().describe("The column's share of the table's width"),
+  sumAs: sentence.optional().describe("What the table's last row holds in this column instead of a sum"),
+  ...cellShape,
   printLabel: sentence.optional().describe('The label on paper, where it differs from the editor'),
   printAs: sentence.optional().describe('What the cell holds instead of the bare value'),
   printed: z
@@ -138,7 +160,9 @@ const sectionShape = {
   print: z.enum([
     'grid',
     'party',
+    'list',
     'prose',
+    'text',
     'table',
     'items',
     'clauses',
@@ -163,6 +187,42 @@ const sectionShape = {
     })
     .optional(),
   heading: sentence.optional().describe('Printed above the section'),
+  text: sentence.optional().describe('A paragraph under the heading; in a statement, the closing sentence'),
+  align: cellShape.align.describe('Of that paragraph'),
+  band: z
+    .strictObject({ label: sentence, of: reference })
+    .optional()
+    .describe('A headline amount in words and digits, above the cells'),
+  note: sentence.optional().describe('Small type under the section'),
+  printed: z.enum(['always', 'whenFilled']).optional(),
+  printWhen: sentence.optional().describe('Printed only when a value in this sentence is filled'),
+  paperRows: z
+    .array(z.array(z.union([key, paperCell])).min(1))
+    .optional()
+    .describe("A grid's rows on paper, where they differ from the editor's order; any field of the form"),
+  pen: z.array(paperCell).optional().describe('Columns, cells or boxes after the fields, only on paper'),
+  portrait: key.optional().describe('An image field printed 30 × 40 mm at the left of the grid'),
+  numbered: z.boolean().optional().describe('Numbers the rows of a repeating section'),
+  endMark: z.boolean().optional().describe('Writes 이하 여백 under the last row of a table'),
+  sumLabel: sentence.optional().describe('합계 by default'),
+  rowAs: sentence
+    .optional()
+    .describe('One row as a phrase, in clauses and wherever a sentence names the rows'),
+  clauses: z
+    .array(z.strictObject({ title: z.string().optional(), text: sentence }))
+    .optional()
+    .describe('With a title, 제1조 (목적); without, 1.'),
+  signers: z
+    .array(
+      z.strictObject({
+        role: sentence.optional(),
+        name: sentence.optional(),
+        label: z.string().optional().describe("Of the name's line among a party's details; 성명 by default"),
+        mark: z.string().optional().describe('(인) by default'),
+      }),
+    )
+    .optional(),
+  to: sentence.optional().describe("A statement's addressee, at the bottom left"),
 };
 
 const section = z.strictObject({ ...sectionShape, fields: z.array(field) });
@@ -189,12 +249,13 @@ const templateShape = {
   hasLineItems: z.boolean().default(false),
   vatMode: vatMode.default('none'),
   disclaimer: z.enum(['taxInvoice', 'issuance']).nullable().default(null),
-  layoutId: z.enum(['standard', 'trade']).default('standard'),
+  layoutId: z.enum(['standard', 'trade', 'certificate', 'ceremonial']).default('standard'),
   version: z.int().positive().default(1),
   order: z.int().describe("The form's place in its category"),
   featured: z.int().optional().describe('Its place among the forms that head the catalogue'),
   landscape: z.boolean().optional(),
   paperTitle: sentence.optional().describe("The printed title; the form's name by default"),
+  subtitle: sentence.optional().describe('A line under the printed title'),
 };
 
 export const templateSourceSchema = z.strictObject({

@@ -1,0 +1,91 @@
+import { locate } from '@/lib/document/places';
+import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { markup } from '@/lib/page/markup';
+import { type Paper, SEAL_SIZES } from '@/lib/page/paper';
+import { signingDateOf } from '@/lib/page/sections/closing';
+import { entriesOf } from '@/lib/page/sections/entries';
+import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
+import { alignedList } from '@/lib/page/sections/list';
+import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
+import { paginate, printableAreaOf, type Sheet, sheetSizeOf } from '@/lib/page/sheets';
+import { sayIfFilled } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+import { ornamentalFrame } from './ornament';
+
+// Clear of the frame's corners.
+const INSET = { side: 56, top: 62, bottom: 84 };
+const SCALES = [1, 0.92, 0.84, 0.76, 0.68, 0.6, 0.52, 0.45, 0.38];
+
+type Scale = (size: number) => number;
+
+/** The prize at the left, and who receives it at the right, the last line largest. */
+function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
+  const prize = sayIfFilled(paper.form, section.heading);
+  const lines = entriesOf(paper, { section }).map(({ text: line }, at, all) => {
+    const isName = at === all.length - 1;
+    const [size, spacing] = isName ? [scaled(32), line.length <= 4 ? 0.4 : 0] : [scaled(21), 0];
+    return text(line, paper.width, {
+      size,
+      spacing,
+      align: 'right',
+      fit: { lines: 1, smallest: scaled(14) },
+    });
+  });
+  return stack([prize ? text(prize, paper.width, { size: scaled(27), padY: 4 }) : undefined, ...lines]);
+}
+
+function printPart(paper: Paper, section: Section, scaled: Scale): Block[] {
+  if (section.print === 'party') return [printRecipient(paper, section, scaled)];
+  const entries = entriesOf(paper, { section });
+  if (section.print === 'list')
+    return [alignedList(entries, paper.width, { size: scaled(20), padY: scaled(4) })];
+  if (section.print !== 'text') return [];
+  return entries.map(({ text: citation }) => {
+    // Line breaks typed to fill a page would otherwise push the certificate on to a second.
+    const content = scaled(100) < 60 ? citation.replace(/\s*\n\s*/g, ' ') : citation;
+    return text(content, paper.width, {
+      size: scaled(27),
+      leading: 1.95,
+      align: 'center',
+      minHeight: scaled(100),
+    });
+  });
+}
+
+function arrange(paper: Paper, height: number, scale: number): Block {
+  const scaled: Scale = (size) => Math.round(size * scale);
+  const { width } = paper;
+  const parts = paper.form.template.sections.flatMap((section) => printPart(paper, section, scaled));
+  const blocks = [
+    stack([
+      text(numberOf(paper), width, { size: Math.max(10, scaled(16)), padX: 14 }),
+      below(scaled(36), titleBlock(titleOf(paper), width, Math.max(44, scaled(68)))),
+    ]),
+    ...parts,
+    stack([
+      text(signingDateOf(paper), width, { size: Math.max(12, scaled(23)), align: 'center' }),
+      ...signersOf(paper, SEAL_SIZES.large).map((signer) =>
+        below(scaled(44), printIssuerName(signer, width, Math.max(16, scaled(32)))),
+      ),
+    ]),
+  ];
+  const gap = Math.floor((height - stack(blocks).height) / (blocks.length - 1));
+  return stack(blocks.map((block) => below(Math.max(scaled(26), gap), block)));
+}
+
+/** One framed sheet in serif type, which shrinks before it would take a second. */
+export function ceremonialLayout(blankPaper: Paper): Sheet[] {
+  const { form } = blankPaper;
+  const paper = { ...blankPaper, width: blankPaper.width - 2 * INSET.side };
+  const height = printableAreaOf(form.template).height - INSET.top - INSET.bottom;
+  const scale = SCALES.find((tried) => arrange(paper, height, tried).height <= height) ?? Math.min(...SCALES);
+  const isFramed = !locate(form.template, 'showFrame') || form.read('showFrame').text !== '';
+  return paginate(arrange(paper, height, scale), height).map(({ body }) => ({
+    body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
+    ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : markup``,
+  }));
+}

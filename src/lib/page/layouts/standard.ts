@@ -1,0 +1,23 @@
+import { blank } from '@/lib/page/blocks/block';
+import { stack } from '@/lib/page/blocks/stack';
+import { type Paper, roomy } from '@/lib/page/paper';
+import { printClosing } from '@/lib/page/sections/closing';
+import { printHead } from '@/lib/page/sections/head';
+import { printSections } from '@/lib/page/sections/printSections';
+import { flow, type Sheet } from '@/lib/page/sheets';
+
+/** The title, the sections in order, and the closing. */
+export const standardLayout = (blankPaper: Paper): Sheet[] =>
+  flow(blankPaper, (paper) =>
+    stack([printHead(paper), ...printSections(paper, paper.form.template.sections), printClosing(paper)]),
+  );
+
+/** The same with more ceremony: a larger title, and the issuer centred under a large seal. */
+export const certificateLayout = (blankPaper: Paper): Sheet[] =>
+  flow(blankPaper, (paper) =>
+    stack([
+      stack([printHead(paper, 36, roomy(paper, 8, 30)), blank(0, roomy(paper, 0, 20))]),
+      ...printSections(paper, paper.form.template.sections),
+      printClosing(paper, true),
+    ]),
+  );

@@ -1,0 +1,53 @@
+import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import type { Paper } from '@/lib/page/paper';
+import { printAddressee } from '@/lib/page/sections/addressee';
+import { printClosing } from '@/lib/page/sections/closing';
+import { entriesOf } from '@/lib/page/sections/entries';
+import { printParties } from '@/lib/page/sections/grid';
+import { printHead } from '@/lib/page/sections/head';
+import { alignedList } from '@/lib/page/sections/list';
+import { printSections } from '@/lib/page/sections/printSections';
+import { flow, type Sheet } from '@/lib/page/sheets';
+import { say } from '@/lib/page/wording/sentence';
+import type { Meaning, Section } from '@/types/template';
+
+const PARTY_WIDTH = 384;
+const GUTTER = 20;
+const HEADLINES: (Meaning | undefined)[] = ['documentDate', 'partner.name', 'partner.honorific'];
+
+/** The date, the addressee, the section's other lines, and its sentence level with the foot of the box. */
+function printOpening(paper: Paper, section: Section, height: number): Block {
+  const { form, width } = paper;
+  const date = section.fields.find(({ meaning }) => meaning === 'documentDate');
+  const lines = entriesOf(paper, { section }).filter(({ field }) => !HEADLINES.includes(field?.meaning));
+  const top = stack([
+    date &&
+      text(`${date.printLabel ?? date.label} : ${say(form, `{${date.key}:long}`)}`, width, { size: 13 }),
+    below(10, printAddressee(paper, width, 18)),
+    below(6, alignedList(lines, width, { size: 12.5, padY: 1 })),
+  ]);
+  const sentence = text(say(form, section.text), width, { size: 14 });
+  return stack([top, below(Math.max(8, height - top.height - sentence.height), sentence)]);
+}
+
+/** The first section addresses the customer, beside the first party's box; the rest follow in order. */
+export const tradeLayout = (blankPaper: Paper): Sheet[] =>
+  flow(blankPaper, (paper) => {
+    const [opening, ...sections] = paper.form.template.sections;
+    const issuer = sections.filter(({ print }) => print === 'party').slice(0, 1);
+    const box = printParties({ ...paper, width: PARTY_WIDTH }, issuer);
+    const left =
+      opening && printOpening({ ...paper, width: paper.width - PARTY_WIDTH - GUTTER }, opening, box.height);
+    return stack([
+      printHead(paper, 32, 0),
+      below(12, tied(row([left ?? blank(0), blank(GUTTER), box]))),
+      ...printSections(
+        paper,
+        sections.filter((section) => !issuer.includes(section)),
+      ),
+      printClosing(paper),
+    ]);
+  });

@@ -1,0 +1,33 @@
+import type { FilledForm } from '@/lib/document/fillForm';
+import type { Section } from '@/types/template';
+
+import type { Seal } from './blocks/text';
+
+/** What every part of a page is laid out against. */
+export type Paper = {
+  form: FilledForm;
+  images: Record<string, string>;
+  width: number;
+  /** From 0 to 1: how much of the blank rows and breathing space that it would like the page can afford. */
+  spare: number;
+  /** Small type and low rows, for a copy that shares its sheet with another. */
+  compact?: boolean;
+};
+
+export const roomy = ({ spare }: Paper, tight: number, loose: number) =>
+  Math.round(tight + (loose - tight) * spare);
+
+export function imageNamed({ images }: Paper, name: string): string | undefined {
+  const uri = Object.hasOwn(images, name) ? images[name] : undefined;
+  return uri?.startsWith('data:image/') ? uri : undefined;
+}
+
+/** 17 mm on working papers, 27 mm on certificates and letters. */
+export const SEAL_SIZES = { plain: 64, large: 102 };
+
+/** Only the section that holds the seal is ever stamped, which keeps it off the other party's line. */
+export function sealOf(paper: Paper, section: Section, size: number, characters: number): Seal | undefined {
+  const field = section.fields.find(({ picture }) => picture === 'seal');
+  const uri = field && paper.form.read('showSeal').text && imageNamed(paper, paper.form.read(field.key).text);
+  return uri ? { uri, size, characters } : undefined;
+}

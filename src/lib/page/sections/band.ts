@@ -1,0 +1,48 @@
+import type { Block } from '@/lib/page/blocks/block';
+import { ruledRow } from '@/lib/page/blocks/row';
+import { framed } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+import { say, sayIfFilled } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+import { labelWidthOf } from './grid';
+
+/** The headline figure holds its VAT in either mode, so it never says 별도. */
+function vatRemark({ form }: Paper): string {
+  if (form.template.vatMode === 'none') return '';
+  return form.draft.vatMode === 'none' ? '(부가세 없음)' : '(부가세 포함)';
+}
+
+/** How the unit prices treat VAT, said beside the table. */
+export function priceRemark({ form }: Paper): string {
+  return { none: '', separate: '단가는 부가세 별도', included: '단가는 부가세 포함' }[form.draft.vatMode];
+}
+
+/** A headline amount in words and digits. */
+export function printBand(paper: Paper, { label, of }: NonNullable<Section['band']>): Block {
+  const { form, compact } = paper;
+  const name = [say(form, label), vatRemark(paper)].join(compact ? ' ' : '\n').trim();
+  const labelWidth = compact ? 150 : labelWidthOf(paper);
+  const minHeight = compact ? 28 : roomy(paper, 42, 48);
+  return framed([
+    ruledRow([
+      text(name, labelWidth, {
+        size: compact ? 11 : 13,
+        leading: 1.3,
+        padY: 4,
+        align: 'center',
+        look: 'cell label bold',
+      }),
+      text(sayIfFilled(form, `{${of}:words}`), paper.width - labelWidth, {
+        size: compact ? 14 : 18,
+        minHeight,
+        padX: 12,
+        padY: 3,
+        align: 'center',
+        look: 'cell bold',
+        fit: { lines: 1, smallest: 12 },
+      }),
+    ]),
+  ]);
+}

@@ -1,0 +1,79 @@
+import type { Block } from '@/lib/page/blocks/block';
+import { picture } from '@/lib/page/blocks/picture';
+import { ruledRow } from '@/lib/page/blocks/row';
+import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+
+import type { Entry } from './entries';
+
+const PROSE_LEADING = 1.65;
+const PICTURE_LINES = 10;
+export const SMALLEST_SIZE = 9;
+
+/** The cells of a grid across the page. */
+export const gridStyle = (paper: Paper): TextStyle =>
+  paper.compact
+    ? { size: 11, leading: 1.3, padX: 5, padY: 3, minHeight: 22 }
+    : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: roomy(paper, 30, 38) };
+
+/** Two- and three-syllable labels are spread to the width of a longer one, as on printed forms. */
+export const spreadTo = (label: string, ems: number): number =>
+  /^[가-힣]{2,}$/.test(label) && label.length < ems ? (ems - label.length) / (label.length - 1) : 0;
+
+export function labelCell(label: string, width: number, style: TextStyle, spread = 4): Block {
+  const { size = BODY_SIZE, padY, minHeight } = style;
+  const cell = text(label, width, {
+    size,
+    padY,
+    minHeight,
+    padX: 3,
+    leading: 1.3,
+    align: 'center',
+    look: 'cell label',
+    spacing: spreadTo(label, Math.min(spread, Math.floor((width - 12) / size))),
+    fit: { lines: label.includes(' ') || label.includes('\n') ? 2 : 1, smallest: size - 2.5 },
+  });
+  return { ...cell, repeats: true };
+}
+
+/** A label written downwards, beside several rows. */
+export function sideLabel(label: string, width: number, size: number): Block {
+  const letters = [...label.replace(/\s/g, '')].join('\n');
+  const leading = label.length > 3 ? 1.25 : 1.7;
+  return { ...text(letters, width, { size, leading, align: 'center', look: 'cell label' }), repeats: true };
+}
+
+/** An entry's value, with the room that it asks for and its place to sign. */
+export function valueCell(
+  paper: Paper,
+  entry: Entry,
+  width: number,
+  style: TextStyle,
+  usualLines = 3,
+): Block {
+  const { size = BODY_SIZE, padY = 0 } = style;
+  const isProse = entry.field?.type === 'multiline';
+  const isPicture = entry.field?.type === 'image';
+  const lines = entry.lines ?? (isPicture ? PICTURE_LINES : isProse ? usualLines : 1);
+  const heightOf = (count: number) => Math.round(count * size * PROSE_LEADING) + 2 * padY;
+  if (entry.image) return picture(entry.image, entry.label, width, heightOf(lines));
+
+  const room = lines > 1 ? roomy(paper, heightOf(Math.ceil(lines / 3)), heightOf(lines)) : 0;
+  const cellStyle: TextStyle = {
+    ...style,
+    ...(isProse &&
+      !paper.compact && { leading: PROSE_LEADING, padY: padY + 2, top: lines > 3, fit: undefined }),
+    minHeight: Math.max(style.minHeight ?? 0, room),
+    hanging: isProse,
+    align: entry.align ?? style.align,
+    look: `cell ${style.look ?? ''}`,
+  };
+  if (!entry.mark) return text(entry.text, width, cellStyle);
+
+  const markStyle = { size: size - 1.5, padX: 3, look: 'cell muted', seal: entry.seal };
+  const markWidth = Math.min(widthFor(entry.mark, markStyle), Math.floor(width * 0.6));
+  return ruledRow([
+    text(entry.text, width - markWidth, { ...cellStyle, look: `${cellStyle.look} open` }),
+    text(entry.mark, markWidth, markStyle),
+  ]);
+}

@@ -1,0 +1,40 @@
+import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { say } from '@/lib/page/wording/sentence';
+
+import { hasOwnCell } from './entries';
+import { printIssuer, printSigners, signersOf } from './signers';
+
+const TALLEST_UNBROKEN_CLOSING = 520;
+
+const statementOf = ({ form }: Paper) => form.template.sections.find(({ print }) => print === 'statement');
+
+/** 2026년 10월 14일, or room to write it. */
+export function signingDateOf(paper: Paper): string {
+  const date = statementOf(paper)?.fields.find((field) => field.type === 'date' && hasOwnCell(field));
+  return date ? say(paper.form, `{${date.key}:long}`) : '';
+}
+
+/** The sentence, the date, who signs and to whom: kept together, and never alone on a sheet. */
+export function printClosing(paper: Paper, formal = false): Block | undefined {
+  const { form, width } = paper;
+  const statement = statementOf(paper);
+  const [sentence, date, to] = [say(form, statement?.text), signingDateOf(paper), say(form, statement?.to)];
+  const signers = signersOf(paper, formal ? SEAL_SIZES.large : SEAL_SIZES.plain);
+  const [issuer] = signers;
+  const size = formal ? 17 : 14.5;
+  const gap = roomy(paper, 12, formal ? 44 : 28);
+  const align = statement?.align ?? 'center';
+
+  const parts = [
+    sentence ? text(sentence, width, { size, leading: 1.7, align }) : undefined,
+    date ? text(date, width, { size, align: 'center' }) : undefined,
+    issuer && (formal && signers.length === 1 ? printIssuer(paper, issuer) : printSigners(paper, signers)),
+    to ? text(to, width, { size: 19, look: 'bold' }) : undefined,
+  ].flatMap((part) => (part ? below(gap, part) : []));
+  if (parts.length === 0) return undefined;
+  const closing = keptWhole(stack(parts, { look: 'closing' }), TALLEST_UNBROKEN_CLOSING);
+  return below(roomy(paper, 20, formal ? 60 : 40), tied(closing));
+}

@@ -1,0 +1,82 @@
+import { locate } from '@/lib/document/places';
+import type { Seal } from '@/lib/page/blocks/text';
+import { imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
+import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
+import type { FieldDef, Section } from '@/types/template';
+
+type PaperCell = NonNullable<Section['pen']>[number];
+
+/** A label and what is printed against it, whether in a grid, a list or a box. */
+export type Entry = Omit<PaperCell, 'text' | 'printed'> & {
+  text: string;
+  field?: FieldDef;
+  image?: string;
+  seal?: Seal;
+};
+
+/** Stands for a row of a repeating section that has none, so that an empty form can be filled by pen. */
+const NO_ROW = -1;
+
+export const hasOwnCell = ({ printed, picture }: FieldDef) => printed !== 'elsewhere' && picture !== 'seal';
+
+export const labelOf = ({ form }: Paper, field: FieldDef, scope?: Scope) =>
+  field.printLabel === undefined ? field.label : say(form, field.printLabel, scope);
+
+/** Once for a single section; once per used row, or per blank one, for a repeating section. */
+export function scopesOf({ form }: Paper, section: Section): Scope[] {
+  if (!section.repeat) return [{ section }];
+  const used = form.usedRows(section);
+  const rows = used.length > 0 ? used : Array.from({ length: section.repeat.ruledRows || 1 }, () => NO_ROW);
+  return rows.map((row) => ({ section, row }));
+}
+
+function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefined {
+  const { form } = paper;
+  const { key, type, printAs, half, lines, align, mark, weight } = field;
+  const typed = form.lookUp(key, scope)[0]?.text ?? '';
+  const label = labelOf(paper, field, scope);
+  const optional = field.printed === 'whenFilled';
+  if (type === 'image') {
+    const image = imageNamed(paper, typed);
+    return optional && !image ? undefined : { label, text: '', half, lines, field, image };
+  }
+  const boxes = type === 'checkbox' || (type === 'choice' && typed === '');
+  const text = sayIfFilled(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
+  if (optional && (printAs ? text : typed) === '') return undefined;
+  const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.plain, mark.length) : undefined;
+  const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
+  return { label: ownLabel ? '' : label, text, half, lines, align, mark, weight, field, seal };
+}
+
+function paperEntry({ form }: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
+  const text = sayIfFilled(form, cell.text, scope);
+  if (cell.printed === 'whenFilled' && text === '') return undefined;
+  return { ...cell, label: say(form, cell.label, scope), text };
+}
+
+function inPairs(entries: Entry[]): Entry[][] {
+  const rows: Entry[][] = [];
+  for (const entry of entries) {
+    const last = rows.at(-1);
+    if (entry.half && last?.length === 1 && last[0]?.half) last.push(entry);
+    else rows.push([entry]);
+  }
+  return rows;
+}
+
+/** A section's entries in their rows on paper, without the optional ones that are empty. */
+export function entryRowsOf(paper: Paper, scope: Scope): Entry[][] {
+  const { fields, paperRows, pen = [], portrait } = scope.section;
+  const entriesOf = (cells: (string | PaperCell)[]) =>
+    cells.flatMap((cell) => {
+      if (typeof cell !== 'string') return paperEntry(paper, cell, scope) ?? [];
+      const field = fields.find(({ key }) => key === cell) ?? locate(paper.form.template, cell)?.field;
+      return (field && fieldEntry(paper, field, scope)) ?? [];
+    });
+  if (paperRows)
+    return [...paperRows.map(entriesOf), ...inPairs(entriesOf(pen))].filter((row) => row.length > 0);
+  const keys = fields.filter((field) => hasOwnCell(field) && field.key !== portrait).map(({ key }) => key);
+  return inPairs(entriesOf([...keys, ...pen]));
+}
+
+export const entriesOf = (paper: Paper, scope: Scope): Entry[] => entryRowsOf(paper, scope).flat();

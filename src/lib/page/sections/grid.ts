@@ -1,0 +1,87 @@
+import { below, type Block, shareOut } from '@/lib/page/blocks/block';
+import { picture } from '@/lib/page/blocks/picture';
+import { ruledRow } from '@/lib/page/blocks/row';
+import { framed, stack } from '@/lib/page/blocks/stack';
+import type { TextStyle } from '@/lib/page/blocks/text';
+import { imageNamed, type Paper, roomy } from '@/lib/page/paper';
+import { say } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+import { gridStyle, labelCell, sideLabel, SMALLEST_SIZE, valueCell } from './cells';
+import { type Entry, entryRowsOf, scopesOf } from './entries';
+
+// 30 × 40 mm inside the cell's padding.
+const PORTRAIT = { width: 120, height: 158 };
+const NARROW = 420;
+
+export const labelWidthOf = (paper: Paper) => (paper.compact ? 68 : 108);
+
+/** Label, value, label, value. `labelWidths` are the first label's and the others'. */
+export function gridRow(
+  paper: Paper,
+  entries: Entry[],
+  style: TextStyle,
+  labelWidths: [number, number],
+): Block {
+  const [first, others] = labelWidths;
+  const labels = entries.map((_, at) =>
+    entries.length > 2 && at > 0 ? Math.min(others, 80) : at ? others : first,
+  );
+  const values = shareOut(
+    paper.width - labels.reduce((sum, width) => sum + width),
+    entries.map(({ weight }) => weight ?? 1),
+  );
+  return ruledRow(
+    entries.flatMap((entry, at) => {
+      const [labelWidth = 0, valueWidth = 0] = [labels[at], values[at]];
+      if (entry.label === '') return valueCell(paper, entry, labelWidth + valueWidth, style);
+      return [labelCell(entry.label, labelWidth, style), valueCell(paper, entry, valueWidth, style)];
+    }),
+  );
+}
+
+export const gridRows = (paper: Paper, rows: Entry[][], labelWidth = labelWidthOf(paper)): Block[] =>
+  rows.map((entries) => gridRow(paper, entries, gridStyle(paper), [labelWidth, labelWidth]));
+
+export function printGrid(paper: Paper, section: Section): Block | undefined {
+  const photo = section.portrait && imageNamed(paper, paper.form.read(section.portrait).text);
+  const grids = scopesOf(paper, section).flatMap((scope) => {
+    const rows = entryRowsOf(paper, scope);
+    if (rows.length === 0) return [];
+    if (!photo) return below(10, framed(gridRows(paper, rows)));
+    const beside = gridRows({ ...paper, width: paper.width - PORTRAIT.width }, rows, 84);
+    const portrait = picture(photo, '사진', PORTRAIT.width, PORTRAIT.height);
+    return framed([ruledRow([portrait, stack(beside, { stretches: true })])]);
+  });
+  return grids.length > 0 ? stack(grids) : undefined;
+}
+
+/** A party's details behind its name written downwards, as the 공급자 box is. */
+export function partyRow(paper: Paper, section: Section): Block {
+  const narrow = paper.width < NARROW;
+  const sideWidth = paper.compact ? 20 : narrow ? 26 : 32;
+  const base = gridStyle(paper);
+  const small = paper.compact
+    ? base
+    : { size: 12, leading: 1.3, padX: 6, padY: 3, minHeight: roomy(paper, 28, 32) };
+  const style = narrow
+    ? { ...small, fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 10.5 } }
+    : base;
+  const rest = labelWidthOf(paper);
+  const labelWidths: [number, number] = paper.compact ? [58, 32] : narrow ? [76, 40] : [rest - 16, rest - 16];
+  const inner = { ...paper, width: paper.width - sideWidth };
+  const rows = entryRowsOf(paper, { section }).map((entries) => gridRow(inner, entries, style, labelWidths));
+  const name = say(paper.form, section.heading ?? section.title);
+  return ruledRow([sideLabel(name, sideWidth, style.size ?? 0), stack(rows, { stretches: true })]);
+}
+
+/** One party across the width, or two side by side. */
+export function printParties(paper: Paper, sections: Section[]): Block {
+  const widths = shareOut(
+    paper.width,
+    sections.map(() => 1),
+  );
+  return framed([
+    ruledRow(sections.map((section, at) => partyRow({ ...paper, width: widths[at] ?? 0 }, section))),
+  ]);
+}

@@ -1,0 +1,56 @@
+import { fieldMeaning } from '@/lib/document/places';
+import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { row, ruledRow } from '@/lib/page/blocks/row';
+import { framed, stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+import { say, sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
+
+import { labelCell, sideLabel } from './cells';
+
+// About 18 × 15 mm for a stamp.
+const STAMP = { width: 66, height: 56 };
+const TITLE_SPACING = [0, 0, 1.2, 0.9, 0.6, 0.45, 0.3, 0.2, 0.12, 0.08];
+
+export const titleOf = ({ form }: Paper): string =>
+  sayIfFilled(form, form.template.paperTitle) || form.template.name;
+
+/** The document's number, where the template gives it no cell. */
+export function numberOf({ form }: Paper): string {
+  const field = fieldMeaning(form.template, 'documentNumber');
+  return field?.printed === 'elsewhere' ? sayIfFilled(form, field.printAs ?? `No. {${field.key}}`) : '';
+}
+
+export function titleBlock(title: string, width: number, size: number): Block {
+  const spacing = TITLE_SPACING[title.length] ?? 0;
+  const fit = { lines: 1, smallest: Math.min(size, 20) };
+  return text(title, width, { size, spacing, fit, leading: 1.35, align: 'center', look: 'title' });
+}
+
+function approvalBox({ form }: Paper): Block | undefined {
+  const section = form.template.sections.find(({ print }) => print === 'approval');
+  const titles = section ? form.usedRows(section).map((at) => sayRow(form, section, at)) : [];
+  if (titles.length === 0) return undefined;
+  const cells = stack([
+    ruledRow(titles.map((title) => labelCell(title, STAMP.width, { size: 12, padY: 3, minHeight: 23 }, 3))),
+    ruledRow(titles.map(() => blank(STAMP.width, STAMP.height, 'cell'))),
+  ]);
+  return framed([ruledRow([sideLabel('결재', 26, 12), cells])]);
+}
+
+/** The number at top left, the title, and the approval box level with it. */
+export function printHead(paper: Paper, size = 30, gap = 4): Block {
+  const approval = approvalBox(paper);
+  const [number, subtitle] = [numberOf(paper), sayIfFilled(paper.form, paper.form.template.subtitle)];
+  // The title keeps to the middle of the page wherever the box leaves it room.
+  const inset = approval && paper.width - 2 * approval.width > 420 ? approval.width : 0;
+  const width = paper.width - inset - (approval?.width ?? 0);
+  const title = titleBlock(titleOf(paper), width, size);
+  const under = subtitle ? below(4, text(subtitle, width, { size: 15, align: 'center' })) : undefined;
+  const titles = stack([title, under], { stretches: true });
+  return stack([
+    number ? text(number, paper.width, { size: 12.5 }) : undefined,
+    below(gap, approval ? row([blank(inset), titles, approval]) : titles),
+    blank(paper.width, roomy(paper, 4, 12)),
+  ]);
+}

@@ -1,0 +1,84 @@
+import { below, type Block, tied } from '@/lib/page/blocks/block';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+import { hasValueIn, say, sayIfFilled } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+import { priceRemark, printBand } from './band';
+import { printClauses } from './clauses';
+import { entriesOf } from './entries';
+import { printGrid, printParties } from './grid';
+import { printItems } from './items';
+import { alignedList } from './list';
+import { heading, PARAGRAPH, printProse, printText } from './prose';
+import { printTable } from './table';
+
+type Printer = (paper: Paper, section: Section) => Block | undefined;
+
+const printList: Printer = (paper, section) => {
+  const entries = entriesOf(paper, { section });
+  return entries.length > 0
+    ? alignedList(entries, paper.width, { size: 14, padY: roomy(paper, 2, 4) })
+    : undefined;
+};
+
+/** The head and the closing print the kinds that are missing here. */
+const printers: Partial<Record<Section['print'], Printer>> = {
+  grid: printGrid,
+  party: (paper, section) => printParties(paper, [section]),
+  list: printList,
+  prose: printProse,
+  text: printText,
+  table: printTable,
+  items: printItems,
+  clauses: printClauses,
+};
+
+export function isPrinted({ form }: Paper, section: Section): boolean {
+  if (section.printWhen && !hasValueIn(form, section.printWhen)) return false;
+  if (section.printed !== 'whenFilled') return true;
+  if (section.repeat) return form.usedRows(section).length > 0;
+  return section.fields.some(({ key }) => form.read(key).text !== '');
+}
+
+/** A heading, a paragraph and a band above the section's own body, and a note below. */
+function printSection(paper: Paper, section: Section): Block | undefined {
+  const { form, width, compact } = paper;
+  const { print, band, align } = section;
+  const body = printers[print]?.(paper, section);
+  const headsItself = print === 'party' || (print === 'clauses' && section.repeat);
+  const [title, paragraph] = [headsItself ? '' : say(form, section.heading), say(form, section.text)];
+  if (!body && !paragraph && !band) return undefined;
+
+  const small = { size: compact ? 10 : 11.5, look: 'muted', hanging: true };
+  const isPriced = print === 'items';
+  const [note, remark] = [sayIfFilled(form, section.note), isPriced && !compact ? priceRemark(paper) : ''];
+  const needsTotal = isPriced && !form.template.sections.some((other) => other.band) && !compact;
+  const parts = [
+    title ? heading(title, width) : undefined,
+    paragraph ? below(4, text(paragraph, width, { ...PARAGRAPH, align })) : undefined,
+    band && below(6, printBand(paper, band)),
+    remark ? below(band ? 8 : 0, text(remark, width, { ...small, align: 'right' })) : undefined,
+    body && below(remark ? 3 : band && !compact ? 10 : 5, body),
+    needsTotal ? below(8, printBand(paper, { label: '합계금액', of: 'totals.total' })) : undefined,
+    note ? below(5, text(note, width, small)) : undefined,
+  ];
+  return stack(parts.map((part) => part && tied(part)));
+}
+
+/** The body of a paper, in the template's order. Two parties in a row stand side by side. */
+export function printSections(paper: Paper, sections: readonly Section[]): Block[] {
+  const waiting = sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+  const blocks: Block[] = [];
+  for (let section = waiting.shift(); section; section = waiting.shift()) {
+    const paired = section.print === 'party' && waiting[0]?.print === 'party';
+    const block = paired
+      ? printParties(paper, [section, ...waiting.splice(0, 1)])
+      : printSection(paper, section);
+    const gap = paper.compact ? 5 : section.print === 'clauses' ? roomy(paper, 10, 14) : roomy(paper, 12, 18);
+    // The title never stands alone on a first sheet.
+    if (block) blocks.push({ ...block, gap, tied: blocks.length === 0 });
+  }
+  return blocks;
+}

@@ -1,0 +1,69 @@
+import { below, type Block, tied } from '@/lib/page/blocks/block';
+import { framed, stack } from '@/lib/page/blocks/stack';
+import { text, type TextStyle } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+import type { Section } from '@/types/template';
+
+import { gridStyle, valueCell } from './cells';
+import { entriesOf, type Entry, scopesOf } from './entries';
+import { gridRows } from './grid';
+
+const BOX_LINES = 6;
+
+export const PARAGRAPH: TextStyle = { size: 14, leading: 1.7, hanging: true };
+
+export const heading = (content: string, width: number): Block =>
+  text(content, width, { size: 14.5, padY: 2, look: 'heading' });
+
+const shadedHeading = (paper: Paper, content: string): Block =>
+  text(content, paper.width, { ...gridStyle(paper), minHeight: 30, look: 'cell label heading' });
+
+const box = (paper: Paper, entry: Entry): Block =>
+  valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, top: true }, BOX_LINES);
+
+/** The first entry heads the box. The others keep their labels, unless the template prints none. */
+function rowBox(paper: Paper, [first, ...entries]: Entry[], number: string): Block {
+  const parts = entries.flatMap((entry) => {
+    if (entry.label !== '') return gridRows(paper, [[entry]]);
+    if (entry.field?.type === 'multiline') return box(paper, entry);
+    return text(entry.text, paper.width, { padX: 12, minHeight: 30, padY: 0, look: 'heading' });
+  });
+  const leadsIn = (at: number) =>
+    at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');
+  return framed([
+    shadedHeading(paper, number + (first?.text ?? '')),
+    ...parts.map((part, at) => (leadsIn(at - 1) ? tied(part) : part)),
+  ]);
+}
+
+/** Shaded headings over boxes that grow with their text and run across sheets. */
+export function printProse(paper: Paper, section: Section): Block | undefined {
+  if (section.repeat) {
+    const boxes = scopesOf(paper, section).map((scope, at) =>
+      below(
+        roomy(paper, 10, 14),
+        rowBox(paper, entriesOf(paper, scope), section.numbered ? `${at + 1}. ` : ''),
+      ),
+    );
+    return stack(boxes);
+  }
+  const boxes = entriesOf(paper, { section }).flatMap((entry) =>
+    entry.label === '' ? box(paper, entry) : [shadedHeading(paper, entry.label), tied(box(paper, entry))],
+  );
+  return boxes.length > 0 ? framed(boxes) : undefined;
+}
+
+/** Running text without rules, as in a letter. Only a `printLabel` is printed, as a heading. */
+export function printText(paper: Paper, section: Section): Block | undefined {
+  const entries = scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope));
+  const paragraphs = entries.map(({ label, text: content, field, lines = 1, align }) => {
+    const minHeight = roomy(paper, 0, lines * 24);
+    const body = text(content, paper.width, { ...PARAGRAPH, minHeight, align, top: true });
+    const headed = label !== '' && (!field || field.printLabel !== undefined);
+    return below(
+      roomy(paper, 10, 18),
+      headed ? stack([heading(label, paper.width), below(2, tied(body))]) : body,
+    );
+  });
+  return paragraphs.length > 0 ? stack(paragraphs) : undefined;
+}

@@ -1,0 +1,112 @@
+import { blank, type Block, keptWhole, shareOut, tied, totalOf } from '@/lib/page/blocks/block';
+import { ruledRow } from '@/lib/page/blocks/row';
+import { framed } from '@/lib/page/blocks/stack';
+import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
+import { type Paper, roomy } from '@/lib/page/paper';
+
+import { labelCell, SMALLEST_SIZE } from './cells';
+
+export type Column = {
+  label: string;
+  weight: number;
+  align: TextStyle['align'];
+  /** A figure or a date: its column widens, and then its type shrinks, before it is broken. */
+  unbroken?: boolean;
+  /** Its cell in the sum row. */
+  sum?: string;
+};
+
+type Table = {
+  columns: Column[];
+  rows: string[][];
+  ruledRows: number;
+  sumLabel: string;
+  endMark?: boolean;
+  /** Lines of room in each row, for a signature say. */
+  lines?: number;
+};
+
+const TALLEST_UNBROKEN_ROW = 420;
+const WIDEST_FIGURE = 136;
+const NARROWEST_TEXT = 52;
+const FEWEST_ROWS_FOR_THE_PEN = 3;
+
+export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'center', unbroken: true };
+
+function columnWidths({ columns, rows }: Table, width: number, style: TextStyle): number[] {
+  const needs = columns.map(({ unbroken, sum = '', label }, at) => {
+    if (!unbroken) return 0;
+    const longest = rows.reduce(
+      (found, { [at]: cell = '' }) => (cell.length > found.length ? cell : found),
+      sum,
+    );
+    const labelWidth = label.length <= 4 ? widthFor(label, style) : 0;
+    return Math.min(WIDEST_FIGURE, Math.max(labelWidth, widthFor(longest, style)));
+  });
+  const affordable = width - NARROWEST_TEXT * 1.5 * needs.filter((need) => need === 0).length;
+  const scale = Math.min(1, Math.max(affordable, width / 2) / (totalOf(needs) || 1));
+  const least = needs.map((need) => Math.floor(need * scale) || Math.min(NARROWEST_TEXT * 0.7, width / 20));
+
+  // A column whose share is too little takes what it needs, and the others share the rest.
+  let weights = columns.map(({ weight }) => weight);
+  for (;;) {
+    const taken = totalOf(least.filter((_, at) => weights[at] === 0));
+    const unit = (width - taken) / totalOf(weights);
+    const next = weights.map((weight, at) => (weight * unit < (least[at] ?? 0) ? 0 : weight));
+    if (totalOf(next) === totalOf(weights) || totalOf(next) === 0) {
+      return shareOut(
+        width,
+        weights.map((weight, at) => weight * unit || (least[at] ?? 0)),
+      );
+    }
+    weights = next;
+  }
+}
+
+function sumRow({ columns, sumLabel }: Table, widths: number[], styles: TextStyle[], style: TextStyle) {
+  const first = columns.findIndex(({ sum }) => sum !== undefined);
+  if (first < 0) return undefined;
+  const sums = columns.map(({ sum = '' }, at) =>
+    text(sum, widths[at] ?? 0, { ...styles[at], look: 'cell bold' }),
+  );
+  const label = first > 0 ? [labelCell(sumLabel, totalOf(widths.slice(0, first)), style)] : [];
+  return tied(ruledRow([...label, ...sums.slice(first)]));
+}
+
+/** A table whose header repeats on every sheet and whose sums come once, after the blank rows. */
+export function ruledTable(paper: Paper, table: Table): Block {
+  const { columns, rows, ruledRows, lines = 1 } = table;
+  const rowHeight = paper.compact ? 21 : roomy(paper, 27, 29);
+  const style: TextStyle = paper.compact
+    ? { size: 11, leading: 1.3, padX: 4, padY: 3, minHeight: rowHeight }
+    : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: rowHeight };
+  const widths = columnWidths(table, paper.width, style);
+  const minHeight = rowHeight + (lines - 1) * roomy(paper, 6, 14);
+  const styles = columns.map(({ align, unbroken }): TextStyle => {
+    const fit = unbroken ? { lines: 1, smallest: SMALLEST_SIZE } : undefined;
+    return { ...style, minHeight, align, fit, hanging: align === 'left', look: 'cell' };
+  });
+  const cellsOf = (cells: string[]) =>
+    widths.map((width, at) =>
+      cells[at] ? text(cells[at], width, styles[at]) : blank(width, minHeight, 'cell'),
+    );
+
+  const wanted = Math.max(0, ruledRows - rows.length);
+  const fewest = Math.min(wanted, rows.length === 0 ? FEWEST_ROWS_FOR_THE_PEN : Number(table.endMark ?? 0));
+  const blanks = Array.from({ length: roomy(paper, fewest, wanted) }, () => cellsOf([]));
+  if (table.endMark && rows.length > 0 && blanks[0]) {
+    const widest = widths.indexOf(Math.max(...widths.filter((_, at) => !columns[at]?.unbroken)));
+    const mark: TextStyle = { ...style, align: 'center', look: 'cell muted' };
+    blanks[0][widest] = text('- 이하 여백 -', widths[widest] ?? 0, mark);
+  }
+
+  const header = ruledRow(columns.map(({ label }, at) => labelCell(label, widths[at] ?? 0, style, 3)));
+  return framed(
+    [
+      ...rows.map((cells) => keptWhole(ruledRow(cellsOf(cells)), TALLEST_UNBROKEN_ROW)),
+      ...blanks.map((cells) => tied(ruledRow(cells))),
+      sumRow(table, widths, styles, style),
+    ],
+    header,
+  );
+}

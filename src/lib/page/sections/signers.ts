@@ -1,0 +1,85 @@
+import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
+import { penSpace } from '@/lib/page/wording/formats';
+import { say, sayIfFilled } from '@/lib/page/wording/sentence';
+
+import { entriesOf, type Entry, scopesOf } from './entries';
+import { alignedList, listWidthFor } from './list';
+import { heading } from './prose';
+
+/** `line` is the name with its place to sign; `details` are the party's address and the like. */
+export type Signer = { role: string; line: Entry; details: Entry[] };
+
+const BETWEEN_PARTIES = 30;
+const TALLEST_UNBROKEN_PARTY = 400;
+
+export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
+  const { form } = paper;
+  return form.template.sections.flatMap((section) =>
+    (section.signers ? scopesOf(paper, section) : []).flatMap((scope) =>
+      (section.signers ?? []).map(({ role, name, label = '성명', mark = '(인)' }, at): Signer => {
+        const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
+        return {
+          role: sayIfFilled(form, role, scope) || say(form, role?.replace(/\{[^}]*\}/g, '')),
+          line: { label, text: sayIfFilled(form, name, scope), mark, seal },
+          details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
+        };
+      }),
+    ),
+  );
+}
+
+const atRight = (paper: Paper, block: Block) => row([blank(paper.width - block.width), block]);
+
+function party({ role, line, details }: Signer, width: number): Block {
+  const list = alignedList([...details, line], width, { size: 13.5, padY: 4 });
+  return stack([
+    role ? stack([heading(role, width), blank(width, 3, 'underlined'), blank(width, 4)]) : undefined,
+    list,
+  ]);
+}
+
+/** Bare names line up at the right; parties with details stand two abreast. */
+export function printSigners(paper: Paper, signers: Signer[]): Block {
+  if (signers.every(({ details }) => details.length === 0)) {
+    const lines = signers.map(({ role, line }) => ({ ...line, label: role }));
+    const widest = [...lines, ...lines.map((line) => ({ ...line, text: penSpace(6) }))];
+    const width = Math.min(paper.width, listWidthFor(widest, 15) + 8);
+    return atRight(paper, alignedList(lines, width, { size: 15, padY: roomy(paper, 6, 9) }));
+  }
+  const width = Math.floor((paper.width - BETWEEN_PARTIES) / 2);
+  const parties = signers.map((signer) => party(signer, width));
+  const pairs = parties.flatMap((left, at) => {
+    const right = parties[at + 1];
+    if (at % 2 === 1) return [];
+    if (parties.length === 1) return atRight(paper, left);
+    const pair = row([left, blank(BETWEEN_PARTIES), ...(right ? [right] : [])]);
+    return below(18, keptWhole(pair, TALLEST_UNBROKEN_PARTY));
+  });
+  return stack(pairs);
+}
+
+/** An issuer's name, large and centred, with the seal on its mark or else on its last character. */
+export function printIssuerName({ role, line }: Signer, width: number, size: number): Block {
+  const name = [role, line.text || penSpace(line.mark ? 8 : 0), line.mark].filter(Boolean).join(' ');
+  const fit = { lines: 1, smallest: Math.round(size * 0.6) };
+  const seal = name ? line.seal : undefined;
+  return text(name, width, { size, fit, seal, padX: 30, spacing: 0.08, align: 'center', look: 'bold' });
+}
+
+/** The issuer of a certificate: its details in the middle of the page, then its name. */
+export function printIssuer(paper: Paper, signer: Signer): Block {
+  const width = Math.min(paper.width, Math.max(300, listWidthFor(signer.details, 14)));
+  const details = row([
+    blank(Math.floor((paper.width - width) / 2)),
+    alignedList(signer.details, width, { size: 14, padY: 3 }),
+  ]);
+  return stack([
+    details,
+    below(roomy(paper, 26, 40), printIssuerName(signer, paper.width, 24)),
+    blank(0, 24),
+  ]);
+}

@@ -1,0 +1,104 @@
+import { locate } from '@/lib/document/places';
+import type { Block } from '@/lib/page/blocks/block';
+import type { Paper } from '@/lib/page/paper';
+import { isFigure, say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
+import type { FieldDef, FieldType, Section } from '@/types/template';
+
+import { hasOwnCell, labelOf } from './entries';
+import { type Column, NUMBER_COLUMN, ruledTable } from './ruledTable';
+
+const USUAL_ROWS = 5;
+const WEIGHTS: Partial<Record<FieldType, number>> = {
+  text: 2,
+  multiline: 4,
+  email: 3,
+  phone: 2,
+  bizNo: 2,
+  number: 1,
+  time: 1,
+  checkbox: 0.8,
+};
+const USUAL_WEIGHT = 1.5;
+
+const isWords = ({ type }: FieldDef) => type === 'text' || type === 'multiline' || type === 'email';
+
+/** A percentage keeps its sign in the cell; any other unit goes in the header. */
+const figureOf = (reference: string, { unit }: FieldDef) =>
+  unit === '%' ? `{${reference}}` : `{${reference}:bare}`;
+
+export const cellText = ({ form }: Paper, field: FieldDef, scope: Scope): string =>
+  sayIfFilled(form, field.printAs ?? figureOf(field.key, field), scope);
+
+export function columnOf(paper: Paper, field: FieldDef): Column {
+  const { unit, printLabel, printAs } = field;
+  const namesUnit =
+    unit && unit !== '%' && printLabel === undefined && !printAs && !field.label.includes(unit);
+  return {
+    label: labelOf(paper, field) + (namesUnit ? `(${unit})` : ''),
+    weight: field.weight ?? WEIGHTS[field.type] ?? USUAL_WEIGHT,
+    align: field.align ?? (isFigure(field) ? 'right' : isWords(field) ? 'left' : 'center'),
+    unbroken: !isWords(field),
+  };
+}
+
+/** The fields that have a column: an optional one only if some row fills it. */
+export const columnFields = ({ form }: Paper, section: Section): FieldDef[] =>
+  section.fields.filter(
+    (field) =>
+      hasOwnCell(field) &&
+      (field.printed !== 'whenFilled' ||
+        form.lookUp(`${section.repeat?.key}.${field.key}`).some(({ text }) => text)),
+  );
+
+/** What a running balance starts from, as a first row. */
+function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
+  const balance = fields.find(({ derive }) => derive?.op === 'balance');
+  const key = balance?.derive?.op === 'balance' ? balance.derive.opening : undefined;
+  const opening = key && locate(paper.form.template, key)?.field;
+  if (!opening) return undefined;
+  const description = fields.find(isWords);
+  return fields.map((field) => {
+    if (field === balance) return sayIfFilled(paper.form, `{${opening.key}:bare}`);
+    return field === description ? labelOf(paper, opening) : '';
+  });
+}
+
+function sumOf(paper: Paper, section: Section, field: FieldDef): string | undefined {
+  const { form } = paper;
+  const column = `${section.repeat?.key}.${field.key}`;
+  if (field.sumAs) return sayIfFilled(form, field.sumAs);
+  if (!field.sum) return undefined;
+  // A running balance ends at its last figure; adding it up would mean nothing.
+  if (field.derive?.op === 'balance') return form.lookUp(column).at(-1)?.text ?? '';
+  return sayIfFilled(form, figureOf(column, field));
+}
+
+export function printTable(paper: Paper, section: Section): Block {
+  const { form } = paper;
+  const { numbered, pen = [] } = section;
+  const fields = columnFields(paper, section);
+  const opening = openingRow(paper, fields);
+  const rows = form
+    .usedRows(section)
+    .map((row, at) => [
+      ...(numbered ? [String(at + 1)] : []),
+      ...fields.map((field) => cellText(paper, field, { section, row })),
+      ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
+    ]);
+  return ruledTable(paper, {
+    columns: [
+      ...(numbered ? [NUMBER_COLUMN] : []),
+      ...fields.map((field) => ({ ...columnOf(paper, field), sum: sumOf(paper, section, field) })),
+      ...pen.map(({ label, weight = USUAL_WEIGHT, align = 'center' }) => ({
+        label: say(form, label),
+        weight,
+        align,
+      })),
+    ],
+    rows: opening ? [[...(numbered ? [''] : []), ...opening], ...rows] : rows,
+    ruledRows: Math.max(1, section.repeat?.ruledRows ?? USUAL_ROWS),
+    sumLabel: say(form, section.sumLabel ?? '합계'),
+    endMark: section.endMark,
+    lines: Math.max(1, ...[...fields, ...pen].map(({ lines = 1 }) => lines)),
+  });
+}

@@ -1,0 +1,64 @@
+import type { FormTemplate } from '@/types/template';
+
+import type { Block } from './blocks/block';
+import { type Markup, markup } from './markup';
+import type { Paper } from './paper';
+
+export type Sheet = { body: Block; pageNumber?: string; ornament?: Markup };
+
+export const MARGINS = { top: 60, side: 60, bottom: 68 };
+
+// A few pixels short of A4, because Android rounds the paper down and WebKit rounds the content up.
+export const sheetSizeOf = ({ landscape }: FormTemplate) =>
+  landscape ? { width: 1122, height: 790 } : { width: 794, height: 1118 };
+
+export function printableAreaOf(template: FormTemplate) {
+  const { width, height } = sheetSizeOf(template);
+  return { width: width - 2 * MARGINS.side, height: height - MARGINS.top - MARGINS.bottom };
+}
+
+const DISCLAIMERS = {
+  taxInvoice: '이 문서는 일반 거래 문서이며 세금계산서를 대신하지 않습니다.',
+  issuance: '이 문서는 작성자가 직접 입력한 것으로, 앱은 발급이나 진위 확인을 하지 않습니다.',
+};
+
+const SPARE_STEPS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
+
+/** The most spacious arrangement within the height, or else the tightest: blank rows never cost a page. */
+export function roomiest(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
+  const tightest = arrange({ ...paper, spare: 0 });
+  if (tightest.height > height) return tightest;
+  for (const spare of SPARE_STEPS) {
+    const body = arrange({ ...paper, spare });
+    if (body.height <= height) return body;
+  }
+  return tightest;
+}
+
+/** Cuts a body into numbered sheets. */
+export function paginate(body: Block, height: number): Sheet[] {
+  const bodies: Block[] = [];
+  let rest = body;
+  while (rest.height > height) {
+    const halves = rest.split?.(height, false) ?? rest.split?.(height, true);
+    if (!halves) break;
+    bodies.push(halves[0]);
+    rest = halves[1];
+  }
+  bodies.push(rest);
+  return bodies.map((part, at) => ({
+    body: part,
+    pageNumber: bodies.length > 1 ? `${at + 1} / ${bodies.length}` : undefined,
+  }));
+}
+
+/** Arranges a body and lets it run over as many sheets as it needs. */
+export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
+  const { height } = printableAreaOf(paper.form.template);
+  return paginate(roomiest(paper, height, arrange), height);
+}
+
+export function drawSheet({ body, pageNumber = '', ornament }: Sheet, { disclaimer }: FormTemplate): Markup {
+  const footer = markup`<footer><span>${disclaimer ? DISCLAIMERS[disclaimer] : ''}</span><span>${pageNumber}</span></footer>`;
+  return markup`<section class="sheet${ornament ? ' ceremonial' : ''}">${ornament ?? ''}<main>${body.draw(body.height)}</main>${footer}</section>`;
+}

@@ -1,0 +1,72 @@
+import { dottedDate, longDate, longMonth, WEEKDAYS } from '@/lib/fields/dateText';
+import { unitOf } from '@/lib/fields/fieldTypes';
+import type { Reading } from '@/lib/fields/reading';
+import { amountInWords, numberInWords } from '@/lib/money/amountInWords';
+import { formatWon, groupDigits } from '@/lib/money/digits';
+import type { FieldDef } from '@/types/template';
+
+type Format = (reading: Reading, field: FieldDef) => string;
+
+const PEN_LINE = '__________';
+/** Room for a pen that draws no line. */
+export const penSpace = (ems: number) => '\u3000'.repeat(ems);
+
+const box = (ticked: boolean) => (ticked ? '■' : '□');
+const bare: Format = ({ text }, field) => (field.type === 'checkbox' ? box(text !== '') : text);
+const withUnit: Format = (reading, field) =>
+  bare(reading, field) + (reading.hundredths === undefined ? '' : unitOf(field));
+
+const ofDay =
+  (write: (day: Date, field: FieldDef) => string): Format =>
+  ({ day, text }, field) =>
+    day ? write(day, field) : text;
+
+const ofWon =
+  (write: (won: bigint) => string): Format =>
+  ({ hundredths, text }) =>
+    hundredths === undefined ? text : write(hundredths / 100n);
+
+const withWonSign = (won: bigint) => (won < 0n ? `-₩${groupDigits(-won)}` : `₩${groupDigits(won)}`);
+
+/** What may follow the colon in `{key:format}`. */
+export const formats = {
+  plain: withUnit,
+  bare,
+  long: ofDay((day, { type }) => (type === 'yearMonth' ? longMonth(day) : longDate(day))),
+  weekday: ofDay((day) => `${dottedDate(day)}(${WEEKDAYS[day.getDay()]})`),
+  monthDay: ofDay((day) => `${day.getMonth() + 1}. ${day.getDate()}.`),
+  sign: ofWon(withWonSign),
+  words: ofWon((won) => {
+    const words = amountInWords(won);
+    return words ? `${words} (${withWonSign(won)})` : withWonSign(won);
+  }),
+  official: ofWon((won) => {
+    const words = numberInWords(won);
+    return `금${formatWon(won)}${words ? `(금${words}원)` : ''}`;
+  }),
+  boxes: ({ text }, { options = [], type, label }) => {
+    if (type === 'checkbox') return `${box(text !== '')}\u00a0${label}`;
+    const all = text === '' || options.includes(text) ? options : [...options, text];
+    return all.map((option) => `${box(option === text)} ${option}`.replace(/ /g, '\u00a0')).join('    ');
+  },
+  if: () => '',
+  unless: () => '',
+} satisfies Record<string, Format>;
+
+export type FormatName = keyof typeof formats;
+
+export const isFormatName = (name: string): name is FormatName => Object.hasOwn(formats, name);
+
+/** What stands where a sentence needs a value that is empty. */
+export function blankFor(field: FieldDef, format: FormatName): string {
+  if (format === 'boxes' || format === 'if' || format === 'unless' || field.type === 'checkbox') {
+    return formats[format]({ text: '' }, field);
+  }
+  if (format === 'words') return `일금 ${PEN_LINE}${PEN_LINE}원정 (₩${PEN_LINE})`;
+  if (field.type === 'yearMonth') return `${penSpace(3)}년${penSpace(2)}월`;
+  if (field.type === 'date' || field.type === 'birthDate') {
+    return `${penSpace(3)}년${penSpace(2)}월${penSpace(2)}일`;
+  }
+  if (field.type === 'time') return '___:___';
+  return (field.type === 'number' ? '_____' : PEN_LINE) + (format === 'bare' ? '' : unitOf(field));
+}

@@ -1,0 +1,100 @@
+import type { FilledForm } from '@/lib/document/fillForm';
+import { repeatingSection } from '@/lib/document/places';
+import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
+import { numberReading } from '@/lib/fields/readNumber';
+import { addUp } from '@/lib/money/totals';
+import type { FieldDef, Section } from '@/types/template';
+
+import { blankFor, formats, isFormatName } from './formats';
+import { fieldReferredTo, parseSlot, SLOT, type Slot } from './slots';
+
+/** The row that a sentence is read in, if any. */
+export type Scope = { section: Section; row?: number };
+
+type Said = { text: string; filled: boolean };
+
+const PART = /\[\[([^]*?)\]\](?!\])|\{([^{}]*)\}/g;
+
+export const isFigure = ({ type }: FieldDef) => type === 'won' || type === 'number';
+
+/** A whole column as one value: figures added up, anything else listed. */
+function readTogether(readings: Reading[], field: FieldDef): Reading {
+  if (!isFigure(field)) return { text: readings.flatMap(({ text }) => text || []).join(', ') };
+  if (readings.some(({ unreadable }) => unreadable)) return UNKNOWN;
+  const figures = readings.flatMap(({ hundredths }) => hundredths ?? []);
+  return figures.length > 0 ? numberReading(addUp(figures)) : EMPTY;
+}
+
+function sayValue(form: FilledForm, reference: string, formatName: string, scope?: Scope): Said {
+  const field = fieldReferredTo(
+    form.template,
+    reference,
+    scope?.row === undefined ? undefined : scope.section,
+  );
+  if (!field) {
+    const rows = repeatingSection(form.template, reference);
+    const phrases = rows ? form.usedRows(rows).map((row) => sayRow(form, rows, row)) : [];
+    return { text: formatName === 'if' ? '' : phrases.join(', '), filled: phrases.length > 0 };
+  }
+  const format = isFormatName(formatName) ? formatName : 'plain';
+  const readings = form.lookUp(reference, scope);
+  const reading = reference.includes('.') ? readTogether(readings, field) : (readings[0] ?? EMPTY);
+  const empty = reading.text === '';
+  return {
+    text: empty ? blankFor(field, format) : formats[format](reading, field),
+    filled: format === 'boxes' || empty === (format === 'unless'),
+  };
+}
+
+function saySlot(form: FilledForm, { references, format, fallback }: Slot, scope?: Scope): Said {
+  const [from = '', to] = references;
+  const start = sayValue(form, from, format, scope);
+  if (to === undefined)
+    return start.filled || fallback === undefined ? start : { text: fallback, filled: true };
+
+  const end = sayValue(form, to, format, scope);
+  if (start.filled && start.text === end.text) return start;
+  const last = end.filled || !start.filled ? end.text : fallback;
+  if (last === '') return start;
+  const between = form.lookUp(from, scope)[0]?.minutes === undefined ? ' ~ ' : '~';
+  return {
+    text: (start.text + between + (last ?? '')).replace(/ +$/, ''),
+    filled: start.filled || end.filled,
+  };
+}
+
+// One pass over the template's own words, so that what the user typed is never read as a sentence.
+function compose(form: FilledForm, sentence: string, scope?: Scope): Said {
+  let [slots, filled] = [0, false];
+  const text = sentence.replace(PART, (_, optional?: string, source?: string) => {
+    const values: Said[] = [];
+    const part = (optional ?? `{${source}}`).replace(SLOT, (__, slot: string) => {
+      const value = saySlot(form, parseSlot(slot), scope);
+      values.push(value);
+      return value.text;
+    });
+    const complete = values.every((value) => value.filled);
+    slots += values.length;
+    filled ||= complete;
+    return complete || optional === undefined ? part : '';
+  });
+  return { text: text.replace(/^\n+|[ \n]+$/g, ''), filled: filled || slots === 0 };
+}
+
+/** A sentence with its values in place, and a blank for the pen where a needed one is empty. */
+export const say = (form: FilledForm, sentence = '', scope?: Scope): string =>
+  compose(form, sentence, scope).text;
+
+/** As `say`, but empty when none of its values is filled, as a cell should be. */
+export function sayIfFilled(form: FilledForm, sentence = '', scope?: Scope): string {
+  const { text, filled } = compose(form, sentence, scope);
+  return filled ? text : '';
+}
+
+export const hasValueIn = (form: FilledForm, sentence: string): boolean => compose(form, sentence).filled;
+
+/** One row of a repeating section as a phrase. */
+export function sayRow(form: FilledForm, section: Section, row: number): string {
+  const phrase = section.rowAs ?? section.fields.map(({ key }) => `[[{${key}} ]]`).join('');
+  return sayIfFilled(form, phrase, { section, row });
+}

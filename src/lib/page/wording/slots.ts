@@ -1,0 +1,38 @@
+import { locate, repeatingSection } from '@/lib/document/places';
+import type { FieldDef, FormTemplate, Section } from '@/types/template';
+
+/** `{from~to:format|fallback}`, of which only the first name is needed. */
+export type Slot = { references: string[]; format: string; fallback?: string };
+
+export const SLOT = /\{([^{}]*)\}/g;
+
+export function parseSlot(source: string): Slot {
+  const [value = '', fallback] = source.split('|');
+  const [names = '', format = 'plain'] = value.split(':');
+  return { references: names.split('~'), format, fallback };
+}
+
+export const slotsIn = (sentence: string): Slot[] =>
+  [...sentence.matchAll(SLOT)].map(([, source = '']) => parseSlot(source));
+
+const TOTALS = ['totals.supply', 'totals.vat', 'totals.total'];
+const TOTAL: FieldDef = {
+  key: 'total',
+  label: '합계',
+  type: 'won',
+  required: false,
+  maxLength: null,
+  prefillFrom: null,
+};
+
+/** The field that a reference names, seen from a section's row or from outside. */
+export function fieldReferredTo(
+  template: FormTemplate,
+  reference: string,
+  rows?: Section,
+): FieldDef | undefined {
+  if (TOTALS.includes(reference)) return template.hasLineItems ? TOTAL : undefined;
+  const [head = '', column] = reference.split('.');
+  if (column !== undefined) return repeatingSection(template, head)?.fields.find(({ key }) => key === column);
+  return rows?.fields.find(({ key }) => key === head) ?? locate(template, head)?.field;
+}
