@@ -1,5 +1,5 @@
 // Checks every form and writes what the app imports, so that adding a form needs no code.
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -8,6 +8,7 @@ import type { FormSummary, FormTemplate } from '@/types/template';
 import { templateSourceSchema } from '@/types/templateSchema';
 
 import { readTemplates, templatesFolder } from './templates/readTemplates';
+import { serifFontUri } from './templates/serifFont';
 
 const categoryOrder = (form: FormTemplate) => categories.findIndex(({ id }) => id === form.categoryId);
 const forms = readTemplates().sort((a, b) => categoryOrder(a) - categoryOrder(b) || a.order - b.order);
@@ -33,11 +34,7 @@ function writeModule(name: string, data: unknown) {
 mkdirSync(path.join(templatesFolder, 'generated'), { recursive: true });
 writeModule('summaries', summaries);
 writeModule('forms', Object.fromEntries(forms.map((form) => [form.id, JSON.stringify(form)])));
-// Print views are given neither the app's fonts nor its files, so the serif travels inside the page.
-const serif = readFileSync(
-  require.resolve('@fontsource/nanum-myeongjo/files/nanum-myeongjo-korean-700-normal.woff2'),
-);
-writeModule('serifFont', `data:font/woff2;base64,${serif.toString('base64')}`);
+writeModule('serifFont', serifFontUri());
 writeFileSync(
   path.join(templatesFolder, 'form.schema.json'),
   `${JSON.stringify(z.toJSONSchema(templateSourceSchema, { io: 'input', reused: 'ref' }), null, 2)}\n`,

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import type { FormTemplate, Section } from '@/types/template';
 import { sectionSchema, templateSchema, templateSourceSchema } from '@/types/templateSchema';
 
+import { checkTemplate } from './checkTemplate';
+
 export const templatesFolder = path.join(__dirname, '../../src/templates');
 
 type SectionSource = z.output<typeof templateSourceSchema>['sections'][number];
@@ -20,13 +22,20 @@ function expandSection(source: SectionSource): Section {
   if (stray) throw new Error(`the shared section ${use} has no field ${stray}`);
   const kept = shared.fields.filter(({ key }) => !omit.includes(key));
   const fields = [...kept.map((field) => ({ ...field, ...change[field.key] })), ...add];
-  return { ...shared, ...overrides, fields };
+  const paperRows = shared.paperRows
+    ?.map((cells) => cells.filter((cell) => typeof cell !== 'string' || !omit.includes(cell)))
+    .concat(add.filter(({ printed }) => printed !== 'elsewhere').map(({ key }) => [key]))
+    .filter((cells) => cells.length > 0);
+  return { ...shared, paperRows, ...overrides, fields };
 }
 
 function readTemplate(file: string): FormTemplate {
   try {
     const source = templateSourceSchema.parse(readJson('forms', file));
-    return templateSchema.parse({ ...source, sections: source.sections.map(expandSection) });
+    const template = templateSchema.parse({ ...source, sections: source.sections.map(expandSection) });
+    const faults = checkTemplate(template, file);
+    if (faults.length > 0) throw new Error(faults.join('\n  '));
+    return template;
   } catch (error) {
     throw new Error(`${file}: ${error instanceof z.ZodError ? z.prettifyError(error) : String(error)}`);
   }

@@ -1,0 +1,59 @@
+// Prints every form, or those named, empty, typical and full, and reports what went wrong on paper.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type Page } from '@playwright/test';
+
+import { exportWarnings } from '@/lib/document/problems';
+import type { FormTemplate } from '@/types/template';
+
+import { chromiumLaunchOptions } from './chromium';
+import { countPdfPages, inspectSheets } from './samples/inspectSheets';
+import { renderSample } from './samples/renderSample';
+import { SAMPLE_KINDS, sampleForm } from './samples/sampleForms';
+import { unprintedValues } from './samples/unprintedValues';
+import { readTemplates } from './templates/readTemplates';
+
+async function printSamples(page: Page, template: FormTemplate, folder: string): Promise<string[]> {
+  const faults = unprintedValues(template).map((key) => `${key} never reaches the page`);
+  const counts: string[] = [];
+  for (const kind of SAMPLE_KINDS) {
+    const form = sampleForm(template, kind);
+    const { html, pageCount } = renderSample(form);
+    const file = path.join(folder, `${template.id}.${kind}`);
+    writeFileSync(`${file}.html`, html);
+    const found = await inspectSheets(page, html);
+    const printed = countPdfPages(await page.pdf({ path: `${file}.pdf`, preferCSSPageSize: true }));
+    if (printed !== pageCount) found.push(`${pageCount} sheets printed as ${printed} pages`);
+    if (kind === 'typical')
+      found.push(...exportWarnings(form).map(({ name, message }) => `${name}: ${message}`));
+    faults.push(...found.map((fault) => `${kind}: ${fault}`));
+    counts.push(`${kind} ${printed}`);
+  }
+  console.log(`${template.id}: pages ${counts.join(', ')}`);
+  return faults;
+}
+
+async function main([folder, ...ids]: string[]) {
+  if (!folder) throw new Error('Usage: npm run samples -- DIR [form ids]');
+  const templates = readTemplates(ids.length > 0 ? ids : undefined);
+  const unknown = ids.filter((id) => !templates.some((template) => template.id === id));
+  if (unknown.length > 0) throw new Error(`There is no form ${unknown.join(', ')}`);
+
+  mkdirSync(folder, { recursive: true });
+  const browser = await chromium.launch(chromiumLaunchOptions());
+  try {
+    const page = await browser.newPage();
+    for (const template of templates) {
+      const faults = await printSamples(page, template, folder);
+      for (const fault of faults) console.log(`  ${fault}`);
+      if (faults.length > 0) process.exitCode = 1;
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,40 @@
+import { placesIn } from '@/lib/document/fillForm';
+import { longDate, longMonth } from '@/lib/fields/dateText';
+import { formats } from '@/lib/page/wording/formats';
+import type { FormTemplate } from '@/types/template';
+
+import { printedText } from './printedText';
+import { everyField, formWith, valueFor } from './sampleForms';
+
+const squeezed = (text: string) => text.replace(/\s/g, '');
+
+/** Types a different value into every field, and names those that the page does not show. */
+export function unprintedValues(template: FormTemplate): string[] {
+  let serial = 0;
+  const form = formWith(
+    template,
+    everyField(
+      template,
+      (most) => Math.min(most, 2),
+      (field) => valueFor(field, false, ++serial),
+    ),
+  );
+  const page = squeezed(printedText(form));
+  // These steer the editor or the layout and are not themselves printed.
+  const limits = template.sections.flatMap(({ fields }) =>
+    fields.flatMap(({ counter }) => counter?.limit ?? []),
+  );
+  return placesIn(form)
+    .filter(({ field }) => !field.derive && !limits.includes(field.key))
+    .filter(({ field }) => !['checkbox', 'image'].includes(field.type))
+    .filter(({ field }) => field.type !== 'choice' || field.printed !== 'elsewhere')
+    .filter(({ key, field }) => {
+      const reading = form.read(key);
+      const { text, day } = reading;
+      const dates = day
+        ? [field.type === 'yearMonth' ? longMonth(day) : longDate(day), formats.monthDay(reading, field)]
+        : [];
+      return ![text, ...dates].some((written) => page.includes(squeezed(written)));
+    })
+    .map(({ key }) => key);
+}
