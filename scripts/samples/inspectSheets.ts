@@ -33,7 +33,9 @@ function findFaults(): string[] {
     const closing = main.querySelector('.closing');
     if (texts.length === 0 && !main.querySelector('img, .cell')) faults.push(`${name} is blank`);
     else if (closing && texts.every((box) => closing.contains(box))) {
-      if (!main.querySelector('.cell')) faults.push(`${name} holds only the closing`);
+      // A closing taller than half a sheet, with dozens of signers say, has to run on.
+      const runsOn = sheet.previousElementSibling?.querySelector('.closing');
+      if (!runsOn && !main.querySelector('.cell')) faults.push(`${name} holds only the closing`);
     }
     const last = texts.at(-1);
     const continues = sheet.nextElementSibling && last?.classList.contains('heading');

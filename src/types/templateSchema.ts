@@ -161,6 +161,7 @@ const sectionShape = {
     'grid',
     'party',
     'list',
+    'strip',
     'prose',
     'text',
     'table',
@@ -196,10 +197,12 @@ const sectionShape = {
   note: sentence.optional().describe('Small type under the section'),
   printed: z.enum(['always', 'whenFilled']).optional(),
   printWhen: sentence.optional().describe('Printed only when a value in this sentence is filled'),
+  printLast: z.boolean().optional().describe('After the other sections on paper'),
+  prominent: z.boolean().optional().describe("A grid's values in larger, bold type"),
   paperRows: z
     .array(z.array(z.union([key, paperCell])).min(1))
     .optional()
-    .describe("A grid's rows on paper, where they differ from the editor's order; any field of the form"),
+    .describe("A grid's rows on paper, of any field of the form, or a table's one row of columns"),
   pen: z.array(paperCell).optional().describe('Columns, cells or boxes after the fields, only on paper'),
   portrait: key.optional().describe('An image field printed 30 × 40 mm at the left of the grid'),
   numbered: z.boolean().optional().describe('Numbers the rows of a repeating section'),
@@ -249,12 +252,15 @@ const templateShape = {
   hasLineItems: z.boolean().default(false),
   vatMode: vatMode.default('none'),
   disclaimer: z.enum(['taxInvoice', 'issuance']).nullable().default(null),
-  layoutId: z.enum(['standard', 'trade', 'certificate', 'ceremonial']).default('standard'),
+  layoutId: z
+    .enum(['standard', 'trade', 'halves', 'slips', 'letter', 'certificate', 'ceremonial'])
+    .default('standard'),
   version: z.int().positive().default(1),
   order: z.int().describe("The form's place in its category"),
   featured: z.int().optional().describe('Its place among the forms that head the catalogue'),
   landscape: z.boolean().optional(),
   paperTitle: sentence.optional().describe("The printed title; the form's name by default"),
+  copies: z.array(z.string()).max(2).optional().describe('What each copy is marked, in halves and slips'),
   subtitle: sentence.optional().describe('A line under the printed title'),
 };
 

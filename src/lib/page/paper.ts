@@ -25,9 +25,13 @@ export function imageNamed({ images }: Paper, name: string): string | undefined 
 /** 17 mm on working papers, 27 mm on certificates and letters. */
 export const SEAL_SIZES = { plain: 64, large: 102 };
 
+const sealFieldOf = ({ fields }: Section) => fields.find(({ picture }) => picture === 'seal');
+
+export const holdsSeal = (section: Section) => sealFieldOf(section) !== undefined;
+
 /** Only the section that holds the seal is ever stamped, which keeps it off the other party's line. */
 export function sealOf(paper: Paper, section: Section, size: number, characters: number): Seal | undefined {
-  const field = section.fields.find(({ picture }) => picture === 'seal');
+  const field = sealFieldOf(section);
   const uri = field && paper.form.read('showSeal').text && imageNamed(paper, paper.form.read(field.key).text);
   return uri ? { uri, size, characters } : undefined;
 }

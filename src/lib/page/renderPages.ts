@@ -2,6 +2,8 @@ import type { FilledForm } from '@/lib/document/fillForm';
 import type { FormTemplate } from '@/types/template';
 
 import { ceremonialLayout } from './layouts/ceremonial';
+import { halvesLayout, slipsLayout } from './layouts/copies';
+import { letterLayout } from './layouts/letter';
 import { certificateLayout, standardLayout } from './layouts/standard';
 import { tradeLayout } from './layouts/trade';
 import { markup } from './markup';
@@ -16,6 +18,9 @@ type Pages = { html: string; pageCount: number; landscape: boolean };
 const layouts: Record<FormTemplate['layoutId'], (paper: Paper) => Sheet[]> = {
   standard: standardLayout,
   trade: tradeLayout,
+  halves: halvesLayout,
+  slips: slipsLayout,
+  letter: letterLayout,
   certificate: certificateLayout,
   ceremonial: ceremonialLayout,
 };

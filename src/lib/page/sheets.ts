@@ -4,7 +4,7 @@ import type { Block } from './blocks/block';
 import { type Markup, markup } from './markup';
 import type { Paper } from './paper';
 
-export type Sheet = { body: Block; pageNumber?: string; ornament?: Markup };
+export type Sheet = { body: Block; pageNumber?: string; ornament?: Markup; carriesDisclaimer?: boolean };
 
 export const MARGINS = { top: 60, side: 60, bottom: 68 };
 
@@ -22,17 +22,20 @@ const DISCLAIMERS = {
   issuance: '이 문서는 작성자가 직접 입력한 것으로, 앱은 발급이나 진위 확인을 하지 않습니다.',
 };
 
-const SPARE_STEPS = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
+export const disclaimerOf = ({ disclaimer }: FormTemplate) => (disclaimer ? DISCLAIMERS[disclaimer] : '');
+
+const HALVINGS = 5;
 
 /** The most spacious arrangement within the height, or else the tightest: blank rows never cost a page. */
 export function roomiest(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
-  const tightest = arrange({ ...paper, spare: 0 });
-  if (tightest.height > height) return tightest;
-  for (const spare of SPARE_STEPS) {
-    const body = arrange({ ...paper, spare });
-    if (body.height <= height) return body;
+  let best = arrange({ ...paper, spare: 0 });
+  if (best.height > height) return best;
+  let spare = 0;
+  for (let tries = 0, step = 1; tries <= HALVINGS && spare < 1; tries++, step /= 2) {
+    const body = arrange({ ...paper, spare: spare + step });
+    if (body.height <= height) [best, spare] = [body, spare + step];
   }
-  return tightest;
+  return best;
 }
 
 /** Cuts a body into numbered sheets. */
@@ -58,7 +61,8 @@ export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
   return paginate(roomiest(paper, height, arrange), height);
 }
 
-export function drawSheet({ body, pageNumber = '', ornament }: Sheet, { disclaimer }: FormTemplate): Markup {
-  const footer = markup`<footer><span>${disclaimer ? DISCLAIMERS[disclaimer] : ''}</span><span>${pageNumber}</span></footer>`;
+export function drawSheet(sheet: Sheet, template: FormTemplate): Markup {
+  const { body, pageNumber = '', ornament, carriesDisclaimer } = sheet;
+  const footer = markup`<footer><span>${carriesDisclaimer ? '' : disclaimerOf(template)}</span><span>${pageNumber}</span></footer>`;
   return markup`<section class="sheet${ornament ? ' ceremonial' : ''}">${ornament ?? ''}<main>${body.draw(body.height)}</main>${footer}</section>`;
 }

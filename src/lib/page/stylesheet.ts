@@ -30,7 +30,8 @@ i{display:inline-block;vertical-align:top;font-style:normal}
 .muted{color:#444}
 .cell{border:solid var(--rule);border-width:0 1px 1px 0}
 .label{background:var(--shade);color:var(--label)}
-.title{color:var(--label)}
+.title,.copy{color:var(--label)}
+.open{border-right:0}
 .underlined{border-bottom:1px solid var(--border)}
 .thick{border-bottom:2px solid var(--border)}
 .frame{position:relative}

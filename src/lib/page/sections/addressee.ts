@@ -3,14 +3,15 @@ import type { Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { text, widthFor } from '@/lib/page/blocks/text';
 import type { Paper } from '@/lib/page/paper';
+import { splitHonorific } from '@/lib/page/wording/honorific';
 import type { Meaning } from '@/types/template';
 
-/** The underlined `○○ 귀하`. An honorific typed after the name gives way to the one printed. */
+/** The underlined `○○ 귀하`. */
 export function printAddressee({ form }: Paper, width: number, size: number): Block {
   const read = (meaning: Meaning) => form.read(fieldMeaning(form.template, meaning)?.key ?? '').text;
-  const typed = read('partner.name');
-  const honorific = /귀[하중]$/.exec(typed)?.[0] ?? (read('partner.honorific') || '귀하');
-  const name = typed.replace(/ ?님? ?(귀[하중])?$/, '');
+  const { name, honorific } = splitHonorific(
+    `${read('partner.name')} ${read('partner.honorific') || '귀하'}`,
+  );
   const style = { size: size - 3, padX: 2, padY: 3, look: 'underlined' };
   const honorificWidth = widthFor(honorific, style);
   const fit = { lines: 1, smallest: size - 5 };

@@ -15,7 +15,9 @@ function vatRemark({ form }: Paper): string {
 }
 
 /** How the unit prices treat VAT, said beside the table. */
-export function priceRemark({ form }: Paper): string {
+export function priceRemark({ form, compact }: Paper): string {
+  // A small copy has room only for what its reader would not assume.
+  if (compact && form.draft.vatMode === form.template.vatMode) return '';
   return { none: '', separate: '단가는 부가세 별도', included: '단가는 부가세 포함' }[form.draft.vatMode];
 }
 

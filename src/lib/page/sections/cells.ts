@@ -30,7 +30,7 @@ export function labelCell(label: string, width: number, style: TextStyle, spread
     leading: 1.3,
     align: 'center',
     look: 'cell label',
-    spacing: spreadTo(label, Math.min(spread, Math.floor((width - 12) / size))),
+    spacing: spreadTo(label, Math.min(spread, Math.floor((width - (spread < 4 ? 24 : 12)) / size))),
     fit: { lines: label.includes(' ') || label.includes('\n') ? 2 : 1, smallest: size - 2.5 },
   });
   return { ...cell, repeats: true };
@@ -62,7 +62,12 @@ export function valueCell(
   const cellStyle: TextStyle = {
     ...style,
     ...(isProse &&
-      !paper.compact && { leading: PROSE_LEADING, padY: padY + 2, top: lines > 3, fit: undefined }),
+      !paper.compact && {
+        leading: PROSE_LEADING,
+        padY: padY + 2,
+        top: style.top ?? lines > 3,
+        fit: undefined,
+      }),
     minHeight: Math.max(style.minHeight ?? 0, room),
     hanging: isProse,
     align: entry.align ?? style.align,

@@ -2,6 +2,7 @@ import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { splitHonorific } from '@/lib/page/wording/honorific';
 import { say } from '@/lib/page/wording/sentence';
 
 import { hasOwnCell } from './entries';
@@ -21,7 +22,9 @@ export function signingDateOf(paper: Paper): string {
 export function printClosing(paper: Paper, formal = false): Block | undefined {
   const { form, width } = paper;
   const statement = statementOf(paper);
-  const [sentence, date, to] = [say(form, statement?.text), signingDateOf(paper), say(form, statement?.to)];
+  const [sentence, date] = [say(form, statement?.text), signingDateOf(paper)];
+  const { name, honorific } = splitHonorific(say(form, statement?.to));
+  const to = `${name} ${honorific}`.trim();
   const signers = signersOf(paper, formal ? SEAL_SIZES.large : SEAL_SIZES.plain);
   const [issuer] = signers;
   const size = formal ? 17 : 14.5;

@@ -17,12 +17,7 @@ const NARROW = 420;
 export const labelWidthOf = (paper: Paper) => (paper.compact ? 68 : 108);
 
 /** Label, value, label, value. `labelWidths` are the first label's and the others'. */
-export function gridRow(
-  paper: Paper,
-  entries: Entry[],
-  style: TextStyle,
-  labelWidths: [number, number],
-): Block {
+function gridRow(paper: Paper, entries: Entry[], style: TextStyle, labelWidths: [number, number]): Block {
   const [first, others] = labelWidths;
   const labels = entries.map((_, at) =>
     entries.length > 2 && at > 0 ? Math.min(others, 80) : at ? others : first,
@@ -40,16 +35,21 @@ export function gridRow(
   );
 }
 
-export const gridRows = (paper: Paper, rows: Entry[][], labelWidth = labelWidthOf(paper)): Block[] =>
-  rows.map((entries) => gridRow(paper, entries, gridStyle(paper), [labelWidth, labelWidth]));
+export const gridRows = (
+  paper: Paper,
+  rows: Entry[][],
+  style = gridStyle(paper),
+  labelWidth = labelWidthOf(paper),
+): Block[] => rows.map((entries) => gridRow(paper, entries, style, [labelWidth, labelWidth]));
 
 export function printGrid(paper: Paper, section: Section): Block | undefined {
   const photo = section.portrait && imageNamed(paper, paper.form.read(section.portrait).text);
+  const style = { ...gridStyle(paper), ...(section.prominent && { size: 15, look: 'bold' }) };
   const grids = scopesOf(paper, section).flatMap((scope) => {
     const rows = entryRowsOf(paper, scope);
     if (rows.length === 0) return [];
-    if (!photo) return below(10, framed(gridRows(paper, rows)));
-    const beside = gridRows({ ...paper, width: paper.width - PORTRAIT.width }, rows, 84);
+    if (!photo) return below(10, framed(gridRows(paper, rows, style)));
+    const beside = gridRows({ ...paper, width: paper.width - PORTRAIT.width }, rows, style, 84);
     const portrait = picture(photo, '사진', PORTRAIT.width, PORTRAIT.height);
     return framed([ruledRow([portrait, stack(beside, { stretches: true })])]);
   });
@@ -57,7 +57,7 @@ export function printGrid(paper: Paper, section: Section): Block | undefined {
 }
 
 /** A party's details behind its name written downwards, as the 공급자 box is. */
-export function partyRow(paper: Paper, section: Section): Block {
+function partyRow(paper: Paper, section: Section): Block {
   const narrow = paper.width < NARROW;
   const sideWidth = paper.compact ? 20 : narrow ? 26 : 32;
   const base = gridStyle(paper);
@@ -68,7 +68,7 @@ export function partyRow(paper: Paper, section: Section): Block {
     ? { ...small, fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 10.5 } }
     : base;
   const rest = labelWidthOf(paper);
-  const labelWidths: [number, number] = paper.compact ? [58, 32] : narrow ? [76, 40] : [rest - 16, rest - 16];
+  const labelWidths: [number, number] = paper.compact ? [58, 33] : narrow ? [76, 40] : [rest - 16, rest - 16];
   const inner = { ...paper, width: paper.width - sideWidth };
   const rows = entryRowsOf(paper, { section }).map((entries) => gridRow(inner, entries, style, labelWidths));
   const name = say(paper.form, section.heading ?? section.title);

@@ -4,7 +4,7 @@ import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
-import { say, sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
+import { sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
 
 import { labelCell, sideLabel } from './cells';
 

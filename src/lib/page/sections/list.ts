@@ -9,7 +9,7 @@ import type { Entry } from './entries';
 
 const labelEmsOf = (entries: Entry[]) =>
   Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label))));
-const colonWidthOf = (size: number) => Math.round(size * 1.3);
+const colonWidthOf = (size: number) => Math.round(size * 0.6) + 6;
 const labelWidthOf = (entries: Entry[], size: number) => Math.ceil(labelEmsOf(entries) * size) + 3;
 const markWidthOf = (mark: string | undefined, size: number) =>
   mark ? widthFor(mark, { size, padX: 4 }) : 0;
@@ -30,7 +30,7 @@ export function alignedList(entries: Entry[], width: number, style: TextStyle): 
       const markWidth = markWidthOf(mark, size);
       return row([
         text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries)) }),
-        text(label && ':', colonWidth, { ...line, align: 'center' }),
+        text(label && ':', colonWidth, { ...line, padX: 2 }),
         text(value, width - labelWidth - colonWidth - markWidth, { ...line, hanging: true }),
         ...(mark ? [text(mark, markWidth, { ...line, align: 'right', seal })] : []),
       ]);

@@ -12,6 +12,7 @@ import { printGrid, printParties } from './grid';
 import { printItems } from './items';
 import { alignedList } from './list';
 import { heading, PARAGRAPH, printProse, printText } from './prose';
+import { printStrip } from './strip';
 import { printTable } from './table';
 
 type Printer = (paper: Paper, section: Section) => Block | undefined;
@@ -28,6 +29,7 @@ const printers: Partial<Record<Section['print'], Printer>> = {
   grid: printGrid,
   party: (paper, section) => printParties(paper, [section]),
   list: printList,
+  strip: printStrip,
   prose: printProse,
   text: printText,
   table: printTable,
@@ -35,7 +37,7 @@ const printers: Partial<Record<Section['print'], Printer>> = {
   clauses: printClauses,
 };
 
-export function isPrinted({ form }: Paper, section: Section): boolean {
+function isPrinted({ form }: Paper, section: Section): boolean {
   if (section.printWhen && !hasValueIn(form, section.printWhen)) return false;
   if (section.printed !== 'whenFilled') return true;
   if (section.repeat) return form.usedRows(section).length > 0;
@@ -53,23 +55,31 @@ function printSection(paper: Paper, section: Section): Block | undefined {
 
   const small = { size: compact ? 10 : 11.5, look: 'muted', hanging: true };
   const isPriced = print === 'items';
-  const [note, remark] = [sayIfFilled(form, section.note), isPriced && !compact ? priceRemark(paper) : ''];
-  const needsTotal = isPriced && !form.template.sections.some((other) => other.band) && !compact;
+  const [note, remark] = [sayIfFilled(form, section.note), isPriced ? priceRemark(paper) : ''];
+  const needsTotal = isPriced && !form.template.copies && !form.template.sections.some((other) => other.band);
   const parts = [
     title ? heading(title, width) : undefined,
-    paragraph ? below(4, text(paragraph, width, { ...PARAGRAPH, align })) : undefined,
+    paragraph
+      ? below(4, text(paragraph, width, { ...PARAGRAPH, ...(compact && { size: 12 }), align }))
+      : undefined,
     band && below(6, printBand(paper, band)),
-    remark ? below(band ? 8 : 0, text(remark, width, { ...small, align: 'right' })) : undefined,
+    remark ? below(band && !compact ? 8 : 2, text(remark, width, { ...small, align: 'right' })) : undefined,
     body && below(remark ? 3 : band && !compact ? 10 : 5, body),
     needsTotal ? below(8, printBand(paper, { label: '합계금액', of: 'totals.total' })) : undefined,
-    note ? below(5, text(note, width, small)) : undefined,
+    note
+      ? below(compact ? 3 : 5, text(note, width, { ...small, align: isPriced ? 'right' : 'left' }))
+      : undefined,
   ];
   return stack(parts.map((part) => part && tied(part)));
 }
 
 /** The body of a paper, in the template's order. Two parties in a row stand side by side. */
 export function printSections(paper: Paper, sections: readonly Section[]): Block[] {
-  const waiting = sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+  const printed = sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+  const waiting = [
+    ...printed.filter(({ printLast }) => !printLast),
+    ...printed.filter(({ printLast }) => printLast),
+  ];
   const blocks: Block[] = [];
   for (let section = waiting.shift(); section; section = waiting.shift()) {
     const paired = section.print === 'party' && waiting[0]?.print === 'party';

@@ -34,14 +34,18 @@ const FEWEST_ROWS_FOR_THE_PEN = 3;
 export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'center', unbroken: true };
 
 function columnWidths({ columns, rows }: Table, width: number, style: TextStyle): number[] {
-  const needs = columns.map(({ unbroken, sum = '', label }, at) => {
-    if (!unbroken) return 0;
+  const unitShare = width / totalOf(columns.map(({ weight }) => weight));
+  const needs = columns.map(({ unbroken, sum = '', label, weight }, at) => {
     const longest = rows.reduce(
       (found, { [at]: cell = '' }) => (cell.length > found.length ? cell : found),
       sum,
     );
     const labelWidth = label.length <= 4 ? widthFor(label, style) : 0;
-    return Math.min(WIDEST_FIGURE, Math.max(labelWidth, widthFor(longest, style)));
+    const need = Math.max(labelWidth, widthFor(longest, style));
+    if (unbroken) return Math.min(WIDEST_FIGURE, need);
+    // Words widen their column only when a little more saves a wrapped line.
+    const share = weight * unitShare;
+    return need > share && need < Math.min(WIDEST_FIGURE, share * 1.35) ? need : 0;
   });
   const affordable = width - NARROWEST_TEXT * 1.5 * needs.filter((need) => need === 0).length;
   const scale = Math.min(1, Math.max(affordable, width / 2) / (totalOf(needs) || 1));

@@ -41,9 +41,12 @@ export function columnOf(paper: Paper, field: FieldDef): Column {
   };
 }
 
+const inPaperOrder = ({ fields, paperRows }: Section): FieldDef[] =>
+  paperRows?.flat().flatMap((cell) => fields.find(({ key }) => key === cell) ?? []) ?? fields;
+
 /** The fields that have a column: an optional one only if some row fills it. */
 export const columnFields = ({ form }: Paper, section: Section): FieldDef[] =>
-  section.fields.filter(
+  inPaperOrder(section).filter(
     (field) =>
       hasOwnCell(field) &&
       (field.printed !== 'whenFilled' ||

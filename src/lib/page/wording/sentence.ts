@@ -39,7 +39,9 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
   const format = isFormatName(formatName) ? formatName : 'plain';
   const readings = form.lookUp(reference, scope);
   const reading = reference.includes('.') ? readTogether(readings, field) : (readings[0] ?? EMPTY);
-  const empty = reading.text === '';
+  // A paper without VAT has none to mention, although a figure that it must print is 0.
+  const isUntaxed = reference === 'totals.vat' && form.draft.vatMode === 'none';
+  const empty = reading.text === '' || (isUntaxed && (format === 'if' || format === 'unless'));
   return {
     text: empty ? blankFor(field, format) : formats[format](reading, field),
     filled: format === 'boxes' || empty === (format === 'unless'),

@@ -1,0 +1,96 @@
+import { fieldMeaning } from '@/lib/document/places';
+import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
+import { text } from '@/lib/page/blocks/text';
+import { holdsSeal, type Paper } from '@/lib/page/paper';
+import { printAddressee } from '@/lib/page/sections/addressee';
+import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
+import { printSections } from '@/lib/page/sections/printSections';
+import { disclaimerOf, flow, printableAreaOf, roomiest, type Sheet } from '@/lib/page/sheets';
+import { say } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+/** What a copy is marked, and the class that colours its rules. */
+type Copy = { label: string; ink: string };
+
+const INKS = ['blue', 'red'];
+// 190 mm, and the space on each side of a cut.
+const SLIP_HEIGHT = 718;
+const CUT_MARGIN = { down: 20, across: 22 };
+
+function copiesOf({ form }: Paper): Copy[] {
+  const copies = (form.template.copies ?? ['']).map((label, at) => ({ label, ink: INKS[at] ?? '' }));
+  return form.read('firstCopyOnly').text ? copies.slice(0, 1) : copies;
+}
+
+/** A number and an addressee under the title, or a date and a number on either side of it. */
+function printCopyHead(paper: Paper, label: string): Block {
+  const { form, width, compact } = paper;
+  const size = compact ? 11 : 13;
+  const titled = (room: number) =>
+    stack([
+      titleBlock(titleOf(paper), room, compact ? 22 : 30),
+      text(label && `(${label})`, room, { size, leading: 1.3, align: 'center', look: 'copy' }),
+    ]);
+  if (fieldMeaning(form.template, 'partner.name')?.printed === 'elsewhere') {
+    const left = Math.round(width * 0.38);
+    const line = row([text(numberOf(paper), left, { size }), printAddressee(paper, width - left, size + 4)]);
+    return stack([titled(width), below(8, line), blank(0, 2)]);
+  }
+  const side = Math.round(width * 0.29);
+  const date = fieldMeaning(form.template, 'documentDate');
+  const beside = (content: string, align: 'left' | 'right') =>
+    stack([blank(0, compact ? 26 : 40), text(content, side, { size, align })]);
+  return row([
+    beside(date ? `${date.label} : ${say(form, `{${date.key}:long}`)}` : '', 'left'),
+    titled(width - 2 * side),
+    beside(numberOf(paper), 'right'),
+  ]);
+}
+
+/** The parties come first, the issuer's at the left, wherever the editor has them. */
+function printCopy(paper: Paper, { label, ink }: Copy): Block {
+  const { sections } = paper.form.template;
+  const rank = (section: Section) => (section.print !== 'party' ? 2 : holdsSeal(section) ? 0 : 1);
+  const ordered = [0, 1, 2].flatMap((place) => sections.filter((section) => rank(section) === place));
+  // A copy that is cut from its sheet takes the disclaimer with it.
+  const disclaimer = paper.compact
+    ? below(4, text(disclaimerOf(paper.form.template), paper.width, { size: 9.5, look: 'muted' }))
+    : undefined;
+  return stack([printCopyHead(paper, label), ...printSections(paper, ordered), disclaimer], { look: ink });
+}
+
+/** Each copy in the given box, or nothing when they do not fit. */
+function fitCopies(paper: Paper, width: number, height: number): Block[] | undefined {
+  const blocks: Block[] = [];
+  for (const copy of copiesOf(paper)) {
+    const block = roomiest({ ...paper, width, compact: true }, height, (small) => printCopy(small, copy));
+    if (block.height > height) return undefined;
+    blocks.push(block);
+  }
+  return blocks;
+}
+
+const wholeSheets = (paper: Paper): Sheet[] =>
+  copiesOf(paper).flatMap((copy) => flow(paper, (whole) => printCopy(whole, copy)));
+
+/** Two copies above and below a cut across the middle of the sheet. */
+export function halvesLayout(paper: Paper): Sheet[] {
+  const half = printableAreaOf(paper.form.template).height / 2;
+  const [upper, lower] =
+    (copiesOf(paper).length > 1 && fitCopies(paper, paper.width, half - CUT_MARGIN.across)) || [];
+  if (!upper || !lower) return wholeSheets(paper);
+  const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cut-across'));
+  return [{ body: stack([upper, cut, lower]), carriesDisclaimer: true }];
+}
+
+/** Narrow slips side by side, to be cut apart. */
+export function slipsLayout(paper: Paper): Sheet[] {
+  const width = paper.width / 2 - CUT_MARGIN.down;
+  const [left, right] = fitCopies(paper, width, SLIP_HEIGHT) ?? [];
+  if (!left) return wholeSheets(paper);
+  const cut = blank(CUT_MARGIN.down, left.height + CUT_MARGIN.across, 'cut-down');
+  const slips = row([left, blank(CUT_MARGIN.down), cut, right ?? blank(width)]);
+  return [{ body: stack([slips, blank(paper.width, 1, 'cut-across')]), carriesDisclaimer: true }];
+}

@@ -1,0 +1,106 @@
+import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
+import { text, type TextStyle } from '@/lib/page/blocks/text';
+import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { entriesOf } from '@/lib/page/sections/entries';
+import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
+import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
+import { outline, withoutEndMark } from '@/lib/page/wording/outline';
+import { sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
+import type { Section } from '@/types/template';
+
+const SIZE = 15;
+const BODY: TextStyle = { size: SIZE, leading: 1.75, hanging: true, top: true };
+const LABEL_WIDTH = 46;
+// No-break spaces keep the mark on the line of the words before it.
+const END_MARK = '\u00a0\u00a0끝.';
+const TALLEST_UNBROKEN_FOOT = 560;
+
+const labelled = (label: string, content: Block, style: TextStyle = BODY) =>
+  row([text(label, LABEL_WIDTH, style), content]);
+
+/** The company's name, then 수신, 참조 and 제목 without colons, over a rule. */
+function printHead(paper: Paper, section: Section): Block {
+  const { form, width } = paper;
+  const company = sayIfFilled(form, form.template.paperTitle);
+  const lines = entriesOf(paper, { section }).map(({ label, text: content, field }) => {
+    const style = { ...BODY, padY: 2, look: field?.meaning === 'subject' ? 'bold' : '' };
+    return labelled(label, text(content, width - LABEL_WIDTH, style), style);
+  });
+  return stack([
+    text(company, width, {
+      size: 30,
+      spacing: 0.2,
+      align: 'center',
+      look: 'title',
+      fit: { lines: 1, smallest: 18 },
+    }),
+    below(roomy(paper, 20, 40), stack(lines)),
+    tied(blank(width, 8, 'underlined')),
+  ]);
+}
+
+function printBody(paper: Paper, body: string, ending: string): Block[] {
+  const paragraphs = outline(withoutEndMark(body));
+  return paragraphs.map(({ text: content, depth, centred }, at) => {
+    const indent = depth * SIZE;
+    const words = content + (at === paragraphs.length - 1 && content ? ending : '');
+    const block = row([
+      blank(indent),
+      text(words, paper.width - indent, centred ? { ...BODY, align: 'center' } : BODY),
+    ]);
+    const afterDivider = paragraphs[at - 1]?.centred;
+    return { ...block, gap: depth === 0 || afterDivider ? roomy(paper, 6, 14) : 0, tied: afterDivider };
+  });
+}
+
+/** Numbered only when there are two or more. */
+function printAttachments(paper: Paper, attachments: string[]): Block | undefined {
+  if (attachments.length === 0) return undefined;
+  const lines = attachments.map((name, at) => (attachments.length > 1 ? `${at + 1}. ${name}` : name));
+  return below(24, labelled('붙임', text(lines.join('\n') + END_MARK, paper.width - LABEL_WIDTH, BODY)));
+}
+
+/** The sender under the seal, then the small type that a reply will quote. */
+function printFoot(paper: Paper, section: Section): Block {
+  const { form, width } = paper;
+  const omitsSeal = form.read('sealOmitted').text !== '';
+  const senders = signersOf(paper, SEAL_SIZES.large).map((signer) =>
+    printIssuerName(omitsSeal ? { ...signer, line: { ...signer.line, seal: undefined } } : signer, width, 27),
+  );
+  const recipients = sayIfFilled(form, section.text);
+  const parts = [
+    ...senders,
+    blank(width, 36),
+    recipients ? text(recipients, width, { size: 13, padY: 2 }) : undefined,
+    blank(width, 6, 'thick'),
+    below(8, text(sayIfFilled(form, section.note), width, { size: 12, leading: 1.75 })),
+  ];
+  return keptWhole(stack(parts, { look: 'closing' }), TALLEST_UNBROKEN_FOOT);
+}
+
+/** A letter to another organisation: a `list` heads it, `text` is its body, and rows are its attachments. */
+export const letterLayout = (blankPaper: Paper): Sheet[] =>
+  flow(blankPaper, (paper) => {
+    const { form } = paper;
+    const sections = (print: Section['print']) =>
+      form.template.sections.filter((section) => section.print === print);
+    const attachments = form.template.sections.flatMap((section) =>
+      form.usedRows(section).map((at) => sayRow(form, section, at)),
+    );
+    const body = sections('text').flatMap((section) =>
+      entriesOf(paper, { section }).map((entry) => entry.text),
+    );
+    const letter = stack([
+      ...sections('list').map((section) => printHead(paper, section)),
+      below(
+        roomy(paper, 14, 24),
+        tied(stack(printBody(paper, body.join('\n'), attachments.length > 0 ? '' : END_MARK))),
+      ),
+      printAttachments(paper, attachments),
+    ]);
+    const foot = stack(sections('signature').map((section) => printFoot(paper, section)));
+    const left = printableAreaOf(form.template).height - letter.height - foot.height;
+    return stack([letter, below(Math.max(48, left), tied(foot))]);
+  });
