@@ -24,23 +24,38 @@ export const countWithAndWithoutSpaces = (text: string) => ({
   withoutSpaces: countCharacters(text.replace(/\s/g, '')),
 });
 
-const isLowSurrogate = (unit: string | undefined) => unit !== undefined && /[\udc00-\udfff]/.test(unit);
+/** What an edit left alone at either end, in whole characters. */
+function untouchedEnds(before: string, after: string): [start: string, end: string] {
+  const old = charactersOf(before);
+  const opening = charactersOf(takeCharacters(after, old.length));
+  const changed = old.findIndex((character, index) => character !== opening[index]);
+  const head = changed < 0 ? old.length : changed;
+  const start = old.slice(0, head).join('');
+
+  let endsAt = after.length;
+  for (const character of old.slice(head).reverse()) {
+    if (endsAt - character.length < start.length || !after.endsWith(character, endsAt)) break;
+    endsAt -= character.length;
+  }
+  return [start, after.slice(endsAt)];
+}
+
+// On the 천지인 keypad a consonant and one or two dots stand side by side until ㅣ or ㅡ makes them a syllable.
+const isHalfMadeVowel = (text: string) => /[ㄱ-ㅎ](ㆍㆍ?|[·‥])$/.test(text);
+
+// Past this, only the size of a paste is told, and counting it by character would stall a phone.
+const COUNTED_UNITS = 200_000;
 
 /** Holds an edit to the limit by shortening what was inserted, never the text that was there. */
 export function capEdit(before: string, after: string, limit: number): { text: string; leftOut: number } {
-  if (after.length <= limit) return { text: after, leftOut: 0 };
+  if (after.length <= limit || takeCharacters(after, limit) === after) return { text: after, leftOut: 0 };
 
-  let head = 0;
-  while (head < before.length && before[head] === after[head]) head++;
-  if (isLowSurrogate(after[head])) head--;
-  let tail = 0;
-  const longestTail = Math.min(before.length, after.length) - head;
-  while (tail < longestTail && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
-  if (tail > 0 && isLowSurrogate(after.at(-tail))) tail--;
+  const [start, end] = untouchedEnds(before, after);
+  const inserted = after.slice(start.length, after.length - end.length);
+  if (inserted.length === 1 && isHalfMadeVowel(start + inserted)) return { text: after, leftOut: 0 };
 
-  const [start, end] = [after.slice(0, head), after.slice(after.length - tail)];
-  const inserted = after.slice(head, after.length - tail);
-  const room = Math.max(0, limit - countCharacters(start + end));
-  const leftOut = Math.max(0, countCharacters(inserted) - room);
-  return { text: start + takeCharacters(inserted, room) + end, leftOut };
+  const kept = takeCharacters(inserted, limit - countCharacters(start) - countCharacters(end));
+  const rest = inserted.slice(kept.length);
+  const leftOut = countCharacters(rest.slice(0, COUNTED_UNITS)) + Math.max(0, rest.length - COUNTED_UNITS);
+  return { text: start + kept + end, leftOut };
 }

@@ -2,7 +2,7 @@ import type { FieldDef, FieldType } from '@/types/template';
 
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
-import { EMPTY, type Reading, refuse, toPlainSymbols } from './reading';
+import { EMPTY, type Reading, refuse, toPlainSymbols, withoutInvisibles } from './reading';
 import { readNumber } from './readNumber';
 import { readPhone } from './readPhone';
 import { readTime } from './readTime';
@@ -17,12 +17,9 @@ type FieldKind = {
   example?: string;
 };
 
-const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
-
 const cleanLines = (typed: string) =>
-  typed
+  withoutInvisibles(typed)
     .normalize('NFC')
-    .replace(INVISIBLE, '')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
 
 export const cleanLine = (typed: string) =>
@@ -40,8 +37,9 @@ const readLines = (typed: string): Reading => ({
 });
 
 function readEmail(typed: string): Reading {
-  const text = toPlainSymbols(typed).replace(/^mailto:/, '');
-  return /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text)
+  // Mail apps copy an address as a link, or as 홍길동 <hong@example.com>.
+  const text = toPlainSymbols(typed).replace(/^mailto:|^[^<@]*<(.*)>$/i, '$1');
+  return /^\w[\w.+'%=&-]*@[a-z\d가-힣-]+(\.[a-z\d가-힣-]+)+$/i.test(text)
     ? { text }
     : refuse(typed, '이메일은 이름@주소 꼴로 입력해 주십시오. 예: hong@example.com');
 }

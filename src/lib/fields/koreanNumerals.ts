@@ -33,6 +33,8 @@ function readGroup(text: string): bigint | null {
 
 /** 1만5천, 1.5만 or 일만오천, times `SCALE`. Null unless the units fall from left to right. */
 export function readKoreanNumeral(text: string): bigint | null {
+  // A fraction already fills the places below its unit, so nothing can follow 1.5만.
+  if (/\./.test(text) && !/^[^.]*\.\d+[십백천]?[만억조]?$/.test(text)) return null;
   let sum = 0n;
   let room: bigint | null = null;
   for (const [part, digits = '', groupWord = ''] of text.matchAll(/([^만억조]*)([만억조]?)/g)) {
@@ -47,4 +49,5 @@ export function readKoreanNumeral(text: string): bigint | null {
 }
 
 /** In speech 1만5 is 15,000 and 1억5천 is 150,000,000; as written they are not. */
-export const dropsItsLastUnit = (text: string): boolean => /[백천만]\d$|[억조][^만억]+$/.test(text);
+export const dropsItsLastUnit = (text: string): boolean =>
+  /[백천만][\d일이삼사오육칠팔구]$|[억조][^만억]+$/.test(text);

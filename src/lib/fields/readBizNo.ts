@@ -14,7 +14,9 @@ export function readBizNo(typed: string): Reading {
     return { text: typed, problem: warningOf('사업자등록번호는 숫자 10자리(000-00-00000)입니다.') };
   }
   const text = digits.replace(/(\d{3})(\d{2})/, '$1-$2-');
-  // Tax office codes start at 101, which also rules out the all-zero number that passes the arithmetic.
-  if (digits >= '101' && hasValidCheckDigit(digits)) return { text };
-  return { text, problem: warningOf('검증 번호가 맞지 않습니다. 사업자등록증과 비교해 주십시오.') };
+  // Tax office codes start at 101 and no part is all zeros, although 000-00-00000 passes the arithmetic.
+  const isIssued = digits >= '101' && !/-00-|-0000\d/.test(text);
+  if (isIssued && hasValidCheckDigit(digits)) return { text };
+  const cause = isIssued ? '검증 번호가 맞지 않습니다.' : '쓰이지 않는 번호입니다.';
+  return { text, problem: warningOf(`${cause} 사업자등록증과 비교해 주십시오.`) };
 }

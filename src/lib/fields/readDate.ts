@@ -1,17 +1,24 @@
 import { isExists } from 'date-fns/isExists';
 
-import { dottedDate, dottedMonth } from './dateText';
+import { dottedDate, dottedMonth, WEEKDAYS } from './dateText';
 import { type Reading, refuse, toPlainSymbols } from './reading';
 
 const YEARS_AHEAD = 20;
 
+export const isInCalendar = (year: number) => year >= 1900 && year < 2200;
+
 export const dateReading = (day: Date): Reading => ({ text: dottedDate(day), day });
 
-function numbersIn(typed: string): string[] | null {
-  const text = toPlainSymbols(typed)
-    .replace(/^['’‘]/, '')
-    .replace(/\s*(\([일월화수목금토](요일)?\)|[일월화수목금토]요일)$/, '');
-  return /^\d[\d\s.,/\-년월일]*$/.test(text) ? text.match(/\d+/g) : null;
+// A bare 월 or 일 after a number is that number's unit.
+const WEEKDAY =
+  /\(([일월화수목금토])(?:요일)?\)\.?$|([일월화수목금토])요일$|([화수목금토])$|[.일]\s+([일월])$/;
+const YEAR_MONTH_DATE = /^\d+(?:[\s.,/년-]+\d+(?:[\s.,/월-]+\d+)?)?[\s.,/년월일-]*생?$/;
+
+/** The numbers in a date, where any 년, 월 and 일 among them stand in that order. */
+function numbersIn(text: string): string[] {
+  const numbers = YEAR_MONTH_DATE.test(text) ? (text.match(/\d+/g) ?? []) : [];
+  const lastUnit = /[년월일](?=\D*$)/.exec(text)?.[0];
+  return numbers.length > 1 && lastUnit && lastUnit !== '년월일'[numbers.length - 1] ? [] : numbers;
 }
 
 /** A two-digit year is the latest one that is not after `latest`. */
@@ -22,35 +29,46 @@ function toDay([year = '', month = '', date = '1']: string[], latest: Date): Dat
     if (new Date(fullYear, Number(month) - 1, Number(date)) > latest) fullYear -= 100;
   }
   const parts = [fullYear, Number(month) - 1, Number(date)] as const;
-  return fullYear >= 1900 && fullYear < 2200 && isExists(...parts) ? new Date(...parts) : null;
+  return isInCalendar(fullYear) && isExists(...parts) ? new Date(...parts) : null;
 }
 
 const startsWithYear = ([year = '']: string[]) => year.length === 2 || year.length === 4;
 const yearsAhead = (today: Date) => new Date(today.getFullYear() + YEARS_AHEAD, 0, 1);
 
 function readDay(typed: string, latest: Date): Reading {
-  const numbers = numbersIn(typed) ?? [];
+  const plain = toPlainSymbols(typed);
+  if (/[:~]|(\d+\D+){3}\d/.test(plain))
+    return refuse(typed, '시각이나 기간 없이 날짜 하나만 입력해 주십시오.');
+  const numbers = numbersIn(plain.replace(WEEKDAY, ''));
   const parts =
     (numbers.length === 1 && numbers[0]?.match(/^(\d{4}|\d{2})(\d{2})(\d{2})$/)?.slice(1)) || numbers;
-  if (parts.length !== 3) return refuse(typed, '연, 월, 일을 모두 입력해 주십시오. 예: 20270106');
-  if (!startsWithYear(parts) || (parts[2] ?? '').length > 2) {
-    return refuse(typed, '연, 월, 일 순서로 입력해 주십시오. 예: 20270106');
+  if (parts.length !== 3 || !startsWithYear(parts) || (parts[2] ?? '').length > 2) {
+    return refuse(typed, '연, 월, 일을 순서대로 모두 입력해 주십시오. 예: 20270106');
   }
   const day = toDay(parts, latest);
-  return day ? dateReading(day) : refuse(typed, '달력에 없는 날짜입니다.');
+  if (!day) return refuse(typed, '달력에 없는 날짜입니다.');
+
+  const [weekday, typedWeekday] = [WEEKDAYS[day.getDay()], WEEKDAY.exec(plain)?.slice(1).find(Boolean)];
+  return typedWeekday && typedWeekday !== weekday
+    ? refuse(typed, `날짜와 요일이 맞지 않습니다. 이 날은 ${weekday}요일입니다.`)
+    : dateReading(day);
 }
 
 export const readDate = (typed: string, today: Date): Reading => readDay(typed, yearsAhead(today));
 
 export function readBirthDate(typed: string, today: Date): Reading {
+  if (/^\d{6}\s*-\s*\d|^\d{13}$/.test(toPlainSymbols(typed))) {
+    return refuse(typed, '주민등록번호 뒷자리는 빼고 생년월일만 입력해 주십시오.');
+  }
   const reading = readDay(typed, today);
   return reading.day && reading.day > today ? refuse(typed, '생년월일이 오늘보다 뒤입니다.') : reading;
 }
 
 export function readYearMonth(typed: string, today: Date): Reading {
+  const plain = toPlainSymbols(typed);
   // An open period, as résumés word it.
-  if (/^(현재|재[직학] ?중)$/.test(typed.trim())) return { text: typed.trim() };
-  const numbers = numbersIn(typed) ?? [];
+  if (/^(현재|재[직학] ?중)$/.test(plain)) return { text: plain };
+  const numbers = numbersIn(plain);
   const parts =
     (numbers.length === 1 && numbers[0]?.match(/^(\d{4})(\d{2})(?:\d{2})?$/)?.slice(1)) || numbers;
   if (parts.length < 2 || parts.length > 3 || !startsWithYear(parts) || (parts[1] ?? '').length > 2) {

@@ -1,4 +1,4 @@
-import { formatHundredths, groupDigits } from '@/lib/money/digits';
+import { formatHundredths } from '@/lib/money/digits';
 import { MAX_TOTAL } from '@/lib/money/totals';
 import type { FieldDef } from '@/types/template';
 
@@ -15,25 +15,36 @@ export const numberReading = (hundredths: bigint): Reading => ({
   hundredths,
 });
 
-function withoutUnit(text: string, { type, unit }: NumberField): string {
-  if (type === 'won') return text.replace(/(₩|\\|KRW|^일금|^금)\s*/i, '').replace(/\s*(원\s*정?|KRW)$/i, '');
-  return unit && text.toLowerCase().endsWith(unit.toLowerCase()) ? text.slice(0, -unit.length) : text;
+// A closing dash keeps digits from being added. On a bare number it could be a ledger's minus sign.
+const withoutWonSigns = (text: string) =>
+  text
+    .replace(/\.\s*-$|^([₩\\].*\d|.*원)\s*-$/, '$1')
+    .replace(/^([-△+]?)\s*(₩|\\|KRW|일금|금)/i, '$1')
+    .replace(/(원\s*[정整]?|₩|KRW)$/i, '');
+
+function withoutUnit(text: string, field: NumberField): string {
+  if (field.type === 'won') return withoutWonSigns(text);
+  const unit = toPlainSymbols(field.unit ?? '').toLowerCase();
+  return unit && text.toLowerCase().endsWith(unit) ? text.slice(0, -unit.length) : text;
 }
 
 /** The value times `SCALE`, or why it cannot be read. */
-function readMagnitude(spaced: string, isWon: boolean): bigint | string {
-  if (/\d\s+\d/.test(spaced) && !/^[1-9]\d{0,2}(\s\d{3})+(\.\d*)?$/.test(spaced)) {
+function readMagnitude(spaced: string, isWon: boolean, spelledInFull: boolean): bigint | string {
+  if (/[\t-\r\u2028\u2029]/.test(spaced)) return '여러 칸의 값이 함께 들어 있습니다. 하나만 입력해 주십시오.';
+  if (/\d[\s.]*\s[\s.]*\d/.test(spaced) && !/^[1-9]\d{0,2}(\s\d{3})+(\.\d*)?$/.test(spaced)) {
     return '숫자 사이에 빈칸이 있습니다. 붙여서 입력해 주십시오.';
   }
   const text = spaced.replace(/\s/g, '');
   if (/^[\d.]+e[+-]?\d+$/i.test(text)) return '지수 표기(e)는 쓸 수 없습니다. 숫자를 모두 적어 주십시오.';
+  if (isWon && /^\d{1,3}(\.\d{3})+[천만억조]?$/.test(text)) {
+    return '점(.)이 소수점인지 자릿점인지 알 수 없습니다. 15,000처럼 입력해 주십시오.';
+  }
   if (!/^[\d.,]*\d[\d.,]*$/.test(text)) {
     const spoken = text ? readKoreanNumeral(text) : null;
     if (spoken === null) return '숫자로 읽을 수 없는 글자가 있습니다. 숫자만 입력해 주십시오.';
-    return dropsItsLastUnit(text) ? '끝자리의 단위가 분명하지 않습니다. 숫자로 모두 적어 주십시오.' : spoken;
-  }
-  if (isWon && /^\d{1,3}(\.\d{3})+$/.test(text)) {
-    return '점(.)이 소수점인지 자릿점인지 알 수 없습니다. 15,000처럼 입력해 주십시오.';
+    return !spelledInFull && dropsItsLastUnit(text)
+      ? '끝자리의 단위가 분명하지 않습니다. 숫자로 모두 적어 주십시오.'
+      : spoken;
   }
   const [whole = '', fraction = '', ...extra] = text.split('.');
   if (extra.length > 0) return '소수점(.)이 두 개 이상 있습니다.';
@@ -47,16 +58,19 @@ function readMagnitude(spaced: string, isWon: boolean): bigint | string {
 /** Reads a number or a won amount as people type it. */
 export function readNumber(typed: string, field: NumberField): Reading {
   const isWon = field.type === 'won';
-  const signedText = withoutUnit(toPlainSymbols(typed), field).trim();
+  const plain = toPlainSymbols(typed);
+  const signedText = withoutUnit(plain, field).trim();
   const negative = /^[-△]/.test(signedText);
   if (negative && !field.signed) return refuse(typed, '음수는 입력할 수 없습니다.');
 
-  const scaled = readMagnitude(signedText.replace(/^[-△+]\s*/, ''), isWon);
+  const scaled = readMagnitude(signedText.replace(/^[-△+]\s*/, ''), isWon, /^일?금|[정整]$/.test(plain));
   if (typeof scaled === 'string') return refuse(typed, scaled);
   if (isWon && scaled % SCALE !== 0n) return refuse(typed, WHOLE_WON_MESSAGE);
   if ((scaled * 100n) % SCALE !== 0n) return refuse(typed, DECIMALS_MESSAGE);
 
-  const max = BigInt(field.max ?? MAX_TOTAL);
-  if (scaled > max * SCALE) return refuse(typed, `${groupDigits(max)} 이하로 입력해 주십시오.`);
-  return numberReading((scaled * (negative ? -100n : 100n)) / SCALE);
+  const hundredths = (scaled * 100n) / SCALE;
+  const max = field.max === undefined ? MAX_TOTAL * 100n : BigInt(Math.round(field.max * 100));
+  if (hundredths <= max) return numberReading(negative ? -hundredths : hundredths);
+  const bound = negative ? `${formatHundredths(-max)} 이상으로` : `${formatHundredths(max)} 이하로`;
+  return refuse(typed, `${bound} 입력해 주십시오.`);
 }

@@ -27,10 +27,19 @@ export const refuse = (typed: string, message: string): Reading => ({
   problem: errorOf(message),
 });
 
-/** Full-width forms, every kind of dash and invisible marks, as keyboards and pastes bring them. */
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Control characters and the direction marks that contacts and calculator apps copy along. */
+export const withoutInvisibles = (typed: string): string => typed.replace(INVISIBLE, '');
+
+// NFKC would turn 10² into 102.
+const ALL_BUT_RAISED_AND_CIRCLED = /[^²³¹\u2070-\u209f\u2460-\u24ff\u3251-\u325f\u32b1-\u32bf]+/g;
+
+/** Undoes full-width forms, every kind of dash, and the quotes that a spreadsheet puts on a cell. */
 export const toPlainSymbols = (typed: string): string =>
-  typed
-    .normalize('NFKC')
+  withoutInvisibles(typed)
+    .replace(ALL_BUT_RAISED_AND_CIRCLED, (run) => run.normalize('NFKC'))
     .replace(/[\u2010-\u2015\u2212\u1173]/g, '-')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
+    .trim()
+    .replace(/^["“]([^]*)["”]$|^['‘’]([^]*)$/, '$1$2')
     .trim();
