@@ -40,7 +40,8 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] } },
+  // Playwright's fixtures call a `use` that is not React's.
+  { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['src/**'],
     rules: {

@@ -1,4 +1,6 @@
-// The web build's one lazy chunk. With more than one, Metro would move what they share into start-up.
+// Everything but the catalogue, as one lazy chunk: Metro would move what several shared into start-up.
+import { Platform } from 'react-native';
+
 import { createWorkspace } from '@/lib/workspace/createWorkspace';
 import type { LateScreens } from '@/navigation/lateScreens';
 import { ports } from '@/platform/ports';
@@ -18,5 +20,7 @@ export async function finishStartUp() {
   const workspace = await createWorkspace(ports);
   // No dialog of the last run can still be reading a file. What cannot be cleared now is at the next start.
   void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
+  // A browser may be offline by the time a certificate needs its serif. A phone has it in the bundle.
+  if (Platform.OS === 'web') import('@/templates/generated/serifFont').catch(() => undefined);
   return { workspace, screens };
 }

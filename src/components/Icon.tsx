@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
 
 import { theme, type Tone } from '@/theme/theme';
 
@@ -9,6 +10,13 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type Props = { name: IconName; tone?: Tone; size?: number };
 
 export function Icon({ name, tone = 'ink', size = theme.size.icon }: Props) {
-  const scaled = size * Math.min(useLimitedTextScale(), theme.textScale.barLimit);
-  return <Ionicons aria-hidden name={name} size={scaled} color={theme.color[tone]} />;
+  const side = size * Math.min(useLimitedTextScale(), theme.textScale.barLimit);
+  // The glyph is empty until its font has loaded, so the box holds its place.
+  return (
+    <View aria-hidden style={[styles.box, { width: side, height: side }]}>
+      <Ionicons name={name} size={side} color={theme.color[tone]} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

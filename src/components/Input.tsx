@@ -8,7 +8,13 @@ import { useTypeStyle } from './useTypeStyle';
 
 type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInput> };
 
-/** The bare, borderless text box. It never sets `maxLength`, which would cut a syllable in the making. */
+/**
+ * A field's limit is never its `maxLength`, which would cut a syllable in the making. This one is far past
+ * every limit, and only spares the system from laying out a paste of megabytes.
+ */
+export const PASTE_CEILING = 30_000;
+
+/** The bare, borderless text box. */
 export function Input({ look = 'input', multiline, style, ...props }: Props) {
   return (
     <TextInput
@@ -17,10 +23,11 @@ export function Input({ look = 'input', multiline, style, ...props }: Props) {
       autoComplete="off"
       autoCorrect={false}
       disableFullscreenUI
+      maxLength={PASTE_CEILING}
       multiline={multiline}
       scrollEnabled={multiline ? false : undefined}
       placeholderTextColor={theme.color.hint}
-      style={[useTypeStyle(look, 'ink'), styles.input, multiline && styles.lines, style]}
+      style={[useTypeStyle(look, 'ink'), styles.input, multiline && styles.growing, style]}
       {...props}
     />
   );
@@ -28,5 +35,5 @@ export function Input({ look = 'input', multiline, style, ...props }: Props) {
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: theme.size.target, padding: 0, ...styleHints.input },
-  lines: { minHeight: 88, paddingVertical: theme.gap.snug, verticalAlign: 'top', ...styleHints.growingInput },
+  growing: { paddingVertical: theme.gap.snug, verticalAlign: 'top', ...styleHints.growingInput },
 });

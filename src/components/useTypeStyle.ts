@@ -11,14 +11,21 @@ export const useLimitedTextScale = () => Math.min(useTextScale(), useContext(Tex
 
 const styles = new Map<string, TextStyle>();
 
+function createStyle(look: TypeStyle, tone: Tone, textScale: number): TextStyle {
+  const { fontSize, lineHeight, ...rest } = theme.type[look];
+  const scale = Math.min(textScale, theme.textScale.largestFont / fontSize);
+  const text = {
+    ...rest,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
+    color: theme.color[tone],
+  };
+  return StyleSheet.create({ text }).text;
+}
+
 function styleFor(look: TypeStyle, tone: Tone, scale: number): TextStyle {
   const key = `${look} ${tone} ${scale}`;
-  const { fontSize, lineHeight, ...rest } = theme.type[look];
-  const style =
-    styles.get(key) ??
-    StyleSheet.create({
-      text: { ...rest, fontSize: fontSize * scale, lineHeight: lineHeight * scale, color: theme.color[tone] },
-    }).text;
+  const style = styles.get(key) ?? createStyle(look, tone, scale);
   styles.set(key, style);
   return style;
 }

@@ -33,12 +33,7 @@ export function DocumentsScreen() {
       <View style={styles.split}>
         <View style={selected && !largeText ? styles.sidebar : styles.whole}>
           <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')} />
-          <SearchBox
-            label="서류 검색"
-            placeholder="제목, 거래처, 품목으로 검색"
-            value={query}
-            onChange={search}
-          />
+          <SearchBox label="서류 검색" placeholder="제목, 내용으로 검색" value={query} onChange={search} />
           <FlatList
             {...tabListProps}
             style={styles.list}

@@ -12,6 +12,8 @@ import { hideToast, useToast } from './toast';
 const BRIEF_MS = 2500;
 const MS_PER_CHARACTER = 60;
 const WITH_ACTION_MS = 8000;
+// Below the header and the editor's running total.
+const CLEAR_OF_BARS = 2 * theme.size.bar;
 
 /** At the top, where the keyboard cannot hide it. Taps go through, except on its button. */
 export function ToastHost() {
@@ -28,7 +30,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <Bar aria-live="polite" style={[styles.area, { top: top + theme.size.bar + theme.gap.snug }]}>
+    <Bar aria-live="polite" style={[styles.area, { top: top + CLEAR_OF_BARS }]}>
       <View style={styles.toast}>
         <View style={styles.message}>
           <Announced text={message} look="control" tone="onFill" />

@@ -33,12 +33,23 @@ export const theme = {
     detail: { fontSize: 13, lineHeight: 19, fontWeight: '600', letterSpacing: 0 },
     caption: { fontSize: 12, lineHeight: 17, fontWeight: '700', letterSpacing: -0.2 },
   },
-  size: { target: 44, icon: 22, bar: 56, raisedButton: 64, column: 680, dialog: 420, wideScreen: 720 },
+  size: {
+    target: 44,
+    icon: 22,
+    bar: 56,
+    raisedButton: 64,
+    typicalRow: 280,
+    column: 680,
+    dialog: 420,
+    wideScreen: 720,
+  },
   textScale: {
     /** From here on, things that sat side by side are stacked. */
     large: 1.35,
     /** Bars that stay on screen grow no further, or they would leave no room for the content. */
     barLimit: 1.5,
+    /** As in iOS's own type, headings stop growing where body text catches up with them. */
+    largestFont: 54,
   },
 } as const;
 

@@ -1,8 +1,9 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { Platform, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 
 import { Copy } from '@/components/Copy';
-import { Input } from '@/components/Input';
+import { Input, PASTE_CEILING } from '@/components/Input';
+import { useLargeText } from '@/components/useLayout';
 import { capEdit } from '@/lib/fields/characters';
 import { fieldTypes, limitOf, unitOf } from '@/lib/fields/fieldTypes';
 import { warningOf } from '@/lib/fields/reading';
@@ -47,9 +48,11 @@ function inputModeOf(field: FieldDef) {
 export function TypedField({ field, name, value, look, proposed, problem, children, ref, ...props }: Props) {
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
-  const [leftOut, setLeftOut] = useState(0);
+  const [leftOut, setLeftOut] = useState<string>();
   const limit = limitOf(field);
   const multiline = field.type === 'multiline';
+  // At large sizes one line holds only a few syllables.
+  const wraps = useLargeText() && field.type === 'text';
 
   useEffect(() => {
     if (!typing) return;
@@ -59,13 +62,15 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
 
   function change(text: string) {
     const capped = capEdit(value, text, limit);
-    setLeftOut(capped.leftOut);
+    // At the ceiling the system has dropped more than can be counted here.
+    if (text.length >= PASTE_CEILING - 1) setLeftOut('나머지');
+    else setLeftOut(capped.leftOut > 0 ? `${groupDigits(capped.leftOut)}자` : undefined);
     setTyping(!problem);
     props.onChange(capped.text);
   }
 
-  const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${groupDigits(leftOut)}자는 넣지 않았습니다.`;
-  const shown = leftOut > 0 ? warningOf(overflow) : typing ? undefined : problem;
+  const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${leftOut}는 넣지 않았습니다.`;
+  const shown = leftOut ? warningOf(overflow) : typing ? undefined : problem;
   const unit = unitOf(field);
   const example = field.placeholder ?? fieldTypes[field.type].example;
 
@@ -87,11 +92,14 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         value={value}
         // Grey that passes the contrast rule is dark enough to be taken for a value.
         placeholder={example && `예: ${example}`}
-        multiline={multiline}
+        multiline={multiline || wraps}
+        style={multiline && styles.tall}
         inputMode={inputModeOf(field)}
         enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
         inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
-        blurOnSubmit={false}
+        submitBehavior={multiline ? 'newline' : 'submit'}
+        // The browser knows only this older prop, and needs it to tell Enter from a new line.
+        blurOnSubmit={wraps}
         selectTextOnFocus={proposed}
         autoFocus={props.autoFocus}
         onChangeText={change}
@@ -114,3 +122,5 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ tall: { minHeight: 88 } });

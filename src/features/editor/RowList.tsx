@@ -1,10 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Waiting } from '@/components/Waiting';
+import { Card } from '@/components/Card';
 import { locate } from '@/lib/document/places';
 import { rowCountOf } from '@/lib/document/values';
 import { hideToast, showToast, type Toast, useToast } from '@/shell/toast';
+import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
 import { ColumnSums } from './ColumnSums';
@@ -24,7 +26,9 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
     return place?.section === section ? (place.row ?? 0) : 0;
   });
   const [mounted, setMounted] = useState(FIRST_ROWS);
-  if (wantedRow >= mounted) setMounted(wantedRow + 1);
+  const [early, setEarly] = useState<number[]>([]);
+  const isMounted = (row: number) => row < mounted || early.includes(row);
+  if (!isMounted(wantedRow)) setEarly([...early, wantedRow]);
 
   useEffect(() => {
     if (mounted >= count) return;
@@ -47,17 +51,20 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
 
   return (
     <>
-      {Array.from({ length: Math.min(mounted, count) }, (_, row) => (
-        <RowCard
-          key={row}
-          section={section}
-          repeat={repeat}
-          row={row}
-          last={row === count - 1}
-          onRemove={remove}
-        />
-      ))}
-      {mounted < count && <Waiting />}
+      {Array.from({ length: count }, (_, row) =>
+        isMounted(row) ? (
+          <RowCard
+            key={row}
+            section={section}
+            repeat={repeat}
+            row={row}
+            last={row === count - 1}
+            onRemove={remove}
+          />
+        ) : (
+          <Card key={row} style={styles.reserved} />
+        ),
+      )}
       <Button icon="add" label={`${repeat.rowName} 추가`} onPress={() => addRow(section, repeat)} />
       {section.fields.some(({ sum }) => sum) && section.print !== 'items' && (
         <ColumnSums section={section} repeat={repeat} />
@@ -65,3 +72,5 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
     </>
   );
 }
+
+const styles = StyleSheet.create({ reserved: { height: theme.size.typicalRow } });

@@ -25,4 +25,6 @@ export function OfferInPreview({ form }: { form: FilledForm }) {
   );
 }
 
-const styles = StyleSheet.create({ offer: { padding: theme.gap.snug } });
+const styles = StyleSheet.create({
+  offer: { width: '100%', maxWidth: theme.size.column, alignSelf: 'center', padding: theme.gap.snug },
+});

@@ -1,0 +1,172 @@
+import { expect, test } from '@test/browser/fixtures';
+
+const CARRY_OVER = '다른 서식으로 이어 쓰기';
+
+/** Counts, inside the page, the taps on anything but a field and the fields that are typed into. */
+async function startCounting(page) {
+  await page.evaluate(() => {
+    const effort = (window.effort = { taps: 0, fields: new Set(), characters: 0 });
+    addEventListener(
+      'click',
+      ({ target }) => (effort.taps += target.matches('input, textarea') ? 0 : 1),
+      true,
+    );
+    addEventListener(
+      'input',
+      ({ target, data }) => {
+        effort.fields.add(target.ariaLabel);
+        effort.characters += data.length;
+      },
+      true,
+    );
+  });
+  return () => page.evaluate(() => ({ ...window.effort, fields: [...window.effort.fields] }));
+}
+
+const printDialogOpened = (page) => expect(page.getByTitle('인쇄할 문서')).toBeAttached();
+const suggestions = (user) => user.page.getByRole('group', { name: '전에 쓴 내용' }).getByRole('button');
+
+test.beforeEach(({ user }) => user.setProfile());
+
+test('a quotation for a new customer takes 6 fields and 4 taps', async ({ user, page }) => {
+  const effort = await startCounting(page);
+  await user.formCard('견적서').click();
+  await user.fill({ 수신: '다라물산', '품명 1': 'A4 복사용지', '수량 1': '3', '단가 1': '15000' });
+  await user.tap('품목 추가');
+  await user.fill({ '품명 2': '볼펜', '단가 2': '2500' });
+  await user.tap('미리보기');
+  await expect(user.paper()).toContainText('52,250');
+  await user.tap('파일에 저장');
+  await printDialogOpened(page);
+
+  const { taps, fields } = await effort();
+  expect([fields.length, taps]).toEqual([6, 4]);
+  await expect(page.getByTitle('인쇄할 문서').contentFrame().locator('title')).toHaveJSProperty(
+    'textContent',
+    `견적서_다라물산_${new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' }).replaceAll('-', '')}`,
+  );
+});
+
+test('a known customer and known items take only first letters and quantities', async ({ user, page }) => {
+  await user.writeQuotation();
+  await user.fill({ '규격 1': '80g', '단위 1': '박스' });
+  await user
+    .button(/^더 보기/)
+    .first()
+    .click();
+  await user.fill({ 참조: '구매팀 성춘향' });
+  await user.back();
+
+  const effort = await startCounting(page);
+  await user.formCard('견적서').click();
+  await user.fill({ 수신: 'ㄷ' });
+  await expect(suggestions(user)).toHaveCount(1);
+  await expect(user.field('수신')).toHaveValue('ㄷ');
+  await user.tap('다라물산');
+  await expect(user.field('참조')).toHaveValue('구매팀 성춘향');
+  await user.fill({ '품명 1': 'a' });
+  await user.tap('A4 복사용지');
+  await expect(user.field('수량 1')).toBeFocused();
+  await user.fill({ '수량 1': '3' });
+  await expect(user.field('규격 1')).toHaveValue('80g');
+  await expect(user.field('단위 1')).toHaveValue('박스');
+  await user.tap('품목 추가');
+  await user.fill({ '품명 2': '보' });
+  await user.tap('볼펜');
+  await user.tap('미리보기');
+  await expect(user.paper()).toContainText('52,250');
+  await user.tap('파일에 저장');
+  await printDialogOpened(page);
+
+  expect(await effort()).toMatchObject({ fields: ['수신', '품명 1', '수량 1', '품명 2'], characters: 4 });
+});
+
+test('a price from another VAT mode says so, and a deleted document suggests nothing', async ({ user }) => {
+  await user.writeQuotation();
+  await user.back();
+  await user.start('간이영수증');
+  await user.fill({ '문서 제목': '영수증', '품명 1': 'ㅂㅍ' });
+  await expect(suggestions(user)).toHaveText(/볼펜2,500원 \(부가세 별도 기준 단가\)/);
+
+  await user.showDocuments();
+  await user.actOn('다라물산', '삭제');
+  await user.answer('삭제');
+  await user.start('견적서');
+  await user.fill({ '품명 1': 'ㅂ' });
+  // The receipt's half-typed name is all that is left.
+  await expect(suggestions(user)).toHaveText([/^ㅂㅍ/]);
+});
+
+test('a quotation becomes a statement in 3 taps, and keeps its total down to the receipt', async ({
+  user,
+  page,
+}) => {
+  await user.writeQuotation();
+  await user.tap('할인 펼치기');
+  await user.fill({ '할인 금액': '2503' });
+
+  const effort = await startCounting(page);
+  await user.tap(CARRY_OVER);
+  await user.answer('거래명세서');
+  await page.getByRole('heading', { name: '거래명세서' }).waitFor();
+  await user.tap('미리보기');
+  await expect(user.paper()).toContainText('49,496');
+  await expect(user.paper()).toContainText('다라물산');
+  expect(await effort()).toMatchObject({ taps: 3, fields: [] });
+
+  await user.tap(CARRY_OVER);
+  await expect(page.getByRole('dialog')).toContainText('간이영수증');
+  await expect(page.getByRole('dialog')).not.toContainText('구매요청서');
+  await user.answer('청구서');
+  await page.getByRole('heading', { name: '청구서' }).waitFor();
+  await user.showDocuments();
+  await user
+    .documentCard('다라물산')
+    .filter({ hasText: '청구서' })
+    .getByRole('button', { name: CARRY_OVER })
+    .click();
+  await user.answer('간이영수증');
+  await page.getByRole('heading', { name: '간이영수증' }).waitFor();
+  await user.back();
+  await expect(user.documentCard('다라물산')).toHaveText([
+    /간이영수증.*49,496원/,
+    /청구서.*49,496원/,
+    /거래명세서.*49,496원/,
+    /견적서.*49,496원/,
+  ]);
+});
+
+test('a number is never proposed twice, and a copy takes a new one in one tap', async ({ user }) => {
+  await user.writeQuotation('지울 거래처');
+  await expect(user.field('견적번호')).toHaveValue(/^\d{4}-001$/);
+  await user.showDocuments();
+  await user.actOn('지울 거래처', '삭제');
+  await user.answer('삭제');
+
+  await user.writeQuotation();
+  await expect(user.field('견적번호')).toHaveValue(/-002$/);
+  const today = await user.field('견적일').inputValue();
+  await user.fill({ 견적일: '2020. 3. 2.' });
+  await user.showDocuments();
+  await user.actOn('다라물산', '복제');
+  await user.tap('사본 열기');
+  await expect(user.field('견적일')).toHaveValue('2020. 3. 2.');
+  await expect(user.field('견적번호')).toHaveValue(/-002$/);
+  await user.tap('오늘 날짜와 새 번호로 바꾸기');
+  await expect(user.field('견적번호')).toHaveValue(/-003$/);
+  await expect(user.field('견적일')).toHaveValue(today);
+
+  await user.fill({ 수신: '마바유통' });
+  await expect(user.field('문서 제목')).toHaveValue('다라물산 사본');
+});
+
+test('the title follows the customer until the user types one', async ({ user }) => {
+  await user.start('견적서');
+  await user.fill({ 수신: '다라물산' });
+  await expect(user.field('문서 제목')).toHaveValue('다라물산');
+  await user.fill({ '문서 제목': '급한 건', 수신: '마바유통' });
+  await expect(user.field('문서 제목')).toHaveValue('급한 건');
+  await user.fill({ '문서 제목': '' });
+  await user.field('문서 제목').blur();
+  await expect(user.field('문서 제목')).toHaveValue('마바유통');
+});

@@ -1,0 +1,58 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { simulateRestart } from '@test/storage/expoSqliteDouble';
+
+import { Dimensions } from 'react-native';
+
+import { App } from '@/App';
+import { useToast } from '@/shell/toast';
+
+const PATIENCE = { timeout: 15_000 };
+
+export const button = (name: string | RegExp) => screen.findByRole('button', { name }, PATIENCE);
+export const sees = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
+export const field = (name: string) => screen.findByLabelText(name, {}, PATIENCE);
+
+export const pause = (ms: number) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+
+export async function tap(name: string | RegExp) {
+  const target = await button(name);
+  // The handler's own promise may be waiting for the next tap.
+  await act(async () => void fireEvent.press(target));
+}
+
+export async function type(values: Record<string, string>) {
+  for (const [name, text] of Object.entries(values)) fireEvent.changeText(await field(name), text);
+}
+
+export async function launch() {
+  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+  useToast.setState({ toast: null });
+  render(<App />);
+  await pause(0);
+}
+
+/** The process dies with no chance to save, and is started again. */
+export async function killAndRelaunch() {
+  await simulateRestart();
+  screen.unmount();
+  await launch();
+}
+
+export async function writeQuotation(title = '다라물산') {
+  await tap(/^견적서, /);
+  await type({ '문서 제목': title, '품명 1': '볼펜', '단가 1': '11000' });
+}
+
+export async function preview() {
+  await tap('미리보기');
+  await tap('계속 내보내기');
+  await button('공유');
+}
+
+export async function showDocuments() {
+  while (!screen.queryByRole('tab', { name: '내 서류' })) await tap('뒤로');
+  fireEvent.press(screen.getByRole('tab', { name: '내 서류' }));
+  // The tabs settle on a timer.
+  await pause(100);
+}
