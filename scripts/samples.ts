@@ -10,6 +10,7 @@ import { chromiumLaunchOptions } from './chromium';
 import { countPdfPages, inspectSheets } from './samples/inspectSheets';
 import { renderSample } from './samples/renderSample';
 import { SAMPLE_KINDS, sampleForm } from './samples/sampleForms';
+import { savePictures } from './samples/savePictures';
 import { unprintedValues } from './samples/unprintedValues';
 import { readTemplates } from './templates/readTemplates';
 
@@ -33,8 +34,9 @@ async function printSamples(page: Page, template: FormTemplate, folder: string):
   return faults;
 }
 
-async function main([folder, ...ids]: string[]) {
-  if (!folder) throw new Error('Usage: npm run samples -- DIR [form ids]');
+async function main([folder, ...options]: string[]) {
+  if (!folder) throw new Error('Usage: npm run samples -- DIR [--pictures | form ids]');
+  const ids = options.filter((option) => option !== '--pictures');
   const templates = readTemplates(ids.length > 0 ? ids : undefined);
   const unknown = ids.filter((id) => !templates.some((template) => template.id === id));
   if (unknown.length > 0) throw new Error(`There is no form ${unknown.join(', ')}`);
@@ -42,6 +44,7 @@ async function main([folder, ...ids]: string[]) {
   mkdirSync(folder, { recursive: true });
   const browser = await chromium.launch(chromiumLaunchOptions());
   try {
+    if (ids.length < options.length) return await savePictures(browser, templates, folder);
     const page = await browser.newPage();
     for (const template of templates) {
       const faults = await printSamples(page, template, folder);

@@ -97,6 +97,7 @@ const cellShape = {
     .optional()
     .describe('Lines of room in the cell or box, where the page has it'),
   align: z.enum(['left', 'center', 'right']).optional(),
+  strong: z.boolean().optional().describe('Bold, in a grid or strip'),
   mark: z.string().optional().describe('Where to sign or stamp, at the end of the cell: (인)'),
 };
 

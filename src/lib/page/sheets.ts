@@ -4,9 +4,16 @@ import type { Block } from './blocks/block';
 import { type Markup, markup } from './markup';
 import type { Paper } from './paper';
 
-export type Sheet = { body: Block; pageNumber?: string; ornament?: Markup; carriesDisclaimer?: boolean };
+export type Sheet = {
+  body: Block;
+  pageNumber?: string;
+  ornament?: Markup;
+  /** Holds small copies to be cut apart, each with its own disclaimer. */
+  toBeCut?: boolean;
+};
 
 export const MARGINS = { top: 60, side: 60, bottom: 68 };
+export const CUT_SHEET_MARGIN = 36;
 
 // A few pixels short of A4, because Android rounds the paper down and WebKit rounds the content up.
 export const sheetSizeOf = ({ landscape }: FormTemplate) =>
@@ -62,7 +69,7 @@ export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
 }
 
 export function drawSheet(sheet: Sheet, template: FormTemplate): Markup {
-  const { body, pageNumber = '', ornament, carriesDisclaimer } = sheet;
-  const footer = markup`<footer><span>${carriesDisclaimer ? '' : disclaimerOf(template)}</span><span>${pageNumber}</span></footer>`;
-  return markup`<section class="sheet${ornament ? ' ceremonial' : ''}">${ornament ?? ''}<main>${body.draw(body.height)}</main>${footer}</section>`;
+  const { body, pageNumber = '', ornament, toBeCut } = sheet;
+  const footer = markup`<footer><span>${toBeCut ? '' : disclaimerOf(template)}</span><span>${pageNumber}</span></footer>`;
+  return markup`<section class="sheet${ornament ? ' ceremonial' : ''}${toBeCut ? ' to-be-cut' : ''}">${ornament ?? ''}<main>${body.draw(body.height)}</main>${footer}</section>`;
 }

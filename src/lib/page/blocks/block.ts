@@ -30,7 +30,7 @@ export const below = (gap: number, block: Block): Block => ({ ...block, gap });
 export const tied = (block: Block): Block => ({ ...block, tied: true });
 
 /** Moves to the next sheet in one piece, unless it is taller than the limit. */
-export const keptWhole = (block: Block, limit: number): Block =>
+export const keptWhole = (block: Block, limit = Infinity): Block =>
   block.height > limit
     ? block
     : { ...block, split: (room, forced) => (forced ? block.split?.(room, forced) : undefined) };

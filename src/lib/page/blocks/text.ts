@@ -74,9 +74,11 @@ function linesBlock(lines: Line[], width: number, size: number, style: TextStyle
       const fewest = forced ? 1 : FEWEST_LINES_AT_A_BREAK;
       const count = Math.min(Math.floor((room - 2 * padY) / lineHeight), lines.length - fewest);
       if (count < fewest) return undefined;
+      // Empty lines are not carried over a break, where enough of them would make a blank sheet.
+      const next = lines.findIndex((line, at) => at >= count && (line.lead + line.text).trim() !== '');
       return [
         linesBlock(lines.slice(0, count), width, size, { ...style, minHeight: 0, seal: undefined }),
-        linesBlock(lines.slice(count), width, size, { ...style, minHeight: 0 }),
+        linesBlock(lines.slice(next), width, size, { ...style, minHeight: 0 }),
       ];
     },
   };

@@ -1,14 +1,15 @@
-// Upper bounds in ems over the Korean system faces, regular and bold, so that no font overflows a line.
+// Upper bounds in ems over the Korean system faces and the bundled serif, so that no font overflows a line.
 const ASCII_BOUNDS: [characters: string, ems: number][] = [
   [' ', 0.33],
-  [".,:;'il", 0.34],
-  ['!Ij', 0.42],
-  ['()[]-/frt', 0.45],
-  ['0123456789"*?_`{|}Jacksvxyz', 0.61],
-  ['$EFLbdeghnopqu', 0.66],
-  ['#+<=>^~BCKPRSTVXYZ', 0.74],
-  ['ADGHNOQU&', 0.82],
-  ['Mw\\', 1],
+  [".,'il", 0.34],
+  [':;Ij', 0.42],
+  ['!()[]/frt', 0.45],
+  ['0123456789"_{|}Jacksvxyz', 0.61],
+  ['*-`', 0.64],
+  ['$?EFLbdeghnopqu', 0.67],
+  ['#+<=>^~BCKPRSTVYZ', 0.74],
+  ['ADGHNOQUX', 0.85],
+  ['&Mw\\', 1.02],
 ];
 const WIDEST_LETTER = 1.12;
 const EMOJI = 1.4;

@@ -38,6 +38,15 @@ function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
   return stack([prize ? text(prize, paper.width, { size: scaled(27), padY: 4 }) : undefined, ...lines]);
 }
 
+/** Centred lines of about the same length: as narrow as they can be without taking another. */
+function balanced(content: string, width: number, size: number): Block {
+  const within = (padX: number) => text(content, width, { size, padX, leading: 1.95, align: 'center' });
+  const { height } = within(0);
+  let padX = 0;
+  while (padX < width / 4 && within(padX + size / 2).height === height) padX += size / 2;
+  return within(padX);
+}
+
 function printPart(paper: Paper, section: Section, scaled: Scale): Block[] {
   if (section.print === 'party') return [printRecipient(paper, section, scaled)];
   const entries = entriesOf(paper, { section });
@@ -47,12 +56,7 @@ function printPart(paper: Paper, section: Section, scaled: Scale): Block[] {
   return entries.map(({ text: citation }) => {
     // Line breaks typed to fill a page would otherwise push the certificate on to a second.
     const content = scaled(100) < 60 ? citation.replace(/\s*\n\s*/g, ' ') : citation;
-    return text(content, paper.width, {
-      size: scaled(27),
-      leading: 1.95,
-      align: 'center',
-      minHeight: scaled(100),
-    });
+    return balanced(content, paper.width, scaled(27));
   });
 }
 

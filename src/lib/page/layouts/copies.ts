@@ -7,7 +7,15 @@ import { holdsSeal, type Paper } from '@/lib/page/paper';
 import { printAddressee } from '@/lib/page/sections/addressee';
 import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
 import { printSections } from '@/lib/page/sections/printSections';
-import { disclaimerOf, flow, printableAreaOf, roomiest, type Sheet } from '@/lib/page/sheets';
+import {
+  CUT_SHEET_MARGIN,
+  disclaimerOf,
+  flow,
+  printableAreaOf,
+  roomiest,
+  type Sheet,
+  sheetSizeOf,
+} from '@/lib/page/sheets';
 import { say } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -17,7 +25,7 @@ type Copy = { label: string; ink: string };
 const INKS = ['blue', 'red'];
 // 190 mm, and the space on each side of a cut.
 const SLIP_HEIGHT = 718;
-const CUT_MARGIN = { down: 20, across: 22 };
+const CUT_MARGIN = { down: 20, across: 20 };
 
 function copiesOf({ form }: Paper): Copy[] {
   const copies = (form.template.copies ?? ['']).map((label, at) => ({ label, ink: INKS[at] ?? '' }));
@@ -61,12 +69,12 @@ function printCopy(paper: Paper, { label, ink }: Copy): Block {
   return stack([printCopyHead(paper, label), ...printSections(paper, ordered), disclaimer], { look: ink });
 }
 
-/** Each copy in the given box, or nothing when they do not fit. */
-function fitCopies(paper: Paper, width: number, height: number): Block[] | undefined {
+/** Each copy padded to the height, or nothing when one is taller than the limit. */
+function fitCopies(paper: Paper, width: number, height: number, limit = height): Block[] | undefined {
   const blocks: Block[] = [];
   for (const copy of copiesOf(paper)) {
     const block = roomiest({ ...paper, width, compact: true }, height, (small) => printCopy(small, copy));
-    if (block.height > height) return undefined;
+    if (block.height > limit) return undefined;
     blocks.push(block);
   }
   return blocks;
@@ -77,20 +85,21 @@ const wholeSheets = (paper: Paper): Sheet[] =>
 
 /** Two copies above and below a cut across the middle of the sheet. */
 export function halvesLayout(paper: Paper): Sheet[] {
-  const half = printableAreaOf(paper.form.template).height / 2;
+  const half = sheetSizeOf(paper.form.template).height / 2 - CUT_SHEET_MARGIN;
   const [upper, lower] =
     (copiesOf(paper).length > 1 && fitCopies(paper, paper.width, half - CUT_MARGIN.across)) || [];
   if (!upper || !lower) return wholeSheets(paper);
   const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cut-across'));
-  return [{ body: stack([upper, cut, lower]), carriesDisclaimer: true }];
+  return [{ body: stack([upper, cut, lower]), toBeCut: true }];
 }
 
-/** Narrow slips side by side, to be cut apart. */
+/** Narrow slips side by side, to be cut apart. They grow longer before they give way to whole sheets. */
 export function slipsLayout(paper: Paper): Sheet[] {
   const width = paper.width / 2 - CUT_MARGIN.down;
-  const [left, right] = fitCopies(paper, width, SLIP_HEIGHT) ?? [];
+  const [left, right] =
+    fitCopies(paper, width, SLIP_HEIGHT, printableAreaOf(paper.form.template).height) ?? [];
   if (!left) return wholeSheets(paper);
   const cut = blank(CUT_MARGIN.down, left.height + CUT_MARGIN.across, 'cut-down');
   const slips = row([left, blank(CUT_MARGIN.down), cut, right ?? blank(width)]);
-  return [{ body: stack([slips, blank(paper.width, 1, 'cut-across')]), carriesDisclaimer: true }];
+  return [{ body: stack([slips, blank(paper.width, 1, 'cut-across')]), toBeCut: true }];
 }

@@ -1,10 +1,10 @@
-import { blank } from '@/lib/page/blocks/block';
+import { below, blank } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { type Paper, roomy } from '@/lib/page/paper';
 import { printClosing } from '@/lib/page/sections/closing';
 import { printHead } from '@/lib/page/sections/head';
 import { printSections } from '@/lib/page/sections/printSections';
-import { flow, type Sheet } from '@/lib/page/sheets';
+import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 
 /** The title, the sections in order, and the closing. */
 export const standardLayout = (blankPaper: Paper): Sheet[] =>
@@ -14,10 +14,12 @@ export const standardLayout = (blankPaper: Paper): Sheet[] =>
 
 /** The same with more ceremony: a larger title, and the issuer centred under a large seal. */
 export const certificateLayout = (blankPaper: Paper): Sheet[] =>
-  flow(blankPaper, (paper) =>
-    stack([
-      stack([printHead(paper, 36, roomy(paper, 8, 30)), blank(0, roomy(paper, 0, 20))]),
-      ...printSections(paper, paper.form.template.sections),
-      printClosing(paper, true),
-    ]),
-  );
+  flow(blankPaper, (paper) => {
+    const { template } = paper.form;
+    const head = stack([printHead(paper, 36, roomy(paper, 8, 30)), blank(0, roomy(paper, 0, 20))]);
+    const body = stack([head, ...printSections(paper, template.sections)]);
+    const closing = printClosing(paper, true);
+    // A short certificate lets its closing down the page rather than leave the lower half bare.
+    const left = Math.max(0, printableAreaOf(template).height - stack([body, closing]).height);
+    return stack([body, closing && below((closing.gap ?? 0) + Math.floor(left / 2), closing)]);
+  });

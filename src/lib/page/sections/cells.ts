@@ -71,7 +71,7 @@ export function valueCell(
     minHeight: Math.max(style.minHeight ?? 0, room),
     hanging: isProse,
     align: entry.align ?? style.align,
-    look: `cell ${style.look ?? ''}`,
+    look: `cell ${entry.strong ? 'bold' : (style.look ?? '')}`,
   };
   if (!entry.mark) return text(entry.text, width, cellStyle);
 

@@ -32,7 +32,7 @@ export function scopesOf({ form }: Paper, section: Section): Scope[] {
 
 function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefined {
   const { form } = paper;
-  const { key, type, printAs, half, lines, align, mark, weight } = field;
+  const { key, type, printAs, half, lines, align, mark, weight, strong } = field;
   const typed = form.lookUp(key, scope)[0]?.text ?? '';
   const label = labelOf(paper, field, scope);
   const optional = field.printed === 'whenFilled';
@@ -45,7 +45,7 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
   if (optional && (printAs ? text : typed) === '') return undefined;
   const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.plain, mark.length) : undefined;
   const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
-  return { label: ownLabel ? '' : label, text, half, lines, align, mark, weight, field, seal };
+  return { label: ownLabel ? '' : label, text, half, lines, align, mark, weight, strong, field, seal };
 }
 
 function paperEntry({ form }: Paper, cell: PaperCell, scope: Scope): Entry | undefined {

@@ -1,4 +1,4 @@
-import { below, type Block, tied } from '@/lib/page/blocks/block';
+import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
@@ -13,10 +13,10 @@ const BOX_LINES = 6;
 export const PARAGRAPH: TextStyle = { size: 14, leading: 1.7, hanging: true };
 
 export const heading = (content: string, width: number): Block =>
-  text(content, width, { size: 14.5, padY: 2, look: 'heading' });
+  keptWhole(text(content, width, { size: 14.5, padY: 2, look: 'heading' }));
 
 const shadedHeading = (paper: Paper, content: string): Block =>
-  text(content, paper.width, { ...gridStyle(paper), minHeight: 30, look: 'cell label heading' });
+  keptWhole(text(content, paper.width, { ...gridStyle(paper), minHeight: 30, look: 'cell label heading' }));
 
 const box = (paper: Paper, entry: Entry): Block =>
   valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, top: true }, BOX_LINES);
@@ -26,7 +26,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number: string): Blo
   const parts = entries.flatMap((entry) => {
     if (entry.label !== '') return gridRows(paper, [[entry]]);
     if (entry.field?.type === 'multiline') return box(paper, entry);
-    return text(entry.text, paper.width, { padX: 12, minHeight: 30, padY: 0, look: 'heading' });
+    return keptWhole(text(entry.text, paper.width, { padX: 12, minHeight: 30, look: 'heading' }));
   });
   const leadsIn = (at: number) =>
     at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');

@@ -28,7 +28,9 @@ type Table = {
 
 const TALLEST_UNBROKEN_ROW = 420;
 const WIDEST_FIGURE = 136;
-const NARROWEST_TEXT = 52;
+// A column of words keeps room for two syllables, and figures leave it about twice that on average.
+const NARROWEST_TEXT = 40;
+const NARROW_COLUMN = 80;
 const FEWEST_ROWS_FOR_THE_PEN = 3;
 
 export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'center', unbroken: true };
@@ -36,20 +38,21 @@ export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'cente
 function columnWidths({ columns, rows }: Table, width: number, style: TextStyle): number[] {
   const unitShare = width / totalOf(columns.map(({ weight }) => weight));
   const needs = columns.map(({ unbroken, sum = '', label, weight }, at) => {
-    const longest = rows.reduce(
-      (found, { [at]: cell = '' }) => (cell.length > found.length ? cell : found),
-      sum,
+    const widest = Math.max(
+      ...[sum, ...rows.map((cells) => cells[at] ?? '')].map((cell) => widthFor(cell, style)),
     );
     const labelWidth = label.length <= 4 ? widthFor(label, style) : 0;
-    const need = Math.max(labelWidth, widthFor(longest, style));
+    const need = Math.max(labelWidth, widest);
     if (unbroken) return Math.min(WIDEST_FIGURE, need);
     // Words widen their column only when a little more saves a wrapped line.
     const share = weight * unitShare;
     return need > share && need < Math.min(WIDEST_FIGURE, share * 1.35) ? need : 0;
   });
-  const affordable = width - NARROWEST_TEXT * 1.5 * needs.filter((need) => need === 0).length;
+  const affordable = width - NARROW_COLUMN * needs.filter((need) => need === 0).length;
   const scale = Math.min(1, Math.max(affordable, width / 2) / (totalOf(needs) || 1));
-  const least = needs.map((need) => Math.floor(need * scale) || Math.min(NARROWEST_TEXT * 0.7, width / 20));
+  const least = needs.map(
+    (need) => Math.floor(need * scale) || Math.min(NARROWEST_TEXT, width / 2 / columns.length),
+  );
 
   // A column whose share is too little takes what it needs, and the others share the rest.
   let weights = columns.map(({ weight }) => weight);
@@ -86,8 +89,9 @@ export function ruledTable(paper: Paper, table: Table): Block {
     : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: rowHeight };
   const widths = columnWidths(table, paper.width, style);
   const minHeight = rowHeight + (lines - 1) * roomy(paper, 6, 14);
-  const styles = columns.map(({ align, unbroken }): TextStyle => {
-    const fit = unbroken ? { lines: 1, smallest: SMALLEST_SIZE } : undefined;
+  const styles = columns.map(({ align, unbroken }, at): TextStyle => {
+    const shrinks = unbroken || (widths[at] ?? 0) < NARROW_COLUMN;
+    const fit = shrinks ? { lines: unbroken ? 1 : 2, smallest: SMALLEST_SIZE } : undefined;
     return { ...style, minHeight, align, fit, hanging: align === 'left', look: 'cell' };
   });
   const cellsOf = (cells: string[]) =>
@@ -96,7 +100,7 @@ export function ruledTable(paper: Paper, table: Table): Block {
     );
 
   const wanted = Math.max(0, ruledRows - rows.length);
-  const fewest = Math.min(wanted, rows.length === 0 ? FEWEST_ROWS_FOR_THE_PEN : Number(table.endMark ?? 0));
+  const fewest = rows.length === 0 ? Math.min(wanted, FEWEST_ROWS_FOR_THE_PEN) : 0;
   const blanks = Array.from({ length: roomy(paper, fewest, wanted) }, () => cellsOf([]));
   if (table.endMark && rows.length > 0 && blanks[0]) {
     const widest = widths.indexOf(Math.max(...widths.filter((_, at) => !columns[at]?.unbroken)));

@@ -26,7 +26,7 @@ export function printStrip(paper: Paper, section: Section): Block | undefined {
     valueCell(paper, entry, widths[at] ?? 0, {
       ...style,
       align: 'center',
-      fit: { lines: 1, smallest: SMALLEST_SIZE },
+      fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 11 },
     }),
   );
   return keptWhole(framed([ruledRow(values)], ruledRow(labels)), TALLEST_UNBROKEN_STRIP);

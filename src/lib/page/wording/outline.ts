@@ -39,7 +39,8 @@ export function outline(body: string): Paragraph[] {
   // One entry for each open level: the kind of marker typed for it, and how many items it has had.
   let open: { level: number; count: number }[] = [];
   let divided = false;
-  return withTopLevel(body.split('\n').map((line) => line.trim())).map((line) => {
+  const lines = body.split('\n').map((line) => line.trim());
+  return withTopLevel(lines.filter((line, at) => line !== '' || lines[at - 1] !== '')).map((line) => {
     if (DIVIDER.test(line)) {
       divided = true;
       return { text: line.includes('아') ? '- 아  래 -' : '- 다  음 -', depth: 0, centred: true };

@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+import { emsOf } from './textWidth';
+import { wrapText } from './wrapText';
+
+const linesOf = (...input) => wrapText(...input).map(({ lead, text }) => lead + text);
+
+test('breaks between words and keeps typed line breaks', () => {
+  expect(linesOf('가나다 라마바 사아\n\n자차', 7)).toEqual(['가나다 라마바', '사아', '', '자차']);
+});
+
+test('breaks a word only when it is longer than a line, and never inside a character', () => {
+  expect(linesOf('大韓民國株式會社', 3)).toEqual(['大韓民', '國株式', '會社']);
+  expect(linesOf('👨‍👩‍👧👨‍👩‍👧', 8)).toEqual(['👨‍👩‍👧', '👨‍👩‍👧']);
+});
+
+test('hangs wrapped lines under a bullet, but takes no date for a number', () => {
+  const [first, second] = wrapText('  - 가나다라 마바사아', 8, 0, true);
+  expect(first).toMatchObject({ lead: '  - ', text: '가나다라' });
+  expect(second).toEqual({ lead: '', text: '마바사아', indent: first.indent });
+  expect(wrapText('10. 14. 회의', 20, 0, true)[0].indent).toBe(0);
+});
+
+test('loses nothing and overfills no line', () => {
+  const texts = fc.string({
+    unit: fc.constantFrom('가', 'W', 'i', '國', '😀', ' ', '\n', '- '),
+    size: 'medium',
+  });
+  fc.assert(
+    fc.property(texts, fc.integer({ min: 3, max: 40 }), fc.boolean(), (typed, ems, hanging) => {
+      const lines = wrapText(typed, ems, 0, hanging);
+      expect(
+        lines
+          .map(({ lead, text }) => lead + text)
+          .join('')
+          .replace(/\s/g, ''),
+      ).toBe(typed.replace(/\s/g, ''));
+      for (const { indent, text } of lines) expect(indent + emsOf(text)).toBeLessThanOrEqual(ems + 1e-9);
+    }),
+  );
+});

@@ -1,0 +1,44 @@
+import { below, blank, keptWhole, tied } from './blocks/block';
+import { row } from './blocks/row';
+import { framed, stack } from './blocks/stack';
+import { text } from './blocks/text';
+import { paginate, roomiest } from './sheets';
+
+// Every line is 10 px tall.
+const lines = (content) => text([...content].join('\n'), 100, { size: 10, leading: 1 });
+const cut = (body, height) =>
+  paginate(body, height).map((sheet) => sheet.body.draw(sheet.body.height).html.replace(/<[^>]*>|\n/g, ''));
+
+test('runs a paragraph on, with at least two lines on each side of the break', () => {
+  expect(cut(lines('abcdef'), 50)).toEqual(['abcd', 'ef']);
+  expect(cut(stack([lines('abcd'), lines('wxyz')]), 50)).toEqual(['abcd', 'wxyz']);
+});
+
+test('takes a heading along with what it heads', () => {
+  expect(cut(stack([lines('abcd'), stack([lines('H'), tied(lines('xy'))])]), 50)).toEqual(['abcd', 'Hxy']);
+});
+
+test('brings the last row and the header over with a closing that does not fit', () => {
+  const table = framed([...'abcd'].map(lines), lines('H'));
+  expect(cut(stack([table, tied(keptWhole(lines('END')))]), 60)).toEqual(['Habc', 'HdEND']);
+});
+
+test('breaks a row taller than a sheet, and repeats its label', () => {
+  const tall = keptWhole(row([{ ...lines('L'), repeats: true }, lines('abcdef'), lines('x')]));
+  expect(cut(tall, 40)).toEqual(['Labcdx', 'Lef']);
+});
+
+test('carries neither a gap nor empty lines to the top of a sheet', () => {
+  expect(paginate(stack([lines('abcd'), below(30, lines('xy'))]), 50)[1].body.height).toBe(20);
+  expect(cut(text(`a${'\n'.repeat(30)}b\nc`, 100, { size: 10, leading: 1 }), 50)).toEqual(['a', 'bc']);
+});
+
+test('numbers sheets only when there are several', () => {
+  expect(paginate(lines('abcd'), 20).map(({ pageNumber }) => pageNumber)).toEqual(['1 / 2', '2 / 2']);
+  expect(paginate(lines('abcd'), 40)[0].pageNumber).toBeUndefined();
+});
+
+test('gives up only as much spare room as the sheet demands', () => {
+  const arrange = ({ spare }) => blank(10, 100 + 320 * spare);
+  expect([500, 305, 50].map((height) => roomiest({}, height, arrange).height)).toEqual([420, 300, 100]);
+});

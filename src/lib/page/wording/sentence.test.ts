@@ -1,0 +1,45 @@
+import { formOf } from '@test/pages/paperOf';
+
+import { say, sayIfFilled } from './sentence';
+
+const invoice = formOf('invoice', {
+  partnerName: '{date} [[x]] $&',
+  arrears: '113560',
+  periodStart: '2026-10-14',
+  dueDate: '다음 달',
+  items: [
+    { name: '가', quantity: '1.5', unitPrice: '1000' },
+    { name: '나', unitPrice: '500' },
+  ],
+});
+
+test.each([
+  [
+    '{date} {date:long} {date:weekday} {date:monthDay}',
+    '2026. 10. 14. 2026년 10월 14일 2026. 10. 14.(수) 10. 14.',
+  ],
+  ['{arrears} {arrears:bare} {arrears:sign}', '113,560원 113,560 ₩113,560'],
+  ['{arrears:words}', '일금 일십일만삼천오백육십원정 (₩113,560)'],
+  ['{arrears:official}', '금113,560원(금일십일만삼천오백육십원)'],
+  ['{items.amount} {items.name} {totals.total}', '2,000원 가, 나 2,200원'],
+  ['{periodStart~periodEnd|현재}', '2026. 10. 14. ~ 현재'],
+  ['{periodStart~periodEnd|}', '2026. 10. 14.'],
+  ['{periodStart~date}', '2026. 10. 14.'],
+  ['{subject|없음}', '없음'],
+  ['가[[ ({subject})]][[ ({arrears})]]', '가 (113,560원)'],
+  ['[[{arrears:if}있음]][[{arrears:unless}없음]][[{subject:unless}, 건명 없음]]', '있음, 건명 없음'],
+  ['{honorific:boxes}', '■\u00a0귀하    □\u00a0귀중'],
+])('%s', (sentence, printed) => {
+  expect(say(invoice, sentence)).toBe(printed);
+});
+
+test('prints typed text as it is, readable or not', () => {
+  expect(say(invoice, '{partnerName} [[{partnerName}]]')).toBe('{date} [[x]] $& {date} [[x]] $&');
+  expect(say(invoice, '{dueDate:long}')).toBe('다음 달');
+});
+
+test('leaves a blank for the pen in a sentence, and nothing in a cell', () => {
+  expect(say(invoice, '금 {received}')).toBe('금 __________원');
+  expect(say(invoice, '{periodEnd:long}까지')).toMatch(/^\u3000+년\u3000+월\u3000+일까지$/);
+  expect(sayIfFilled(invoice, '{periodEnd:long}까지')).toBe('');
+});
