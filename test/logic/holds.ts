@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks a property on the same cases in every run. `FUZZ_SEED` picks others. */
 export const holds = <Case>(property: fc.IRawProperty<Case>, numRuns = 300) =>

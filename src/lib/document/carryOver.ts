@@ -3,17 +3,20 @@ import type { FieldDef, FormTemplate } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
 import { type DraftSeed, newDraft } from './newDraft';
-import { fieldMeaning, singleFieldsOf } from './places';
+import { fieldMeaning, repeatingSection, singleFieldsOf } from './places';
 import { withFollowingTitle } from './title';
-import { ITEMS, rowsOf, typedAt, withRows } from './values';
+import { ITEMS, maxRowsOf, rowCountOf, rowsOf, withRows } from './values';
 
 /** Whether the other form can show the same grand total. */
 export function canCarryOver({ template, draft, read }: FilledForm, target: FormTemplate): boolean {
   const discount = read(fieldMeaning(template, 'discount')?.key ?? '');
   const discounted = discount.text !== '' && discount.hundredths !== 0n;
+  const rows = repeatingSection(target, ITEMS)?.repeat;
   return (
     template.hasLineItems &&
     target.hasLineItems &&
+    rows !== undefined &&
+    rowCountOf(draft.values, ITEMS) <= maxRowsOf(rows) &&
     target.id !== template.id &&
     (target.vatMode !== 'none' || draft.vatMode === 'none') &&
     (!discounted || fieldMeaning(target, 'discount') !== undefined)
@@ -33,11 +36,10 @@ export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftS
 
   for (const field of singleFieldsOf(target)) {
     const identity = identityOf(field);
-    const twin = identity && singleFieldsOf(source.template).find((other) => identityOf(other) === identity);
-    if (!twin || field.derive) continue;
-    const value = sourceValues[twin.key] ?? null;
-    // A blank leaves room for the profile or the initial value, but a switch that is off stays off.
-    if (value === false || typedAt(sourceValues, twin.key) !== '') values[field.key] = value;
+    const twin = singleFieldsOf(source.template).find((other) => identity && identityOf(other) === identity);
+    const value = twin && !field.derive ? sourceValues[twin.key] : undefined;
+    // What was never filled leaves room for the profile. What the user cleared, a seal say, stays clear.
+    if (value !== undefined) values[field.key] = value;
   }
   return withFollowingTitle(target, {
     ...fresh,

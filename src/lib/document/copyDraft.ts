@@ -2,13 +2,14 @@ import { dottedDate } from '@/lib/fields/dateText';
 import type { Draft, Values } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
 
+import type { FilledForm } from './fillForm';
 import { freshRecord, numberValues } from './newDraft';
 import { fieldMeaning } from './places';
 
-export const copyDraft = (source: Draft, id: string, now: Date): Draft => ({
+export const copyDraft = ({ template, draft: source }: FilledForm, id: string, now: Date): Draft => ({
   ...source,
   ...freshRecord(id, now),
-  title: `${source.title} 사본`,
+  title: `${source.title.trim() ? source.title : template.name} 사본`,
   titleTyped: true,
   sourceDocumentId: source.id,
   offersRenewal: true,

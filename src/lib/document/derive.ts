@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { dateReading } from '@/lib/fields/readDate';
+import { dateReading, isInCalendar } from '@/lib/fields/readDate';
 import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
 import { divideHalfUp, productInWon, tenthRoundedDown } from '@/lib/money/rounding';
@@ -31,7 +31,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
   const number = (reference: string) => net(lookUp(reference), []).hundredths;
   const between = (from: string, to: string, describe: (from: Date, to: Date) => Reading) => {
     const [start, end] = [one(from).day, one(to).day];
-    return start && end && start <= end ? describe(start, end) : EMPTY;
+    if (!start || !end) return EMPTY;
+    return start <= end ? describe(start, end) : UNKNOWN;
   };
 
   switch (rule.op) {
@@ -63,7 +64,9 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
     }
     case 'addDays': {
       const [day, days] = [one(rule.date).day, number(rule.days)];
-      return day && days !== undefined ? dateReading(addDays(day, Number(days / 100n))) : EMPTY;
+      if (!day || days === undefined) return EMPTY;
+      const later = addDays(day, Number(days / 100n));
+      return days % 100n === 0n && isInCalendar(later.getFullYear()) ? dateReading(later) : UNKNOWN;
     }
     case 'days':
       return between(rule.from, rule.to, (from, to) =>
@@ -83,10 +86,13 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
       return between(rule.from, rule.to, (from, to) => ({ text: tenureText(from, to) }));
     case 'career': {
       const [ends, on] = [lookUp(rule.to), one(rule.on).day];
-      const periods = lookUp(rule.from).flatMap(({ day: from }, row) => {
+      const periods: [Date, Date][] = [];
+      for (const [row, { day: from, text }] of lookUp(rule.from).entries()) {
+        if (!text && !ends[row]?.text) continue;
         const to = ends[row]?.day ?? on;
-        return from && to ? [[from, to] as const] : [];
-      });
+        if (!from || !to || from > to) return UNKNOWN;
+        periods.push([from, to]);
+      }
       return { text: careerText(periods) };
     }
     case 'lookup': {

@@ -36,6 +36,16 @@ function remember<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value
   };
 }
 
+/** A proposed date alone never makes a row count, since the day that it was proposed on is not kept. */
+function isInitial(field: FieldDef, text: string, today: Date): boolean {
+  if (!field.initial) return false;
+  const initial = String(field.initial);
+  return initial.startsWith('@') || text === initial || text === readField(field, initial, today).text;
+}
+
+export const isHidden = ({ read }: Pick<FilledForm, 'read'>, { showWhen }: FieldDef): boolean =>
+  showWhen !== undefined && read(showWhen).text === '';
+
 export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCache = new Map()): FilledForm {
   // Short years are read against the last edit, so that reopening changes nothing.
   const today = new Date(draft.updatedAt);
@@ -52,7 +62,7 @@ export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCac
   const isUsed = (section: Section, row: number) =>
     section.fields.some((field) => {
       const text = field.derive ? '' : read(placeOf(section, field, row).key).text;
-      return text !== '' && text !== String(field.initial ?? '');
+      return text !== '' && !isInitial(field, text, today);
     });
 
   const usedRows = remember((section: Section): number[] => {
@@ -64,7 +74,8 @@ export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCac
     const place = locate(template, key);
     if (!place) return EMPTY;
     const { field, section, row } = place;
-    if (!field.derive) return readTyped(place);
+    // What was typed before its field was hidden is kept, but must not be printed or added in.
+    if (!field.derive) return isHidden({ read }, field) ? EMPTY : readTyped(place);
     if (row !== undefined && !isUsed(section, row)) return EMPTY;
     return derive(field.derive, field, {
       lookUp: (reference) => lookUp(reference, place),

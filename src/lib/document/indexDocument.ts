@@ -1,4 +1,5 @@
-import { fieldTypes } from '@/lib/fields/fieldTypes';
+import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
+import { formatWon } from '@/lib/money/digits';
 import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { DocumentIndex, Values } from '@/types/document';
 
@@ -20,10 +21,11 @@ export function totalOf(form: FilledForm): string | null {
 export function indexDocument(form: FilledForm): DocumentIndex {
   const { draft, template } = form;
   const total = totalOf(form);
+  // With their units, because people search for an amount as they see it: 52,250원.
   const texts = placesIn(form)
     .filter(({ field }) => !['image', 'checkbox'].includes(fieldTypes[field.type].control))
-    .map(({ key }) => form.read(key).text);
-  const lines = new Set([draft.title, template.name, total ?? '', ...texts]);
+    .map(({ key, field }) => form.read(key).text && form.read(key).text + unitOf(field));
+  const lines = new Set([draft.title, template.name, total ? formatWon(total) : '', ...texts]);
   return {
     searchText: [...lines].map(foldForSearch).filter(Boolean).join('\n'),
     total,

@@ -23,10 +23,13 @@ export function initialValues(section: Section, now: Date, profile: IssuerProfil
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
-/** The form's number field set to, say, 2027-001. */
+/** 2027-001 */
+export const numberText = (now: Date, serial: number) =>
+  `${now.getFullYear()}-${String(serial).padStart(3, '0')}`;
+
 export function numberValues(template: FormTemplate, now: Date, serial: number | null): Values {
   const field = fieldMeaning(template, 'documentNumber');
-  return field && serial ? { [field.key]: `${now.getFullYear()}-${String(serial).padStart(3, '0')}` } : {};
+  return field && serial ? { [field.key]: numberText(now, serial) } : {};
 }
 
 function startingVatMode({ vatMode }: FormTemplate, preferred: VatMode = 'separate'): VatMode {

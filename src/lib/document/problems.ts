@@ -3,7 +3,7 @@ import { errorOf, type Problem, type Reading, warningOf } from '@/lib/fields/rea
 import { formatWon } from '@/lib/money/digits';
 import { addUp, MAX_TOTAL } from '@/lib/money/totals';
 
-import { type FilledForm, placesIn } from './fillForm';
+import { type FilledForm, isHidden, placesIn } from './fillForm';
 import { nameOf, type Place } from './places';
 import { cellKey } from './values';
 
@@ -14,6 +14,7 @@ const OVER_LIMIT = errorOf(`합계금액은 ${formatWon(MAX_TOTAL)}을 넘을 �
 const DISCOUNT_TOO_LARGE = errorOf('할인이 품목 금액의 합보다 큽니다.');
 
 function magnitudeOf(readings: Reading[]): bigint | undefined {
+  if (readings.some(({ unreadable }) => unreadable)) return undefined;
   const magnitudes = readings.flatMap(
     ({ hundredths, day, minutes }) => hundredths ?? day?.getTime() ?? minutes ?? [],
   );
@@ -44,14 +45,15 @@ const lacksItsRow = (form: FilledForm, { repeat }: Place['section']) =>
   form.lookUp(`${repeat.key}.${repeat.requires}`).every(({ text }) => !text);
 
 function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
-  if (row === 0 && field.key === section.repeat?.requires && lacksItsRow(form, section)) return true;
-  const shown = !field.showWhen || form.read(field.showWhen).text !== '';
-  return (
-    field.required && !field.derive && shown && (row === undefined || form.usedRows(section).includes(row))
-  );
+  const used = form.usedRows(section);
+  if (row === (used[0] ?? 0) && field.key === section.repeat?.requires && lacksItsRow(form, section))
+    return true;
+  return field.required && !field.derive && (row === undefined || used.includes(row));
 }
 
 export function problemAt(form: FilledForm, place: Place): Problem | undefined {
+  // The editor has no way to mend a field that it does not show.
+  if (isHidden(form, place.field)) return undefined;
   const reading = form.read(place.key);
   if (reading.problem) return reading.problem;
   if (reading.text === '') return isNeeded(form, place) ? MISSING : undefined;

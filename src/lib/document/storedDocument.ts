@@ -1,7 +1,17 @@
 import type { Draft, LineItem, StoredDocument } from '@/types/document';
 
 import type { FilledForm } from './fillForm';
-import { cellKey, ITEMS, rowCountOf, typedAt, withoutRows, withRows } from './values';
+import { cellKey, countKey, ITEMS, rowCountOf, typedAt } from './values';
+
+const typedCellsOf = (item: LineItem): [key: string, text: string][] =>
+  Object.entries({
+    name: item.name,
+    spec: item.spec,
+    unit: item.unit,
+    date: item.dateText,
+    quantity: item.quantityText,
+    unitPrice: item.unitPriceText,
+  }).map(([column, text]) => [cellKey(ITEMS, item.position, column), text]);
 
 function lineItemAt({ draft, read }: FilledForm, position: number): LineItem {
   const typed = (column: string) => typedAt(draft.values, cellKey(ITEMS, position, column));
@@ -23,23 +33,19 @@ function lineItemAt({ draft, read }: FilledForm, position: number): LineItem {
   };
 }
 
+/** A column that `LineItem` has no place for, such as a form's own 비고, stays in `values`. */
 export function toStored(form: FilledForm): StoredDocument {
-  const { values } = form.draft;
-  return {
-    document: { ...form.draft, values: withoutRows(values, ITEMS) },
-    lineItems: Array.from({ length: rowCountOf(values, ITEMS) }, (_, position) => lineItemAt(form, position)),
-  };
+  const { draft } = form;
+  const lineItems = Array.from({ length: rowCountOf(draft.values, ITEMS) }, (_, row) =>
+    lineItemAt(form, row),
+  );
+  const moved = new Set([countKey(ITEMS), ...lineItems.flatMap(typedCellsOf).map(([key]) => key)]);
+  const values = Object.fromEntries(Object.entries(draft.values).filter(([key]) => !moved.has(key)));
+  return { document: { ...draft, values }, lineItems };
 }
 
 export function fromStored({ document, lineItems }: StoredDocument): Draft {
   if (lineItems.length === 0) return document;
-  const rows = lineItems.map(({ name, spec, unit, dateText, quantityText, unitPriceText }) => ({
-    name,
-    spec,
-    unit,
-    date: dateText,
-    quantity: quantityText,
-    unitPrice: unitPriceText,
-  }));
-  return { ...document, values: withRows(document.values, ITEMS, rows) };
+  const cells = Object.fromEntries(lineItems.flatMap(typedCellsOf));
+  return { ...document, values: { ...document.values, ...cells, [countKey(ITEMS)]: lineItems.length } };
 }

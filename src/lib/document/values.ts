@@ -10,7 +10,7 @@ export const maxRowsOf = (repeat: Repeat) => repeat.maxRows ?? MAX_ROWS;
 
 export const cellKey = (rows: string, row: number, column: string) => `${rows}.${row}.${column}`;
 
-const countKey = (rows: string) => `${rows}.rows`;
+export const countKey = (rows: string) => `${rows}.rows`;
 
 /** A ticked checkbox reads as "true" and an unticked one as empty. */
 export function typedAt(values: Values, key: string): string {
@@ -32,7 +32,7 @@ export function rowsOf(values: Values, rows: string): Values[] {
   return found;
 }
 
-export const withoutRows = (values: Values, rows: string): Values =>
+const withoutRows = (values: Values, rows: string): Values =>
   Object.fromEntries(Object.entries(values).filter(([key]) => !key.startsWith(`${rows}.`)));
 
 export function withRows(values: Values, rows: string, replacement: readonly Values[]): Values {

@@ -1,6 +1,6 @@
 import { holds } from '@test/logic/holds';
 import { readAs, refusal, toFullWidth } from '@test/logic/readAs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { numToKorean } from 'num-to-korean';
 
 import { amountInWords } from '@/lib/money/amountInWords';

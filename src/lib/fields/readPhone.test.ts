@@ -1,6 +1,6 @@
 import { holds } from '@test/logic/holds';
 import { readAs, refusal } from '@test/logic/readAs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const phone = readAs({ type: 'phone' });
 

@@ -5,11 +5,10 @@ import { initialsOf, keystrokesOf } from './hangulKeys';
 
 type Spelling = { folded: string; keystrokes: string; initials: string };
 
-const spell = (text: string): Spelling => ({
-  folded: foldForSearch(text),
-  keystrokes: keystrokesOf(text),
-  initials: initialsOf(text),
-});
+function spell(typed: string): Spelling {
+  const text = typed.replace(/[()]/g, '');
+  return { folded: foldForSearch(text), keystrokes: keystrokesOf(text), initials: initialsOf(text) };
+}
 
 const spellings = new WeakMap<FormSummary, Spelling[]>();
 

@@ -3,7 +3,6 @@ import { copyDraft, renewalValues } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
-import { fieldMeaning } from '@/lib/document/places';
 import { EMPTY_PROFILE } from '@/lib/document/profile';
 import { withTypedTitle } from '@/lib/document/title';
 import { formSummaries } from '@/templates/catalogue';
@@ -14,6 +13,8 @@ import type { FormTemplate } from '@/types/template';
 
 import { createChanges } from './changes';
 import { createDraftKeeper, templateFor } from './draftKeeper';
+import { takeSerial } from './takeSerial';
+import { createTurns } from './turns';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 
@@ -24,22 +25,23 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
   const drafts = createDraftKeeper(repository, () => changes.announce('documents'));
   let profile = (await repository.getProfile()) ?? EMPTY_PROFILE;
 
-  // On a full disk the paper is still written, with its number left to the user.
-  const takeSerial = async (template: FormTemplate) =>
-    fieldMeaning(template, 'documentNumber')
-      ? repository.takeNumber(template.id, now().getFullYear()).catch(() => null)
-      : null;
+  // Most jobs read before they write. Side by side, a copy could outlive a wipe or a rename undo an edit.
+  const inTurn = createTurns();
 
-  const seedFor = async (template: FormTemplate): Promise<DraftSeed> => ({
-    serial: await takeSerial(template),
-    id: newId(),
-    now: now(),
-    profile,
-  });
+  async function seedFor(template: FormTemplate): Promise<DraftSeed> {
+    const moment = now();
+    return {
+      serial: await takeSerial(repository, drafts, template, moment),
+      id: newId(),
+      now: moment,
+      profile,
+    };
+  }
 
   /** A new document that could not be written still opens; the editor says that it is unsaved. */
   async function add(template: FormTemplate, draft: Draft): Promise<string> {
-    await drafts.save(fillForm(template, draft)).catch(() => undefined);
+    drafts.hold(fillForm(template, draft));
+    await drafts.write(draft.id).catch(() => undefined);
     return draft.id;
   }
 
@@ -53,8 +55,8 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
   async function removeUnusedImages() {
     const stored = await images.list();
     if (stored.length === 0) return;
-    const held = [profile.sealImagePath, ...drafts.heldImageNames()];
-    const used = new Set([...held, ...(await repository.listImageNames())]);
+    const written = await repository.listImageNames();
+    const used = new Set([...written, profile.sealImagePath, ...drafts.heldImageNames()]);
     await Promise.all(stored.filter((name) => !used.has(name)).map(images.remove));
   }
 
@@ -63,55 +65,60 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
     images,
     now,
     subscribe: changes.subscribe,
-    removeUnusedImages,
+    removeUnusedImages: inTurn(removeUnusedImages),
 
-    open: drafts.open,
-    save: drafts.save,
-    list: drafts.list,
+    open: inTurn(drafts.open),
+    list: inTurn(drafts.list),
     isUnsaved: drafts.isUnsaved,
-    listSuggestions: repository.listSuggestions,
-    listRecentTemplateIds: repository.listRecentTemplateIds,
+    listSuggestions: inTurn(repository.listSuggestions),
+    listRecentTemplateIds: inTurn(repository.listRecentTemplateIds),
     listFavourites: repository.listFavourites,
 
-    async start(templateId: string) {
+    save(form: FilledForm) {
+      drafts.hold(form);
+      return inTurn(drafts.write)(form.draft.id);
+    },
+
+    start: inTurn(async (templateId: string) => {
       const template = templateFor(templateId);
       return add(template, newDraft(template, await seedFor(template)));
-    },
+    }),
 
-    async duplicate(id: string) {
-      const { template, draft } = await existing(id);
-      return add(template, copyDraft(draft, newId(), now()));
-    },
+    duplicate: inTurn(async (id: string) => {
+      const source = await existing(id);
+      return add(source.template, copyDraft(source, newId(), now()));
+    }),
 
-    renewalValues: async (template: FormTemplate) =>
-      renewalValues(template, now(), await takeSerial(template)),
+    renewalValues: inTurn(async (template: FormTemplate) => {
+      const seed = await seedFor(template);
+      return renewalValues(template, seed.now, seed.serial);
+    }),
 
-    async carryOverTargets(id: string) {
+    carryOverTargets: inTurn(async (id: string) => {
       const source = await existing(id);
       return formSummaries.filter((form) => form.hasLineItems && canCarryOver(source, templateFor(form.id)));
-    },
+    }),
 
-    async carryOver(id: string, templateId: string) {
+    carryOver: inTurn(async (id: string, templateId: string) => {
       const [source, target] = [await existing(id), templateFor(templateId)];
       return add(target, carryOver(source, target, await seedFor(target)));
-    },
+    }),
 
-    async rename(id: string, title: string) {
+    rename: inTurn(async (id: string, title: string) => {
       const { template, draft } = await existing(id);
-      await drafts.save(fillForm(template, editDraft(template, withTypedTitle(draft, title), now())));
-    },
+      drafts.hold(fillForm(template, editDraft(template, withTypedTitle(draft, title), now())));
+      await drafts.write(id);
+    }),
 
-    async remove(id: string) {
+    remove: inTurn(async (id: string) => {
       await drafts.remove(id);
-      await Promise.all([exporter.forget(id), removeUnusedImages()]);
-    },
+      // The document is gone whatever becomes of its files, which the next start sweeps.
+      await Promise.allSettled([exporter.forget(id), removeUnusedImages()]);
+    }),
 
-    async recordExport(record: Omit<ExportRecord, 'id' | 'createdAt'>) {
-      const held = drafts.isUnsaved(record.documentId) && (await drafts.open(record.documentId));
-      if (held) await drafts.save(held);
-      await repository.recordExport({ ...record, id: newId(), createdAt: now().toISOString() });
-      changes.announce('documents');
-    },
+    recordExport: inTurn((record: Omit<ExportRecord, 'id' | 'createdAt'>) =>
+      drafts.recordExport({ ...record, id: newId(), createdAt: now().toISOString() }),
+    ),
 
     async setFavourite(templateId: string, on: boolean) {
       const favourite = { templateId, createdAt: now().toISOString() };
@@ -125,14 +132,15 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
     updateProfile(change: Partial<IssuerProfile>) {
       profile = { ...profile, ...change };
       changes.announce('profile');
-      return repository.upsertProfile(profile);
+      return inTurn(() => repository.upsertProfile(profile))();
     },
 
-    async wipe() {
+    wipe: inTurn(async () => {
       await drafts.wipe();
       profile = EMPTY_PROFILE;
+      changes.announce('profile');
       changes.announce('favourites');
       await Promise.all([exporter.sweep(), removeUnusedImages()]);
-    },
+    }),
   };
 }

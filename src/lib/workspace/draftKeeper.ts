@@ -3,7 +3,7 @@ import { imageNamesIn, indexDocument, totalOf } from '@/lib/document/indexDocume
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';
-import type { DocumentSummary } from '@/types/document';
+import type { DocumentSummary, ExportRecord } from '@/types/document';
 import { StorageError } from '@/types/errors';
 import type { DocumentQuery, Repository } from '@/types/repository';
 
@@ -13,89 +13,95 @@ export function templateFor(id: string) {
   return template;
 }
 
+type Position = NonNullable<DocumentQuery['after']>;
+
+const isOlder = (a: Position, b: Position) =>
+  a.updatedAt === b.updatedAt ? a.id < b.id : a.updatedAt < b.updatedAt;
+
+export type DraftKeeper = ReturnType<typeof createDraftKeeper>;
+
 /**
  * Stands between the screens and the repository, so that an edit that could not be written stays in memory,
- * is what every reader sees, and is written with the next one.
+ * is what every reader sees, and is written with the next one. Apart from `hold`, calls must not overlap.
  */
 export function createDraftKeeper(repository: Repository, onChange: () => void) {
   const unsaved = new Map<string, FilledForm>();
+  // Only a document that was opened or saved in this run can have a save still on its way.
+  const seen = new Set<string>();
   const deleted = new Set<string>();
+  // An editor that was open during an export still has the status from before it.
+  const exportedAt = new Map<string, string>();
 
-  async function write(form: FilledForm) {
+  function hold(form: FilledForm) {
+    seen.add(form.draft.id);
+    if (!deleted.has(form.draft.id)) unsaved.set(form.draft.id, form);
+  }
+
+  async function writeHeld(id: string) {
+    const form = unsaved.get(id);
+    if (!form) return;
     await repository.upsertDocument(toStored(form), indexDocument(form));
-    if (unsaved.get(form.draft.id) === form) unsaved.delete(form.draft.id);
+    if (unsaved.get(id) === form) unsaved.delete(id);
   }
 
-  async function retry() {
-    await Promise.allSettled([...unsaved.values()].map(write));
-  }
-
-  async function save(form: FilledForm) {
-    if (deleted.has(form.draft.id)) return;
-    const others = [...unsaved.values()].filter(({ draft }) => draft.id !== form.draft.id);
-    unsaved.set(form.draft.id, form);
-    const written = write(form);
-    await Promise.allSettled([written, ...others.map(write)]);
+  async function retryAndAnnounce(except?: string) {
+    await Promise.allSettled([...unsaved.keys()].filter((id) => id !== except).map(writeHeld));
     onChange();
-    return written;
   }
 
   async function open(id: string): Promise<FilledForm | null> {
-    const held = unsaved.get(id);
-    if (held) return held;
-    const stored = await repository.getDocument(id);
-    return stored && fillForm(templateFor(stored.document.templateId), fromStored(stored));
+    seen.add(id);
+    const stored = unsaved.has(id) ? null : await repository.getDocument(id);
+    return (
+      unsaved.get(id) ?? (stored && fillForm(templateFor(stored.document.templateId), fromStored(stored)))
+    );
   }
 
-  async function list(query: DocumentQuery): Promise<DocumentSummary[]> {
-    const stored = await repository.listDocuments({ ...query, limit: query.limit + unsaved.size });
-    const rest = stored.filter(({ id }) => !unsaved.has(id)).slice(0, query.limit);
-    if (query.after) return rest;
-    const held = [...unsaved.values()]
-      .filter((form) =>
-        queryWordsOf(query.text).every((word) => indexDocument(form).searchText.includes(word)),
-      )
-      .map((form) => ({ ...form.draft, total: totalOf(form) }))
-      .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-    return [...held, ...rest];
+  function summaryOf(form: FilledForm): DocumentSummary {
+    const { id, templateId, title, updatedAt } = form.draft;
+    const lastExportedAt = exportedAt.get(id) ?? form.draft.lastExportedAt;
+    const status = lastExportedAt ? 'exported' : 'draft';
+    return { id, templateId, title, status, updatedAt, lastExportedAt, total: totalOf(form) };
   }
 
-  /** From now on a late save of these documents is dropped. If they survive after all, so do their edits. */
-  async function discard(ids: string[], erase: () => Promise<void>) {
-    const held = ids.flatMap((id) => unsaved.get(id) ?? []);
-    const marked = ids.filter((id) => !deleted.has(id));
+  async function list({ text, limit, after }: DocumentQuery): Promise<DocumentSummary[]> {
+    const held = new Map(unsaved);
+    const stored = await repository.listDocuments({ text, after, limit: limit + held.size });
+    const matching = [...held.values()]
+      .filter((form) => queryWordsOf(text).every((word) => indexDocument(form).searchText.includes(word)))
+      .map(summaryOf)
+      .filter((summary) => !after || isOlder(summary, after));
+    return [...matching, ...stored.filter(({ id }) => !held.has(id))]
+      .sort((a, b) => (isOlder(a, b) ? 1 : -1))
+      .slice(0, limit);
+  }
+
+  /** From now on a late save of these documents is dropped. */
+  async function forget(ids: string[]) {
     for (const id of ids) {
       unsaved.delete(id);
       deleted.add(id);
     }
-    try {
-      await erase();
-    } catch (error) {
-      marked.forEach((id) => deleted.delete(id));
-      held.forEach((form) => unsaved.set(form.draft.id, form));
-      throw error;
-    }
     // Deleting may have made the room that an earlier save lacked.
-    await retry();
-    onChange();
+    await retryAndAnnounce();
   }
 
-  // Only a document that was opened or saved in this run can have a save still on its way.
-  const seen = new Set<string>();
-
   return {
-    save(form: FilledForm) {
-      seen.add(form.draft.id);
-      return save(form);
-    },
-    open(id: string) {
-      seen.add(id);
-      return open(id);
-    },
+    hold,
+    /** Writes a held document, and any other that is still waiting. Rejects only for this one. */
+    write: (id: string) => writeHeld(id).finally(() => retryAndAnnounce(id)),
+    open,
     list,
     isUnsaved: (id: string) => unsaved.has(id),
-    remove: (id: string) => discard([id], () => repository.deleteDocument(id)),
-    wipe: () => discard([...seen], () => repository.wipe()),
     heldImageNames: () => [...unsaved.values()].flatMap(({ draft }) => imageNamesIn(draft.values)),
+    remove: (id: string) => repository.deleteDocument(id).then(() => forget([id])),
+    wipe: () => repository.wipe().then(() => forget([...seen])),
+
+    async recordExport(record: ExportRecord) {
+      await writeHeld(record.documentId);
+      await repository.recordExport(record);
+      exportedAt.set(record.documentId, record.createdAt);
+      onChange();
+    },
   };
 }

@@ -1,0 +1,42 @@
+import { filled, TWO_ITEMS } from '@test/logic/forms';
+
+import { queryWordsOf } from '@/lib/search/foldForSearch';
+
+import { indexDocument } from './indexDocument';
+
+const index = indexDocument(
+  filled('quotation', {
+    partnerName: 'Dara 물산',
+    partnerPhone: '01000001234',
+    note: "5% 할인_it's",
+    items: TWO_ITEMS,
+    seal: 'seal.png',
+    dropped: '숨은 값',
+    droppedPhoto: 'old.jpeg',
+  }),
+);
+const isFound = (text: string) => queryWordsOf(text).every((word) => index.searchText.includes(word));
+
+test.each([
+  '견적서',
+  'dara물산',
+  '볼펜 DARA',
+  '010-0000-1234',
+  '52250',
+  '52,250원',
+  '15,000원',
+  '%',
+  '_',
+  "'",
+])('a search for %s finds it', (text) => {
+  expect(isFound(text)).toBe(true);
+});
+
+test.each(['숨은', 'seal', 'true', '5_', '%%'])('a search for %s does not', (text) => {
+  expect(isFound(text)).toBe(false);
+});
+
+test('it has the total, and every image, even one that the form no longer shows', () => {
+  expect(index).toMatchObject({ total: '52250', imageNames: ['seal.png', 'old.jpeg'] });
+  expect(indexDocument(filled('resume')).total).toBeNull();
+});
