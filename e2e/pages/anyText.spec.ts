@@ -1,5 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { placesIn } from '@/lib/document/fillForm';
 import { takeCharacters } from '@/lib/fields/characters';

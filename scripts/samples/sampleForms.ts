@@ -10,10 +10,10 @@ import type { IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, VatMode } from '@/types/template';
 
 export const SAMPLE_KINDS = ['empty', 'typical', 'full'] as const;
-export type SampleKind = (typeof SAMPLE_KINDS)[number];
+type SampleKind = (typeof SAMPLE_KINDS)[number];
 
 /** A field's key and its text as typed, or a repeating section's key and its rows. */
-export type Typed = Record<string, StoredValue | Values[]>;
+type Typed = Record<string, StoredValue | Values[]>;
 
 const SAMPLE_DAY = new Date(2026, 9, 14, 9);
 

@@ -1,5 +1,5 @@
 import { fieldMeaning } from '@/lib/document/places';
-import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
@@ -10,7 +10,7 @@ import { printSections } from '@/lib/page/sections/printSections';
 import {
   CUT_SHEET_MARGIN,
   disclaimerOf,
-  flow,
+  paginate,
   printableAreaOf,
   roomiest,
   type Sheet,
@@ -19,18 +19,13 @@ import {
 import { say } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
-/** What a copy is marked, and the class that colours its rules. */
-type Copy = { label: string; ink: string };
-
 const INKS = ['blue', 'red'];
 // 190 mm, and the space on each side of a cut.
 const SLIP_HEIGHT = 718;
 const CUT_MARGIN = { down: 20, across: 20 };
 
-function copiesOf({ form }: Paper): Copy[] {
-  const copies = (form.template.copies ?? ['']).map((label, at) => ({ label, ink: INKS[at] ?? '' }));
-  return form.read('firstCopyOnly').text ? copies.slice(0, 1) : copies;
-}
+const labelsOf = ({ form }: Paper): string[] =>
+  (form.template.copies ?? ['']).slice(0, form.read('firstCopyOnly').text ? 1 : 2);
 
 /** A number and an addressee under the title, or a date and a number on either side of it. */
 function printCopyHead(paper: Paper, label: string): Block {
@@ -58,37 +53,40 @@ function printCopyHead(paper: Paper, label: string): Block {
 }
 
 /** The parties come first, the issuer's at the left, wherever the editor has them. */
-function printCopy(paper: Paper, { label, ink }: Copy): Block {
-  const { sections } = paper.form.template;
+function printCopyBody(paper: Paper): Block {
+  const { template } = paper.form;
   const rank = (section: Section) => (section.print !== 'party' ? 2 : holdsSeal(section) ? 0 : 1);
-  const ordered = [0, 1, 2].flatMap((place) => sections.filter((section) => rank(section) === place));
+  const ordered = [0, 1, 2].flatMap((place) =>
+    template.sections.filter((section) => rank(section) === place),
+  );
   // A copy that is cut from its sheet takes the disclaimer with it.
   const disclaimer = paper.compact
-    ? below(4, text(disclaimerOf(paper.form.template), paper.width, { size: 9.5, look: 'muted' }))
+    ? below(4, text(disclaimerOf(template), paper.width, { size: 9.5, look: 'muted' }))
     : undefined;
-  return stack([printCopyHead(paper, label), ...printSections(paper, ordered), disclaimer], { look: ink });
+  return stack([...printSections(paper, ordered), disclaimer]);
 }
 
-/** Each copy padded to the height, or nothing when one is taller than the limit. */
-function fitCopies(paper: Paper, width: number, height: number, limit = height): Block[] | undefined {
-  const blocks: Block[] = [];
-  for (const copy of copiesOf(paper)) {
-    const block = roomiest({ ...paper, width, compact: true }, height, (small) => printCopy(small, copy));
-    if (block.height > limit) return undefined;
-    blocks.push(block);
-  }
-  return blocks;
+/** Each copy, padded up to the height. They share one body, so they cannot differ. */
+function printCopies(paper: Paper, height: number): Block[] {
+  const gap = paper.compact ? 5 : 14;
+  const room = height - printCopyHead(paper, '').height - gap;
+  const body = below(gap, tied(roomiest(paper, room, printCopyBody)));
+  return labelsOf(paper).map((label, at) => stack([printCopyHead(paper, label), body], { look: INKS[at] }));
 }
 
-const wholeSheets = (paper: Paper): Sheet[] =>
-  copiesOf(paper).flatMap((copy) => flow(paper, (whole) => printCopy(whole, copy)));
+function wholeSheets(paper: Paper): Sheet[] {
+  const { height } = printableAreaOf(paper.form.template);
+  return printCopies(paper, height).flatMap((copy) => paginate(copy, height));
+}
+
+const cutSheetHeightOf = ({ form }: Paper) => sheetSizeOf(form.template).height - 2 * CUT_SHEET_MARGIN;
 
 /** Two copies above and below a cut across the middle of the sheet. */
 export function halvesLayout(paper: Paper): Sheet[] {
-  const half = sheetSizeOf(paper.form.template).height / 2 - CUT_SHEET_MARGIN;
-  const [upper, lower] =
-    (copiesOf(paper).length > 1 && fitCopies(paper, paper.width, half - CUT_MARGIN.across)) || [];
-  if (!upper || !lower) return wholeSheets(paper);
+  const half = cutSheetHeightOf(paper) / 2;
+  const room = half - CUT_MARGIN.across;
+  const [upper, lower] = printCopies({ ...paper, compact: true }, room);
+  if (!upper || !lower || upper.height > room) return wholeSheets(paper);
   const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cut-across'));
   return [{ body: stack([upper, cut, lower]), toBeCut: true }];
 }
@@ -96,9 +94,8 @@ export function halvesLayout(paper: Paper): Sheet[] {
 /** Narrow slips side by side, to be cut apart. They grow longer before they give way to whole sheets. */
 export function slipsLayout(paper: Paper): Sheet[] {
   const width = paper.width / 2 - CUT_MARGIN.down;
-  const [left, right] =
-    fitCopies(paper, width, SLIP_HEIGHT, printableAreaOf(paper.form.template).height) ?? [];
-  if (!left) return wholeSheets(paper);
+  const [left, right] = printCopies({ ...paper, width, compact: true }, SLIP_HEIGHT);
+  if (!left || left.height + CUT_MARGIN.across >= cutSheetHeightOf(paper)) return wholeSheets(paper);
   const cut = blank(CUT_MARGIN.down, left.height + CUT_MARGIN.across, 'cut-down');
   const slips = row([left, blank(CUT_MARGIN.down), cut, right ?? blank(width)]);
   return [{ body: stack([slips, blank(paper.width, 1, 'cut-across')]), toBeCut: true }];

@@ -11,7 +11,7 @@ import { alignedList, listWidthFor } from './list';
 import { heading } from './prose';
 
 /** `line` is the name with its place to sign; `details` are the party's address and the like. */
-export type Signer = { role: string; line: Entry; details: Entry[] };
+type Signer = { role: string; line: Entry; details: Entry[] };
 
 const BETWEEN_PARTIES = 30;
 const TALLEST_UNBROKEN_PARTY = 400;

@@ -53,7 +53,7 @@ export const formats = {
   unless: () => '',
 } satisfies Record<string, Format>;
 
-export type FormatName = keyof typeof formats;
+type FormatName = keyof typeof formats;
 
 export const isFormatName = (name: string): name is FormatName => Object.hasOwn(formats, name);
 

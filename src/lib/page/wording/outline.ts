@@ -1,5 +1,5 @@
 /** One paragraph of a formal letter. `depth` is its indent in characters. */
-export type Paragraph = { text: string; depth: number; centred?: boolean };
+type Paragraph = { text: string; depth: number; centred?: boolean };
 
 const SYLLABLES = '가나다라마바사아자차카타파하';
 const syllable = (count: number) => SYLLABLES[count - 1];

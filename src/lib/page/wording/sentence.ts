@@ -60,7 +60,7 @@ function saySlot(form: FilledForm, { references, format, fallback }: Slot, scope
   if (last === '') return start;
   const between = form.lookUp(from, scope)[0]?.minutes === undefined ? ' ~ ' : '~';
   return {
-    text: (start.text + between + (last ?? '')).replace(/ +$/, ''),
+    text: (start.text + between + (last ?? '')).trimEnd(),
     filled: start.filled || end.filled,
   };
 }
@@ -80,7 +80,7 @@ function compose(form: FilledForm, sentence: string, scope?: Scope): Said {
     filled ||= complete;
     return complete || optional === undefined ? part : '';
   });
-  return { text: text.replace(/^\n+|[ \n]+$/g, ''), filled: filled || slots === 0 };
+  return { text: text.replace(/^\n+/, '').trimEnd(), filled: filled || slots === 0 };
 }
 
 /** A sentence with its values in place, and a blank for the pen where a needed one is empty. */
