@@ -8,7 +8,7 @@ import { withRows } from './values';
 
 export type DraftSeed = { id: string; now: Date; profile: IssuerProfile | null; serial: number | null };
 
-export function initialValueOf({ initial }: FieldDef, now: Date): StoredValue {
+function initialValueOf({ initial }: FieldDef, now: Date): StoredValue {
   if (initial === '@today') return dottedDate(now);
   if (initial === '@thisMonth') return dottedMonth(now);
   if (initial === '@thisYear') return String(now.getFullYear());

@@ -1,7 +1,7 @@
 const PAUSE_MS = 800;
 const UNBROKEN_MS = 3000;
 
-export type Autosave = {
+type Autosave = {
   /** There is something new to save. */
   touch(): void;
   /** Saves at once if anything is waiting. */
