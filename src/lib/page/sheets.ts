@@ -32,6 +32,8 @@ const DISCLAIMERS = {
 export const disclaimerOf = ({ disclaimer }: FormTemplate) => (disclaimer ? DISCLAIMERS[disclaimer] : '');
 
 const HALVINGS = 5;
+const FEW_SHEETS = 3;
+const RELAXED = 0.7;
 
 /** The most spacious arrangement within the height, or else the tightest: blank rows never cost a page. */
 export function roomiest(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
@@ -65,7 +67,11 @@ export function paginate(body: Block, height: number): Sheet[] {
 /** Arranges a body and lets it run over as many sheets as it needs. */
 export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
   const { height } = printableAreaOf(paper.form.template);
-  return paginate(roomiest(paper, height, arrange), height);
+  const sheets = paginate(roomiest(paper, height, arrange), height);
+  if (sheets.length === 1 || sheets.length > FEW_SHEETS) return sheets;
+  // A contract that needs a second sheet anyway need not be set as tightly as one that is saving it.
+  const relaxed = paginate(arrange({ ...paper, spare: RELAXED }), height);
+  return relaxed.length === sheets.length ? relaxed : sheets;
 }
 
 export function drawSheet(sheet: Sheet, template: FormTemplate): Markup {
