@@ -33,11 +33,6 @@ export function newImageName(kind: PictureKind): string {
   return `${randomUUID()}.${imageEncodings[kind].format}`;
 }
 
-/** Names come back from stored documents, and a damaged one must not point outside the folder. */
-export function isImageName(name: string): boolean {
-  return /^[\w-]+\.(png|jpeg)$/.test(name);
-}
-
 export function imageDataUri(name: string, base64: string): string {
   return `data:image/${name.slice(name.lastIndexOf('.') + 1)};base64,${base64}`;
 }

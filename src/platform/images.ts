@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { isImageName } from '@/lib/document/imageNames';
 import { ImageError, StorageError } from '@/types/errors';
 import type { ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
@@ -11,7 +12,6 @@ import {
   imageDataUri,
   imageEncodings,
   imagesFolder,
-  isImageName,
   jpegQuality,
   newImageName,
   refuseOversized,

@@ -1,3 +1,4 @@
+import { isImageName } from '@/lib/document/imageNames';
 import { ImageError, StorageError } from '@/types/errors';
 import type { ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
@@ -6,7 +7,6 @@ import {
   imageDataUri,
   imageEncodings,
   imagesFolder,
-  isImageName,
   jpegQuality,
   newImageName,
   refuseOversized,

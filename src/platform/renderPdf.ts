@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
+import { createTurns } from '@/lib/turns';
 import type { ExportJob } from '@/types/ports';
 
 import { removeIfPresent } from './removeIfPresent';
@@ -9,9 +10,6 @@ import { removeIfPresent } from './removeIfPresent';
 const a4 = { short: 595, long: 842 };
 /** Neither platform notices a dead renderer. */
 const patienceMs = 30_000;
-
-/** Parallel renders hang on Android. */
-let lastRender: Promise<unknown> = Promise.resolve();
 
 async function printToFile({ html, landscape }: ExportJob): Promise<File> {
   const { uri } = await printToFileAsync({
@@ -38,8 +36,5 @@ function printToFileInTime(job: ExportJob): Promise<File> {
   });
 }
 
-export function renderPdf(job: ExportJob): Promise<File> {
-  const render = lastRender.then(() => printToFileInTime(job));
-  lastRender = render.catch(() => undefined);
-  return render;
-}
+/** One at a time, because parallel renders hang on Android. */
+export const renderPdf = createTurns()(printToFileInTime);

@@ -8,7 +8,7 @@ export class StorageError extends Error {
   }
 }
 
-export type ImageFault = 'unreadable' | 'tooLarge';
+type ImageFault = 'unreadable' | 'tooLarge';
 
 export class ImageError extends Error {
   constructor(readonly fault: ImageFault) {

@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
 import { MISSING, problemAt } from '@/lib/document/problems';
 import { typedAt } from '@/lib/document/values';
@@ -14,7 +15,7 @@ export function useFieldState(place: Place) {
       const problem = found === MISSING && !checked ? undefined : found;
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),
-        hidden: field.showWhen !== undefined && form.read(field.showWhen).text === '',
+        hidden: isHidden(form, field),
         message: problem?.message,
         severity: problem?.severity,
         wanted: wanted === key,

@@ -1,17 +1,11 @@
 import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
 import { formatWon } from '@/lib/money/digits';
 import { foldForSearch } from '@/lib/search/foldForSearch';
-import type { DocumentIndex, Values } from '@/types/document';
+import type { DocumentIndex } from '@/types/document';
 
 import { type FilledForm, placesIn } from './fillForm';
+import { imageNamesIn } from './imageNames';
 import { suggestionsFrom } from './suggestions';
-
-const IMAGE_NAME = /^[\w-]+\.(png|jpeg)$/;
-
-/** Goes by the value, not the field, so that an image under a key that the template dropped is kept too. */
-export const imageNamesIn = (values: Values): string[] => [
-  ...new Set(Object.values(values).filter((value): value is string => IMAGE_NAME.test(String(value)))),
-];
 
 export function totalOf(form: FilledForm): string | null {
   const { totals } = form.pricing();

@@ -1,3 +1,4 @@
+import { createTurns } from '@/lib/turns';
 import type { Repository } from '@/types/repository';
 
 import { listDocuments, listRecentTemplateIds } from './documentLists';
@@ -19,16 +20,11 @@ type Operation<Args extends unknown[], Result> = (db: SqlDriver, ...args: Args) 
 /** Rejects with a `StorageError`, and then leaves the file closed and as it was. */
 export async function createSqlRepository(connect: () => Promise<SqlDriver>): Promise<Repository> {
   const db = await openPrepared(connect);
-  let lastInLine: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   // With one connection, a call that ran beside another would land inside that one's transaction.
-  function queued<Args extends unknown[], Result>(operation: Operation<Args, Result>) {
-    return (...args: Args) => {
-      const result = lastInLine.then(() => operation(db, ...args));
-      lastInLine = result.catch(() => undefined);
-      return result.catch((error) => Promise.reject(toStorageError(error)));
-    };
-  }
+  const queued = <Args extends unknown[], Result>(operation: Operation<Args, Result>) =>
+    inTurn((...args: Args) => operation(db, ...args).catch((error) => Promise.reject(toStorageError(error))));
   const atomic = <Args extends unknown[]>(operation: Operation<Args, void>) =>
     queued((_, ...args: Args) => inTransaction(db, () => operation(db, ...args)));
 

@@ -5,6 +5,7 @@ import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { EMPTY_PROFILE } from '@/lib/document/profile';
 import { withTypedTitle } from '@/lib/document/title';
+import { createTurns } from '@/lib/turns';
 import { formSummaries } from '@/templates/catalogue';
 import type { Draft, ExportRecord, IssuerProfile } from '@/types/document';
 import { StorageError } from '@/types/errors';
@@ -14,7 +15,6 @@ import type { FormTemplate } from '@/types/template';
 import { createChanges } from './changes';
 import { createDraftKeeper, templateFor } from './draftKeeper';
 import { takeSerial } from './takeSerial';
-import { createTurns } from './turns';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 

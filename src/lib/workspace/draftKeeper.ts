@@ -1,7 +1,8 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
-import { imageNamesIn, indexDocument, totalOf } from '@/lib/document/indexDocument';
+import { indexDocument, totalOf } from '@/lib/document/indexDocument';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
+import { imageNamesIn } from '@/lib/document/imageNames';
 import { findTemplate } from '@/templates/findTemplate';
 import type { DocumentSummary, ExportRecord } from '@/types/document';
 import { StorageError } from '@/types/errors';

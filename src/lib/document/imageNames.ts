@@ -1,0 +1,9 @@
+import type { Values } from '@/types/document';
+
+/** Names come back from stored documents, and a damaged one must not point outside the folder. */
+export const isImageName = (name: string): boolean => /^[\w-]+\.(png|jpeg)$/.test(name);
+
+/** Goes by the value, not the field, so that an image under a key that the template dropped is kept too. */
+export const imageNamesIn = (values: Values): string[] => [
+  ...new Set(Object.values(values).map(String).filter(isImageName)),
+];
