@@ -36,7 +36,7 @@ const importRules = layers.flatMap((folders, depth) =>
 const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 module.exports = defineConfig([
-  { ignores: ['dist', '.expo', 'test-results', 'src/templates/generated'] },
+  { ignores: ['**/dist', '**/.expo', 'test-results', 'src/templates/generated'] },
   expoConfig,
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

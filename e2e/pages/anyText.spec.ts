@@ -1,4 +1,5 @@
-import { expect, type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { expect, test } from '@test/browser/fixtures';
 import * as fc from 'fast-check';
 
 import { placesIn } from '@/lib/document/fillForm';

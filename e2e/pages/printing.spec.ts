@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test } from '@test/browser/fixtures';
 
 import { renderPages } from '@/lib/page/renderPages';
 

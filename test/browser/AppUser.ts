@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 type Item = [name: string, quantity: string, unitPrice: string];
 
-export const PROFILE = {
+const PROFILE = {
   상호: '가나상사',
   대표자: '홍길동',
   사업자등록번호: '123-45-67891',
