@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
+import { styleHints } from '@/platform/styleHints';
 import { useTextScale } from '@/platform/textScale';
 import { theme, type Tone, type TypeStyle } from '@/theme/theme';
 
@@ -16,6 +17,7 @@ function createStyle(look: TypeStyle, tone: Tone, textScale: number): TextStyle 
   const scale = Math.min(textScale, theme.textScale.largestFont / fontSize);
   const text = {
     ...rest,
+    ...styleHints.font,
     fontSize: fontSize * scale,
     lineHeight: lineHeight * scale,
     color: theme.color[tone],

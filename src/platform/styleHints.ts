@@ -2,13 +2,15 @@ import type { TextStyle, ViewStyle } from 'react-native';
 
 /** Behaviour that a phone has by itself and a browser must be asked for. */
 export const styleHints: {
+  font: TextStyle;
   prose: TextStyle;
   input: TextStyle;
   growingInput: TextStyle;
-  isolated: ViewStyle;
+  isolated(height: number): ViewStyle;
 } = {
+  font: {},
   prose: {},
   input: {},
   growingInput: {},
-  isolated: {},
+  isolated: () => ({}),
 };

@@ -1,13 +1,11 @@
-import { theme } from '@/theme/theme';
-
 export const styleHints = {
+  // Named, because reaching the system's Korean font by fallback shapes every word twice.
+  font: { fontFamily: '"Apple SD Gothic Neo", "Malgun Gothic", "Noto Sans CJK KR", sans-serif' },
   prose: { wordBreak: 'keep-all', overflowWrap: 'anywhere' },
   // The field draws its own focus line.
   input: { outlineStyle: 'none' },
-  growingInput: { fieldSizing: 'content' },
-  // A keystroke then lays out and paints one row, not a hundred.
-  isolated: {
-    contentVisibility: 'auto',
-    containIntrinsicHeight: `auto ${theme.size.typicalRow - 2 * theme.gap.tight}px`,
-  },
+  // Without containment the text is laid out twice more, only to find how wide it would like to be.
+  growingInput: { fieldSizing: 'content', contain: 'inline-size' },
+  // What is out of sight is then neither laid out nor painted.
+  isolated: (height: number) => ({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` }),
 };

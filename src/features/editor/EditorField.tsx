@@ -14,7 +14,7 @@ import { useFieldState } from './useFieldState';
 
 /** The control that a field's type calls for. */
 export function EditorField({ place }: { place: Place }) {
-  const { template, setValues } = useEditor();
+  const { template, setValue } = useEditor();
   const state = useFieldState(place);
   const largeText = useLargeText();
   const { key, field } = place;
@@ -40,7 +40,7 @@ export function EditorField({ place }: { place: Place }) {
   if (control === 'input' || control === 'calendar')
     return <TextField place={place} name={name} half={half} {...state} />;
 
-  const set = (next: string | boolean | null) => setValues({ [key]: next });
+  const set = (next: string | boolean | null) => setValue(key, next);
   return (
     <Target id={key}>
       {control === 'checkbox' && <CheckField {...frame} name={name} checked={value !== ''} onChange={set} />}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -5,11 +6,10 @@ import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { Wrap } from '@/components/Wrap';
 import { cellKey, ITEMS } from '@/lib/document/values';
-import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
-import { useEditor, useEditorState } from './editorContext';
+import { RowStoreContext, useEditor, useEditorState } from './editorContext';
 import { FieldGroup } from './FieldGroup';
 
 type Props = { section: Section; repeat: Repeat; row: number; last: boolean; onRemove(row: number): void };
@@ -24,43 +24,45 @@ function ItemAmount({ row }: { row: number }) {
 }
 
 export function RowCard({ section, repeat, row, last, onRemove }: Props) {
-  const { moveRow } = useEditor();
+  const { moveRow, storeOfRow } = useEditor();
+  const [rowStore] = useState(() => storeOfRow(cellKey(repeat.key, row, '')));
   const name = `${repeat.rowName} ${row + 1}`;
   return (
-    <Card style={styles.card}>
-      <Wrap style={styles.heading}>
-        <Copy look="control">{name}</Copy>
-        {repeat.key === ITEMS && <ItemAmount row={row} />}
-        <View style={styles.tools}>
-          <IconButton
-            icon="arrow-up-outline"
-            tone="softInk"
-            label={`${name} 위로`}
-            disabled={row === 0}
-            onPress={() => moveRow(repeat, row, row - 1)}
-          />
-          <IconButton
-            icon="arrow-down-outline"
-            tone="softInk"
-            label={`${name} 아래로`}
-            disabled={last}
-            onPress={() => moveRow(repeat, row, row + 1)}
-          />
-          <IconButton
-            icon="trash-outline"
-            tone="softInk"
-            label={`${name} 삭제`}
-            onPress={() => onRemove(row)}
-          />
-        </View>
-      </Wrap>
-      <FieldGroup section={section} row={row} />
-    </Card>
+    <RowStoreContext value={rowStore}>
+      <Card>
+        <Wrap style={styles.heading}>
+          <Copy look="control">{name}</Copy>
+          {repeat.key === ITEMS && <ItemAmount row={row} />}
+          <View style={styles.tools}>
+            <IconButton
+              icon="arrow-up-outline"
+              tone="softInk"
+              label={`${name} 위로`}
+              disabled={row === 0}
+              onPress={() => moveRow(repeat, row, row - 1)}
+            />
+            <IconButton
+              icon="arrow-down-outline"
+              tone="softInk"
+              label={`${name} 아래로`}
+              disabled={last}
+              onPress={() => moveRow(repeat, row, row + 1)}
+            />
+            <IconButton
+              icon="trash-outline"
+              tone="softInk"
+              label={`${name} 삭제`}
+              onPress={() => onRemove(row)}
+            />
+          </View>
+        </Wrap>
+        <FieldGroup section={section} row={row} />
+      </Card>
+    </RowStoreContext>
   );
 }
 
 const styles = StyleSheet.create({
-  card: styleHints.isolated,
   heading: { columnGap: theme.gap.snug, rowGap: 0, marginBottom: -theme.gap.tight },
   tools: { flexDirection: 'row', marginLeft: 'auto', marginRight: -theme.gap.snug },
 });

@@ -1,10 +1,10 @@
 import { startTransition, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { locate } from '@/lib/document/places';
 import { rowCountOf } from '@/lib/document/values';
+import { styleHints } from '@/platform/styleHints';
 import { hideToast, showToast, type Toast, useToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
@@ -14,25 +14,24 @@ import { useEditor, useEditorState } from './editorContext';
 import { RowCard } from './RowCard';
 
 // A long table opens with its first rows, and the rest follow in batches that typing can interrupt.
-const FIRST_ROWS = 4;
-const BATCH = 8;
+const BATCH = 5;
 
 /** The one row editor, for line items and every other repeating section. */
 export function RowList({ section, repeat }: { section: Section; repeat: Repeat }) {
   const { template, addRow, removeRow, insertRow } = useEditor();
   const count = useEditorState(({ form }) => rowCountOf(form.draft.values, repeat.key));
-  const wantedRow = useEditorState(({ wanted }) => {
+  const wantedBatch = useEditorState(({ wanted }) => {
     const place = wanted === null ? undefined : locate(template, wanted);
-    return place?.section === section ? (place.row ?? 0) : 0;
+    return place?.section === section ? Math.floor((place.row ?? 0) / BATCH) : 0;
   });
-  const [mounted, setMounted] = useState(FIRST_ROWS);
+  const [mounted, setMounted] = useState(1);
   const [early, setEarly] = useState<number[]>([]);
-  const isMounted = (row: number) => row < mounted || early.includes(row);
-  if (!isMounted(wantedRow)) setEarly([...early, wantedRow]);
+  const isMounted = (batch: number) => batch < mounted || early.includes(batch);
+  if (!isMounted(wantedBatch)) setEarly([...early, wantedBatch]);
 
   useEffect(() => {
-    if (mounted >= count) return;
-    const timer = setTimeout(() => startTransition(() => setMounted((rows) => rows + BATCH)));
+    if (mounted * BATCH >= count) return;
+    const timer = setTimeout(() => startTransition(() => setMounted(mounted + 1)));
     return () => clearTimeout(timer);
   }, [mounted, count]);
 
@@ -51,20 +50,28 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
 
   return (
     <>
-      {Array.from({ length: count }, (_, row) =>
-        isMounted(row) ? (
-          <RowCard
-            key={row}
-            section={section}
-            repeat={repeat}
-            row={row}
-            last={row === count - 1}
-            onRemove={remove}
-          />
-        ) : (
-          <Card key={row} style={styles.reserved} />
-        ),
-      )}
+      {Array.from({ length: Math.ceil(count / BATCH) }, (_, batch) => {
+        const rows = Array.from(
+          { length: Math.min(BATCH, count - batch * BATCH) },
+          (_, at) => batch * BATCH + at,
+        );
+        const height = rows.length * (theme.size.typicalRow + theme.gap.snug);
+        if (!isMounted(batch)) return <View key={batch} style={{ height }} />;
+        return (
+          <View key={batch} style={[styles.batch, styleHints.isolated(height)]}>
+            {rows.map((row) => (
+              <RowCard
+                key={row}
+                section={section}
+                repeat={repeat}
+                row={row}
+                last={row === count - 1}
+                onRemove={remove}
+              />
+            ))}
+          </View>
+        );
+      })}
       <Button icon="add" label={`${repeat.rowName} 추가`} onPress={() => addRow(section, repeat)} />
       {section.fields.some(({ sum }) => sum) && section.print !== 'items' && (
         <ColumnSums section={section} repeat={repeat} />
@@ -73,4 +80,7 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
   );
 }
 
-const styles = StyleSheet.create({ reserved: { height: theme.size.typicalRow } });
+const styles = StyleSheet.create({
+  // Reaches past the cards, so that isolating the batch does not clip their shadows.
+  batch: { gap: theme.gap.snug, marginHorizontal: -theme.gap.side, paddingHorizontal: theme.gap.side },
+});

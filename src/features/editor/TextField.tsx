@@ -29,10 +29,10 @@ function describeLength(text: string): string {
 
 /** A typed field, with its calendar, stock wording or suggestions. */
 export function TextField({ place, name, half, value, problem, wanted, active }: Props) {
-  const { store, focusOrder, setValues, tidy } = useEditor();
+  const { store, focusOrder, setValue, tidy } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
-  const set = (text: string) => setValues({ [key]: text });
+  const set = (text: string) => setValue(key, text);
   useWhenWanted(key, wanted, () => focusOrder.focus(key));
 
   async function pickDay() {

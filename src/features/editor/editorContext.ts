@@ -3,8 +3,13 @@ import { useStore } from 'zustand';
 
 import type { Editor } from './editorStore';
 import type { FocusOrder } from './focusOrder';
+import type { ReadableStore } from './rowStores';
 
-export const EditorContext = createContext<(Editor & { focusOrder: FocusOrder }) | null>(null);
+type OpenEditor = Editor & { focusOrder: FocusOrder; storeOfRow(prefix: string): ReadableStore };
+
+export const EditorContext = createContext<OpenEditor | null>(null);
+
+export const RowStoreContext = createContext<ReadableStore | null>(null);
 
 export function useEditor() {
   const editor = useContext(EditorContext);
@@ -16,5 +21,6 @@ export function useEditor() {
 export function useEditorState<Slice>(
   pick: (state: ReturnType<Editor['store']['getState']>) => Slice,
 ): Slice {
-  return useStore(useEditor().store, pick);
+  const { store } = useEditor();
+  return useStore(useContext(RowStoreContext) ?? store, pick);
 }

@@ -8,7 +8,7 @@ import { cellKey, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from '@/lib
 import { createAutosave } from '@/lib/workspace/autosave';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
 import { reportUnsaved, showToast } from '@/shell/toast';
-import type { Draft, Values } from '@/types/document';
+import type { Draft, StoredValue, Values } from '@/types/document';
 import type { Repeat, Section } from '@/types/template';
 
 type EditorState = {
@@ -21,6 +21,8 @@ type EditorState = {
   wanted: string | null;
   /** The text field that was focused last. */
   active: string | null;
+  /** The one field that the last edit changed, or null if it changed more. */
+  typedIn: string | null;
 };
 
 export type Editor = ReturnType<typeof createEditor>;
@@ -34,6 +36,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     checked: false,
     wanted: null,
     active: null,
+    typedIn: null,
   }));
   const draft = () => store.getState().form.draft;
 
@@ -49,17 +52,20 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }
   const autosave = createAutosave(save);
 
-  function replace(next: Draft) {
+  function replace(next: Draft, typedIn: string | null) {
     store.setState(({ saved }) => ({
       form: fillForm(template, next, cache),
+      typedIn,
       saved: saved === 'failed' ? saved : 'pending',
     }));
     autosave.touch();
   }
 
-  const edit = (change: Partial<Draft>) =>
-    replace(editDraft(template, { ...draft(), ...change }, workspace.now()));
+  const edit = (change: Partial<Draft>, typedIn: string | null = null) =>
+    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), typedIn);
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
+  const setValue = (key: string, value: StoredValue) =>
+    edit({ values: { ...draft().values, [key]: value } }, key);
 
   function editRows({ key }: Repeat, change: (rows: Values[]) => void) {
     const rows = rowsOf(draft().values, key);
@@ -81,18 +87,19 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     save,
     flush: autosave.flush,
     edit,
+    setValue,
     setValues,
     insertRow,
 
     /** An emptied title stays empty while it is being typed in, and follows the customer again after. */
     setTitle(title: string) {
-      replace({ ...editDraft(template, withTypedTitle(draft(), title), workspace.now()), title });
+      replace({ ...editDraft(template, withTypedTitle(draft(), title), workspace.now()), title }, 'title');
     },
 
     /** Commas, hyphens and the like, once the field is left. */
     tidy(key: string) {
       const { text, unreadable } = store.getState().form.read(key);
-      if (!unreadable && text !== typedAt(draft().values, key)) setValues({ [key]: text });
+      if (!unreadable && text !== typedAt(draft().values, key)) setValue(key, text);
     },
 
     addRow(section: Section, repeat: Repeat) {

@@ -9,12 +9,17 @@ import { useWorkspace } from '@/shell/workspaceContext';
 
 import { createEditor } from './editorStore';
 import { createFocusOrder } from './focusOrder';
+import { createRowStores } from './rowStores';
 
 export function useEditorSession(opened: FilledForm) {
   const workspace = useWorkspace();
   const [editor] = useState(() => {
     const created = createEditor(workspace, opened);
-    return { ...created, focusOrder: createFocusOrder(() => created.store.getState().form) };
+    return {
+      ...created,
+      focusOrder: createFocusOrder(() => created.store.getState().form),
+      storeOfRow: createRowStores(created.store),
+    };
   });
   const { store, flush, save, template } = editor;
 
