@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type FormScroller, FormScrollView } from '@/platform/keyboard';
+import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
 
 /** Scrolls the enclosing column to one of its views. */
@@ -20,8 +21,8 @@ export function Column({ children }: { children: ReactNode }) {
   }
 
   return (
-    <FormScrollView ref={scroller} style={styles.scroller}>
-      <View ref={column} style={[styles.column, { marginBottom: bottom + theme.gap.wide }]}>
+    <FormScrollView ref={scroller} style={styles.scroller} contentContainerStyle={styleHints.flow}>
+      <View ref={column} style={[styles.column, { paddingBottom: bottom + 2 * theme.gap.side }]}>
         <ScrollToView value={scrollTo}>{children}</ScrollToView>
       </View>
     </FormScrollView>
@@ -33,7 +34,7 @@ const styles = StyleSheet.create({
   column: {
     width: '100%',
     maxWidth: theme.size.column,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     gap: theme.gap.snug,
     padding: theme.gap.side,
   },

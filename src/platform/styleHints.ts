@@ -6,11 +6,13 @@ export const styleHints: {
   prose: TextStyle;
   input: TextStyle;
   growingInput: TextStyle;
+  flow: ViewStyle;
   isolated(height: number): ViewStyle;
 } = {
   font: {},
   prose: {},
   input: {},
   growingInput: {},
+  flow: {},
   isolated: () => ({}),
 };

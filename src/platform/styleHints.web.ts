@@ -6,6 +6,8 @@ export const styleHints = {
   input: { outlineStyle: 'none' },
   // Without containment the text is laid out twice more, only to find how wide it would like to be.
   growingInput: { fieldSizing: 'content', contain: 'inline-size' },
+  // A flex parent measures its child before placing it, which lays a long form out twice for each key.
+  flow: { display: 'block' },
   // What is out of sight is then neither laid out nor painted.
   isolated: (height: number) => ({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` }),
 };

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { editDraft } from '@/lib/document/editDraft';
-import { type FilledForm, fillForm, type ReadingCache } from '@/lib/document/fillForm';
+import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { initialValues } from '@/lib/document/newDraft';
 import { withTypedTitle } from '@/lib/document/title';
 import { cellKey, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from '@/lib/document/values';
@@ -29,9 +29,8 @@ export type Editor = ReturnType<typeof createEditor>;
 
 export function createEditor(workspace: Workspace, opened: FilledForm) {
   const { template } = opened;
-  const cache: ReadingCache = new Map();
   const store = createStore<EditorState>(() => ({
-    form: fillForm(template, opened.draft, cache),
+    form: opened,
     saved: workspace.isUnsaved(opened.draft.id) ? 'failed' : new Date(opened.draft.updatedAt),
     checked: false,
     wanted: null,
@@ -53,8 +52,8 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   const autosave = createAutosave(save);
 
   function replace(next: Draft, typedIn: string | null) {
-    store.setState(({ saved }) => ({
-      form: fillForm(template, next, cache),
+    store.setState(({ form, saved }) => ({
+      form: typedIn === null ? fillForm(template, next) : form.refill(next, typedIn),
       typedIn,
       saved: saved === 'failed' ? saved : 'pending',
     }));

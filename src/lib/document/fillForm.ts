@@ -7,7 +7,8 @@ import type { Derivation, FieldDef, FormTemplate, Repeat, Section } from '@/type
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
 import { priceItems, type Pricing } from './priceItems';
-import { cellKey, ITEMS, rowCountOf, typedAt } from './values';
+import { afterEdit, knownRow, type RowMemory } from './rowMemory';
+import { ITEMS, rowCountOf, typedAt } from './values';
 
 type Scope = Pick<Place, 'section' | 'row'>;
 
@@ -22,10 +23,9 @@ export type FilledForm = {
   /** The rows that hold more than their initial values. The others are neither checked nor printed. */
   usedRows(section: Section): number[];
   pricing(): Pricing;
+  /** The form of a draft that differs from this one in a single key. No other row is read again. */
+  refill(draft: Draft, editedKey: string): FilledForm;
 };
-
-/** Kept between keystrokes, so that only the changed text is parsed again. */
-export type ReadingCache = Map<string, { typed: string; reading: Reading }>;
 
 function remember<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const results = new Map<Key, Value>();
@@ -46,45 +46,67 @@ function isInitial(field: FieldDef, text: string, today: Date): boolean {
 export const isHidden = ({ read }: Pick<FilledForm, 'read'>, { showWhen }: FieldDef): boolean =>
   showWhen !== undefined && read(showWhen).text === '';
 
-export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCache = new Map()): FilledForm {
+export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory = new Map()): FilledForm {
   // Short years are read against the last edit, so that reopening changes nothing.
   const today = new Date(draft.updatedAt);
-
-  function readTyped({ key, field }: Place): Reading {
-    const typed = typedAt(draft.values, key);
-    const cached = cache.get(key);
-    if (cached?.typed === typed) return cached.reading;
-    const reading = readField(field, typed, today);
-    cache.set(key, { typed, reading });
-    return reading;
-  }
+  const readings = new Map<string, Reading>();
 
   const isUsed = (section: Section, row: number) =>
-    section.fields.some((field) => {
-      const text = field.derive ? '' : read(placeOf(section, field, row).key).text;
+    (knownRow(memory, section, row).used ??= section.fields.some((field) => {
+      const text = field.derive ? '' : readAt(section, field, row).text;
       return text !== '' && !isInitial(field, text, today);
-    });
+    }));
 
   const usedRows = remember((section: Section): number[] => {
     const count = section.repeat ? rowCountOf(draft.values, section.repeat.key) : 0;
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });
 
-  const read = remember((key: string): Reading => {
-    const place = locate(template, key);
-    if (!place) return EMPTY;
-    const { field, section, row } = place;
+  /** `alone`: nothing outside the place's own row went into it. */
+  function compute(place: Place): { reading: Reading; alone: boolean } {
+    const { key, field, section, row } = place;
     // What was typed before its field was hidden is kept, but must not be printed or added in.
-    if (!field.derive) return isHidden({ read }, field) ? EMPTY : readTyped(place);
-    if (row !== undefined && !isUsed(section, row)) return EMPTY;
-    return derive(field.derive, field, {
-      lookUp: (reference) => lookUp(reference, place),
+    if (!field.derive) {
+      return {
+        reading: isHidden({ read }, field) ? EMPTY : readField(field, typedAt(draft.values, key), today),
+        alone: true,
+      };
+    }
+    if (row !== undefined && !isUsed(section, row)) return { reading: EMPTY, alone: true };
+    let alone = true;
+    const reading = derive(field.derive, field, {
+      lookUp(reference) {
+        const found = lookUp(reference, place);
+        alone &&= row !== undefined && knownRow(memory, section, row).readings.has(reference);
+        return found;
+      },
       above() {
+        alone = false;
         const previous = usedRows(section)[usedRows(section).indexOf(row ?? 0) - 1];
-        return previous === undefined ? undefined : read(placeOf(section, field, previous).key);
+        return previous === undefined ? undefined : readAt(section, field, previous);
       },
     });
-  });
+    return { reading, alone };
+  }
+
+  function readAt(section: Section, field: FieldDef, row?: number): Reading {
+    const ofRow = row === undefined ? undefined : knownRow(memory, section, row).readings;
+    const remembered = ofRow?.get(field.key);
+    if (remembered) return remembered;
+    const place = placeOf(section, field, row);
+    const computed = readings.get(place.key);
+    if (computed) return computed;
+
+    const { reading, alone } = compute(place);
+    if (ofRow && alone) ofRow.set(field.key, reading);
+    else readings.set(place.key, reading);
+    return reading;
+  }
+
+  function read(key: string): Reading {
+    const place = locate(template, key);
+    return place ? readAt(place.section, place.field, place.row) : EMPTY;
+  }
 
   let priced: Pricing | undefined;
   function pricing(): Pricing {
@@ -103,13 +125,17 @@ export function fillForm(template: FormTemplate, draft: Draft, cache: ReadingCac
     if (column !== undefined) {
       if (head === 'totals') return [readTotal(column)];
       const section = repeatingSection(template, head);
-      return section ? usedRows(section).map((row) => read(cellKey(head, row, column))) : [];
+      const field = section?.fields.find(({ key }) => key === column);
+      return section ? usedRows(section).map((row) => (field ? readAt(section, field, row) : EMPTY)) : [];
     }
     const sibling = scope?.row !== undefined && scope.section.fields.find(({ key }) => key === head);
-    return [read(sibling ? placeOf(scope.section, sibling, scope.row).key : head)];
+    return [sibling ? readAt(scope.section, sibling, scope.row) : read(head)];
   }
 
-  return { template, draft, read, lookUp, usedRows, pricing };
+  const refill = (next: Draft, editedKey: string) =>
+    fillForm(template, next, afterEdit(memory, template, editedKey));
+
+  return { template, draft, read, lookUp, usedRows, pricing, refill };
 }
 
 /** Every place that counts: single fields, and the cells of used rows, in the editor's order. */

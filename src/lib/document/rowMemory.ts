@@ -1,0 +1,29 @@
+import type { Reading } from '@/lib/fields/reading';
+import type { FormTemplate, Section } from '@/types/template';
+
+import { locate } from './places';
+
+/** What is known of a row from its own cells alone, and so holds until one of them is edited. */
+type KnownRow = { readings: Map<string, Reading>; used?: boolean };
+
+export type RowMemory = Map<Section, (KnownRow | undefined)[]>;
+
+export function knownRow(memory: RowMemory, section: Section, row: number): KnownRow {
+  const rows = memory.get(section) ?? [];
+  memory.set(section, rows);
+  return (rows[row] ??= { readings: new Map() });
+}
+
+/** The memory for a draft that differs in one key. The earlier one stays true to its own draft. */
+export function afterEdit(memory: RowMemory, template: FormTemplate, key: string): RowMemory {
+  const edited = locate(template, key);
+  const next: RowMemory = new Map();
+  for (const [section, rows] of memory) {
+    if (section.fields.some(({ showWhen }) => showWhen === key)) continue;
+    next.set(
+      section,
+      rows.map((known, row) => (section === edited?.section && row === edited.row ? undefined : known)),
+    );
+  }
+  return next;
+}
