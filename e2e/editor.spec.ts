@@ -187,3 +187,13 @@ test('markup in a field is printed as text, in a frame that runs no script', asy
   await expect(user.paper().locator('img, a, script')).toHaveCount(0);
   await expect(user.pagesFrame()).toHaveAttribute('sandbox', 'allow-same-origin');
 });
+
+test("a ledger's balances follow an edit above them, and end on the last one", async ({ user, page }) => {
+  await user.start('현금출납장');
+  await user.fill({ 전기이월: '1000', '수입 1': '500' });
+  await user.tap('내역 추가');
+  await user.fill({ '지출 2': '200', '수입 1': '700' });
+  // Row 2, the figure under the table and 차기이월.
+  await expect(user.text('1,500원')).toHaveCount(3);
+  await expect(page.getByRole('main')).toContainText('수입 합계700원지출 합계200원잔액1,500원');
+});

@@ -170,3 +170,16 @@ test('the title follows the customer until the user types one', async ({ user })
   await user.field('문서 제목').blur();
   await expect(user.field('문서 제목')).toHaveValue('마바유통');
 });
+
+test("a copy of a work report starts from last period's plans", async ({ user }) => {
+  await user.start('업무보고서');
+  await user.fill({ '문서 제목': '1주차' });
+  await user.field(/실적 업무 1$/).fill('끝난 일');
+  await user.field(/계획 업무 1$/).fill('할 일');
+  await user.showDocuments();
+  await user.actOn('1주차', '복제');
+  await user.tap('사본 열기');
+  await user.tap('지난 계획을 실적으로 옮겨 새로 쓰기');
+  await expect(user.field(/실적 업무 1$/)).toHaveValue('할 일');
+  await expect(user.field(/계획 업무 1$/)).toHaveValue('');
+});

@@ -2,6 +2,7 @@ import { Button } from '@/components/Button';
 import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
+import { Copy } from '@/components/Copy';
 import { FieldGrid } from '@/components/fields/FieldGrid';
 import { VatModeField } from '@/components/fields/VatModeField';
 import { Notice } from '@/components/Notice';
@@ -48,6 +49,10 @@ export function SettingsScreen() {
         <Caption>데이터 보관</Caption>
         <StorageNotice />
         <Button kind="danger" icon="trash-outline" label="모든 데이터 삭제" onPress={wipe} />
+        <Copy look="note" tone="softInk">
+          상장 글꼴은 나눔명조(© NHN, SIL Open Font License 1.1), 아이콘은 Ionicons(© Ionic, MIT
+          License)입니다.
+        </Copy>
       </Column>
     </Page>
   );

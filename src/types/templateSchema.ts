@@ -129,6 +129,9 @@ const sectionShape = {
       key,
       rowName: z.string().describe('The editor says "<rowName> 추가"'),
       requires: key.optional().describe('A column that at least one row must fill'),
+      followsOn: key
+        .optional()
+        .describe("A copy offers to fill these rows from that section's, by column key"),
       maxRows: z.int().min(1).max(100).optional(),
       initialRows: z.array(z.record(key, z.string())).optional().describe('One empty row by default'),
       ruledRows: z.int().min(0).optional().describe('Blank rows pad the printed table to this many'),

@@ -21,7 +21,7 @@ export class AppUser {
   constructor(readonly page: Page) {}
 
   button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
-  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+  field = (name: string | RegExp) => this.page.getByRole('textbox', { name, exact: true });
   tab = (name: string) => this.page.getByRole('tab', { name });
   radio = (name: string) => this.page.getByRole('radio', { name, exact: true });
   text = (text: string | RegExp) => this.page.getByText(text, { exact: true }).filter({ visible: true });

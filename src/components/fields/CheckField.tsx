@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/Announced';
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { theme } from '@/theme/theme';
 
-import type { FrameProps } from './FieldFrame';
+import { FieldNotes, type FrameProps } from './FieldFrame';
 
 type Props = FrameProps & { name: string; checked: boolean; onChange(checked: boolean): void };
 
@@ -23,12 +22,7 @@ export function CheckField({ label, name, hint, problem, checked, onChange }: Pr
         <Icon name={checked ? 'checkbox' : 'square-outline'} tone={checked ? 'brand' : 'softInk'} />
         <Copy>{label}</Copy>
       </Touch>
-      {problem && <Announced text={problem.message} look="detail" tone="error" />}
-      {hint && (
-        <Copy look="note" tone="softInk">
-          {hint}
-        </Copy>
-      )}
+      <FieldNotes problem={problem} hint={hint} />
     </View>
   );
 }

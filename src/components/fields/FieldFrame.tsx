@@ -17,6 +17,25 @@ export type FrameProps = {
 
 type Props = FrameProps & { focused?: boolean; children: ReactNode };
 
+export function FieldNotes({ problem, hint }: Pick<FrameProps, 'problem' | 'hint'>) {
+  return (
+    <>
+      {problem && (
+        <Announced
+          text={problem.message}
+          look="detail"
+          tone={problem.severity === 'error' ? 'error' : 'caution'}
+        />
+      )}
+      {hint && (
+        <Copy look="note" tone="softInk">
+          {hint}
+        </Copy>
+      )}
+    </>
+  );
+}
+
 /** A label above a control, and under its line whatever there is to say about the value. */
 export function FieldFrame({ label, required, hint, problem, half, focused, children }: Props) {
   const wrong = problem?.severity === 'error';
@@ -31,12 +50,7 @@ export function FieldFrame({ label, required, hint, problem, half, focused, chil
         )}
       </Copy>
       <View style={[styles.control, wrong && styles.wrong, focused && styles.focused]}>{children}</View>
-      {problem && <Announced text={problem.message} look="detail" tone={wrong ? 'error' : 'caution'} />}
-      {hint && (
-        <Copy look="note" tone="softInk">
-          {hint}
-        </Copy>
-      )}
+      <FieldNotes problem={problem} hint={hint} />
     </View>
   );
 }

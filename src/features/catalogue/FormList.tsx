@@ -28,7 +28,9 @@ export function FormList({ forms, caption, favourites, empty, onStart, onStar }:
       key={String(grid)}
       numColumns={grid ? 2 : 1}
       columnWrapperStyle={grid && styles.pair}
-      initialNumToRender={7}
+      initialNumToRender={6}
+      // All 114 end up mounted, so that a fling never meets a blank.
+      windowSize={41}
       data={forms}
       ListHeaderComponent={
         forms.length > 0 ? <Caption place="list">{`${caption} ${forms.length}개`}</Caption> : null

@@ -19,7 +19,7 @@ export function ColumnSums({ section, repeat }: { section: Section; repeat: Repe
       {columns.map((field, index) => (
         <AmountLine
           key={field.key}
-          label={`${field.label} 합계`}
+          label={field.derive?.op === 'balance' ? field.label : `${field.label} 합계`}
           amount={sums[index] ? sums[index] + unitOf(field) : '—'}
         />
       ))}

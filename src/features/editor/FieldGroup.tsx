@@ -11,7 +11,8 @@ import { useEditor, useEditorState } from './editorContext';
 import { EditorField } from './EditorField';
 import { useFold } from './useWanted';
 
-const NAMED_IN_BUTTON = 3;
+// About what one line of the button holds.
+const NAMES_LENGTH = 16;
 
 /** An item's amount heads its row, and a looked-up heading is only for the paper. */
 const hasControl = (section: Section, field: FieldDef) =>
@@ -41,7 +42,10 @@ function FoldedFields({ places }: { places: Place[] }) {
   const labels = places
     .filter(({ field }) => !field.derive && !field.showWhen)
     .map(({ field }) => field.label);
-  const named = labels.slice(0, NAMED_IN_BUTTON).join(', ') + (labels.length > NAMED_IN_BUTTON ? ' 등' : '');
+  const fitting = labels.filter(
+    (_, at) => at === 0 || labels.slice(0, at + 1).join(', ').length <= NAMES_LENGTH,
+  );
+  const named = fitting.join(', ') + (fitting.length < labels.length ? ' 등' : '');
   return (
     <Button
       kind="quiet"

@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { plansAsResults } from '@/lib/document/copyDraft';
 import { fieldMeaning } from '@/lib/document/places';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
@@ -9,8 +10,9 @@ import { useEditor, useEditorState } from './editorContext';
 /** A copy keeps its original's date and number until the user says otherwise. */
 export function RenewalOffer() {
   const { renewalValues } = useWorkspace();
-  const { template, edit, setValues } = useEditor();
+  const { template, store, edit, setValues } = useEditor();
   const offered = useEditorState(({ form }) => form.draft.offersRenewal);
+  const hasPlans = useEditorState(({ form }) => form.draft.offersRenewal && plansAsResults(form) !== null);
   const once = useOneAtATime();
   const parts = [
     fieldMeaning(template, 'documentDate') && '오늘 날짜',
@@ -24,9 +26,18 @@ export function RenewalOffer() {
     edit({ offersRenewal: false });
   }
 
+  async function renewFromPlans() {
+    const values = plansAsResults(store.getState().form);
+    if (values) edit({ values });
+    await renew();
+  }
+
   return (
     <Notice text="복제한 서류여서 내용이 모두 원본과 같습니다.">
       <Button kind="solid" label={`${renewed}로 바꾸기`} onPress={() => once(renew)} />
+      {hasPlans && (
+        <Button label="지난 계획을 실적으로 옮겨 새로 쓰기" onPress={() => once(renewFromPlans)} />
+      )}
       <Button kind="plain" label="그대로 두기" onPress={() => edit({ offersRenewal: false })} />
     </Notice>
   );

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
@@ -66,7 +68,7 @@ export function SectionCard({ section }: { section: Section }) {
     <>
       <Caption>{section.title}</Caption>
       {section.hint && (
-        <Copy look="note" tone="softInk">
+        <Copy look="note" tone="softInk" style={styles.hint}>
           {section.hint}
         </Copy>
       )}
@@ -80,3 +82,5 @@ export function SectionCard({ section }: { section: Section }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginHorizontal: 4, marginTop: -4 } });

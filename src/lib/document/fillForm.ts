@@ -148,6 +148,9 @@ export const placesIn = (form: FilledForm, sections = form.template.sections): P
 
 /** The figure in a table's last row; unknown if a cell is unreadable. */
 export function columnSum(form: FilledForm, { key }: Repeat, field: FieldDef): Reading {
-  const rule: Derivation = { op: 'sum', of: [`${key}.${field.key}`] };
+  const column = `${key}.${field.key}`;
+  // A running balance already holds the rows above it.
+  if (field.derive?.op === 'balance') return form.lookUp(column).at(-1) ?? EMPTY;
+  const rule: Derivation = { op: 'sum', of: [column] };
   return derive(rule, field, { lookUp: form.lookUp, above: () => undefined });
 }
