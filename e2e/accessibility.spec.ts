@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@test/browser/fixtures';
 import { setTextScale } from '@test/browser/textScale';
 

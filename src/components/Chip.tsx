@@ -7,9 +7,9 @@ import { Touch, type TouchProps } from './Touch';
 
 type Props = TouchProps & { label: string; selected?: boolean };
 
-export function Chip({ label, selected = false, ...props }: Props) {
+export function Chip({ label, selected = false, style, ...props }: Props) {
   return (
-    <Touch aria-label={label} style={[styles.chip, selected && styles.selected]} {...props}>
+    <Touch aria-label={label} style={[styles.chip, selected && styles.selected, style]} {...props}>
       <Copy look="control" tone={selected ? 'onFill' : 'ink'}>
         {label}
       </Copy>

@@ -2,8 +2,8 @@ export const styleHints = {
   // Named, because reaching the system's Korean font by fallback shapes every word twice.
   font: { fontFamily: '"Apple SD Gothic Neo", "Malgun Gothic", "Noto Sans CJK KR", sans-serif' },
   prose: { wordBreak: 'keep-all', overflowWrap: 'anywhere' },
-  // The field draws its own focus line.
-  input: { outlineStyle: 'none' },
+  // The field draws its own focus line, and comes into view with its label and message.
+  input: { outlineStyle: 'none', scrollMarginBlock: '40px 112px' },
   // Without containment the text is laid out twice more, only to find how wide it would like to be.
   growingInput: { fieldSizing: 'content', contain: 'inline-size' },
   // A flex parent measures its child before placing it, which lays a long form out twice for each key.

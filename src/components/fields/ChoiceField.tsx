@@ -32,6 +32,7 @@ export function ChoiceField<Option extends string>({
             aria-checked={option === value}
             label={labelOf?.(option) ?? option}
             selected={option === value}
+            style={styles.option}
             onPress={() => onChoose(option)}
           />
         ))}
@@ -41,5 +42,7 @@ export function ChoiceField<Option extends string>({
 }
 
 const styles = StyleSheet.create({
+  // Narrow enough for the three VAT modes to share a line at 360 points.
+  option: { paddingHorizontal: 12 },
   options: { flex: 1, paddingTop: theme.gap.tight, paddingBottom: theme.gap.snug },
 });
