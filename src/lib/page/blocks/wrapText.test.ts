@@ -14,6 +14,13 @@ test('breaks a word only when it is longer than a line, and never inside a chara
   expect(linesOf('👨‍👩‍👧👨‍👩‍👧', 8)).toEqual(['👨‍👩‍👧', '👨‍👩‍👧']);
 });
 
+test('keeps a dotted date on one line, unless it is longer than a line', () => {
+  expect(linesOf('입사한 날(2023. 11. 13.)부터', 11)).toEqual(['입사한', '날(2023. 11. 13.)부터']);
+  expect(linesOf('제출 기한 10. 16.', 7)).toEqual(['제출 기한', '10. 16.']);
+  expect(linesOf('졸업 2023. 2.', 6)).toEqual(['졸업', '2023. 2.']);
+  expect(linesOf('2023. 11. 13.', 5)).toEqual(['2023. 11.', '13.']);
+});
+
 test('hangs wrapped lines under a bullet, but takes no date for a number', () => {
   const [first, second] = wrapText('  - 가나다라 마바사아', 8, 0, true);
   expect(first).toMatchObject({ lead: '  - ', text: '가나다라' });

@@ -7,6 +7,8 @@ export type Line = { text: string; lead: string; indent: number };
 
 const BULLET = /^ *(?:(?:[-*•·○●◦□■▪▶※①-⑳㉮-㉻]|\(?(?:\d{1,2}|[가나다라마바사아자차카타파하])[.)]) +)?/;
 const DATE_START = /^ *\d+\. +\d+\./;
+// A dotted date counts as one word, spaces and all.
+const WORD_OR_SPACE = /(?:(?:\d{4}\. )?\d{1,2}\. \d{1,2}\.|\d{4}\. \d{1,2}\.|[^ ])+| /g;
 
 function breakLines(paragraph: string, ems: number, spacing: number): string[] {
   // The spacing after a line's last letter takes no room.
@@ -24,11 +26,13 @@ function breakLines(paragraph: string, ems: number, spacing: number): string[] {
     line += piece;
     used += width;
   }
-  for (const word of paragraph.match(/[^ ]+| /g) ?? []) {
+  function addWord(word: string) {
     const width = emsOf(word, spacing);
-    if (width <= room) add(word, width);
+    if (width <= room || word === ' ') add(word, width);
+    else if (word.includes(' ')) word.split(/( )/).forEach(addWord);
     else for (const character of charactersOf(word)) add(character, emsOf(character, spacing));
   }
+  paragraph.match(WORD_OR_SPACE)?.forEach(addWord);
   return line === '' ? lines : [...lines, line];
 }
 
