@@ -1,22 +1,36 @@
-import type { Block } from '@/lib/page/blocks/block';
+import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/blocks/textWidth';
+import { SEAL_SIZES } from '@/lib/page/paper';
+import { penSpace } from '@/lib/page/wording/formats';
 
 import { spreadTo } from './cells';
 import type { Entry } from './entries';
+
+// Keeps a seal off the address or telephone number above it.
+const SEAL_HEADROOM = 12;
 
 const labelEmsOf = (entries: Entry[]) =>
   Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label))));
 const colonWidthOf = (size: number) => Math.round(size * 0.6) + 6;
 const labelWidthOf = (entries: Entry[], size: number) => Math.ceil(labelEmsOf(entries) * size) + 3;
-const markWidthOf = (mark: string | undefined, size: number) =>
-  mark ? widthFor(mark, { size, padX: 4 }) : 0;
+
+/** A place to sign holds a whole seal, which would otherwise reach into the margin or the next party. */
+const markWidthOf = ({ mark, seal }: Entry, size: number) =>
+  mark ? Math.max(widthFor(mark, { size, padX: 6 }), seal?.size ?? SEAL_SIZES.plain) : 0;
+
+/** The marks line up just after the longest name, or after room to write one. */
+const nameWidthOf = (entries: Entry[], size: number) =>
+  Math.max(0, ...entries.map(({ text: name, mark }) => (mark ? widthFor(name || penSpace(7), { size }) : 0)));
 
 /** The width at which no line of a list wraps. */
 export function listWidthFor(entries: Entry[], size: number): number {
-  const values = entries.map((entry) => widthFor(entry.text, { size }) + markWidthOf(entry.mark, size));
+  const nameWidth = nameWidthOf(entries, size);
+  const values = entries.map((entry) =>
+    entry.mark ? nameWidth + markWidthOf(entry, size) : widthFor(entry.text, { size }),
+  );
   return labelWidthOf(entries, size) + colonWidthOf(size) + Math.max(0, ...values);
 }
 
@@ -24,16 +38,23 @@ export function listWidthFor(entries: Entry[], size: number): number {
 export function alignedList(entries: Entry[], width: number, style: TextStyle): Block {
   const { size = BODY_SIZE } = style;
   const [labelWidth, colonWidth] = [labelWidthOf(entries, size), colonWidthOf(size)];
+  const nameWidth = nameWidthOf(entries, size);
   const line = { ...style, top: true };
   return stack(
-    entries.map(({ label, text: value, mark, seal }) => {
-      const markWidth = markWidthOf(mark, size);
-      return row([
+    entries.map((entry, at) => {
+      const { label, text: value, mark, seal } = entry;
+      const markWidth = markWidthOf(entry, size);
+      const room = width - labelWidth - colonWidth - markWidth;
+      const valueWidth = mark ? Math.min(room, nameWidth) : room;
+      const cells = row([
         text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries)) }),
         text(label && ':', colonWidth, { ...line, padX: 2 }),
-        text(value, width - labelWidth - colonWidth - markWidth, { ...line, hanging: true }),
-        ...(mark ? [text(mark, markWidth, { ...line, align: 'right', seal })] : []),
+        text(value, valueWidth, { ...line, hanging: true }),
+        ...(mark
+          ? [text(mark, markWidth, { ...line, align: 'center', seal }), blank(room - valueWidth)]
+          : []),
       ]);
+      return mark && !entries[at - 1]?.mark ? below(SEAL_HEADROOM, cells) : cells;
     }),
   );
 }

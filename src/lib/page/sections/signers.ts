@@ -46,8 +46,7 @@ function party({ role, line, details }: Signer, width: number): Block {
 export function printSigners(paper: Paper, signers: Signer[]): Block {
   if (signers.every(({ details }) => details.length === 0)) {
     const lines = signers.map(({ role, line }) => ({ ...line, label: role }));
-    const widest = [...lines, ...lines.map((line) => ({ ...line, text: penSpace(line.text ? 4 : 7) }))];
-    const width = Math.min(paper.width, listWidthFor(widest, 15) + 8);
+    const width = Math.min(paper.width, listWidthFor(lines, 15));
     return atRight(paper, alignedList(lines, width, { size: 15, padY: roomy(paper, 6, 9) }));
   }
   const width = Math.floor((paper.width - BETWEEN_PARTIES) / 2);
