@@ -2,7 +2,7 @@ import { below, blank, keptWhole, tied } from './blocks/block';
 import { row } from './blocks/row';
 import { framed, stack } from './blocks/stack';
 import { text } from './blocks/text';
-import { paginate, roomiest } from './sheets';
+import { flow, paginate, roomiest } from './sheets';
 
 // Every line is 10 px tall.
 const lines = (content) => text([...content].join('\n'), 100, { size: 10, leading: 1 });
@@ -41,4 +41,11 @@ test('numbers sheets only when there are several', () => {
 test('gives up only as much spare room as the sheet demands', () => {
   const arrange = ({ spare }) => blank(10, 100 + 320 * spare);
   expect([500, 305, 50].map((height) => roomiest({}, height, arrange).height)).toEqual([420, 300, 100]);
+});
+
+test('spreads out over a second sheet that it needs anyway, but not on to a third', () => {
+  const arrange = ({ spare }) => stack([blank(10, 600), blank(10, 600 + 1000 * spare), blank(10, 10)]);
+  const [, second, ...more] = flow({ form: { template: {} } }, arrange);
+  expect(more).toEqual([]);
+  expect(second.body.height).toBeGreaterThan(950);
 });

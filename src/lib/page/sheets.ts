@@ -33,18 +33,25 @@ export const disclaimerOf = ({ disclaimer }: FormTemplate) => (disclaimer ? DISC
 
 const HALVINGS = 5;
 const FEW_SHEETS = 3;
-const RELAXED = 0.7;
+
+/** Searches by halves for the most spare room at which an arrangement still fits. */
+function loosest<Result>(tightest: Result, ifFits: (spare: number) => Result | undefined): Result {
+  let [best, spare] = [tightest, 0];
+  for (let tries = 0, step = 1; tries <= HALVINGS && spare < 1; tries++, step /= 2) {
+    const looser = ifFits(spare + step);
+    if (looser) [best, spare] = [looser, spare + step];
+  }
+  return best;
+}
 
 /** The most spacious arrangement within the height, or else the tightest: blank rows never cost a page. */
 export function roomiest(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
-  let best = arrange({ ...paper, spare: 0 });
-  if (best.height > height) return best;
-  let spare = 0;
-  for (let tries = 0, step = 1; tries <= HALVINGS && spare < 1; tries++, step /= 2) {
-    const body = arrange({ ...paper, spare: spare + step });
-    if (body.height <= height) [best, spare] = [body, spare + step];
-  }
-  return best;
+  const tightest = arrange({ ...paper, spare: 0 });
+  if (tightest.height > height) return tightest;
+  return loosest(tightest, (spare) => {
+    const body = arrange({ ...paper, spare });
+    return body.height <= height ? body : undefined;
+  });
 }
 
 /** Cuts a body into numbered sheets. */
@@ -70,8 +77,10 @@ export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
   const sheets = paginate(roomiest(paper, height, arrange), height);
   if (sheets.length === 1 || sheets.length > FEW_SHEETS) return sheets;
   // A contract that needs a second sheet anyway need not be set as tightly as one that is saving it.
-  const relaxed = paginate(arrange({ ...paper, spare: RELAXED }), height);
-  return relaxed.length === sheets.length ? relaxed : sheets;
+  return loosest(sheets, (spare) => {
+    const relaxed = paginate(arrange({ ...paper, spare }), height);
+    return relaxed.length === sheets.length ? relaxed : undefined;
+  });
 }
 
 export function drawSheet(sheet: Sheet, template: FormTemplate): Markup {
