@@ -1,4 +1,8 @@
+import { carryOver } from '@/lib/document/carryOver';
+import { fillForm } from '@/lib/document/fillForm';
 import { exportWarnings } from '@/lib/document/problems';
+import { findTemplate } from '@/templates/findTemplate';
+import { seedOf } from '@test/logic/forms';
 import { after, formOf, linesOf, sheetsOf, timesIn } from '@test/pages/paperOf';
 
 const item = (quantity, unitPrice, name = '용지') => ({ name, quantity, unitPrice });
@@ -30,6 +34,11 @@ describe('견적서', () => {
     ['999999', '9999999999', 'separate', '₩10,999,988,998,900,001'],
   ])('prints %s × %s, %s, as %s', (quantity, price, vatMode, headline) => {
     expect(linesOf('quotation', { items: [item(quantity, price)] }, { vatMode })).toContain(headline);
+  });
+
+  test('explains a 공급가액 below quantity times price when the prices hold VAT', () => {
+    const lines = linesOf('quotation', { items: [item('2', '16500')] }, { vatMode: 'included' });
+    expect(lines).toContain('단가는 부가세 포함 (수량 × 단가 = 공급가액 + 세액)');
   });
 
   test('has a 세액 column that adds up', () => {
@@ -79,6 +88,21 @@ describe('청구서', () => {
       '₩102,250',
     ]);
     expect(after(lines, '입금계좌')).toEqual(['가나은행 000-1234-567890 (예금주: 가나상사)']);
+  });
+
+  test('warns of a deposit above what is owed, and prints the excess as a signed figure', () => {
+    const typed = (received) => ({ partnerName: '다라물산', items, arrears: '10000', received });
+    const warned = (received) => exportWarnings(formOf('invoice', typed(received))).map(({ key }) => key);
+    expect([warned('62250'), warned('62251')]).toEqual([[], ['received']]);
+    expect(after(linesOf('invoice', typed('70000')), '(부가세 포함)')).toEqual(['-₩7,750']);
+  });
+
+  test('keeps the 경칭, terms and contact of a 견적서 by way of a 거래명세서', () => {
+    const typed = { honorific: '귀중', paymentTerms: '월말 결제', issuerContact: '임꺽정' };
+    const next = (source, id) => fillForm(findTemplate(id), carryOver(source, findTemplate(id), seedOf()));
+    const statement = next(formOf('quotation', { items, ...typed }), 'transaction-statement');
+    expect(next(statement, 'invoice').draft.values).toMatchObject(typed);
+    expect(next(formOf('transaction-statement', { items }), 'invoice').read('honorific').text).toBe('귀하');
   });
 
   test('hides the adjustments that are empty, and VAT when there is none', () => {

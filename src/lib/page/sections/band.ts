@@ -14,13 +14,6 @@ function vatRemark({ form }: Paper): string {
   return form.draft.vatMode === 'none' ? '(부가세 없음)' : '(부가세 포함)';
 }
 
-/** How the unit prices treat VAT, said beside the table. */
-export function priceRemark({ form, compact }: Paper): string {
-  // A small copy has room only for what its reader would not assume.
-  if (compact && form.draft.vatMode === form.template.vatMode) return '';
-  return { none: '', separate: '단가는 부가세 별도', included: '단가는 부가세 포함' }[form.draft.vatMode];
-}
-
 /** A headline amount in words and digits. */
 export function printBand(paper: Paper, { label, of }: NonNullable<Section['band']>): Block {
   const { form, compact } = paper;

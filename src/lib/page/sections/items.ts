@@ -24,6 +24,17 @@ function moneyColumns({ form }: Paper, section: Section): [keyof Totals, string]
   ];
 }
 
+/** How the unit prices treat VAT, said beside the table. */
+export function priceRemark(paper: Paper, section: Section): string {
+  const { draft, template } = paper.form;
+  // A small copy has room only for what its reader would not assume.
+  if (draft.vatMode === 'none' || (paper.compact && draft.vatMode === template.vatMode)) return '';
+  if (draft.vatMode === 'separate') return '단가는 부가세 별도';
+  // Split in two, a row's amount no longer looks like its quantity times its price.
+  const isSplit = moneyColumns(paper, section).length > 1;
+  return `단가는 부가세 포함${isSplit ? ' (수량 × 단가 = 공급가액 + 세액)' : ''}`;
+}
+
 /** The priced rows, then any discount as a last, negative row, so that every column adds up. */
 export function printItems(paper: Paper, section: Section): Block {
   const { form } = paper;
@@ -68,12 +79,12 @@ export function printItems(paper: Paper, section: Section): Block {
   return ruledTable(paper, {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
-      ...before.map((field) => columnOf(paper, field)),
+      ...before.map((field) => columnOf(paper, section, field)),
       ...money.map(([part, label]): Column => {
         const sum = pricing.totals ? groupDigits(pricing.totals[part]) : '';
         return { label, weight: MONEY_WEIGHTS[part], align: 'right', unbroken: true, sum };
       }),
-      ...after.map((field) => columnOf(paper, field)),
+      ...after.map((field) => columnOf(paper, section, field)),
     ],
     rows,
     ruledRows: section.repeat?.ruledRows ?? 0,

@@ -1,3 +1,4 @@
+import { renderPages } from '@/lib/page/renderPages';
 import { templateSchema } from '@/types/templateSchema';
 import { after } from '@test/pages/paperOf';
 
@@ -5,7 +6,7 @@ import { printedText } from '../../../../scripts/samples/printedText';
 import { formWith } from '../../../../scripts/samples/sampleForms';
 
 const field = (key, type = 'text', more = {}) => ({ key, label: key, type, ...more });
-const print = (sections, typed = {}) => {
+const templateOf = (sections) => {
   const named = sections.map((section) => ({ title: '절', fields: [], ...section }));
   const form = {
     id: 'form',
@@ -16,10 +17,12 @@ const print = (sections, typed = {}) => {
     order: 1,
     sections: named,
   };
-  return printedText(formWith(templateSchema.parse(form), typed))
+  return templateSchema.parse(form);
+};
+const print = (sections, typed = {}) =>
+  printedText(formWith(templateOf(sections), typed))
     .replace(/\u00a0/g, ' ')
     .split('\n');
-};
 
 test('a ledger opens with its balance, sums its columns and ends at the last balance', () => {
   const balance = { op: 'balance', opening: 'opening', of: ['in'], minus: ['out'] };
@@ -90,4 +93,12 @@ test('a repeating signature has a line for each row', () => {
     board: [{ post: '의장', name: '홍길동' }, { post: '이사' }],
   });
   expect(after(lines, '서식', 8)).toEqual(['의장', ':', '홍길동', '(인)', '이사', ':', '', '(인)']);
+});
+
+test('이하 여백 stands under the column that names the rows, although another is wider', () => {
+  const fields = [field('code'), field('name'), field('method', 'multiline')];
+  const repeat = { key: 'rows', rowName: '줄', requires: 'name' };
+  const template = templateOf([{ print: 'table', repeat, endMark: true, fields }]);
+  const { html } = renderPages(formWith(template, { rows: [{ name: '책자' }] }), { images: {} });
+  expect(html).toMatch(/"row"><div class="cell"[^>]*><\/div><p [^>]*>- 이하 여백 -/);
 });

@@ -5,11 +5,11 @@ import { type Paper, roomy } from '@/lib/page/paper';
 import { hasValueIn, say, sayIfFilled } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
-import { priceRemark, printBand } from './band';
+import { printBand } from './band';
 import { printClauses } from './clauses';
 import { entriesOf } from './entries';
 import { printGrid, printParties } from './grid';
-import { printItems } from './items';
+import { priceRemark, printItems } from './items';
 import { alignedList } from './list';
 import { heading, PARAGRAPH, printProse, printText } from './prose';
 import { printStrip } from './strip';
@@ -55,7 +55,7 @@ function printSection(paper: Paper, section: Section): Block | undefined {
 
   const small = { size: compact ? 10 : 11.5, look: 'muted', hanging: true };
   const isPriced = print === 'items';
-  const [note, remark] = [sayIfFilled(form, section.note), isPriced ? priceRemark(paper) : ''];
+  const [note, remark] = [sayIfFilled(form, section.note), isPriced ? priceRemark(paper, section) : ''];
   const needsTotal = isPriced && !form.template.copies && !form.template.sections.some((other) => other.band);
   const parts = [
     title ? heading(title, width) : undefined,

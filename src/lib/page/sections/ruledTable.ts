@@ -12,6 +12,8 @@ export type Column = {
   align: TextStyle['align'];
   /** A figure or a date: its column widens, and then its type shrinks, before it is broken. */
   unbroken?: boolean;
+  /** Names what each row is about, so 이하 여백 goes under it. */
+  namesRow?: boolean;
   /** Its cell in the sum row. */
   sum?: string;
 };
@@ -103,9 +105,11 @@ export function ruledTable(paper: Paper, table: Table): Block {
   const fewest = rows.length === 0 ? Math.min(wanted, FEWEST_ROWS_FOR_THE_PEN) : 0;
   const blanks = Array.from({ length: roomy(paper, fewest, wanted) }, () => cellsOf([]));
   if (table.endMark && rows.length > 0 && blanks[0]) {
-    const widest = widths.indexOf(Math.max(...widths.filter((_, at) => !columns[at]?.unbroken)));
-    const mark: TextStyle = { ...style, align: 'center', look: 'cell muted' };
-    blanks[0][widest] = text('- 이하 여백 -', widths[widest] ?? 0, mark);
+    const named = columns.findIndex(({ namesRow }) => namesRow);
+    const at = named < 0 ? columns.findIndex(({ unbroken }) => !unbroken) : named;
+    const fit = { lines: 1, smallest: SMALLEST_SIZE };
+    const mark: TextStyle = { ...style, padX: 0, fit, align: 'center', look: 'cell muted' };
+    blanks[0][at] = text('- 이하 여백 -', widths[at] ?? 0, mark);
   }
 
   const header = ruledRow(columns.map(({ label }, at) => labelCell(label, widths[at] ?? 0, style, 3)));

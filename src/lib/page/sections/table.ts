@@ -29,7 +29,7 @@ const figureOf = (reference: string, { unit }: FieldDef) =>
 export const cellText = ({ form }: Paper, field: FieldDef, scope: Scope): string =>
   sayIfFilled(form, field.printAs ?? figureOf(field.key, field), scope);
 
-export function columnOf(paper: Paper, field: FieldDef): Column {
+export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Column {
   const { unit, printLabel, printAs } = field;
   const namesUnit =
     unit && unit !== '%' && printLabel === undefined && !printAs && !field.label.includes(unit);
@@ -38,6 +38,7 @@ export function columnOf(paper: Paper, field: FieldDef): Column {
     weight: field.weight ?? WEIGHTS[field.type] ?? USUAL_WEIGHT,
     align: field.align ?? (isFigure(field) ? 'right' : isWords(field) ? 'left' : 'center'),
     unbroken: !isWords(field),
+    namesRow: isWords(field) && field.key === repeat?.requires,
   };
 }
 
@@ -91,7 +92,7 @@ export function printTable(paper: Paper, section: Section): Block {
   return ruledTable(paper, {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
-      ...fields.map((field) => ({ ...columnOf(paper, field), sum: sumOf(paper, section, field) })),
+      ...fields.map((field) => ({ ...columnOf(paper, section, field), sum: sumOf(paper, section, field) })),
       ...pen.map(({ label, weight = USUAL_WEIGHT, align = 'center' }) => ({
         label: say(form, label),
         weight,
