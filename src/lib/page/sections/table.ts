@@ -1,3 +1,4 @@
+import { columnSum } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
@@ -72,8 +73,7 @@ function sumOf(paper: Paper, section: Section, field: FieldDef): string | undefi
   const column = `${section.repeat?.key}.${field.key}`;
   if (field.sumAs) return sayIfFilled(form, field.sumAs);
   if (!field.sum) return undefined;
-  // A running balance ends at its last figure; adding it up would mean nothing.
-  if (field.derive?.op === 'balance') return form.lookUp(column).at(-1)?.text ?? '';
+  if (section.repeat && field.derive?.op === 'balance') return columnSum(form, section.repeat, field).text;
   return sayIfFilled(form, figureOf(column, field));
 }
 
