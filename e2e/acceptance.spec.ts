@@ -163,7 +163,14 @@ test('10. once loaded, a document is created, edited and exported offline', asyn
   page,
   context,
 }) => {
-  await page.waitForLoadState('networkidle');
+  // Loaded: the database answers, and the last thing that start-up fetches has arrived.
+  await user.showDocuments();
+  await user.text('아직 작성한 서류가 없습니다').waitFor();
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('serifFont')),
+  );
   await context.setOffline(true);
   const failed = [];
   context.on('requestfailed', (request) => failed.push(request.url()));
