@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { chromiumLaunchOptions } from './scripts/chromium';
+import { KOREAN_PHONE } from './test/browser/koreanPhone';
 
 const port = process.env.E2E_PORT ?? '4173';
 const site = process.env.E2E_SITE ?? 'dist/web';
@@ -16,9 +17,7 @@ export default defineConfig({
   use: {
     baseURL,
     launchOptions: chromiumLaunchOptions(),
-    locale: 'ko-KR',
-    timezoneId: 'Asia/Seoul',
-    viewport: { width: 390, height: 844 },
+    ...KOREAN_PHONE,
     screenshot: 'only-on-failure',
   },
   // A plain static server: no fallback page and no special headers.

@@ -52,7 +52,7 @@ test('2. separate VAT: 47,500 + 4,750 = 52,250, on screen and on one A4 page', a
 
   await user.preview();
   const printer = await context.newPage();
-  await printer.setContent(await user.pagesFrame().getAttribute('srcdoc'));
+  await printer.setContent(await user.pagesHtml());
   const input = await printer.pdf({ preferCSSPageSize: true });
   const facts = execFileSync('pdfinfo', ['-'], { input, encoding: 'utf8' });
   expect(facts).toMatch(/Pages:\s+1\n/);
@@ -179,7 +179,7 @@ test('10. once loaded, a document is created, edited and exported offline', asyn
   await user.fill({ 성명: '성춘향' });
   await user.preview();
   await expect(user.paper()).toContainText('성춘향');
-  expect(await user.pagesFrame().getAttribute('srcdoc')).toContain('@font-face');
+  expect(await user.pagesHtml()).toContain('@font-face');
   await user.tap('인쇄');
   await user.tap('완료');
   await user.showDocuments();

@@ -122,8 +122,7 @@ test('the catalogue and the thirteen deep editors fit at 357% text', async ({ us
   expect.soft(await layoutFaults(page), 'catalogue').toEqual([]);
   for (const name of DEEP_FORMS) {
     await user.start(name);
-    const folded = user.button(/ 펼치기$|^더 보기/);
-    while ((await folded.count()) > 0) await folded.first().click();
+    await user.unfoldAll();
     expect.soft(await layoutFaults(page), name).toEqual([]);
     await user.back();
   }

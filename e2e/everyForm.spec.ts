@@ -5,11 +5,6 @@ import { categories, formSummaries } from '@/templates/catalogue';
 const typedValues = (page) =>
   page.getByRole('textbox').evaluateAll((inputs) => inputs.map((input) => [input.ariaLabel, input.value]));
 
-async function unfoldAll(user) {
-  const folded = user.button(/ 펼치기$|^더 보기/);
-  while ((await folded.count()) > 0) await folded.first().click();
-}
-
 for (const category of categories) {
   test(`every ${category.name} form opens in the editor, saves, reopens and previews`, async ({
     user,
@@ -19,7 +14,7 @@ for (const category of categories) {
     for (const { name, id } of formSummaries.filter(({ categoryId }) => categoryId === category.id)) {
       await user.start(name);
       await user.fill({ '문서 제목': id });
-      await unfoldAll(user);
+      await user.unfoldAll();
       const firstText = page.locator('input:not([inputmode])').filter({ visible: true }).nth(1);
       await firstText.fill('시험값');
       const typed = await typedValues(page);
@@ -29,7 +24,7 @@ for (const category of categories) {
       await user.showDocuments();
       await user.openDocument(id);
       await user.field('문서 제목').waitFor();
-      await unfoldAll(user);
+      await user.unfoldAll();
       await expect.poll(() => typedValues(page), id).toEqual(typed);
       await user.preview();
       await expect(user.paper(), id).toContainText(/시\s*험\s*값/);

@@ -67,7 +67,7 @@ test('a seal is stored small and transparent, printed unless switched off, and g
   await user.back();
   await user.writeQuotation();
   await user.preview();
-  const [uri] = (await user.pagesFrame().getAttribute('srcdoc')).match(/data:image\/png[^"')]+/);
+  const [uri] = (await user.pagesHtml()).match(/data:image\/png[^"')]+/);
   const stored = await page.evaluate(async (src) => {
     const image = Object.assign(new Image(), { src });
     await image.decode();
@@ -81,7 +81,7 @@ test('a seal is stored small and transparent, printed unless switched off, and g
   await user.tap('공급자 펼치기');
   await page.getByRole('checkbox', { name: '이 서류에 도장 찍기' }).click();
   await user.preview();
-  expect(await user.pagesFrame().getAttribute('srcdoc')).not.toContain(uri);
+  expect(await user.pagesHtml()).not.toContain(uri);
 
   await user.showDocuments();
   await user.tap('설정');

@@ -1,27 +1,17 @@
-import { templateSchema } from '@/types/templateSchema';
+import { madeUpTemplate } from '@test/logic/forms';
 
 import { checkTemplate } from './checkTemplate';
 
-const field = (key, more = {}) => ({ key, label: '칸', type: 'text', ...more });
-const sumOf = (key) => ({ derive: { op: 'sum', of: [key] } });
+const sumOf = (key: string) => ({ derive: { op: 'sum', of: [key] } });
 
-function faultsOf(section, file = 'trade/form.json') {
-  const sections = [{ title: '절', print: 'grid', fields: [field('name')], ...section }];
-  const form = {
-    id: 'form',
-    categoryId: 'trade',
-    name: '서식',
-    keywords: [],
-    description: '-',
-    order: 1,
-    sections,
-  };
-  return checkTemplate(templateSchema.parse(form), file).join('\n');
+function faultsOf(section: Record<string, unknown>, file = 'trade/made-up.json') {
+  const template = madeUpTemplate([{ print: 'grid', fields: [{ key: 'name' }], ...section }]);
+  return checkTemplate(template, file).join('\n');
 }
 
 test('accepts a sound form, in its own folder only', () => {
   expect(faultsOf({ text: '성명: {name}[[ ({name:bare})]]' })).toBe('');
-  expect(faultsOf({}, 'hr/form.json')).toContain('should be trade/form.json');
+  expect(faultsOf({}, 'hr/made-up.json')).toContain('should be trade/made-up.json');
 });
 
 test.each([
@@ -33,9 +23,17 @@ test.each([
   [{ text: '업무을(를) 맡는다' }, 'undecided'],
   [{ paperRows: [['nome']] }, 'nome names no field'],
   [{ print: 'table' }, 'needs "repeat"'],
-  [{ fields: [field('a'), field('a')] }, 'used twice'],
-  [{ fields: [field('a', sumOf('b')), field('b', sumOf('a'))] }, 'derives from itself'],
-  [{ fields: [field('a', { label: '주민등록번호' })] }, 'no form may ask'],
+  [{ fields: [{ key: 'a' }, { key: 'a' }] }, 'used twice'],
+  [
+    {
+      fields: [
+        { key: 'a', ...sumOf('b') },
+        { key: 'b', ...sumOf('a') },
+      ],
+    },
+    'derives from itself',
+  ],
+  [{ fields: [{ key: 'a', label: '주민등록번호' }] }, 'no form may ask'],
 ])('refuses %j', (section, fault) => {
   expect(faultsOf(section)).toContain(fault);
 });

@@ -29,6 +29,7 @@ export class AppUser {
   documentCard = (title: string) => this.page.getByRole('group', { name: title, exact: true });
   totals = () => this.page.getByRole('group', { name: '합계', exact: true });
   pagesFrame = () => this.page.getByTitle('PDF 미리보기').filter({ visible: true });
+  pagesHtml = async () => (await this.pagesFrame().getAttribute('srcdoc')) ?? '';
   paper = () => this.pagesFrame().contentFrame().locator('body');
 
   tap = (name: string | RegExp) => this.button(name).click();
@@ -68,6 +69,12 @@ export class AppUser {
     await this.start('견적서');
     await this.fill({ 수신: customer });
     await this.addItems(items);
+  }
+
+  /** Opens every closed section and every 더 보기 of the editor. */
+  async unfoldAll() {
+    const folded = this.button(/ 펼치기$|^더 보기/);
+    while ((await folded.count()) > 0) await folded.first().click();
   }
 
   /** Goes on past any warning. */

@@ -2,14 +2,13 @@ import { chromium } from '@playwright/test';
 
 import { chromiumLaunchOptions } from '../../scripts/chromium';
 import { AppUser } from './AppUser';
+import { KOREAN_PHONE } from './koreanPhone';
 
 /** A browser of its own whose profile is really on disk; a private context keeps OPFS in memory. */
 export async function launchApp(profileFolder: string, url: string, deviceScaleFactor = 1) {
   const context = await chromium.launchPersistentContext(profileFolder, {
     ...chromiumLaunchOptions(),
-    locale: 'ko-KR',
-    timezoneId: 'Asia/Seoul',
-    viewport: { width: 390, height: 844 },
+    ...KOREAN_PHONE,
     deviceScaleFactor,
   });
   const page = context.pages()[0] ?? (await context.newPage());

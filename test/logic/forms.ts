@@ -18,7 +18,7 @@ export const seedOf = (changes: Partial<DraftSeed> = {}): DraftSeed => ({
 });
 
 type FieldSketch = { key: string } & Record<string, unknown>;
-type SectionSketch = { fields: FieldSketch[]; title?: string; repeat?: Record<string, unknown> };
+type SectionSketch = { fields: FieldSketch[]; repeat?: Record<string, unknown> } & Record<string, unknown>;
 
 /** A form that passes the schema. A field is text, labelled with its key, unless it says otherwise. */
 export const madeUpTemplate = (sections: SectionSketch[], changes: Partial<FormTemplate> = {}) =>
@@ -29,9 +29,10 @@ export const madeUpTemplate = (sections: SectionSketch[], changes: Partial<FormT
     keywords: [],
     description: '보기',
     order: 1,
-    sections: sections.map(({ fields, title = '보기', repeat }) => ({
-      title,
+    sections: sections.map(({ fields, repeat, ...rest }) => ({
+      title: '보기',
       print: 'none',
+      ...rest,
       repeat: repeat && { rowName: '줄', ...repeat },
       fields: fields.map((field) => ({ label: field.key, type: 'text', ...field })),
     })),
