@@ -27,6 +27,7 @@ export type Repository = {
 
   /** Marks the document exported at the record's time. Does nothing if the document is gone. */
   recordExport(record: ExportRecord): Promise<void>;
+  /** Newest first. No screen shows these; the contract tests check `recordExport` through it. */
   listExports(documentId: string): Promise<ExportRecord[]>;
 
   /** Newest first. */

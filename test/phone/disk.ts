@@ -19,12 +19,6 @@ export const disk = {
   isFolder: (path: string) => folders.has(path),
   children: (folder: string) => [...folders, ...files.keys()].filter((path) => parentOf(path) === folder),
 
-  /** The app's own files that hold this text in their name or their bytes. */
-  pathsHolding: (text: string) =>
-    [...disk.paths('/cache'), ...disk.paths('/document')].filter(
-      (path) => path.includes(text) || files.get(path)?.includes(text),
-    ),
-
   makeFolder(path: string) {
     for (let folder = path; folder; folder = parentOf(folder)) folders.add(folder);
   },

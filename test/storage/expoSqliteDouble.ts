@@ -1,4 +1,4 @@
-// jest.mock('expo-sqlite', () => require('@test/storage/expoSqliteDouble'))
+// expo-sqlite over SQLite in Node. test/phone/setup.ts installs it for every iOS and Android test.
 import { Platform } from 'react-native';
 
 import type { SqlValue } from '@/lib/storage/driver';
