@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { TWO_ITEMS } from '@test/browser/AppUser';
+import { type AppUser, TWO_ITEMS } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 import { closeApp, readDatabase, withDatabase } from '@test/browser/storedFiles';
 import { setTextScale } from '@test/browser/textScale';
@@ -18,9 +18,9 @@ const CATEGORIES = [
   '회의·공문',
 ];
 
-const stars = (user) => user.button(/ 즐겨찾기$/);
-const listedNames = async (user) =>
-  (await stars(user).evaluateAll((buttons) => buttons.map((button) => button.ariaLabel))).map((name) =>
+const stars = (user: AppUser) => user.button(/ 즐겨찾기$/);
+const listedNames = async (user: AppUser) =>
+  (await stars(user).evaluateAll((buttons) => buttons.map((button) => button.ariaLabel ?? ''))).map((name) =>
     name.replace(' 즐겨찾기', ''),
   );
 
@@ -33,7 +33,7 @@ test('1. a fresh install lists 114 forms in 10 categories, and no documents', as
   for (const category of CATEGORIES) {
     await user.tap(category);
     const caption = await user.text(new RegExp(`^${category} 서식 \\d+개$`)).innerText();
-    await expect(stars(user)).toHaveCount(Number(caption.match(/\d+/)[0]));
+    await expect(stars(user)).toHaveCount(Number(caption.match(/\d+/)?.[0]));
     for (const name of await listedNames(user)) names.add(name);
   }
   expect(names.size).toBe(114);
@@ -172,7 +172,7 @@ test('10. once loaded, a document is created, edited and exported offline', asyn
       performance.getEntriesByType('resource').some(({ name }) => name.includes('serifFont')),
   );
   await context.setOffline(true);
-  const failed = [];
+  const failed: string[] = [];
   context.on('requestfailed', (request) => failed.push(request.url()));
 
   await user.start('상장');
@@ -199,13 +199,13 @@ test('11. a wide screen has a split view, and the largest text one column of ful
     await user.documentCard('다라물산').boundingBox(),
     await user.pagesFrame().boundingBox(),
   ];
-  expect(pages.x).toBeGreaterThan(card.x + card.width);
+  expect(pages!.x).toBeGreaterThan(card!.x + card!.width);
 
   await user.tab('서식').click();
   const leftEdges = async () =>
     new Set([
-      (await user.formCard('견적서').boundingBox()).x,
-      (await user.formCard('간이영수증').boundingBox()).x,
+      (await user.formCard('견적서').boundingBox())!.x,
+      (await user.formCard('간이영수증').boundingBox())!.x,
     ]).size;
   expect(await leftEdges()).toBe(2);
   await setTextScale(page, 3.57);

@@ -1,4 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { AppUser } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 import { setTextScale } from '@test/browser/textScale';
 
@@ -19,7 +21,7 @@ const DEEP_FORMS = [
 ];
 
 /** Stops at every screen, sheet and state. */
-async function tour(user, inspect) {
+async function tour(user: AppUser, inspect: (screen: string) => Promise<void>) {
   await user.formCard('견적서').waitFor();
   await inspect('catalogue');
   await user.tap('새 서류');
@@ -62,9 +64,9 @@ async function tour(user, inspect) {
 }
 
 /** Text that is cut or off the side of the screen, and targets too small for a thumb. */
-const layoutFaults = (page) =>
+const layoutFaults = (page: Page) =>
   page.evaluate(() => {
-    const shown = (selector) =>
+    const shown = (selector: string) =>
       [...document.querySelectorAll(selector)].filter(
         (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [aria-label="분류"]'),
       );
@@ -94,7 +96,7 @@ for (const width of [390, 1180]) {
         .analyze();
       expect
         .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`),
           screen,
         )
         .toEqual([]);
@@ -107,7 +109,7 @@ for (const [width, scale] of [
   [360, 2],
   [768, 1],
   [768, 2],
-]) {
+] as const) {
   test(`nothing is cut or too small at ${width} wide and ${scale * 100}% text`, async ({ user, page }) => {
     await page.setViewportSize({ width, height: 740 });
     await setTextScale(page, scale);

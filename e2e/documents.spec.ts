@@ -1,8 +1,9 @@
+import type { AppUser } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 import { quotationOf, seedDocuments } from '@test/browser/seedDocuments';
 import { editDatabase } from '@test/browser/storedFiles';
 
-const cards = (user) => user.page.getByRole('group').filter({ has: user.button('복제') });
+const cards = (user: AppUser) => user.page.getByRole('group').filter({ has: user.button('복제') });
 
 test('the list is newest first, searched over every text, and renamed in place', async ({ user }) => {
   await user.writeQuotation('다라물산');
@@ -98,7 +99,7 @@ test('새 서류 offers the common forms at first, then the recent ones', async 
 test('the preview fits the width and zooms', async ({ user }) => {
   await user.writeQuotation();
   await user.preview();
-  const width = async () => (await user.pagesFrame().boundingBox()).width;
+  const width = async () => (await user.pagesFrame().boundingBox())!.width;
   await expect.poll(width).toBeGreaterThan(340);
   expect(await width()).toBeLessThan(390);
   await user.tap('확대');

@@ -1,16 +1,17 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from '@test/browser/fixtures';
 import { quotationOf, seedDocuments } from '@test/browser/seedDocuments';
 import { editDatabase } from '@test/browser/storedFiles';
 
-async function keyboardOf(page) {
+async function keyboardOf(page: Page) {
   const session = await page.context().newCDPSession(page);
   return {
     /** Each stage of one syllable in the making. */
-    async compose(...stages) {
+    async compose(...stages: string[]) {
       for (const text of stages)
         await session.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
     },
-    commit: (text) => session.send('Input.insertText', { text }),
+    commit: (text: string) => session.send('Input.insertText', { text }),
   };
 }
 
@@ -21,7 +22,7 @@ test('a value is echoed while typed and tidied on leaving', async ({ user }) => 
     견적일: ['27.1.6', '2027. 1. 6.'],
     등록번호: ['1234567891', '123-45-67891'],
     전화: ['0212345678', '02-1234-5678'],
-  };
+  } as const;
   for (const [name, [text, tidy]] of Object.entries(typed)) {
     await user.field(name).fill(text);
     await expect(user.field(name)).toHaveValue(text);
@@ -59,7 +60,7 @@ test('the largest line is exact, over the limit, and reopens intact', async ({ u
 test('syllables stay whole and the caret in place while an autosave fires', async ({ user, page }) => {
   await user.start('견적서');
   await user.fill({ '품명 1': 'A4 용지' });
-  await user.field('품명 1').evaluate((input) => input.setSelectionRange(3, 3));
+  await user.field('품명 1').evaluate((input: HTMLInputElement) => input.setSelectionRange(3, 3));
   const keyboard = await keyboardOf(page);
   await keyboard.compose('ㄱ', '고', '곡');
   await user.saved();
@@ -71,7 +72,7 @@ test('syllables stay whole and the caret in place while an autosave fires', asyn
   await page.keyboard.press('Space');
 
   await expect(user.field('품명 1')).toHaveValue('A4 고급 용지');
-  expect(await user.field('품명 1').evaluate((input) => input.selectionStart)).toBe(6);
+  expect(await user.field('품명 1').evaluate((input: HTMLInputElement) => input.selectionStart)).toBe(6);
 });
 
 test('the 200th syllable can be finished, and the 201st is refused', async ({ user, page }) => {
@@ -96,7 +97,7 @@ test('a paste past the limit keeps 5,000 characters and says how many were left 
   for (const [length, leftOut] of [
     [6000, '1,000자'],
     [3_500_000, '나머지'],
-  ]) {
+  ] as const) {
     await user.fill({ 특기사항: '' });
     await page.evaluate((count) => navigator.clipboard.writeText('가'.repeat(count)), length);
     await page.keyboard.press('ControlOrMeta+V');

@@ -1,9 +1,12 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from '@test/browser/fixtures';
 
 import { categories, formSummaries } from '@/templates/catalogue';
 
-const typedValues = (page) =>
-  page.getByRole('textbox').evaluateAll((inputs) => inputs.map((input) => [input.ariaLabel, input.value]));
+const typedValues = (page: Page) =>
+  page
+    .getByRole('textbox')
+    .evaluateAll((inputs: HTMLInputElement[]) => inputs.map((input) => [input.ariaLabel, input.value]));
 
 for (const category of categories) {
   test(`every ${category.name} form opens in the editor, saves, reopens and previews`, async ({

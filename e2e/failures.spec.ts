@@ -17,9 +17,9 @@ test('a second tab is told so, and works once the first is closed', async ({ pag
 });
 
 const spoilers = {
-  '앱을 업데이트해 주십시오': async (bytes) =>
+  '앱을 업데이트해 주십시오': async (bytes: Buffer) =>
     (await withDatabase(bytes, (db) => db.exec('PRAGMA user_version = 999'))).bytes,
-  '저장된 데이터가 손상되었습니다': async (bytes) => bytes.fill(0x55, 0, 100),
+  '저장된 데이터가 손상되었습니다': async (bytes: Buffer) => bytes.fill(0x55, 0, 100),
 };
 
 for (const [message, spoil] of Object.entries(spoilers)) {

@@ -1,30 +1,34 @@
+import type { Page } from '@playwright/test';
+import type { AppUser } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 
 const CARRY_OVER = '다른 서식으로 이어 쓰기';
 
 /** Counts, inside the page, the taps on anything but a field and the fields that are typed into. */
-async function startCounting(page) {
-  await page.evaluate(() => {
-    const effort = (window.effort = { taps: 0, fields: new Set(), characters: 0 });
+async function startCounting(page: Page) {
+  const counted = await page.evaluateHandle(() => {
+    const effort = { taps: 0, fields: new Set<string | null>(), characters: 0 };
     addEventListener(
       'click',
-      ({ target }) => (effort.taps += target.matches('input, textarea') ? 0 : 1),
+      ({ target }) => (effort.taps += (target as Element).matches('input, textarea') ? 0 : 1),
       true,
     );
     addEventListener(
       'input',
-      ({ target, data }) => {
-        effort.fields.add(target.ariaLabel);
-        effort.characters += data.length;
+      (event) => {
+        effort.fields.add((event.target as Element).ariaLabel);
+        effort.characters += (event as InputEvent).data!.length;
       },
       true,
     );
+    return effort;
   });
-  return () => page.evaluate(() => ({ ...window.effort, fields: [...window.effort.fields] }));
+  return () => counted.evaluate((effort) => ({ ...effort, fields: [...effort.fields] }));
 }
 
-const printDialogOpened = (page) => expect(page.getByTitle('인쇄할 문서')).toBeAttached();
-const suggestions = (user) => user.page.getByRole('group', { name: '전에 쓴 내용' }).getByRole('button');
+const printDialogOpened = (page: Page) => expect(page.getByTitle('인쇄할 문서')).toBeAttached();
+const suggestions = (user: AppUser) =>
+  user.page.getByRole('group', { name: '전에 쓴 내용' }).getByRole('button');
 
 test.beforeEach(({ user }) => user.setProfile());
 

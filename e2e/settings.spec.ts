@@ -1,10 +1,11 @@
+import type { Page } from '@playwright/test';
 import { drawSeal } from '@test/browser/drawSeal';
 import { expect, test } from '@test/browser/fixtures';
 import { closeApp, searchStoredFiles } from '@test/browser/storedFiles';
 
 const PICK_SEAL = '도장 사진에서 고르기';
 
-const storedImages = async (page) =>
+const storedImages = async (page: Page) =>
   Object.keys(await searchStoredFiles(page, '')).filter((path) => path.endsWith('.png'));
 
 test('new documents take the profile and its VAT mode; old ones keep theirs', async ({ user, page }) => {
@@ -67,11 +68,11 @@ test('a seal is stored small and transparent, printed unless switched off, and g
   await user.back();
   await user.writeQuotation();
   await user.preview();
-  const [uri] = (await user.pagesHtml()).match(/data:image\/png[^"')]+/);
+  const [uri] = (await user.pagesHtml()).match(/data:image\/png[^"')]+/)!;
   const stored = await page.evaluate(async (src) => {
     const image = Object.assign(new Image(), { src });
     await image.decode();
-    const pen = new OffscreenCanvas(1, 1).getContext('2d');
+    const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
     pen.drawImage(image, 0, 0);
     return { width: image.width, cornerAlpha: pen.getImageData(0, 0, 1, 1).data[3] };
   }, uri);

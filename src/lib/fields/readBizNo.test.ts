@@ -33,7 +33,7 @@ test('agrees with stdnum on each of the ten last digits', () =>
     fc.property(fc.oneof(fc.stringMatching(/^\d{9}$/), fc.stringMatching(/^[001]{9}$/)), (first) => {
       for (const last of '0123456789') {
         const digits = first + last;
-        expect([digits, !bizNo(digits).problem]).toEqual([digits, stdnum.KR.brn.validate(digits).isValid]);
+        expect([digits, !bizNo(digits).problem]).toEqual([digits, stdnum.KR?.brn?.validate(digits).isValid]);
       }
     }),
   ));

@@ -55,7 +55,7 @@ test('each column of shares adds up to the totals, and no row is more than a won
         expect(addUp(shares.map((share) => share[column]))).toBe(totalsOf(addUp(amounts), mode)[column]);
       }
       shares.forEach(({ vat }, row) => {
-        expect(Math.abs(Number(vat - totalsOf(amounts[row], mode).vat))).toBeLessThanOrEqual(1);
+        expect(Math.abs(Number(vat - totalsOf(amounts[row]!, mode).vat))).toBeLessThanOrEqual(1);
       });
     }),
   ));
