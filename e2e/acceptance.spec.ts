@@ -209,7 +209,8 @@ test('11. a wide screen has a split view, and the largest text one column of ful
     ]).size;
   expect(await leftEdges()).toBe(2);
   await setTextScale(page, 3.57);
-  await expect.poll(leftEdges).toBe(1);
+  // The list mounts afresh for one column, and a card has no box meanwhile.
+  await expect(async () => expect(await leftEdges()).toBe(1)).toPass();
   await user.fill({ '서식 검색': '개인정보' });
   const name = user.text('개인정보 수집·이용 동의서');
   await expect(name).toHaveCSS('font-size', '54px');
