@@ -1,21 +1,37 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from '@/lib/storage/driver';
 
 export async function connectSqlite(): Promise<SqlDriver> {
   const database = await openDatabaseAsync('documents.db');
+  // Preparing and finalizing each cost a trip to SQLite's thread, as much as most queries do.
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function discard(sql: string) {
+    const statement = statements.get(sql);
+    statements.delete(sql);
+    // Finalizing only repeats a failure, on the web in words that would hide its cause.
+    await statement?.finalizeAsync().catch(() => undefined);
+  }
+
   return {
     exec: (script) => database.execAsync(script),
-    close: () => database.closeAsync(),
+
     async query<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = await database.prepareAsync(sql);
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.set(sql, statement);
       try {
         const result = await statement.executeAsync<Row>(params);
         return await result.getAllAsync();
-      } finally {
-        // Finalizing only repeats a failure, on the web in words that would hide its cause.
-        await statement.finalizeAsync().catch(() => undefined);
+      } catch (error) {
+        await discard(sql);
+        throw error;
       }
+    },
+
+    async close() {
+      await Promise.all([...statements.keys()].map(discard));
+      await database.closeAsync();
     },
   };
 }

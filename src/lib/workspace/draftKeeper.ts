@@ -1,8 +1,8 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
+import { imageNamesIn } from '@/lib/document/imageNames';
 import { indexDocument, totalOf } from '@/lib/document/indexDocument';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
-import { imageNamesIn } from '@/lib/document/imageNames';
 import { findTemplate } from '@/templates/findTemplate';
 import type { DocumentSummary, ExportRecord } from '@/types/document';
 import { StorageError } from '@/types/errors';
@@ -32,6 +32,8 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
   const deleted = new Set<string>();
   // An editor that was open during an export still has the status from before it.
   const exportedAt = new Map<string, string>();
+  // The editor and the preview hand one document back and forth, which then need not be read again.
+  let lastUsed: FilledForm | null = null;
 
   function hold(form: FilledForm) {
     seen.add(form.draft.id);
@@ -42,6 +44,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     const form = unsaved.get(id);
     if (!form) return;
     await repository.upsertDocument(toStored(form), indexDocument(form));
+    lastUsed = form;
     if (unsaved.get(id) === form) unsaved.delete(id);
   }
 
@@ -52,10 +55,11 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
 
   async function open(id: string): Promise<FilledForm | null> {
     seen.add(id);
-    const stored = unsaved.has(id) ? null : await repository.getDocument(id);
-    return (
-      unsaved.get(id) ?? (stored && fillForm(templateFor(stored.document.templateId), fromStored(stored)))
-    );
+    if (!unsaved.has(id) && lastUsed?.draft.id !== id) {
+      const stored = await repository.getDocument(id);
+      lastUsed = stored && fillForm(templateFor(stored.document.templateId), fromStored(stored));
+    }
+    return unsaved.get(id) ?? lastUsed;
   }
 
   function summaryOf(form: FilledForm): DocumentSummary {
@@ -79,6 +83,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
 
   /** From now on a late save of these documents is dropped. */
   async function forget(ids: string[]) {
+    lastUsed = null;
     for (const id of ids) {
       unsaved.delete(id);
       deleted.add(id);
@@ -101,6 +106,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     async recordExport(record: ExportRecord) {
       await writeHeld(record.documentId);
       await repository.recordExport(record);
+      lastUsed = null;
       exportedAt.set(record.documentId, record.createdAt);
       onChange();
     },
