@@ -16,6 +16,18 @@ test('a second tab is told so, and works once the first is closed', async ({ pag
   await expect(second.getByRole('group', { name: '다라물산' })).toBeVisible();
 });
 
+for (const file of ['finishStartUp-*.js', 'worker-*.js']) {
+  test(`a start without ${file} says so, and can be tried again`, async ({ user, page, context }) => {
+    await context.route(`**/${file}`, (route) => route.abort());
+    await page.reload();
+    await expect(user.text('저장소를 열지 못했습니다')).toBeVisible();
+    await context.unrouteAll();
+    await user.tap('다시 시도');
+    await user.showDocuments();
+    await expect(user.documentCard('다라물산')).toBeVisible();
+  });
+}
+
 const spoilers = {
   '앱을 업데이트해 주십시오': async (bytes: Buffer) =>
     (await withDatabase(bytes, (db) => db.exec('PRAGMA user_version = 999'))).bytes,
