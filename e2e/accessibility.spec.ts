@@ -117,6 +117,22 @@ for (const [width, scale] of [
   });
 }
 
+test('Tab never reaches a screen that another one covers', async ({ user, page }) => {
+  const reachesSearch = async () => {
+    for (let press = 0; press < 40; press++) {
+      await page.keyboard.press('Tab');
+      if (await page.evaluate(() => document.activeElement?.ariaLabel === '서식 검색')) return true;
+    }
+    return false;
+  };
+  await user.formCard('견적서').waitFor();
+  expect(await reachesSearch()).toBe(true);
+  await user.showDocuments();
+  expect(await reachesSearch()).toBe(false);
+  await user.start('간이영수증');
+  expect(await reachesSearch()).toBe(false);
+});
+
 test('the catalogue and the thirteen deep editors fit at 357% text', async ({ user, page }) => {
   test.slow();
   await setTextScale(page, 3.57);

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import { linking } from '@/platform/linking';
 import { CatalogueScreen } from '@/screens/CatalogueScreen';
@@ -9,6 +10,7 @@ import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
 import { lateScreen } from './lateScreens';
+import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -21,9 +23,19 @@ const Settings = lateScreen('Settings');
 
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.color.page } };
 
+const stackOptions = {
+  headerShown: false,
+  // Under a card, a browser would throw away the layout of the screen below; `screenLayout` hides it instead.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Catalogue" component={CatalogueScreen} />
       <Tab.Screen name="Documents" component={Documents} />
     </Tab.Navigator>
@@ -38,7 +50,7 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
       onStateChange={dismissSheet}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={Editor} />
         <Stack.Screen name="Preview" component={Preview} />

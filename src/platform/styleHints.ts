@@ -7,6 +7,7 @@ export const styleHints: {
   input: TextStyle;
   growingInput: TextStyle;
   flow: ViewStyle;
+  covered: ViewStyle;
   isolated(height: number): ViewStyle;
 } = {
   font: {},
@@ -14,5 +15,6 @@ export const styleHints: {
   input: {},
   growingInput: {},
   flow: {},
+  covered: {},
   isolated: () => ({}),
 };
