@@ -45,6 +45,8 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     rules: {
+      // The React Compiler silently skips a component that uses what it does not support yet.
+      'react-hooks/todo': 'error',
       // Nothing leaves the device, and no user text reaches a log.
       'no-console': 'error',
       'no-restricted-globals': ['error', ...networkGlobals],

@@ -44,6 +44,18 @@ test('an ambiguous price names its cause, leaves no total, and is saved as typed
   await expect(user.field('단가 1')).toHaveAttribute('aria-invalid', 'true');
 });
 
+test('a field that is hidden while it is the last one typed in keeps its text', async ({ user }) => {
+  await user.start('해고통지서');
+  await user.radio('지급').click();
+  await user.fill({ '수당 금액': '3000000' });
+  await user.radio('지급').click();
+  await expect(user.field('수당 금액')).toHaveCount(0);
+  await user.preview();
+  await user.back();
+  await user.radio('지급').click();
+  await expect(user.field('수당 금액')).toHaveValue('3,000,000');
+});
+
 test('the largest line is exact, over the limit, and reopens intact', async ({ user, page }) => {
   await user.writeQuotation('다라물산', [['금괴', '999999', '9999999999']]);
   await user.radio('부가세 없음').click();
@@ -154,6 +166,26 @@ test('the 100th row is added and the 101st refused', async ({ user, page }) => {
   await expect(page.getByRole('alert')).toHaveText('품목 줄은 100개까지 넣을 수 있습니다.');
   await expect(user.field('품명 101')).toHaveCount(0);
   await expect(user.text('합계 217,800원')).toBeVisible();
+});
+
+test('a deletion moves every row of a long table up, and undoing it moves them back', async ({
+  user,
+  page,
+}) => {
+  await user.showDocuments();
+  await user.text('아직 작성한 서류가 없습니다').waitFor();
+  await editDatabase(page, (db) => seedDocuments(db, [quotationOf(40)]));
+  await user.showDocuments();
+  await user.openDocument('40줄 견적');
+  const names = () =>
+    user.field(/^품명 \d+$/).evaluateAll((inputs: HTMLInputElement[]) => inputs.map(({ value }) => value));
+  const all = Array.from({ length: 40 }, (_, row) => `부품 ${row + 1}`);
+  await expect.poll(names).toEqual(all);
+
+  await user.tap('품목 2 삭제');
+  await expect.poll(names).toEqual(all.toSpliced(1, 1));
+  await user.tap('되돌리기');
+  await expect.poll(names).toEqual(all);
 });
 
 test('a discount comes off before VAT, and one larger than the sum is an error', async ({ user, page }) => {

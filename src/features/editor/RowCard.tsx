@@ -25,7 +25,7 @@ function ItemAmount({ row }: { row: number }) {
 
 export function RowCard({ section, repeat, row, last, onRemove }: Props) {
   const { moveRow, storeOfRow } = useEditor();
-  const [rowStore] = useState(() => storeOfRow(cellKey(repeat.key, row, '')));
+  const [rowStore] = useState(() => storeOfRow(repeat.key, row));
   const name = `${repeat.rowName} ${row + 1}`;
   return (
     <RowStoreContext value={rowStore}>

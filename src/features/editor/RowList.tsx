@@ -2,8 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { locate } from '@/lib/document/places';
-import { rowCountOf } from '@/lib/document/values';
+import { rowCountOf, rowOfKey } from '@/lib/document/values';
 import { styleHints } from '@/platform/styleHints';
 import { hideToast, showToast, type Toast, useToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
@@ -18,11 +17,11 @@ const BATCH = 5;
 
 /** The one row editor, for line items and every other repeating section. */
 export function RowList({ section, repeat }: { section: Section; repeat: Repeat }) {
-  const { template, addRow, removeRow, insertRow } = useEditor();
+  const { addRow, removeRow, insertRow } = useEditor();
   const count = useEditorState(({ form }) => rowCountOf(form.draft.values, repeat.key));
   const wantedBatch = useEditorState(({ wanted }) => {
-    const place = wanted === null ? undefined : locate(template, wanted);
-    return place?.section === section ? Math.floor((place.row ?? 0) / BATCH) : 0;
+    const cell = rowOfKey(wanted ?? '');
+    return cell?.table === repeat.key ? Math.floor(cell.row / BATCH) : 0;
   });
   const [mounted, setMounted] = useState(1);
   const [early, setEarly] = useState<number[]>([]);

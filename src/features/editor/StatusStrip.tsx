@@ -16,7 +16,7 @@ export function StatusStrip() {
   const saved = useEditorState((state) => state.saved);
   const total = useEditorState(({ form }) => {
     const { state, totals } = form.pricing();
-    return totals || state === 'empty' ? formatWon(totals?.total ?? 0n) : '확인 필요';
+    return totals || state === 'empty' ? formatWon(totals?.total ?? '0') : '확인 필요';
   });
   return (
     <Bar style={styles.strip}>

@@ -41,7 +41,7 @@ export function TotalsCard() {
           />
         )}
         <View style={styles.figures}>
-          {pricing.state === 'priced' && pricing.discount > 0n && (
+          {pricing.state === 'priced' && pricing.discount > 0 && (
             <AmountLine label="할인" amount={won(-pricing.discount)} />
           )}
           {vatMode !== 'none' && <AmountLine label="공급가액" amount={won(totals?.supply)} />}

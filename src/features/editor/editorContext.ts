@@ -5,7 +5,7 @@ import type { Editor } from './editorStore';
 import type { FocusOrder } from './focusOrder';
 import type { ReadableStore } from './rowStores';
 
-type OpenEditor = Editor & { focusOrder: FocusOrder; storeOfRow(prefix: string): ReadableStore };
+type OpenEditor = Editor & { focusOrder: FocusOrder; storeOfRow(table: string, row: number): ReadableStore };
 
 export const EditorContext = createContext<OpenEditor | null>(null);
 

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand';
 
 import { editDraft } from '@/lib/document/editDraft';
-import { type FilledForm, fillForm } from '@/lib/document/fillForm';
+import { type FilledForm, fillForm, isHidden } from '@/lib/document/fillForm';
 import { initialValues } from '@/lib/document/newDraft';
+import { locate } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
 import { cellKey, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from '@/lib/document/values';
 import { createAutosave } from '@/lib/workspace/autosave';
@@ -10,6 +11,11 @@ import type { Workspace } from '@/lib/workspace/createWorkspace';
 import { reportUnsaved, showToast } from '@/shell/toast';
 import type { Draft, StoredValue, Values } from '@/types/document';
 import type { Repeat, Section } from '@/types/template';
+
+/** The key at which an edit was made, if it has one, and whether it only typed into that field. */
+type Edit = { key: string | null; typed: boolean };
+
+const ANYWHERE: Edit = { key: null, typed: false };
 
 type EditorState = {
   form: FilledForm;
@@ -21,8 +27,7 @@ type EditorState = {
   wanted: string | null;
   /** The text field that was focused last. */
   active: string | null;
-  /** The one field that the last edit changed, or null if it changed more. */
-  typedIn: string | null;
+  lastEdit: Edit;
 };
 
 export type Editor = ReturnType<typeof createEditor>;
@@ -35,7 +40,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     checked: false,
     wanted: null,
     active: null,
-    typedIn: null,
+    lastEdit: ANYWHERE,
   }));
   const draft = () => store.getState().form.draft;
 
@@ -51,31 +56,31 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }
   const autosave = createAutosave(save);
 
-  function replace(next: Draft, typedIn: string | null) {
+  function replace(next: Draft, lastEdit: Edit) {
     store.setState(({ form, saved }) => ({
-      form: typedIn === null ? fillForm(template, next) : form.refill(next, typedIn),
-      typedIn,
+      form: lastEdit.typed && lastEdit.key ? form.refill(next, lastEdit.key) : fillForm(template, next),
+      lastEdit,
       saved: saved === 'failed' ? saved : 'pending',
     }));
     autosave.touch();
   }
 
-  const edit = (change: Partial<Draft>, typedIn: string | null = null) =>
-    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), typedIn);
+  const edit = (change: Partial<Draft>, how = ANYWHERE) =>
+    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), how);
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
   const setValue = (key: string, value: StoredValue) =>
-    edit({ values: { ...draft().values, [key]: value } }, key);
+    edit({ values: { ...draft().values, [key]: value } }, { key, typed: true });
 
-  function editRows({ key }: Repeat, change: (rows: Values[]) => void) {
+  function editRows({ key }: Repeat, at: number, change: (rows: Values[]) => void) {
     const rows = rowsOf(draft().values, key);
     change(rows);
+    edit({ values: withRows(draft().values, key, rows) }, { key: cellKey(key, at, ''), typed: false });
     store.setState({ active: null });
-    edit({ values: withRows(draft().values, key, rows) });
   }
 
   function insertRow(repeat: Repeat, at: number, cells: Values): boolean {
     const hasRoom = rowCountOf(draft().values, repeat.key) < maxRowsOf(repeat);
-    if (hasRoom) editRows(repeat, (rows) => rows.splice(at, 0, cells));
+    if (hasRoom) editRows(repeat, at, (rows) => rows.splice(at, 0, cells));
     else showToast(`${repeat.rowName} 줄은 ${maxRowsOf(repeat)}개까지 넣을 수 있습니다.`);
     return hasRoom;
   }
@@ -92,12 +97,17 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
 
     /** An emptied title stays empty while it is being typed in, and follows the customer again after. */
     setTitle(title: string) {
-      replace({ ...editDraft(template, withTypedTitle(draft(), title), workspace.now()), title }, 'title');
+      const titled = editDraft(template, withTypedTitle(draft(), title), workspace.now());
+      replace({ ...titled, title }, { key: 'title', typed: true });
     },
 
     /** Commas, hyphens and the like, once the field is left. */
     tidy(key: string) {
-      const { text, unreadable } = store.getState().form.read(key);
+      const { form } = store.getState();
+      const field = locate(template, key)?.field;
+      // A field that has since been hidden reads as empty, but keeps its text.
+      if (!field || isHidden(form, field)) return;
+      const { text, unreadable } = form.read(key);
       if (!unreadable && text !== typedAt(draft().values, key)) setValue(key, text);
     },
 
@@ -110,12 +120,12 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     },
 
     moveRow: (repeat: Repeat, from: number, to: number) =>
-      editRows(repeat, (rows) => rows.splice(to, 0, ...rows.splice(from, 1))),
+      editRows(repeat, from, (rows) => rows.splice(to, 0, ...rows.splice(from, 1))),
 
     /** Returns the row, for undoing. */
     removeRow(repeat: Repeat, row: number): Values {
       const removed = rowsOf(draft().values, repeat.key)[row] ?? {};
-      editRows(repeat, (rows) => rows.splice(row, 1));
+      editRows(repeat, row, (rows) => rows.splice(row, 1));
       return removed;
     },
   };

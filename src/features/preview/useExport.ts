@@ -33,7 +33,7 @@ export function useExport({ template, draft }: FilledForm, { html, landscape }: 
       reportFailure('내보낸 기록을 저장하지 못했습니다.'),
     );
 
-  function run(action: ExportAction, anchor?: ExportJob['anchor']) {
+  const run = (action: ExportAction, anchor?: ExportJob['anchor']) => {
     if (holder.current) return;
     const attempt = {
       action,
@@ -43,16 +43,16 @@ export function useExport({ template, draft }: FilledForm, { html, landscape }: 
     setBusy(true);
     setUnconfirmed(null);
 
-    function release() {
+    const release = () => {
       if (holder.current !== attempt) return;
       holder.current = null;
       setBusy(false);
-    }
-    function fail(error: unknown) {
+    };
+    const fail = (error: unknown) => {
       release();
       const message = isDiskFull(error) ? `${PDF_FAILED}. ${DISK_FULL}` : PDF_FAILED;
       showToast(message, { label: '다시 시도', onPress: () => run(action, anchor) });
-    }
+    };
 
     const job = { documentId: draft.id, html, landscape, fileName: attempt.fileName, anchor };
     exporter
@@ -63,7 +63,7 @@ export function useExport({ template, draft }: FilledForm, { html, landscape }: 
         release();
         return outcome === 'done' ? complete(attempt) : undefined;
       }, fail);
-  }
+  };
 
   function confirm(finished: boolean) {
     holder.current = null;

@@ -10,6 +10,12 @@ export const maxRowsOf = (repeat: Repeat) => repeat.maxRows ?? MAX_ROWS;
 
 export const cellKey = (rows: string, row: number, column: string) => `${rows}.${row}.${column}`;
 
+/** The table and row that a cell's key names. */
+export function rowOfKey(key: string): { table: string; row: number } | undefined {
+  const [table = '', row, column] = key.split('.');
+  return column === undefined ? undefined : { table, row: Number(row) };
+}
+
 export const countKey = (rows: string) => `${rows}.rows`;
 
 /** A ticked checkbox reads as "true" and an unticked one as empty. */
