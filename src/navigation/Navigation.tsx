@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext } from 'react';
 import { Platform } from 'react-native';
 
 import { linking } from '@/platform/linking';
@@ -9,7 +10,7 @@ import { dismissSheet } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
-import { lateScreen } from './lateScreens';
+import { lateScreen, LateScreensContext } from './lateScreens';
 import { screenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
@@ -30,6 +31,8 @@ const stackOptions = {
 } as const;
 
 function Tabs() {
+  // 내 서류 gets ready behind the catalogue as soon as the database is open.
+  const starting = !useContext(LateScreensContext);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -37,7 +40,7 @@ function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Catalogue" component={CatalogueScreen} />
-      <Tab.Screen name="Documents" component={Documents} />
+      <Tab.Screen name="Documents" component={Documents} options={{ lazy: starting }} />
     </Tab.Navigator>
   );
 }

@@ -16,11 +16,12 @@ import { useDocumentList } from '@/features/documents/useDocumentList';
 import { theme } from '@/theme/theme';
 
 import { useStack } from './useStack';
+import { useTabsInSight } from './useTabsInSight';
 
 export function DocumentsScreen() {
   const stack = useStack();
   const [wide, largeText, visible] = [useWideScreen(), useLargeText(), useIsFocused()];
-  const { query, search, listing, reload, loadMore } = useDocumentList(visible);
+  const { query, search, listing, reload, loadMore } = useDocumentList(useTabsInSight());
   const open = (id: string) => stack.navigate('Editor', { id });
   const actions = useDocumentActions(open);
   const [chosenId, setChosenId] = useState<string>();

@@ -9,8 +9,8 @@ const PAGE = 30;
 
 export type Listing = { text: string; rows: DocumentSummary[]; more: boolean; failed?: true };
 
-/** A page at a time, kept up to date while its screen is the one in sight. */
-export function useDocumentList(visible: boolean) {
+/** A page at a time, kept up to date while it is `live`. */
+export function useDocumentList(live: boolean) {
   const { list, subscribe } = useWorkspace();
   const [query, setQuery] = useState('');
   const [listing, setListing] = useState<Listing>();
@@ -22,12 +22,12 @@ export function useDocumentList(visible: boolean) {
   const reload = () => setRevision((count) => count + 1);
 
   useEffect(
-    () => (visible ? subscribe('documents', () => setRevision((count) => count + 1)) : undefined),
-    [subscribe, visible],
+    () => (live ? subscribe('documents', () => setRevision((count) => count + 1)) : undefined),
+    [subscribe, live],
   );
 
   useEffect(() => {
-    let wanted = visible;
+    let wanted = live;
     const limit = depth.current;
     // Waiting for the read before lets fast typing skip the searches that it has already outrun.
     lastRead.current = Promise.resolve(lastRead.current)
@@ -39,7 +39,7 @@ export function useDocumentList(visible: boolean) {
     return () => {
       wanted = false;
     };
-  }, [list, query, visible, revision]);
+  }, [list, query, live, revision]);
 
   async function readNextPage({ text, rows }: Listing) {
     const next = await list({ text, limit: PAGE, after: rows.at(-1) });
