@@ -25,10 +25,32 @@
       #root {
         display: flex;
       }
+      /* Where the app's header will be. Drawing it also loads the Korean font while the script arrives. */
+      #starting {
+        padding: 17px 20px;
+        font:
+          15px/22px 'Apple SD Gothic Neo',
+          'Malgun Gothic',
+          'Noto Sans CJK KR',
+          sans-serif;
+        color: #5b625d;
+      }
+      #starting b {
+        font-size: 22px;
+        font-weight: 800;
+        line-height: 30px;
+        letter-spacing: -0.6px;
+        color: #2e5a3d;
+      }
     </style>
   </head>
   <body>
     <noscript>서류뚝딱을 사용하려면 브라우저에서 JavaScript를 켜 주십시오.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="starting">
+        <b>서류뚝딱</b>
+        <p>서식을 불러오고 있습니다…</p>
+      </div>
+    </div>
   </body>
 </html>
