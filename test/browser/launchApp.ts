@@ -5,11 +5,10 @@ import { AppUser } from './AppUser';
 import { KOREAN_PHONE } from './koreanPhone';
 
 /** A browser of its own whose profile is really on disk; a private context keeps OPFS in memory. */
-export async function launchApp(profileFolder: string, url: string, deviceScaleFactor = 1) {
+export async function launchApp(profileFolder: string, url: string) {
   const context = await chromium.launchPersistentContext(profileFolder, {
     ...chromiumLaunchOptions(),
     ...KOREAN_PHONE,
-    deviceScaleFactor,
   });
   const page = context.pages()[0] ?? (await context.newPage());
   await page.goto(url);
