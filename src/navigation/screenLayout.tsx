@@ -13,4 +13,4 @@ function Coverable({ children }: Props) {
 /** A screen under another is not drawn, and the keyboard's Tab cannot reach it. */
 export const screenLayout = ({ children }: Props) => <Coverable>{children}</Coverable>;
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, covered: styleHints.covered });
+const styles = StyleSheet.create({ screen: { flex: 1, ...styleHints.screen }, covered: styleHints.covered });

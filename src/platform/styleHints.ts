@@ -7,6 +7,7 @@ export const styleHints: {
   input: TextStyle;
   growingInput: TextStyle;
   flow: ViewStyle;
+  screen: ViewStyle;
   covered: ViewStyle;
   isolated(height: number): ViewStyle;
 } = {
@@ -15,6 +16,7 @@ export const styleHints: {
   input: {},
   growingInput: {},
   flow: {},
+  screen: {},
   covered: {},
   isolated: () => ({}),
 };

@@ -8,6 +8,8 @@ export const styleHints = {
   growingInput: { fieldSizing: 'content', contain: 'inline-size' },
   // A flex parent measures its child before placing it, which lays a long form out twice for each key.
   flow: { display: 'block' },
+  // A change inside a screen then lays out none of the navigators' boxes around it.
+  screen: { position: 'absolute', inset: 0, contain: 'strict' },
   // Unlike `display: none`, this keeps a screen's layout for when it is uncovered.
   covered: { contentVisibility: 'hidden' },
   // What is out of sight is then neither laid out nor painted.

@@ -3,15 +3,20 @@ import { StyleSheet } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Wrap } from '@/components/Wrap';
 
-export function AmountLine({ label, amount, grand }: { label: string; amount: string; grand?: boolean }) {
+import { Figure, type FigureOf } from './Figure';
+
+export function AmountLine({ label, of, grand }: { label: string; of: FigureOf; grand?: boolean }) {
   return (
     <Wrap style={styles.line}>
       <Copy look={grand ? 'title' : 'body'} tone={grand ? 'ink' : 'softInk'}>
         {label}
       </Copy>
-      <Copy look={grand ? 'display' : 'body'} tone={grand ? 'brand' : 'ink'} style={styles.amount}>
-        {amount}
-      </Copy>
+      <Figure
+        of={of}
+        look={grand ? 'display' : 'body'}
+        tone={grand ? 'brand' : 'ink'}
+        style={styles.amount}
+      />
     </Wrap>
   );
 }

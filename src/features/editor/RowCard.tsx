@@ -5,22 +5,21 @@ import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { Wrap } from '@/components/Wrap';
+import type { FilledForm } from '@/lib/document/fillForm';
 import { cellKey, ITEMS } from '@/lib/document/values';
+import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
-import { RowStoreContext, useEditor, useEditorState } from './editorContext';
+import { RowStoreContext, useEditor } from './editorContext';
 import { FieldGroup } from './FieldGroup';
+import { Figure } from './Figure';
 
 type Props = { section: Section; repeat: Repeat; row: number; last: boolean; onRemove(row: number): void };
 
-function ItemAmount({ row }: { row: number }) {
-  const amount = useEditorState(({ form }) => form.read(cellKey(ITEMS, row, 'amount')).text);
-  return (
-    <Copy look="title" tone="brand">
-      {amount && `${amount}원`}
-    </Copy>
-  );
+function amountText(form: FilledForm, row: number): string {
+  const { text } = form.read(cellKey(ITEMS, row, 'amount'));
+  return text && `${text}원`;
 }
 
 export function RowCard({ section, repeat, row, last, onRemove }: Props) {
@@ -29,10 +28,10 @@ export function RowCard({ section, repeat, row, last, onRemove }: Props) {
   const name = `${repeat.rowName} ${row + 1}`;
   return (
     <RowStoreContext value={rowStore}>
-      <Card>
+      <Card style={styles.card}>
         <Wrap style={styles.heading}>
           <Copy look="control">{name}</Copy>
-          {repeat.key === ITEMS && <ItemAmount row={row} />}
+          {repeat.key === ITEMS && <Figure of={(form) => amountText(form, row)} look="title" tone="brand" />}
           <View style={styles.tools}>
             <IconButton
               icon="arrow-up-outline"
@@ -63,6 +62,7 @@ export function RowCard({ section, repeat, row, last, onRemove }: Props) {
 }
 
 const styles = StyleSheet.create({
+  card: styleHints.isolated(theme.size.typicalRow),
   heading: { columnGap: theme.gap.snug, rowGap: 0, marginBottom: -theme.gap.tight },
   tools: { flexDirection: 'row', marginLeft: 'auto', marginRight: -theme.gap.snug },
 });

@@ -8,7 +8,7 @@ import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { problemAt } from '@/lib/document/problems';
 import { takeCharacters } from '@/lib/fields/characters';
-import { cleanLine, fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
+import { cleanLine, holdsWords, unitOf } from '@/lib/fields/fieldTypes';
 import type { Section } from '@/types/template';
 
 import { useEditor, useEditorState } from './editorContext';
@@ -26,10 +26,7 @@ function startsOpen(form: FilledForm, section: Section): boolean {
 
 function summaryOf(form: FilledForm, section: Section): string {
   const texts = placesIn(form, [section])
-    .filter(
-      ({ key, field }) =>
-        form.read(key).text && !['image', 'checkbox'].includes(fieldTypes[field.type].control),
-    )
+    .filter(({ key, field }) => form.read(key).text && holdsWords(field))
     .slice(0, SUMMARY_VALUES)
     .map(({ key, field }) => {
       const whole = cleanLine(form.read(key).text);

@@ -69,7 +69,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     if (!field.derive) {
       return {
         reading: isHidden({ read }, field) ? EMPTY : readField(field, typedAt(draft.values, key), today),
-        alone: true,
+        alone: field.showWhen === undefined,
       };
     }
     if (row !== undefined && !isUsed(section, row)) return { reading: EMPTY, alone: true };
@@ -90,15 +90,15 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
   }
 
   function readAt(section: Section, field: FieldDef, row?: number): Reading {
-    const ofRow = row === undefined ? undefined : knownRow(memory, section, row).readings;
-    const remembered = ofRow?.get(field.key);
+    const ofRow = knownRow(memory, section, row).readings;
+    const remembered = ofRow.get(field.key);
     if (remembered) return remembered;
     const place = placeOf(section, field, row);
     const computed = readings.get(place.key);
     if (computed) return computed;
 
     const { reading, alone } = compute(place);
-    if (ofRow && alone) ofRow.set(field.key, reading);
+    if (alone) ofRow.set(field.key, reading);
     else readings.set(place.key, reading);
     return reading;
   }
@@ -110,8 +110,12 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
 
   let priced: Pricing | undefined;
   function pricing(): Pricing {
-    const discount = read(fieldMeaning(template, 'discount')?.key ?? '');
-    return (priced ??= priceItems(lookUp(`${ITEMS}.amount`), discount, draft.vatMode));
+    priced ??= priceItems(
+      lookUp(`${ITEMS}.amount`),
+      read(fieldMeaning(template, 'discount')?.key ?? ''),
+      draft.vatMode,
+    );
+    return priced;
   }
 
   function readTotal(name: string): Reading {

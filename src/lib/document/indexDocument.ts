@@ -1,4 +1,4 @@
-import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
+import { holdsWords, unitOf } from '@/lib/fields/fieldTypes';
 import { formatWon } from '@/lib/money/digits';
 import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { DocumentIndex } from '@/types/document';
@@ -17,7 +17,7 @@ export function indexDocument(form: FilledForm): DocumentIndex {
   const total = totalOf(form);
   // With their units, because people search for an amount as they see it: 52,250원.
   const texts = placesIn(form)
-    .filter(({ field }) => !['image', 'checkbox'].includes(fieldTypes[field.type].control))
+    .filter(({ field }) => holdsWords(field))
     .map(({ key, field }) => form.read(key).text && form.read(key).text + unitOf(field));
   const lines = new Set([draft.title, template.name, total ? formatWon(total) : '', ...texts]);
   return {

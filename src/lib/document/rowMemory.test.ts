@@ -5,9 +5,7 @@ import { sampleForm } from '../../../scripts/samples/sampleForms';
 import { readTemplates } from '../../../scripts/templates/readTemplates';
 import { fillForm, placesIn } from './fillForm';
 
-const forms = readTemplates()
-  .filter(({ sections }) => sections.some(({ repeat }) => repeat))
-  .map((template) => sampleForm(template, 'typical'));
+const forms = readTemplates().map((template) => sampleForm(template, 'typical'));
 
 const everything = (form) => placesIn(form).map(({ key }) => [key, form.read(key)]);
 

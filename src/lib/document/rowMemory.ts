@@ -8,7 +8,8 @@ type KnownRow = { readings: Map<string, Reading>; used?: boolean };
 
 export type RowMemory = Map<Section, (KnownRow | undefined)[]>;
 
-export function knownRow(memory: RowMemory, section: Section, row: number): KnownRow {
+/** A section that does not repeat is one row. */
+export function knownRow(memory: RowMemory, section: Section, row = 0): KnownRow {
   const rows = memory.get(section) ?? [];
   memory.set(section, rows);
   return (rows[row] ??= { readings: new Map() });
@@ -20,10 +21,9 @@ export function afterEdit(memory: RowMemory, template: FormTemplate, key: string
   const next: RowMemory = new Map();
   for (const [section, rows] of memory) {
     if (section.fields.some(({ showWhen }) => showWhen === key)) continue;
-    next.set(
-      section,
-      rows.map((known, row) => (section === edited?.section && row === edited.row ? undefined : known)),
-    );
+    const kept = [...rows];
+    if (section === edited?.section) kept[edited.row ?? 0] = undefined;
+    next.set(section, kept);
   }
   return next;
 }

@@ -68,6 +68,9 @@ export const fieldTypes: Record<FieldType, FieldKind> = {
 export const readField = (field: FieldDef, typed: string, today: Date): Reading =>
   cleanLine(typed) === '' ? EMPTY : fieldTypes[field.type].read(typed, field, today);
 
+/** Whether a value reads as words, unlike a picture's name or a tick. */
+export const holdsWords = ({ type }: FieldDef): boolean => type !== 'image' && type !== 'checkbox';
+
 export const limitOf = (field: Pick<FieldDef, 'type' | 'maxLength'>): number =>
   field.maxLength ?? (field.type === 'multiline' ? MULTILINE_LIMIT : TEXT_LIMIT);
 

@@ -1,7 +1,7 @@
 import type { FilledForm } from '@/lib/document/fillForm';
+import { imageNamesIn } from '@/lib/document/imageNames';
 import { loadPageFonts } from '@/lib/page/loadPageFonts';
 import { renderPages } from '@/lib/page/renderPages';
-import { imageNamesIn } from '@/lib/document/imageNames';
 import type { ImageStore } from '@/types/ports';
 
 export type Pages = ReturnType<typeof renderPages>;
