@@ -47,3 +47,6 @@ export function shareOut(length: number, weights: readonly number[]): number[] {
     return Math.round((length * before) / whole) - start;
   });
 }
+
+export const shareEqually = (length: number, count: number): number[] =>
+  shareOut(length, Array<number>(count).fill(1));

@@ -1,6 +1,6 @@
 import { markup } from '@/lib/page/markup';
 
-import { blank, type Block, shareOut } from './block';
+import { blank, type Block, shareEqually } from './block';
 
 type StackStyle = {
   /** Classes of the stylesheet. */
@@ -28,12 +28,7 @@ export function stack(parts: readonly (Block | undefined)[], style: StackStyle =
     width,
     height,
     draw(filled) {
-      const extra = stretches
-        ? shareOut(
-            filled - height,
-            blocks.map(() => 1),
-          )
-        : [];
+      const extra = stretches ? shareEqually(filled - height, blocks.length) : [];
       const drawn = blocks.flatMap((block, at) => [
         ...(gapAbove(at) ? [blank(0).draw(gapAbove(at))] : []),
         block.draw(block.height + (extra[at] ?? 0)),

@@ -5,7 +5,7 @@ import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { holdsSeal, type Paper } from '@/lib/page/paper';
 import { printAddressee } from '@/lib/page/sections/addressee';
-import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
+import { dateLineOf, numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
 import { printSections } from '@/lib/page/sections/printSections';
 import {
   CUT_SHEET_MARGIN,
@@ -16,7 +16,6 @@ import {
   type Sheet,
   sheetSizeOf,
 } from '@/lib/page/sheets';
-import { say } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 const INKS = ['blue', 'red'];
@@ -42,14 +41,9 @@ function printCopyHead(paper: Paper, label: string): Block {
     return stack([titled(width), below(8, line), blank(0, 2)]);
   }
   const side = Math.round(width * 0.29);
-  const date = fieldMeaning(form.template, 'documentDate');
   const beside = (content: string, align: 'left' | 'right') =>
     stack([blank(0, compact ? 26 : 40), text(content, side, { size, align })]);
-  return row([
-    beside(date ? `${date.label} : ${say(form, `{${date.key}:long}`)}` : '', 'left'),
-    titled(width - 2 * side),
-    beside(numberOf(paper), 'right'),
-  ]);
+  return row([beside(dateLineOf(paper), 'left'), titled(width - 2 * side), beside(numberOf(paper), 'right')]);
 }
 
 /** The parties come first, the issuer's at the left, wherever the editor has them. */

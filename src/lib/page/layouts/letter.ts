@@ -2,12 +2,12 @@ import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/blo
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { entriesOf } from '@/lib/page/sections/entries';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 import { outline, withoutEndMark } from '@/lib/page/wording/outline';
-import { sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
+import { sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 const SIZE = 15;
@@ -84,23 +84,19 @@ function printFoot(paper: Paper, section: Section): Block {
 export const letterLayout = (blankPaper: Paper): Sheet[] =>
   flow(blankPaper, (paper) => {
     const { form } = paper;
-    const sections = (print: Section['print']) =>
-      form.template.sections.filter((section) => section.print === print);
-    const attachments = form.template.sections.flatMap((section) =>
-      form.usedRows(section).map((at) => sayRow(form, section, at)),
-    );
-    const body = sections('text').flatMap((section) =>
+    const attachments = form.template.sections.flatMap((section) => sayRows(form, section));
+    const body = sectionsOf(paper, 'text').flatMap((section) =>
       entriesOf(paper, { section }).map((entry) => entry.text),
     );
     const letter = stack([
-      ...sections('list').map((section) => printHead(paper, section)),
+      ...sectionsOf(paper, 'list').map((section) => printHead(paper, section)),
       below(
         roomy(paper, 14, 24),
         tied(stack(printBody(paper, body.join('\n'), attachments.length > 0 ? '' : END_MARK))),
       ),
       printAttachments(paper, attachments),
     ]);
-    const foot = stack(sections('signature').map((section) => printFoot(paper, section)));
+    const foot = stack(sectionsOf(paper, 'signature').map((section) => printFoot(paper, section)));
     const left = printableAreaOf(form.template).height - letter.height - foot.height;
     return stack([letter, below(Math.max(48, left), tied(foot))]);
   });

@@ -7,7 +7,7 @@ import { printAddressee } from '@/lib/page/sections/addressee';
 import { printClosing } from '@/lib/page/sections/closing';
 import { entriesOf } from '@/lib/page/sections/entries';
 import { printParties } from '@/lib/page/sections/grid';
-import { printHead } from '@/lib/page/sections/head';
+import { dateLineOf, printHead } from '@/lib/page/sections/head';
 import { alignedList } from '@/lib/page/sections/list';
 import { printSections } from '@/lib/page/sections/printSections';
 import { flow, type Sheet } from '@/lib/page/sheets';
@@ -21,11 +21,9 @@ const HEADLINES: (Meaning | undefined)[] = ['documentDate', 'partner.name', 'par
 /** The date, the addressee, the section's other lines, and its sentence level with the foot of the box. */
 function printOpening(paper: Paper, section: Section, height: number): Block {
   const { form, width } = paper;
-  const date = section.fields.find(({ meaning }) => meaning === 'documentDate');
   const lines = entriesOf(paper, { section }).filter(({ field }) => !HEADLINES.includes(field?.meaning));
   const top = stack([
-    date &&
-      text(`${date.printLabel ?? date.label} : ${say(form, `{${date.key}:long}`)}`, width, { size: 13 }),
+    text(dateLineOf(paper), width, { size: 13 }),
     below(10, printAddressee(paper, width, 18)),
     below(6, alignedList(lines, width, { size: 12.5, padY: 1 })),
   ]);

@@ -1,16 +1,13 @@
-import { fieldMeaning } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { text, widthFor } from '@/lib/page/blocks/text';
-import type { Paper } from '@/lib/page/paper';
+import { type Paper, readMeaning } from '@/lib/page/paper';
 import { splitHonorific } from '@/lib/page/wording/honorific';
-import type { Meaning } from '@/types/template';
 
 /** The underlined `○○ 귀하`. */
-export function printAddressee({ form }: Paper, width: number, size: number): Block {
-  const read = (meaning: Meaning) => form.read(fieldMeaning(form.template, meaning)?.key ?? '').text;
+export function printAddressee(paper: Paper, width: number, size: number): Block {
   const { name, honorific } = splitHonorific(
-    `${read('partner.name')} ${read('partner.honorific') || '귀하'}`,
+    `${readMeaning(paper, 'partner.name').text} ${readMeaning(paper, 'partner.honorific').text || '귀하'}`,
   );
   const style = { size: size - 3, padX: 2, padY: 3, look: 'underlined' };
   const honorificWidth = widthFor(honorific, style);

@@ -3,12 +3,12 @@ import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
-import { say, sayRow } from '@/lib/page/wording/sentence';
+import { say, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 type Clause = { title?: string; text: string };
 
-const CLAUSE: TextStyle = { size: 13.5, leading: 1.6, hanging: true };
+const CLAUSE: TextStyle = { leading: 1.6, hanging: true };
 const INDENT = 14;
 
 /** Continuation lines of a typed item stay under its number. */
@@ -20,7 +20,7 @@ function clausesOf({ form }: Paper, section: Section): Clause[] {
     title,
     text: say(form, wording),
   }));
-  const typed = form.usedRows(section).map((at) => sayRow(form, section, at));
+  const typed = sayRows(form, section);
   const rows =
     section.heading && section.repeat
       ? [

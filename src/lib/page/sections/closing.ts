@@ -1,7 +1,7 @@
 import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { splitHonorific } from '@/lib/page/wording/honorific';
 import { say } from '@/lib/page/wording/sentence';
 
@@ -10,18 +10,17 @@ import { printIssuer, printSigners, signersOf } from './signers';
 
 const TALLEST_UNBROKEN_CLOSING = 520;
 
-const statementOf = ({ form }: Paper) => form.template.sections.find(({ print }) => print === 'statement');
-
 /** 2026년 10월 14일, or room to write it. */
 export function signingDateOf(paper: Paper): string {
-  const date = statementOf(paper)?.fields.find((field) => field.type === 'date' && hasOwnCell(field));
+  const [statement] = sectionsOf(paper, 'statement');
+  const date = statement?.fields.find((field) => field.type === 'date' && hasOwnCell(field));
   return date ? say(paper.form, `{${date.key}:long}`) : '';
 }
 
 /** The sentence, the date, who signs and to whom: kept together, and never alone on a sheet. */
 export function printClosing(paper: Paper, formal = false): Block | undefined {
   const { form, width } = paper;
-  const statement = statementOf(paper);
+  const [statement] = sectionsOf(paper, 'statement');
   const [sentence, date] = [say(form, statement?.text), signingDateOf(paper)];
   const { name, honorific } = splitHonorific(say(form, statement?.to));
   const to = `${name} ${honorific}`.trim();

@@ -67,16 +67,16 @@ function inPairs(entries: Entry[]): Entry[][] {
 /** A section's entries in their rows on paper, without the optional ones that are empty. */
 export function entryRowsOf(paper: Paper, scope: Scope): Entry[][] {
   const { fields, paperRows, pen = [], portrait } = scope.section;
-  const entriesOf = (cells: (string | PaperCell)[]) =>
+  const entriesFor = (cells: (string | PaperCell)[]) =>
     cells.flatMap((cell) => {
       if (typeof cell !== 'string') return paperEntry(paper, cell, scope) ?? [];
       const field = fields.find(({ key }) => key === cell) ?? locate(paper.form.template, cell)?.field;
       return (field && fieldEntry(paper, field, scope)) ?? [];
     });
   if (paperRows)
-    return [...paperRows.map(entriesOf), ...inPairs(entriesOf(pen))].filter((row) => row.length > 0);
+    return [...paperRows.map(entriesFor), ...inPairs(entriesFor(pen))].filter((row) => row.length > 0);
   const keys = fields.filter((field) => hasOwnCell(field) && field.key !== portrait).map(({ key }) => key);
-  return inPairs(entriesOf([...keys, ...pen]));
+  return inPairs(entriesFor([...keys, ...pen]));
 }
 
 export const entriesOf = (paper: Paper, scope: Scope): Entry[] => entryRowsOf(paper, scope).flat();

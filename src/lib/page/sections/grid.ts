@@ -1,4 +1,4 @@
-import { below, type Block, shareOut } from '@/lib/page/blocks/block';
+import { below, type Block, shareEqually, shareOut, totalOf } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
@@ -23,7 +23,7 @@ function gridRow(paper: Paper, entries: Entry[], style: TextStyle, labelWidths: 
     entries.length > 2 && at > 0 ? Math.min(others, 80) : at ? others : first,
   );
   const values = shareOut(
-    paper.width - labels.reduce((sum, width) => sum + width),
+    paper.width - totalOf(labels),
     entries.map(({ weight }) => weight ?? 1),
   );
   return ruledRow(
@@ -67,8 +67,7 @@ function partyRow(paper: Paper, section: Section): Block {
   const style = narrow
     ? { ...small, fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 10.5 } }
     : base;
-  const rest = labelWidthOf(paper);
-  const labelWidths: [number, number] = paper.compact ? [58, 33] : narrow ? [76, 40] : [rest - 16, rest - 16];
+  const labelWidths: [number, number] = paper.compact ? [58, 33] : narrow ? [76, 40] : [92, 92];
   const inner = { ...paper, width: paper.width - sideWidth };
   const rows = entryRowsOf(paper, { section }).map((entries) => gridRow(inner, entries, style, labelWidths));
   const name = say(paper.form, section.heading ?? section.title);
@@ -77,10 +76,7 @@ function partyRow(paper: Paper, section: Section): Block {
 
 /** One party across the width, or two side by side. */
 export function printParties(paper: Paper, sections: Section[]): Block {
-  const widths = shareOut(
-    paper.width,
-    sections.map(() => 1),
-  );
+  const widths = shareEqually(paper.width, sections.length);
   return framed([
     ruledRow(sections.map((section, at) => partyRow({ ...paper, width: widths[at] ?? 0 }, section))),
   ]);

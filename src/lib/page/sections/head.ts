@@ -3,8 +3,8 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
-import { sayIfFilled, sayRow } from '@/lib/page/wording/sentence';
+import { type Paper, roomy, sectionsOf } from '@/lib/page/paper';
+import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 
 import { labelCell, sideLabel } from './cells';
 
@@ -21,15 +21,20 @@ export function numberOf({ form }: Paper): string {
   return field?.printed === 'elsewhere' ? sayIfFilled(form, field.printAs ?? `No. {${field.key}}`) : '';
 }
 
+/** 견적일 : 2026년 10월 14일 */
+export function dateLineOf({ form }: Paper): string {
+  const date = fieldMeaning(form.template, 'documentDate');
+  return date ? `${date.printLabel ?? date.label} : ${say(form, `{${date.key}:long}`)}` : '';
+}
+
 export function titleBlock(title: string, width: number, size: number): Block {
   const spacing = TITLE_SPACING[title.length] ?? 0;
   const fit = { lines: 1, smallest: Math.min(size, 20) };
   return text(title, width, { size, spacing, fit, leading: 1.35, align: 'center', look: 'title' });
 }
 
-function approvalBox({ form }: Paper): Block | undefined {
-  const section = form.template.sections.find(({ print }) => print === 'approval');
-  const titles = section ? form.usedRows(section).map((at) => sayRow(form, section, at)) : [];
+function approvalBox(paper: Paper): Block | undefined {
+  const titles = sectionsOf(paper, 'approval').flatMap((section) => sayRows(paper.form, section));
   if (titles.length === 0) return undefined;
   const cells = stack([
     ruledRow(titles.map((title) => labelCell(title, STAMP.width, { size: 12, padY: 3, minHeight: 23 }, 3))),

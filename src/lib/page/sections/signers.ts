@@ -19,7 +19,7 @@ const TALLEST_UNBROKEN_PARTY = 400;
 export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
   const { form } = paper;
   return form.template.sections.flatMap((section) =>
-    (section.signers ? scopesOf(paper, section) : []).flatMap((scope) =>
+    scopesOf(paper, section).flatMap((scope) =>
       (section.signers ?? []).map(({ role, name, label = '성명', mark = '(인)' }, at): Signer => {
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
         return {
@@ -35,7 +35,7 @@ export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
 const atRight = (paper: Paper, block: Block) => row([blank(paper.width - block.width), block]);
 
 function party({ role, line, details }: Signer, width: number): Block {
-  const list = alignedList([...details, line], width, { size: 13.5, padY: 4 });
+  const list = alignedList([...details, line], width, { padY: 4 });
   return stack([
     role ? stack([heading(role, width), blank(width, 3, 'underlined'), blank(width, 4)]) : undefined,
     list,

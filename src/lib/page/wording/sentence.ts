@@ -33,7 +33,7 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
   );
   if (!field) {
     const rows = repeatingSection(form.template, reference);
-    const phrases = rows ? form.usedRows(rows).map((row) => sayRow(form, rows, row)) : [];
+    const phrases = rows ? sayRows(form, rows) : [];
     return { text: formatName === 'if' ? '' : phrases.join(', '), filled: phrases.length > 0 };
   }
   const format = isFormatName(formatName) ? formatName : 'plain';
@@ -95,8 +95,8 @@ export function sayIfFilled(form: FilledForm, sentence = '', scope?: Scope): str
 
 export const hasValueIn = (form: FilledForm, sentence: string): boolean => compose(form, sentence).filled;
 
-/** One row of a repeating section as a phrase. */
-export function sayRow(form: FilledForm, section: Section, row: number): string {
+/** Each used row of a repeating section as a phrase. */
+export function sayRows(form: FilledForm, section: Section): string[] {
   const phrase = section.rowAs ?? section.fields.map(({ key }) => `[[{${key}} ]]`).join('');
-  return sayIfFilled(form, phrase, { section, row });
+  return form.usedRows(section).map((row) => sayIfFilled(form, phrase, { section, row }));
 }
