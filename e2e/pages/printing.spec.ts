@@ -31,13 +31,13 @@ for (const [name, seal] of [
   });
 }
 
-test('the seal is centred on (인) and about 17 mm wide', async ({ page }) => {
+test('the seal is centred on (인) and about 15 mm wide', async ({ page }) => {
   await page.setContent(renderPages(formWith(quotation, {}), { images: { seal: svg('') } }).html);
   const [mark, seal] = [
     await page.getByText('(인)').boundingBox(),
     await page.getByRole('img').boundingBox(),
   ];
-  expect(seal.width).toBe(64);
+  expect(seal.width).toBe(58);
   expect(seal.x + seal.width / 2).toBeCloseTo(mark.x + mark.width / 2, 0);
   expect(seal.y + seal.height / 2).toBeCloseTo(mark.y + mark.height / 2, 0);
 });
@@ -58,12 +58,16 @@ test('a quotation of 100 rows prints as many pages as it has sheets', async ({ p
   expect(countPdfPages(await page.pdf({ preferCSSPageSize: true }))).toBe(pageCount);
 });
 
-test('the inspection notices text that is wider than its cell and a sheet that is too full', async ({
+test('the inspection notices text or a seal that passes its cell, and a sheet that is too full', async ({
   page,
 }) => {
-  const { html } = renderPages(formWith(quotation, {}), { images: {} });
+  const { html } = renderPages(formWith(quotation, {}), { images: { seal: svg('') } });
   const broken = html.replace('</style>', 'p{letter-spacing:20px}main{padding-top:300px}</style>');
   expect(await inspectSheets(page, broken)).toEqual(
-    expect.arrayContaining(['sheet 1 overflows', expect.stringContaining('spills')]),
+    expect.arrayContaining([
+      'sheet 1 overflows',
+      'sheet 1 has a seal over the edge',
+      expect.stringContaining('spills'),
+    ]),
   );
 });

@@ -18,7 +18,7 @@ function findFaults(): string[] {
     for (const box of texts) {
       const edges = box.getBoundingClientRect();
       const spaced = box.querySelector<HTMLElement>('span');
-      // A seal and the space after a last letter may pass the edge; letters may not.
+      // A seal and the space after a last letter may pass a text's edge; letters may not.
       range.selectNodeContents(box);
       const seal = box.querySelector('img');
       if (seal) range.setEndBefore(seal);
@@ -28,6 +28,11 @@ function findFaults(): string[] {
       if (right > edges.right + 0.5 || ink.bottom > edges.bottom + slack || edges.right > body.right + 0.5) {
         faults.push(`${name} spills "${box.textContent?.slice(0, 30)}"`);
       }
+    }
+
+    for (const seal of main.querySelectorAll('.seal')) {
+      const edge = (seal.closest('.cell') ?? main).getBoundingClientRect().right;
+      if (seal.getBoundingClientRect().right > edge + 0.5) faults.push(`${name} has a seal over the edge`);
     }
 
     const closing = main.querySelector('.closing');

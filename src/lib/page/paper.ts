@@ -30,8 +30,8 @@ export function imageNamed({ images }: Paper, name: string): string | undefined 
   return uri?.startsWith('data:image/') ? uri : undefined;
 }
 
-/** 17 mm on working papers, 27 mm on certificates and letters. */
-export const SEAL_SIZES = { plain: 64, large: 102 };
+/** 15 mm in a ruled box, 17 mm on a signing line, 27 mm on certificates and letters. */
+export const SEAL_SIZES = { boxed: 58, plain: 64, large: 102 };
 
 const sealFieldOf = ({ fields }: Section) => fields.find(({ picture }) => picture === 'seal');
 

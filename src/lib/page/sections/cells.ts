@@ -2,7 +2,7 @@ import type { Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
 
 import type { Entry } from './entries';
 
@@ -75,8 +75,13 @@ export function valueCell(
   };
   if (!entry.mark) return text(entry.text, width, cellStyle);
 
-  const markStyle = { size: size - 1.5, padX: 3, look: 'cell muted', seal: entry.seal };
-  const markWidth = Math.min(widthFor(entry.mark, markStyle), Math.floor(width * 0.6));
+  const markStyle = { size: size - 1.5, padX: entry.takesSeal ? 0 : 3, look: 'cell muted', seal: entry.seal };
+  const ownWidth = widthFor(entry.mark, markStyle);
+  // A seal may lie over the end of the name, but not over the rule at its right.
+  const wanted = entry.takesSeal
+    ? Math.max(ownWidth, Math.ceil((ownWidth + SEAL_SIZES.boxed) / 2))
+    : ownWidth;
+  const markWidth = Math.min(wanted, Math.floor(width * 0.6));
   return ruledRow([
     text(entry.text, width - markWidth, { ...cellStyle, look: `${cellStyle.look} open` }),
     text(entry.mark, markWidth, markStyle),

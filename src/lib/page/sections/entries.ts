@@ -1,6 +1,6 @@
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/text';
-import { imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
+import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -12,6 +12,8 @@ export type Entry = Omit<PaperCell, 'text' | 'printed'> & {
   field?: FieldDef;
   image?: string;
   seal?: Seal;
+  /** Its mark is the place for the user's seal, whether or not there is one. */
+  takesSeal?: boolean;
 };
 
 /** Stands for a row of a repeating section that has none, so that an empty form can be filled by pen. */
@@ -43,9 +45,10 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
   const boxes = type === 'checkbox' || (type === 'choice' && typed === '');
   const text = sayIfFilled(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
   if (optional && (printAs ? text : typed) === '') return undefined;
-  const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.plain, mark.length) : undefined;
+  const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.boxed, mark.length) : undefined;
   const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
-  return { label: ownLabel ? '' : label, text, half, lines, align, mark, weight, strong, field, seal };
+  const style = { half, lines, align, mark, weight, strong };
+  return { ...style, label: ownLabel ? '' : label, text, field, seal, takesSeal: holdsSeal(scope.section) };
 }
 
 function paperEntry({ form }: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
