@@ -18,6 +18,10 @@ export type Paper = {
 export const roomy = ({ spare }: Paper, tight: number, loose: number) =>
   Math.round(tight + (loose - tight) * spare);
 
+/** The least height and the padding of a small copy's row. It is squeezed only when nothing else is left to give. */
+export const compactRow = ({ spare }: Paper, minHeight: number) =>
+  spare > 0 ? { minHeight, padY: 3 } : { minHeight: 18, padY: 2 };
+
 export const sectionsOf = ({ form }: Paper, kind: Section['print']): Section[] =>
   form.template.sections.filter(({ print }) => print === kind);
 

@@ -10,11 +10,26 @@ describe('거래명세서', () => {
   const statement = (typed) => sheetsOf('transaction-statement', typed);
   const strip = (typed) => after(statement(typed)[0], '인수자', 4);
 
-  test('has two labelled copies of up to eight rows on one sheet, each with its disclaimer', () => {
-    const [lines, ...more] = statement({ items: rows(8) });
+  test('has two labelled copies of up to eleven rows on one sheet, each with its disclaimer', () => {
+    const [lines, ...more] = statement({ items: rows(11) });
     expect(more).toEqual([]);
     expect(lines).toEqual(expect.arrayContaining(['(공급받는자 보관용)', '(공급자 보관용)']));
     expect(lines.join('').match(/세금계산서를 대신하지/g)).toHaveLength(2);
+  });
+
+  test('keeps to one sheet with five rows, a discount and all that a quotation hands on', () => {
+    const typed = {
+      issuerName: '주식회사 가나종합인테리어',
+      issuerAddress: '경기도 가나시 다라구 마바로 123번길 45, 가나빌딩 1층 102호 (사아동)',
+      issuerBusinessItem: '실내건축, 인테리어 자재',
+      subject: '매장 공사',
+      partnerContact: '이몽룡 점장',
+      paymentTerms: '월말 결제',
+      issuerContact: '임꺽정',
+      items: rows(5),
+      discount: '500',
+    };
+    expect(sheetsOf('transaction-statement', typed, { vatMode: 'included' })).toHaveLength(1);
   });
 
   test('dates a row by the statement unless it has its own day', () => {
@@ -64,7 +79,7 @@ describe('간이영수증', () => {
   });
 
   test('lengthens its slips, and takes whole pages for each copy only when they would pass the sheet', () => {
-    expect(sheetsOf('simple-receipt', { items: rows(30) })).toHaveLength(1);
+    expect(sheetsOf('simple-receipt', { items: rows(35) })).toHaveLength(1);
     const sheets = sheetsOf('simple-receipt', { items: rows(40) });
     expect(sheets.map((lines) => lines.includes('영수증'))).toEqual([true, false, true, false]);
   });

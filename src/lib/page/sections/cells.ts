@@ -2,7 +2,7 @@ import type { Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
 
 import type { Entry } from './entries';
 
@@ -13,7 +13,7 @@ export const SMALLEST_SIZE = 9;
 /** The cells of a grid across the page. */
 export const gridStyle = (paper: Paper): TextStyle =>
   paper.compact
-    ? { size: 11, leading: 1.3, padX: 5, padY: 3, minHeight: 22 }
+    ? { size: 11, leading: 1.3, padX: 5, ...compactRow(paper, 22) }
     : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: roomy(paper, 30, 38) };
 
 /** Two- and three-syllable labels are spread to the width of a longer one, as on printed forms. */

@@ -2,7 +2,7 @@ import { blank, type Block, keptWhole, shareOut, tied, totalOf } from '@/lib/pag
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { compactRow, type Paper, roomy } from '@/lib/page/paper';
 
 import { labelCell, SMALLEST_SIZE } from './cells';
 
@@ -85,12 +85,11 @@ function sumRow({ columns, sumLabel }: Table, widths: number[], styles: TextStyl
 /** A table whose header repeats on every sheet and whose sums come once, after the blank rows. */
 export function ruledTable(paper: Paper, table: Table): Block {
   const { columns, rows, ruledRows, lines = 1 } = table;
-  const rowHeight = paper.compact ? 21 : roomy(paper, 27, 29);
-  const style: TextStyle = paper.compact
-    ? { size: 11, leading: 1.3, padX: 4, padY: 3, minHeight: rowHeight }
-    : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: rowHeight };
+  const style = paper.compact
+    ? { size: 11, leading: 1.3, padX: 4, ...compactRow(paper, 21) }
+    : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: roomy(paper, 27, 29) };
   const widths = columnWidths(table, paper.width, style);
-  const minHeight = rowHeight + (lines - 1) * roomy(paper, 6, 14);
+  const minHeight = style.minHeight + (lines - 1) * roomy(paper, 6, 14);
   const styles = columns.map(({ align, unbroken }, at): TextStyle => {
     const shrinks = unbroken || (widths[at] ?? 0) < NARROW_COLUMN;
     const fit = shrinks ? { lines: unbroken ? 1 : 2, smallest: SMALLEST_SIZE } : undefined;
