@@ -6,6 +6,7 @@ import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { entriesOf } from '@/lib/page/sections/entries';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
+import { numbered } from '@/lib/page/wording/numbering';
 import { outline, withoutEndMark } from '@/lib/page/wording/outline';
 import { sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
@@ -58,7 +59,7 @@ function printBody(paper: Paper, body: string, ending: string): Block[] {
 /** Numbered only when there are two or more. */
 function printAttachments(paper: Paper, attachments: string[]): Block | undefined {
   if (attachments.length === 0) return undefined;
-  const lines = attachments.map((name, at) => (attachments.length > 1 ? `${at + 1}. ${name}` : name));
+  const lines = attachments.map((name, at) => (attachments.length > 1 ? numbered(at + 1, name) : name));
   return below(24, labelled('붙임', text(lines.join('\n') + END_MARK, paper.width - LABEL_WIDTH, BODY)));
 }
 

@@ -3,6 +3,7 @@ import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
+import { numbered } from '@/lib/page/wording/numbering';
 import { say, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -10,9 +11,6 @@ type Clause = { title?: string; text: string };
 
 const CLAUSE: TextStyle = { leading: 1.6, hanging: true };
 const INDENT = 14;
-
-/** Continuation lines of a typed item stay under its number. */
-const numbered = (number: number, content: string) => `${number}. ${content.replace(/\n/g, '\n    ')}`;
 
 /** The clauses that have anything to say. Under a heading, a section's rows are the items of one article. */
 function clausesOf({ form }: Paper, section: Section): Clause[] {

@@ -4,6 +4,7 @@ import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, roomy, sectionsOf } from '@/lib/page/paper';
+import { isWordedNumber } from '@/lib/page/wording/numbering';
 import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 
 import { labelCell, sideLabel } from './cells';
@@ -18,7 +19,9 @@ export const titleOf = ({ form }: Paper): string =>
 /** The document's number, where the template gives it no cell. */
 export function numberOf({ form }: Paper): string {
   const field = fieldMeaning(form.template, 'documentNumber');
-  return field?.printed === 'elsewhere' ? sayIfFilled(form, field.printAs ?? `No. {${field.key}}`) : '';
+  if (field?.printed !== 'elsewhere') return '';
+  const typed = form.read(field.key).text;
+  return isWordedNumber(typed) ? typed : sayIfFilled(form, field.printAs ?? `No. {${field.key}}`);
 }
 
 /** 견적일 : 2026년 10월 14일 */

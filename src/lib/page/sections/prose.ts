@@ -2,6 +2,7 @@ import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
+import { withoutOwnNumber } from '@/lib/page/wording/numbering';
 import type { Section } from '@/types/template';
 
 import { gridStyle, valueCell } from './cells';
@@ -21,8 +22,16 @@ const shadedHeading = (paper: Paper, content: string): Block =>
 const box = (paper: Paper, entry: Entry): Block =>
   valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, top: true }, BOX_LINES);
 
+/** A label with a # words the number: 제#호 의안: */
+function boxHeading(entry: Entry | undefined, number?: number): string {
+  const { label = '', text: typed = '' } = entry ?? {};
+  if (number === undefined) return typed;
+  const wording = label.includes('#') ? label : '#.';
+  return `${wording.replace('#', String(number))} ${withoutOwnNumber(number, typed)}`;
+}
+
 /** The first entry heads the box. The others keep their labels, unless the template prints none. */
-function rowBox(paper: Paper, [first, ...entries]: Entry[], number: string): Block {
+function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Block {
   const parts = entries.flatMap((entry) => {
     if (entry.label !== '') return gridRows(paper, [[entry]]);
     if (entry.field?.type === 'multiline') return box(paper, entry);
@@ -31,7 +40,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number: string): Blo
   const leadsIn = (at: number) =>
     at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');
   return framed([
-    shadedHeading(paper, number + (first?.text ?? '')),
+    shadedHeading(paper, boxHeading(first, number)),
     ...parts.map((part, at) => (leadsIn(at - 1) ? tied(part) : part)),
   ]);
 }
@@ -42,7 +51,7 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
     const boxes = scopesOf(paper, section).map((scope, at) =>
       below(
         roomy(paper, 10, 14),
-        rowBox(paper, entriesOf(paper, scope), section.numbered ? `${at + 1}. ` : ''),
+        rowBox(paper, entriesOf(paper, scope), section.numbered ? at + 1 : undefined),
       ),
     );
     return stack(boxes);

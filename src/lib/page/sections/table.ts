@@ -2,6 +2,7 @@ import { columnSum } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
+import { withoutOwnNumber } from '@/lib/page/wording/numbering';
 import { isFigure, say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import type { FieldDef, FieldType, Section } from '@/types/template';
 
@@ -82,13 +83,14 @@ export function printTable(paper: Paper, section: Section): Block {
   const { numbered, pen = [] } = section;
   const fields = columnFields(paper, section);
   const opening = openingRow(paper, fields);
-  const rows = form
-    .usedRows(section)
-    .map((row, at) => [
-      ...(numbered ? [String(at + 1)] : []),
-      ...fields.map((field) => cellText(paper, field, { section, row })),
-      ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
-    ]);
+  const rows = form.usedRows(section).map((row, at) => [
+    ...(numbered ? [String(at + 1)] : []),
+    ...fields.map((field, column) => {
+      const cell = cellText(paper, field, { section, row });
+      return numbered && column === 0 ? withoutOwnNumber(at + 1, cell) : cell;
+    }),
+    ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
+  ]);
   return ruledTable(paper, {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
