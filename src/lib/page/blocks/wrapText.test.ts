@@ -28,6 +28,16 @@ test('hangs wrapped lines under a bullet, but takes no date for a number', () =>
   expect(wrapText('10. 14. 회의', 20, 0, true)[0].indent).toBe(0);
 });
 
+test.each([
+  ['ㅇ 주차', 'ㅇ '],
+  ['ㆍ주차', 'ㆍ'],
+  ['-주차', '-'],
+  ['-5,000원', ''],
+  ['ㅇㅇ상사', ''],
+])('%s hangs under %j', (typed, lead) => {
+  expect(wrapText(typed, 20, 0, true)[0].lead).toBe(lead);
+});
+
 test('loses nothing and overfills no line', () => {
   const texts = fc.string({
     unit: fc.constantFrom('가', 'W', 'i', '國', '😀', ' ', '\n', '- '),

@@ -5,7 +5,10 @@ import { emsOf } from './textWidth';
 /** `lead` is a paragraph's indent and bullet; it and the lines hanging under it take `indent` ems. */
 export type Line = { text: string; lead: string; indent: number };
 
-const BULLET = /^ *(?:(?:[-*•·○●◦□■▪▶※①-⑳㉮-㉻]|\(?(?:\d{1,2}|[가나다라마바사아자차카타파하])[.)]) +)?/;
+// ㅇ and ㆍ are the bullets that a Korean keyboard has at hand. A symbol needs no space before Hangul.
+const SYMBOL = '[-*•·ㆍ○●◦□■▪▶※①-⑳㉮-㉻](?: +|(?=[가-힣]))';
+const ORDINAL = '\\(?(?:\\d{1,2}|[가나다라마바사아자차카타파하])[.)] +';
+const BULLET = new RegExp(`^ *(?:${SYMBOL}|ㅇ +|${ORDINAL})?`);
 const DATE_START = /^ *\d+\. +\d+\./;
 // A dotted date counts as one word, spaces and all.
 const WORD_OR_SPACE = /(?:(?:\d{4}\. )?\d{1,2}\. \d{1,2}\.|\d{4}\. \d{1,2}\.|[^ ])+| /g;
