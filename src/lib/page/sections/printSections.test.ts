@@ -67,6 +67,16 @@ test('articles are numbered across sections, without the empty ones, and end wit
   ]);
 });
 
+test.each([
+  [undefined, 2],
+  [4, 4],
+])('a clause rules whole lines for an empty multiline text of %s lines', (lines, count) => {
+  const clauses = [{ title: '범위', text: '① 업무범위: {scope}' }];
+  const printed = print([{ print: 'clauses', clauses, fields: [field('scope', 'multiline', { lines })] }]);
+  expect(after(printed, '제1조 (범위)')[0]).toMatch(/^① 업무범위: _{60,}$/);
+  expect(printed.filter((line) => /_{60}/.test(line))).toHaveLength(count);
+});
+
 test('a grid leaves boxes for the pen, adds units and drops what is optional and empty', () => {
   const fields = [
     field('kind', 'choice', { options: ['연차', '반차'] }),

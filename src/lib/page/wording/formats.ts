@@ -8,6 +8,8 @@ import type { FieldDef } from '@/types/template';
 type Format = (reading: Reading, field: FieldDef) => string;
 
 const PEN_LINE = '__________';
+// Most of a clause's width, so that two of them never share a line.
+const LONG_PEN_LINE = '_'.repeat(66);
 /** Room for a pen that draws no line. */
 export const penSpace = (ems: number) => '\u3000'.repeat(ems);
 
@@ -67,6 +69,10 @@ export function blankFor(field: FieldDef, format: FormatName): string {
   if (field.type === 'date' || field.type === 'birthDate') {
     return `${penSpace(3)}년${penSpace(2)}월${penSpace(2)}일`;
   }
+  if (field.type === 'multiline')
+    return Array<string>(field.lines ?? 2)
+      .fill(LONG_PEN_LINE)
+      .join(' ');
   if (field.type === 'time') return '___:___';
   return (field.type === 'number' ? '_____' : PEN_LINE) + (format === 'bare' ? '' : unitOf(field));
 }
