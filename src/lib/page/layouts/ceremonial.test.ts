@@ -14,6 +14,11 @@ test('상장 has its chosen title, a long date, and a number only when there is 
   expect(linesOf('award-certificate', { number: '' }).join()).not.toMatch(/제 .*호/);
 });
 
+test("a long company name stands above its representative's", () => {
+  const issuerName = '주식회사 가나종합인테리어';
+  expect(after(linesOf('award-certificate', { issuerName }), issuerName)).toEqual(['대표 홍길동']);
+});
+
 test('leaves the frame off for pre-printed paper', () => {
   const hasFrame = (showFrame) =>
     renderPages(formOf('award-certificate', { showFrame }), { images: {} }).html.includes('<svg');

@@ -1,7 +1,7 @@
 import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
-import { text } from '@/lib/page/blocks/text';
+import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
@@ -11,7 +11,7 @@ import { alignedList, listWidthFor } from './list';
 import { heading } from './prose';
 
 /** `line` is the name with its place to sign; `details` are the party's address and the like. */
-type Signer = { role: string; line: Entry; details: Entry[] };
+type Signer = { role: string; company: string; line: Entry; details: Entry[] };
 
 const BETWEEN_PARTIES = 30;
 const TALLEST_UNBROKEN_PARTY = 400;
@@ -22,7 +22,9 @@ export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
     scopesOf(paper, section).flatMap((scope) =>
       (section.signers ?? []).map(({ role, name, label = '성명', mark = '(인)' }, at): Signer => {
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
+        const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
         return {
+          company: company ? form.read(company.key).text : '',
           role: sayIfFilled(form, role, scope) || say(form, role?.replace(/\{[^}]*\}/g, '')),
           line: { label, text: sayIfFilled(form, name, scope), mark, seal },
           details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
@@ -62,11 +64,17 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
 }
 
 /** An issuer's name, large and centred, with the seal on its mark or else on its last character. */
-export function printIssuerName({ role, line }: Signer, width: number, size: number): Block {
+export function printIssuerName({ role, company, line }: Signer, width: number, size: number): Block {
   const name = [role, line.text || penSpace(line.mark ? 8 : 0), line.mark].filter(Boolean).join(' ');
-  const fit = { lines: 1, smallest: Math.round(size * 0.6) };
   const seal = name ? line.seal : undefined;
-  return text(name, width, { size, fit, seal, padX: 30, spacing: 0.08, align: 'center', look: 'bold' });
+  const style: TextStyle = { size, seal, padX: 30, spacing: 0.08, align: 'center', look: 'bold' };
+  // A long company name takes a line of its own rather than shrink the whole to small print.
+  const isLong = widthFor(name, { ...style, size: size * 0.8 }) > width;
+  const lines = isLong && name.startsWith(`${company} `) ? [company, name.slice(company.length + 1)] : [name];
+  return text(lines.join('\n'), width, {
+    ...style,
+    fit: { lines: lines.length, smallest: Math.round(size * 0.6) },
+  });
 }
 
 /** The issuer of a certificate: its details in the middle of the page, then its name. */
