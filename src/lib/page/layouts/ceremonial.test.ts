@@ -11,6 +11,7 @@ test('상장 has its chosen title, a long date, and a number only when there is 
   expect(linesOf('award-certificate', { kind: '표창장' })).toEqual(
     expect.arrayContaining(['제 2026-001 호', '표창장', '2026년 10월 14일', '가나상사 대표 홍길동']),
   );
+  expect(linesOf('award-certificate', { kind: '표창장' }).join()).not.toContain('상장');
   expect(linesOf('award-certificate', { number: '' }).join()).not.toMatch(/제 .*호/);
 });
 

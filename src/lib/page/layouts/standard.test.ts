@@ -82,3 +82,10 @@ test.each([
   expect(after(lines, '재직사항', 2)).toEqual(['재직기간', `2021년 3월 2일 ~ 현재 (${tenure})`]);
   expect(lines).toContain('가나상사 대표 홍길동 (인)');
 });
+
+test.each(['employment', 'career', 'separation', 'engagement-end', 'completion'])(
+  'the %s certificate writes a birth date out in full',
+  (kind) => {
+    expect(linesOf(`${kind}-certificate`, { birth: '880315' })).toContain('1988년 3월 15일');
+  },
+);
