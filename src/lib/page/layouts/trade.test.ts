@@ -114,3 +114,11 @@ describe('청구서', () => {
     expect(exportWarnings(form).map(({ key }) => key)).toEqual(['dueDate']);
   });
 });
+
+test.each(['quotation', 'transaction-statement', 'delivery-note', 'invoice'])(
+  '%s holds the terms and the contact that are handed on from paper to paper',
+  (id) => {
+    const lines = linesOf(id, { paymentTerms: '월말 결제', issuerContact: '임꺽정' });
+    expect([after(lines, '결제조건'), after(lines, '담당자')]).toEqual([['월말 결제'], ['임꺽정']]);
+  },
+);
