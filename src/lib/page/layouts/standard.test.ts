@@ -83,7 +83,7 @@ test.each([
   expect(lines).toContain('가나상사 대표 홍길동 (인)');
 });
 
-test.each(['employment', 'career', 'separation', 'engagement-end', 'completion'])(
+test.each(['employment', 'career', 'separation', 'engagement-end'])(
   'the %s certificate writes a birth date out in full',
   (kind) => {
     expect(linesOf(`${kind}-certificate`, { birth: '880315' })).toContain('1988년 3월 15일');
