@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { linking } from '@/platform/linking';
 import { CatalogueScreen } from '@/screens/CatalogueScreen';
 import { dismissSheet } from '@/shell/sheet';
+import { hideActionToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
@@ -30,6 +31,11 @@ const stackOptions = {
   presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 } as const;
 
+function clearOverlays() {
+  dismissSheet();
+  hideActionToast();
+}
+
 function Tabs() {
   // 내 서류 gets ready behind the catalogue as soon as the database is open.
   const starting = !useContext(LateScreensContext);
@@ -51,7 +57,7 @@ export function Navigation() {
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onStateChange={dismissSheet}
+      onStateChange={clearOverlays}
     >
       <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { ImageError, StorageError } from '@/types/errors';
 
-export type Toast = { message: string; action?: { label: string; onPress(): void } };
+type Toast = { message: string; action?: { label: string; onPress(): void } };
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
@@ -10,8 +10,12 @@ export const showToast = (message: string, action?: Toast['action']) =>
   useToast.setState({ toast: { message, action } });
 
 /** Hides the given toast if it is still the one on show. */
-export const hideToast = (toast: Toast | null) =>
+export const hideToast = (toast: Toast) =>
   useToast.setState((state) => (state.toast === toast ? { toast: null } : state));
+
+/** A toast's action belongs to the screen that raised it. */
+export const hideActionToast = () =>
+  useToast.setState((state) => (state.toast?.action ? { toast: null } : state));
 
 export const DISK_FULL = '기기의 저장 공간이 부족합니다.';
 

@@ -59,6 +59,9 @@ const meaning = z.enum([
 const operation = <Name extends string, Shape extends z.ZodRawShape>(name: Name, shape: Shape) =>
   z.strictObject({ op: z.literal(name), ...shape });
 
+/** `exempt` is the part of the sum that bears no VAT; `includedIf` is a tick that says the rest holds it. */
+const taxed = { of: references, exempt: reference.optional(), includedIf: reference.optional() };
+
 const derivation = z.discriminatedUnion('op', [
   operation('sum', { of: references }),
   operation('difference', { of: references, minus: references }),
@@ -66,7 +69,9 @@ const derivation = z.discriminatedUnion('op', [
   operation('balance', { opening: reference.optional(), of: references, minus: references }),
   operation('ratio', { of: reference, over: reference }).describe('A percentage, to one decimal'),
   operation('count', { of: reference }).describe('The filled cells of a column'),
-  operation('vat', { of: references }).describe('A tenth of the sum, rounded down'),
+  operation('headcount', { of: reference }).describe('The people that the cells of a column name'),
+  operation('vat', taxed).describe('The VAT on the sum, or within it'),
+  operation('supply', taxed).describe('The sum without any VAT within it'),
   operation('addDays', { date: reference, days: reference }),
   operation('days', { from: reference, to: reference }).describe('Both end days count'),
   operation('hours', { from: reference, to: reference, breakMinutes: reference.optional() }),

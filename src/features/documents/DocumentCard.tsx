@@ -66,7 +66,7 @@ export const DocumentCard = memo(function DocumentCard({ document, selected, act
           <Button
             {...action}
             kind="plain"
-            label="이어 쓰기"
+            label="다른 서식으로"
             aria-label={CARRY_OVER}
             style={styles.first}
             onPress={() => actions.carryOver(document)}

@@ -33,7 +33,7 @@ export function RenewalOffer() {
   }
 
   return (
-    <Notice text="복제한 서류여서 내용이 모두 원본과 같습니다.">
+    <Notice text="복제한 서류입니다. 새 서류로 쓰시겠습니까?">
       <Button kind="solid" label={`${renewed}로 바꾸기`} onPress={() => once(renew)} />
       {hasPlans && (
         <Button label="지난 계획을 실적으로 옮겨 새로 쓰기" onPress={() => once(renewFromPlans)} />

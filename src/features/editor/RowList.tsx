@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { rowCountOf, rowOfKey } from '@/lib/document/values';
 import { styleHints } from '@/platform/styleHints';
-import { hideToast, showToast, type Toast, useToast } from '@/shell/toast';
+import { showToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
@@ -34,17 +34,12 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
     return () => clearTimeout(timer);
   }, [mounted, count]);
 
-  // Undo belongs to this editor, so its toast does not outlive it.
-  const [undoToast, setUndoToast] = useState<Toast | null>(null);
-  useEffect(() => () => hideToast(undoToast), [undoToast]);
-
   function remove(row: number) {
     const cells = removeRow(repeat, row);
     showToast(`${repeat.rowName} ${row + 1}번을 삭제했습니다.`, {
       label: '되돌리기',
       onPress: () => insertRow(repeat, row, cells),
     });
-    setUndoToast(useToast.getState().toast);
   }
 
   return (

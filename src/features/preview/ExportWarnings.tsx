@@ -16,7 +16,7 @@ export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
   return (
     <Column>
       <Announced text={`확인할 항목이 ${warnings.length}개 있습니다`} look="heading" tone="ink" />
-      <Copy tone="softInk">그대로 내보내면 비운 칸은 빈칸으로 인쇄됩니다.</Copy>
+      <Copy tone="softInk">그대로 내보내면 비운 칸은 빈칸으로, 읽지 못한 값은 입력한 그대로 인쇄됩니다.</Copy>
       <Card>
         {warnings.slice(0, LISTED).map(({ key, name, message }) => (
           <MenuRow

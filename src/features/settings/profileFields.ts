@@ -4,9 +4,9 @@ import type { FieldDef, ProfileKey } from '@/types/template';
 export type ProfileField = FieldDef & { key: Exclude<ProfileKey, 'sealImagePath'> };
 
 export const COMPANY_FIELDS: ProfileField[] = [
-  plainField({ key: 'companyName', label: '상호', placeholder: '가나상사', half: true }),
+  plainField({ key: 'companyName', label: '상호', placeholder: '가나상사' }),
   plainField({ key: 'representative', label: '대표자', placeholder: '홍길동', half: true }),
-  plainField({ key: 'bizNo', label: '사업자등록번호', type: 'bizNo' }),
+  plainField({ key: 'bizNo', label: '사업자등록번호', type: 'bizNo', half: true }),
   plainField({ key: 'address', label: '주소', placeholder: '서울특별시 가나구 다라로 12' }),
   plainField({ key: 'businessType', label: '업태', placeholder: '도소매', half: true }),
   plainField({ key: 'businessItem', label: '종목', placeholder: '사무용품', half: true }),

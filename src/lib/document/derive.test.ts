@@ -35,6 +35,7 @@ const EXAMPLES: [Derivation, Typing, string, FieldType?][] = [
   [{ op: 'product', of: 'n', by: 'm' }, { n: '1.25', m: '0.5' }, '0.63', 'number'],
   [{ op: 'ratio', of: 'a', over: 'b' }, { a: '2', b: '3' }, '66.7', 'number'],
   [{ op: 'vat', of: ['a', 'b'] }, { a: '1,005', b: '2,010' }, '301'],
+  [{ op: 'vat', of: ['a'], exempt: 'b' }, { a: '30,000', b: '10,000' }, '2,000'],
   [addDays, { from: '2026-10-14', n: '30' }, '2026. 11. 13.', 'date'],
   [days, { from: '2028-02-28', to: '2028-03-31' }, '33', 'number'],
   [days, { from: '2026-10-14', to: '2026-10-14' }, '1', 'number'],
@@ -65,6 +66,7 @@ test.each<[string, Derivation, Typing]>([
   ['a period that ends before it starts', days, { from: '2026-10-14', to: '2026-10-13' }],
   ['a break longer than the work', hours, { start: '9', end: '10', n: '61' }],
   ['a date past the calendar', addDays, { from: '2026-10-14', n: '999,999,999' }],
+  ['more exempt than there is', { op: 'vat', of: ['a'], exempt: 'b' }, { a: '100', b: '101' }],
   ['half a day later', addDays, { from: '2026-10-14', n: '0.5' }],
 ])('%s is unknown, so that no sum takes it for 0', (_, rule, typing) => {
   expect(derived(rule, typing, 'number')).toEqual(UNKNOWN);
@@ -157,4 +159,31 @@ describe('in the bundled forms', () => {
   ])('이력서: the period %j leaves 총 경력 unknown, not short', (period) => {
     expect(careerOf({ from: '2019.3', to: '2023.2' }, period)).toEqual(UNKNOWN);
   });
+});
+
+test.each([
+  [['홍길동', '심청'], '2'],
+  [['홍길동, 심청,', '임꺽정，장길산'], '4'],
+  [['홍길동(영업, 기획)'], '1'],
+  [['홍길동 외 2명', '심청'], '4'],
+])('the cells %j name %s people', (names, people) => {
+  const lines = names.map((name) => ({ name }));
+  expect(derived({ op: 'headcount', of: 'lines.name' }, { lines }, 'number').text).toBe(people);
+});
+
+test.each<[Typing, string[]]>([
+  [{ supply: '100,000' }, ['90,909', '9,091', '100,000']],
+  [{ supply: '150만', exempt: '40만' }, ['1,400,000', '100,000', '1,500,000']],
+  [{ supply: '100,000', vatIncluded: false }, ['100,000', '10,000', '110,000']],
+  // As the form's first version stored it.
+  [{ supply: '100,000', vatIncluded: null }, ['100,000', '10,000', '110,000']],
+])('a 입금표 for %j prints supply, VAT and total as %j', (typing, figures) => {
+  const { read } = filled('payment-slip', typing);
+  expect(['net', 'vat', 'total'].map((key) => read(key).text)).toEqual(figures);
+});
+
+test('a 해고통지서 has a 수당 금액 only while one is paid', () => {
+  const amountWhen = (noticePay: string) =>
+    filled('dismissal-notice', { noticePay, noticePayAmount: '300만' }).read('noticePayAmount').text;
+  expect([amountWhen('지급'), amountWhen('해당 없음')]).toEqual(['3,000,000', '']);
 });

@@ -3,10 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { dateReading, isInCalendar } from '@/lib/fields/readDate';
 import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
-import { divideHalfUp, productInWon, tenthRoundedDown } from '@/lib/money/rounding';
-import { addUp } from '@/lib/money/totals';
+import { divideHalfUp, productInWon } from '@/lib/money/rounding';
+import { addUp, totalsOf } from '@/lib/money/totals';
 import type { Derivation, FieldDef } from '@/types/template';
 
+import { headcountOf } from './headcount';
 import { ageText, careerText, daysCountingBothEnds, tenureText } from './periods';
 
 type Inputs = {
@@ -19,6 +20,8 @@ type Inputs = {
 const MINUTES_A_DAY = 24 * 60;
 
 const numbersIn = (readings: Reading[]) => readings.flatMap(({ hundredths }) => hundredths ?? []);
+
+const counted = (count: number) => (count > 0 ? numberReading(BigInt(count * 100)) : EMPTY);
 
 function net(added: Reading[], taken: Reading[]): Reading {
   const [plus, minus] = [numbersIn(added), numbersIn(taken)];
@@ -54,13 +57,20 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
       if (part === undefined || whole === undefined || whole <= 0n) return EMPTY;
       return numberReading(divideHalfUp(part * 1000n, whole) * 10n);
     }
-    case 'count': {
-      const count = lookUp(rule.of).filter(({ text }) => text).length;
-      return count > 0 ? numberReading(BigInt(count * 100)) : EMPTY;
-    }
-    case 'vat': {
-      const supply = net(all(rule.of), []).hundredths;
-      return supply === undefined ? EMPTY : numberReading(tenthRoundedDown(supply / 100n) * 100n);
+    case 'count':
+      return counted(lookUp(rule.of).filter(({ text }) => text).length);
+    case 'headcount':
+      return counted(lookUp(rule.of).reduce((people, { text }) => people + headcountOf(text), 0));
+    case 'vat':
+    case 'supply': {
+      const [sum, exempt = 0n] = [net(all(rule.of), []).hundredths, one(rule.exempt).hundredths];
+      if (sum === undefined) return EMPTY;
+      if (exempt > sum) return UNKNOWN;
+      const { supply, vat } = totalsOf(
+        (sum - exempt) / 100n,
+        one(rule.includedIf).text ? 'included' : 'separate',
+      );
+      return numberReading(rule.op === 'vat' ? vat * 100n : supply * 100n + exempt);
     }
     case 'addDays': {
       const [day, days] = [one(rule.date).day, number(rule.days)];

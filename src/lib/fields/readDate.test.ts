@@ -2,6 +2,8 @@ import { holds } from '@test/logic/holds';
 import { readAs, refusal, toFullWidth } from '@test/logic/readAs';
 import * as fc from 'fast-check';
 
+import { readDate } from './readDate';
+
 const date = readAs({ type: 'date' });
 const birthDate = readAs({ type: 'birthDate' });
 const yearMonth = readAs({ type: 'yearMonth' });
@@ -34,7 +36,7 @@ describe('a date', () => {
     ['1/6/2027', '순서'],
     ['10/12/2027', '순서'],
     ['10월 12일 27년', '순서'],
-    ['1월 6일', '모두'],
+    ['27.1', '모두'],
     ['2027116', '모두'],
     ['46393', '모두'],
     ['2027.01.06(목)', '이 날은 수요일'],
@@ -43,6 +45,25 @@ describe('a date', () => {
     ['2027.1.6-8', '날짜 하나만'],
   ])('%j is refused: %s', (typed, cause) => {
     expect(date(typed)).toEqual(refusal(typed, cause));
+  });
+
+  test.each([
+    ['1/20', '2027. 1. 20.'],
+    ['1.5', '2027. 1. 5.'],
+    ['01-05', '2027. 1. 5.'],
+    ['1월 5일', '2027. 1. 5.'],
+    ['1월 6일 (수)', '2027. 1. 6.'],
+    ['6. 30.', '2027. 6. 30.'],
+  ])('%j, typed on 6 January 2027, is %s', (typed, text) => {
+    expect(readDate(typed, new Date(2027, 0, 6)).text).toBe(text);
+  });
+
+  test.each([
+    ['12/28', '어느 해인지'],
+    ['2/29', '달력에 없는'],
+    ['1/6(목)', '이 날은 수요일'],
+  ])('%j, typed on 6 January 2027, is refused: %s', (typed, cause) => {
+    expect(readDate(typed, new Date(2027, 0, 6))).toEqual(refusal(typed, cause));
   });
 
   test('reads the same however it is dressed', () =>

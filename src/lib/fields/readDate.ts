@@ -54,7 +54,24 @@ function readDay(typed: string, latest: Date): Reading {
     : dateReading(day);
 }
 
-export const readDate = (typed: string, today: Date): Reading => readDay(typed, yearsAhead(today));
+const MONTH_AND_DATE = /^(0?[1-9]|1[0-2])\s*[월./-]\s*(\d{1,2})\s*[일.]?\s*$/;
+const HALF_A_YEAR_MS = 182 * 24 * 60 * 60 * 1000;
+
+/** Without a year, a date is this year's where that is also the nearest one. 12/28 in January is in doubt. */
+export function readDate(typed: string, today: Date): Reading {
+  const plain = toPlainSymbols(typed);
+  const [, month, date] = MONTH_AND_DATE.exec(plain.replace(WEEKDAY, '')) ?? [];
+  if (!month || !date) return readDay(typed, yearsAhead(today));
+
+  const year = today.getFullYear();
+  if (
+    Math.abs(new Date(year, Number(month) - 1, Number(date)).getTime() - today.getTime()) > HALF_A_YEAR_MS
+  ) {
+    return refuse(typed, '어느 해인지 분명하지 않습니다. 연도부터 입력해 주십시오. 예: 20270106');
+  }
+  const reading = readDay(`${year}. ${plain}`, yearsAhead(today));
+  return reading.unreadable ? { ...reading, text: typed } : reading;
+}
 
 export function readBirthDate(typed: string, today: Date): Reading {
   if (/^\d{6}\s*-\s*\d|^\d{13}$/.test(toPlainSymbols(typed))) {

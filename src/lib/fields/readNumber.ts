@@ -61,7 +61,9 @@ export function readNumber(typed: string, field: NumberField): Reading {
   const plain = toPlainSymbols(typed);
   const signedText = withoutUnit(plain, field).trim();
   const negative = /^[-△]/.test(signedText);
-  if (negative && !field.signed) return refuse(typed, '음수는 입력할 수 없습니다.');
+  if (negative && !field.signed)
+    return refuse(typed, '음수는 입력할 수 없습니다. 빼기 기호 없이 입력해 주십시오.');
+  if (isWon && plain.endsWith('%')) return refuse(typed, '비율(%)이 아닌 금액으로 입력해 주십시오.');
 
   const scaled = readMagnitude(signedText.replace(/^[-△+]\s*/, ''), isWon, /^일?금|[정整]$/.test(plain));
   if (typeof scaled === 'string') return refuse(typed, scaled);

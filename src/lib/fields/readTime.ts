@@ -16,6 +16,13 @@ export function readTime(typed: string): Reading {
   const [, before, hourText, clockMinute, spokenMinute, half, after] = match;
   const period = before ?? after;
   const typedHour = Number(hourText);
+  // Said aloud, 2시 is nearly always the afternoon, but a night shift does end at it.
+  if (!period && /^[1-6]시/.test(text)) {
+    return refuse(
+      typed,
+      `오전인지 오후인지 함께 입력해 주십시오. 예: 오후 ${typedHour}시, ${typedHour + 12}00`,
+    );
+  }
   const afternoon = period === '오후' || period === 'pm';
   const hour = period && typedHour <= 12 ? (typedHour % 12) + (afternoon ? 12 : 0) : typedHour;
   const minute = half ? 30 : Number(clockMinute ?? spokenMinute ?? 0);
