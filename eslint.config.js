@@ -39,6 +39,24 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'test-results', 'src/templates/generated'] },
   expoConfig,
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [
+            { pattern: '@test/**', group: 'external' },
+            { pattern: '@/**', group: 'internal' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright's fixtures call a `use` that is not React's.
   { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

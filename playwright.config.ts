@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumLaunchOptions } from './scripts/chromium';
+import { chromiumLaunchOptions } from './test/browser/chromium';
 import { KOREAN_PHONE } from './test/browser/koreanPhone';
 
 const port = process.env.E2E_PORT ?? '4173';

@@ -1,7 +1,6 @@
 import { expect, test } from '@test/browser/fixtures';
 import { killWhileEditing } from '@test/browser/killWhileEditing';
-
-import { seededRandom } from '../scripts/seededRandom';
+import { seededRandom } from '@test/logic/seededRandom';
 
 test('a browser killed while editing reopens sound, whole and up to date', async ({ baseURL }) => {
   test.setTimeout(180_000);

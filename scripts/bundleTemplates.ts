@@ -1,6 +1,7 @@
 // Checks every form and writes what the app imports, so that adding a form needs no code.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
 import categories from '@/templates/categories.json';

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
+import { chromiumLaunchOptions } from '@test/browser/chromium';
 
 import brand from '../assets/brand.json';
-import { chromiumLaunchOptions } from './chromium';
 
 // A sheet with a folded corner, two lines and a tick, and three sparks for the "뚝딱". It is one colour
 // with holes, so that Android can tint it for a themed icon. Centred on 0,0.

@@ -1,12 +1,13 @@
 // Prints every form, or those named, empty, typical and full, and reports what went wrong on paper.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { chromium, type Page } from '@playwright/test';
+import { chromiumLaunchOptions } from '@test/browser/chromium';
 
 import { exportWarnings } from '@/lib/document/problems';
 import type { FormTemplate } from '@/types/template';
 
-import { chromiumLaunchOptions } from './chromium';
 import { countPdfPages, inspectSheets } from './samples/inspectSheets';
 import { renderSample } from './samples/renderSample';
 import { SAMPLE_KINDS, sampleForm } from './samples/sampleForms';

@@ -1,8 +1,7 @@
 // Usage: npm run soak -- [rounds] [seed]
 import { killWhileEditing } from '@test/browser/killWhileEditing';
-
-import { seededRandom } from './seededRandom';
-import { serveSite } from './serveSite';
+import { serveSite } from '@test/browser/serveSite';
+import { seededRandom } from '@test/logic/seededRandom';
 
 async function soak(rounds: number, seed: number) {
   console.log(`Killing the browser ${rounds} times, seed ${seed}`);

@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { launchApp } from '@test/browser/launchApp';
-
-import { serveSite } from './serveSite';
+import { serveSite } from '@test/browser/serveSite';
 
 async function takeScreenshots(profile: string) {
   const { context, page, user } = await launchApp(profile, (await serveSite('dist/web')).url);

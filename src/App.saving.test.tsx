@@ -1,4 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
 import { disk, photoPicker } from '@test/phone';
 import {
   button,
@@ -14,6 +13,7 @@ import {
   writeQuotation,
 } from '@test/phone/phoneUser';
 import { damageDatabase, runSql, setDiskFull } from '@test/storage/expoSqliteDouble';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Platform } from 'react-native';
 
 import * as amountInWords from '@/lib/money/amountInWords';

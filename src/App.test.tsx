@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { disk, folderPicker, pdfRenderer, printDialog, shareSheet } from '@test/phone';
 import {
   button,
@@ -11,6 +10,7 @@ import {
   writeQuotation,
 } from '@test/phone/phoneUser';
 import { runSql } from '@test/storage/expoSqliteDouble';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 const exportedActions = async () =>

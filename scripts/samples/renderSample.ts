@@ -1,8 +1,8 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { renderPages } from '@/lib/page/renderPages';
 
-import { serifFontUri } from '../templates/serifFont';
 import { sampleImages } from './sampleImages';
+import { serifFontUri } from '../templates/serifFont';
 
 /** The app's own renderer, with the sample seal and photo. */
 export const renderSample = (form: FilledForm) =>

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import type { Browser } from '@playwright/test';
 
 import type { FormTemplate } from '@/types/template';

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
 import type { FormTemplate, Section } from '@/types/template';

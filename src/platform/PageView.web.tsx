@@ -2,11 +2,11 @@ import { useLayoutEffect, useRef, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { sheetSizeOf } from '@/lib/page/sheets';
 import { theme } from '@/theme/theme';
 
 import { pageViewName, type PageViewProps } from './PageView.types';
 
-const sheetWidths = { portrait: 794, landscape: 1122 };
 const zoomFactor = 1.5;
 const largestScale = 2;
 const margin = theme.gap.tight;
@@ -20,7 +20,7 @@ export function PageView({ html, landscape }: PageViewProps) {
   const [pagesHeight, setPagesHeight] = useState(0);
   const [zoomSteps, setZoomSteps] = useState(0);
 
-  const pagesWidth = landscape ? sheetWidths.landscape : sheetWidths.portrait;
+  const pagesWidth = sheetSizeOf({ landscape }).width;
   const scale = Math.min(1, Math.max(0, viewWidth - 2 * margin) / pagesWidth) * zoomFactor ** zoomSteps;
 
   useLayoutEffect(() => {

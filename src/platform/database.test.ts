@@ -9,8 +9,6 @@ import { sampleDocument, sampleProfile } from '@test/storage/sampleRecords';
 
 import { openRepository } from './database';
 
-jest.mock('expo-sqlite', () => jest.requireActual('@test/storage/expoSqliteDouble'));
-
 let repository;
 beforeEach(async () => {
   resetDatabase();

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
-import { chromiumLaunchOptions } from '../../scripts/chromium';
 import { AppUser } from './AppUser';
+import { chromiumLaunchOptions } from './chromium';
 import { KOREAN_PHONE } from './koreanPhone';
 
 /** A browser of its own whose profile is really on disk; a private context keeps OPFS in memory. */

@@ -7,14 +7,14 @@ import { type FilledForm, placesIn } from './fillForm';
 import { imageNamesIn } from './imageNames';
 import { suggestionsFrom } from './suggestions';
 
-export function totalOf(form: FilledForm): string | null {
+export function grandTotalOf(form: FilledForm): string | null {
   const { totals } = form.pricing();
   return totals ? String(totals.total) : null;
 }
 
 export function indexDocument(form: FilledForm): DocumentIndex {
   const { draft, template } = form;
-  const total = totalOf(form);
+  const total = grandTotalOf(form);
   // With their units, because people search for an amount as they see it: 52,250원.
   const texts = placesIn(form)
     .filter(({ field }) => holdsWords(field))

@@ -1,9 +1,9 @@
 import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 
+import { fillForm, placesIn } from './fillForm';
 import { sampleForm } from '../../../scripts/samples/sampleForms';
 import { readTemplates } from '../../../scripts/templates/readTemplates';
-import { fillForm, placesIn } from './fillForm';
 
 const forms = readTemplates().map((template) => sampleForm(template, 'typical'));
 

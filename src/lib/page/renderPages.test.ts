@@ -1,5 +1,6 @@
-import { findTemplate } from '@/templates/findTemplate';
 import { after, formOf, linesOf } from '@test/pages/paperOf';
+
+import { findTemplate } from '@/templates/findTemplate';
 
 import { loadPageFonts } from './loadPageFonts';
 import { renderPages } from './renderPages';

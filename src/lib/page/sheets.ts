@@ -16,7 +16,7 @@ export const MARGINS = { top: 60, side: 60, bottom: 68 };
 export const CUT_SHEET_MARGIN = 36;
 
 // A few pixels short of A4, because Android rounds the paper down and WebKit rounds the content up.
-export const sheetSizeOf = ({ landscape }: FormTemplate) =>
+export const sheetSizeOf = ({ landscape }: Pick<FormTemplate, 'landscape'>) =>
   landscape ? { width: 1122, height: 790 } : { width: 794, height: 1118 };
 
 export function printableAreaOf(template: FormTemplate) {

@@ -1,3 +1,4 @@
+import { holds } from '@test/logic/holds';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 import {
   atMinute,
@@ -93,7 +94,7 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
         await repository.upsertProfile(sampleProfile({ address: text }));
         expect((await repository.getProfile()).address).toBe(text);
       });
-      await fc.assert(property, { seed: 1, numRuns: 60 });
+      await holds(property, 60);
     });
   });
 

@@ -1,6 +1,6 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { imageNamesIn } from '@/lib/document/imageNames';
-import { indexDocument, totalOf } from '@/lib/document/indexDocument';
+import { indexDocument, grandTotalOf } from '@/lib/document/indexDocument';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';
@@ -66,7 +66,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     const { id, templateId, title, updatedAt } = form.draft;
     const lastExportedAt = exportedAt.get(id) ?? form.draft.lastExportedAt;
     const status = lastExportedAt ? 'exported' : 'draft';
-    return { id, templateId, title, status, updatedAt, lastExportedAt, total: totalOf(form) };
+    return { id, templateId, title, status, updatedAt, lastExportedAt, total: grandTotalOf(form) };
   }
 
   async function list({ text, limit, after }: DocumentQuery): Promise<DocumentSummary[]> {

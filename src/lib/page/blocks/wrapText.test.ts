@@ -1,3 +1,4 @@
+import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 
 import { emsOf } from './textWidth';
@@ -43,7 +44,7 @@ test('loses nothing and overfills no line', () => {
     unit: fc.constantFrom('가', 'W', 'i', '國', '😀', ' ', '\n', '- '),
     size: 'medium',
   });
-  fc.assert(
+  holds(
     fc.property(texts, fc.integer({ min: 3, max: 40 }), fc.boolean(), (typed, ems, hanging) => {
       const lines = wrapText(typed, ems, 0, hanging);
       expect(

@@ -1,5 +1,6 @@
-import { renderPages } from '@/lib/page/renderPages';
 import { after, formOf, linesOf, sheetsOf } from '@test/pages/paperOf';
+
+import { renderPages } from '@/lib/page/renderPages';
 
 test.each(['award-certificate', 'completion-certificate'])('%s stays on one page', (id) => {
   for (const citation of ['뷁'.repeat(300), '가\n'.repeat(150)]) {

@@ -1,9 +1,10 @@
+import { seedOf } from '@test/logic/forms';
+import { after, formOf, linesOf, sheetsOf, timesIn } from '@test/pages/paperOf';
+
 import { carryOver } from '@/lib/document/carryOver';
 import { fillForm } from '@/lib/document/fillForm';
 import { exportWarnings } from '@/lib/document/problems';
 import { findTemplate } from '@/templates/findTemplate';
-import { seedOf } from '@test/logic/forms';
-import { after, formOf, linesOf, sheetsOf, timesIn } from '@test/pages/paperOf';
 
 const item = (quantity, unitPrice, name = '용지') => ({ name, quantity, unitPrice });
 const items = [item('3', '15000'), item('1', '2500', '토너')];

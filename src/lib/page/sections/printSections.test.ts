@@ -1,24 +1,17 @@
-import { renderPages } from '@/lib/page/renderPages';
-import { templateSchema } from '@/types/templateSchema';
+import { madeUpTemplate } from '@test/logic/forms';
 import { after } from '@test/pages/paperOf';
+
+import { renderPages } from '@/lib/page/renderPages';
 
 import { printedText } from '../../../../scripts/samples/printedText';
 import { formWith } from '../../../../scripts/samples/sampleForms';
 
 const field = (key, type = 'text', more = {}) => ({ key, label: key, type, ...more });
-const templateOf = (sections) => {
-  const named = sections.map((section) => ({ title: '절', fields: [], ...section }));
-  const form = {
-    id: 'form',
-    categoryId: 'trade',
-    name: '서식',
-    keywords: [],
-    description: '-',
-    order: 1,
-    sections: named,
-  };
-  return templateSchema.parse(form);
-};
+const templateOf = (sections) =>
+  madeUpTemplate(
+    sections.map((section) => ({ title: '절', fields: [], ...section })),
+    { name: '서식' },
+  );
 const print = (sections, typed = {}) =>
   printedText(formWith(templateOf(sections), typed))
     .replace(/\u00a0/g, ' ')

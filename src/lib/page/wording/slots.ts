@@ -1,4 +1,5 @@
 import { locate, repeatingSection } from '@/lib/document/places';
+import { plainField } from '@/lib/fields/plainField';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 
 /** `{from~to:format|fallback}`, of which only the first name is needed. */
@@ -16,14 +17,7 @@ export const slotsIn = (sentence: string): Slot[] =>
   [...sentence.matchAll(SLOT)].map(([, source = '']) => parseSlot(source));
 
 const TOTALS = ['totals.supply', 'totals.vat', 'totals.total'];
-const TOTAL: FieldDef = {
-  key: 'total',
-  label: '합계',
-  type: 'won',
-  required: false,
-  maxLength: null,
-  prefillFrom: null,
-};
+const TOTAL = plainField({ key: 'total', label: '합계', type: 'won' });
 
 /** The field that a reference names, seen from a section's row or from outside. */
 export function fieldReferredTo(
