@@ -30,7 +30,7 @@ const apiReasons = {
 const config: ExpoConfig = {
   name: '서류뚝딱',
   slug: 'korean-business-document-maker',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: brand.page,
@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // The system's sheets speak the language that the app declares.
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
