@@ -81,8 +81,11 @@ export function valueFor(field: FieldDef, atCap: boolean, serial: number): Store
     case 'time':
       return `09:${day + 10}`;
     case 'number':
-    case 'won':
-      return String(Math.min(field.max ?? Infinity, atCap ? 999_999_999_999 : serial + 700));
+    case 'won': {
+      // A part stays below the whole that it is checked against.
+      const modest = serial + (field.check?.atMost ? 100 : 700);
+      return String(Math.min(field.max ?? Infinity, atCap ? 999_999_999_999 : modest));
+    }
     case 'phone':
       return `010-0000-${1000 + (serial % 9000)}`;
     case 'bizNo':
