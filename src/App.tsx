@@ -7,8 +7,6 @@ import { Navigation } from '@/navigation/Navigation';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { StartFailureScreen } from '@/screens/StartFailureScreen';
 import { CrashBoundary } from '@/shell/CrashBoundary';
-import { SheetHost } from '@/shell/SheetHost';
-import { ToastHost } from '@/shell/ToastHost';
 import { WorkspaceContext } from '@/shell/workspaceContext';
 import { StorageError, type StorageFault } from '@/types/errors';
 
@@ -45,9 +43,9 @@ function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
       <LateScreensContext value={late?.screens}>
         <CrashBoundary>
           <Navigation />
-          <SheetHost />
+          {late && <late.SheetHost />}
         </CrashBoundary>
-        <ToastHost />
+        {late && <late.ToastHost />}
       </LateScreensContext>
     </WorkspaceContext>
   );

@@ -8,6 +8,8 @@ import { DocumentsScreen } from '@/screens/DocumentsScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { SheetHost } from '@/shell/SheetHost';
+import { ToastHost } from '@/shell/ToastHost';
 
 const screens: LateScreens = {
   Documents: DocumentsScreen,
@@ -22,5 +24,5 @@ export async function finishStartUp() {
   void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
   // A browser may be offline by the time a certificate needs its serif. A phone has it in the bundle.
   if (Platform.OS === 'web') import('@/templates/generated/serifFont').catch(() => undefined);
-  return { workspace, screens };
+  return { workspace, screens, SheetHost, ToastHost };
 }

@@ -38,7 +38,7 @@ export class AppUser {
   actOn = (title: string, name: string) =>
     this.documentCard(title).getByRole('button', { name, exact: true }).click();
   openDocument = (title: string) => this.documentCard(title).getByRole('button').first().click();
-  saved = () => expect(this.text(/^저장됨 \d\d:\d\d$/)).toBeVisible();
+  saved = () => this.text(/^저장됨 \d\d:\d\d$/).waitFor();
 
   async fill(values: Record<string, string>) {
     for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);

@@ -46,6 +46,8 @@ function distance(form: FormSummary, query: Spelling): number {
 
 /** Best match first; forms that match equally keep their order. */
 export function searchForms(forms: readonly FormSummary[], text: string): readonly FormSummary[] {
+  // Spelling loads the Hangul library, which start-up can do without.
+  if (text === '') return forms;
   const whole = spell(text);
   if (whole.folded === '') return forms;
   const words = text.trim().split(/\s+/).map(spell);
