@@ -90,7 +90,7 @@ test('a price from another VAT mode says so, and a deleted document suggests not
   await user.back();
   await user.start('간이영수증');
   await user.fill({ '문서 제목': '영수증', '품명 1': 'ㅂㅍ' });
-  await expect(suggestions(user)).toHaveText(/볼펜2,500원 \(부가세 별도 기준 단가\)/);
+  await expect(suggestions(user)).toHaveText([/볼펜2,500원 \(부가세 별도 기준 단가\)/]);
 
   await user.showDocuments();
   await user.actOn('다라물산', '삭제');
