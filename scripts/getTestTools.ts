@@ -10,7 +10,7 @@ function hasFont(family: string): boolean {
 }
 
 const tools = [
-  { apt: '@test/browser/chromium', brew: 'google-chrome', present: () => findChromium() !== undefined },
+  { apt: 'chromium', brew: 'google-chrome', present: () => findChromium() !== undefined },
   { apt: 'fontconfig', brew: 'fontconfig', present: () => runs('fc-list', '--version') },
   { apt: 'fonts-noto-cjk', brew: 'font-noto-sans-cjk', present: () => hasFont('Noto Sans CJK KR') },
   { apt: 'fonts-nanum', brew: 'font-nanum-gothic', present: () => hasFont('NanumGothic') },
