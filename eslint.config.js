@@ -38,10 +38,10 @@ const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'test-results', 'src/templates/generated'] },
   expoConfig,
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
       'import/order': [
         'error',
         {

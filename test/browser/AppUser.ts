@@ -28,6 +28,7 @@ export class AppUser {
   formCard = (name: string) => this.button(new RegExp(`^${name}, `));
   documentCard = (title: string) => this.page.getByRole('group', { name: title, exact: true });
   totals = () => this.page.getByRole('group', { name: '합계', exact: true });
+  savedMark = () => this.text(/^저장됨 \d\d:\d\d$/);
   pagesFrame = () => this.page.getByTitle('PDF 미리보기').filter({ visible: true });
   pagesHtml = async () => (await this.pagesFrame().getAttribute('srcdoc')) ?? '';
   paper = () => this.pagesFrame().contentFrame().locator('body');
@@ -38,7 +39,7 @@ export class AppUser {
   actOn = (title: string, name: string) =>
     this.documentCard(title).getByRole('button', { name, exact: true }).click();
   openDocument = (title: string) => this.documentCard(title).getByRole('button').first().click();
-  saved = () => this.text(/^저장됨 \d\d:\d\d$/).waitFor();
+  saved = () => expect(this.savedMark()).toBeVisible();
 
   async fill(values: Record<string, string>) {
     for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);

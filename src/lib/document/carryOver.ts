@@ -1,7 +1,7 @@
 import type { Draft } from '@/types/document';
 import type { FieldDef, FormTemplate } from '@/types/template';
 
-import type { FilledForm } from './fillForm';
+import { type FilledForm, readMeaning } from './fillForm';
 import { type DraftSeed, newDraft } from './newDraft';
 import { fieldMeaning, repeatingSection, singleFieldsOf } from './places';
 import { withFollowingTitle } from './title';
@@ -9,7 +9,7 @@ import { ITEMS, maxRowsOf, rowCountOf, rowsOf, withRows } from './values';
 
 /** Whether the other form can show the same grand total. */
 export function canCarryOver({ template, draft, read }: FilledForm, target: FormTemplate): boolean {
-  const discount = read(fieldMeaning(template, 'discount')?.key ?? '');
+  const discount = readMeaning({ template, read }, 'discount');
   const discounted = discount.text !== '' && discount.hundredths !== 0n;
   const rows = repeatingSection(target, ITEMS)?.repeat;
   return (

@@ -2,7 +2,7 @@ import { readField } from '@/lib/fields/fieldTypes';
 import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
 import type { Draft } from '@/types/document';
-import type { Derivation, FieldDef, FormTemplate, Repeat, Section } from '@/types/template';
+import type { Derivation, FieldDef, FormTemplate, Meaning, Repeat, Section } from '@/types/template';
 
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
@@ -45,6 +45,10 @@ function isInitial(field: FieldDef, text: string, today: Date): boolean {
 
 export const isHidden = ({ read }: Pick<FilledForm, 'read'>, { showWhen }: FieldDef): boolean =>
   showWhen !== undefined && read(showWhen).text === '';
+
+/** Empty in a form that has no field of that meaning. */
+export const readMeaning = ({ template, read }: Pick<FilledForm, 'template' | 'read'>, meaning: Meaning) =>
+  read(fieldMeaning(template, meaning)?.key ?? '');
 
 export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory = new Map()): FilledForm {
   // Short years are read against the last edit, so that reopening changes nothing.
@@ -112,7 +116,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
   function pricing(): Pricing {
     priced ??= priceItems(
       lookUp(`${ITEMS}.amount`),
-      read(fieldMeaning(template, 'discount')?.key ?? ''),
+      readMeaning({ template, read }, 'discount'),
       draft.vatMode,
     );
     return priced;

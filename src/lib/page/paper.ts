@@ -1,6 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
-import { fieldMeaning } from '@/lib/document/places';
-import type { Meaning, Section } from '@/types/template';
+import type { Section } from '@/types/template';
 
 import type { Seal } from './blocks/text';
 
@@ -24,10 +23,6 @@ export const compactRow = ({ spare }: Paper, minHeight: number) =>
 
 export const sectionsOf = ({ form }: Paper, kind: Section['print']): Section[] =>
   form.template.sections.filter(({ print }) => print === kind);
-
-/** Empty in a form that has no field of that meaning. */
-export const readMeaning = ({ form }: Paper, meaning: Meaning) =>
-  form.read(fieldMeaning(form.template, meaning)?.key ?? '');
 
 export function imageNamed({ images }: Paper, name: string): string | undefined {
   const uri = Object.hasOwn(images, name) ? images[name] : undefined;

@@ -1,6 +1,6 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { imageNamesIn } from '@/lib/document/imageNames';
-import { indexDocument, grandTotalOf } from '@/lib/document/indexDocument';
+import { grandTotalOf, indexDocument } from '@/lib/document/indexDocument';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';

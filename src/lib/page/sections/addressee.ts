@@ -1,13 +1,14 @@
+import { readMeaning } from '@/lib/document/fillForm';
 import type { Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { text, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, readMeaning } from '@/lib/page/paper';
+import type { Paper } from '@/lib/page/paper';
 import { splitHonorific } from '@/lib/page/wording/honorific';
 
 /** The underlined `○○ 귀하`. */
 export function printAddressee(paper: Paper, width: number, size: number): Block {
   const { name, honorific } = splitHonorific(
-    `${readMeaning(paper, 'partner.name').text} ${readMeaning(paper, 'partner.honorific').text || '귀하'}`,
+    `${readMeaning(paper.form, 'partner.name').text} ${readMeaning(paper.form, 'partner.honorific').text || '귀하'}`,
   );
   const style = { size: size - 3, padX: 2, padY: 3, look: 'underlined' };
   const honorificWidth = widthFor(honorific, style);

@@ -1,9 +1,10 @@
+import { readMeaning } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
 import { ITEMS } from '@/lib/document/values';
 import { groupDigits } from '@/lib/money/digits';
 import { sharesOf, type Totals } from '@/lib/money/totals';
 import type { Block } from '@/lib/page/blocks/block';
-import { type Paper, readMeaning } from '@/lib/page/paper';
+import type { Paper } from '@/lib/page/paper';
 import { sayIfFilled } from '@/lib/page/wording/sentence';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -46,7 +47,7 @@ export function printItems(paper: Paper, section: Section): Block {
   const money = moneyColumns(paper, section);
 
   const amounts = form.lookUp(`${ITEMS}.amount`).map(({ hundredths }) => hundredths);
-  const discount = readMeaning(paper, 'discount');
+  const discount = readMeaning(paper.form, 'discount');
   const signed = [...amounts, discount.hundredths && -discount.hundredths];
   const shares = sharesOf(
     signed.map((hundredths = 0n) => hundredths / 100n),
