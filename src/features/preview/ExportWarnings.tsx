@@ -9,16 +9,18 @@ import type { ExportWarning } from '@/lib/document/problems';
 // More would push the two answers out of sight.
 const LISTED = 6;
 
-type Props = { warnings: ExportWarning[]; onFix(key: string): void; onContinue(): void };
+const ABOUT_ERRORS = '그대로 내보내면 비운 칸은 빈칸으로, 읽지 못한 값은 입력한 그대로 인쇄됩니다.';
+const ABOUT_CAUTIONS = '아래 내용은 한 번 더 살펴봐 주십시오. 맞다면 그대로 내보내도 됩니다.';
 
-export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
-  const unlisted = warnings.slice(LISTED);
+type GroupProps = { about: string; warnings: ExportWarning[]; onFix(key: string): void };
+
+function WarningGroup({ about, warnings, onFix }: GroupProps) {
+  if (warnings.length === 0) return null;
   return (
-    <Column>
-      <Announced text={`확인할 항목이 ${warnings.length}개 있습니다`} look="heading" tone="ink" />
-      <Copy tone="softInk">그대로 내보내면 비운 칸은 빈칸으로, 읽지 못한 값은 입력한 그대로 인쇄됩니다.</Copy>
+    <>
+      <Copy tone="softInk">{about}</Copy>
       <Card>
-        {warnings.slice(0, LISTED).map(({ key, name, message }) => (
+        {warnings.map(({ key, name, message }) => (
           <MenuRow
             key={key}
             label={name}
@@ -28,9 +30,27 @@ export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
           />
         ))}
       </Card>
+    </>
+  );
+}
+
+const errorsIn = (warnings: ExportWarning[]) => warnings.filter(({ caution }) => !caution);
+const cautionsIn = (warnings: ExportWarning[]) => warnings.filter(({ caution }) => caution);
+
+type Props = { warnings: ExportWarning[]; onFix(key: string): void; onContinue(): void };
+
+export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
+  const errorsFirst = [...errorsIn(warnings), ...cautionsIn(warnings)];
+  const listed = errorsFirst.slice(0, LISTED);
+  const unlisted = errorsFirst.slice(LISTED);
+  return (
+    <Column>
+      <Announced text={`확인할 항목이 ${warnings.length}개 있습니다`} look="heading" tone="ink" />
+      <WarningGroup about={ABOUT_ERRORS} warnings={errorsIn(listed)} onFix={onFix} />
+      <WarningGroup about={ABOUT_CAUTIONS} warnings={cautionsIn(listed)} onFix={onFix} />
       <AnswerRow
         no={{ label: '계속 내보내기', onPress: onContinue }}
-        yes={{ label: '수정하기', onPress: () => warnings[0] && onFix(warnings[0].key) }}
+        yes={{ label: '수정하기', onPress: () => listed[0] && onFix(listed[0].key) }}
       />
       {unlisted.length > 0 && (
         <Copy

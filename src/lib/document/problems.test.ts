@@ -97,12 +97,12 @@ test.each([
   ['공백 포함', '6', '글자 수 제한(공백 포함)을 2자 넘었습니다.'],
   ['공백 제외', '6', undefined],
   ['공백 제외', '5', '글자 수 제한(공백 제외)을 1자 넘었습니다.'],
-])('an answer against a limit (%s) of %s only warns', (basis, limit, message) => {
+])('an answer against a limit (%s) of %s is a caution', (basis, limit, message) => {
   const form = filled('self-introduction', {
     name: '성춘향',
     basis,
     questions: [{ answer: '안녕 하세요\n네', limit }],
   });
   expect(problemIn(form, 'questions.0.answer')?.message).toBe(message);
-  expect(exportWarnings(form)).toEqual([]);
+  expect(exportWarnings(form)).toMatchObject(message ? [{ message, caution: true }] : []);
 });

@@ -1,5 +1,5 @@
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
-import { errorOf, type Problem, type Reading, warningOf } from '@/lib/fields/reading';
+import { cautionOf, errorOf, type Problem, type Reading } from '@/lib/fields/reading';
 import { formatWon } from '@/lib/money/digits';
 import { addUp, MAX_TOTAL } from '@/lib/money/totals';
 
@@ -37,7 +37,7 @@ function overCount(form: FilledForm, place: Place): Problem | undefined {
   const basis = form.lookUp(counter.basis, place)[0]?.text || '공백 포함';
   const counts = countWithAndWithoutSpaces(form.read(place.key).text);
   const excess = (basis === '공백 제외' ? counts.withoutSpaces : counts.withSpaces) - Number(limit / 100n);
-  return excess > 0 ? warningOf(`글자 수 제한(${basis})을 ${excess}자 넘었습니다.`) : undefined;
+  return excess > 0 ? cautionOf(`글자 수 제한(${basis})을 ${excess}자 넘었습니다.`) : undefined;
 }
 
 const lacksItsRow = (form: FilledForm, { repeat }: Place['section']) =>
@@ -65,9 +65,9 @@ export function problemAt(form: FilledForm, place: Place): Problem | undefined {
 export const totalProblem = (form: FilledForm): Problem | undefined =>
   (form.pricing().totals?.total ?? 0n) > MAX_TOTAL ? OVER_LIMIT : undefined;
 
-export type ExportWarning = { key: string; name: string; message: string };
+export type ExportWarning = { key: string; name: string; message: string; caution?: true };
 
-/** The errors that export warns about, in the editor's order. */
+/** The errors and cautions that export warns about, in the editor's order. */
 export function exportWarnings(form: FilledForm): ExportWarning[] {
   const warnings = form.template.sections.flatMap((section): ExportWarning[] => {
     const { repeat } = section;
@@ -82,8 +82,9 @@ export function exportWarnings(form: FilledForm): ExportWarning[] {
     }
     return placesIn(form, [section]).flatMap((place) => {
       const problem = problemAt(form, place);
-      if (problem?.severity !== 'error') return [];
-      return [{ key: place.key, name: nameOf(form.template, place), message: problem.message }];
+      if (!problem || problem.severity === 'warning') return [];
+      const warning = { key: place.key, name: nameOf(form.template, place), message: problem.message };
+      return [problem.severity === 'caution' ? { ...warning, caution: true } : warning];
     });
   });
   const overLimit = totalProblem(form);

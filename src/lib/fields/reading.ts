@@ -1,4 +1,10 @@
-export type Problem = { message: string; severity: 'error' | 'warning' };
+/**
+ * All three show beside their field. Errors are listed before export, and so are cautions, which are
+ * legal but unlikely values. A warning is not.
+ */
+type Severity = 'error' | 'caution' | 'warning';
+
+export type Problem = { message: string; severity: Severity };
 
 /** What a typed or derived value means. */
 export type Reading = {
@@ -19,6 +25,7 @@ export const EMPTY: Reading = { text: '' };
 export const UNKNOWN: Reading = { text: '', unreadable: true };
 
 export const errorOf = (message: string): Problem => ({ message, severity: 'error' });
+export const cautionOf = (message: string): Problem => ({ message, severity: 'caution' });
 export const warningOf = (message: string): Problem => ({ message, severity: 'warning' });
 
 export const refuse = (typed: string, message: string): Reading => ({
