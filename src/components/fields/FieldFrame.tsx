@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/Announced';
+import { Chip } from '@/components/Chip';
 import { Copy } from '@/components/Copy';
-import type { Problem } from '@/lib/fields/reading';
+import { Wrap } from '@/components/Wrap';
+import type { Answer, Problem } from '@/lib/fields/reading';
 import { theme } from '@/theme/theme';
 
 export type FrameProps = {
@@ -11,13 +13,15 @@ export type FrameProps = {
   required?: boolean;
   hint?: string;
   problem?: Problem;
+  /** One of the problem's answers was tapped. */
+  onAnswer?(answer: Answer): void;
   /** Takes half the line. */
   half?: boolean;
 };
 
 type Props = FrameProps & { focused?: boolean; children: ReactNode };
 
-export function FieldNotes({ problem, hint }: Pick<FrameProps, 'problem' | 'hint'>) {
+export function FieldNotes({ problem, hint, onAnswer }: Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'>) {
   return (
     <>
       {problem && (
@@ -26,6 +30,13 @@ export function FieldNotes({ problem, hint }: Pick<FrameProps, 'problem' | 'hint
           look="detail"
           tone={problem.severity === 'error' ? 'error' : 'caution'}
         />
+      )}
+      {problem?.answers && onAnswer && (
+        <Wrap role="group" aria-label={problem.message} style={styles.answers}>
+          {problem.answers.map((answer) => (
+            <Chip key={answer.label} label={answer.label} onPress={() => onAnswer(answer)} />
+          ))}
+        </Wrap>
       )}
       {hint && (
         <Copy look="note" tone="softInk">
@@ -37,8 +48,8 @@ export function FieldNotes({ problem, hint }: Pick<FrameProps, 'problem' | 'hint
 }
 
 /** A label above a control, and under its line whatever there is to say about the value. */
-export function FieldFrame({ label, required, hint, problem, half, focused, children }: Props) {
-  const wrong = problem?.severity === 'error';
+export function FieldFrame({ label, required, half, focused, children, ...notes }: Props) {
+  const wrong = notes.problem?.severity === 'error';
   return (
     <View style={[styles.frame, half && styles.half]}>
       <Copy look="caption" tone={focused ? 'brand' : 'softInk'}>
@@ -50,7 +61,7 @@ export function FieldFrame({ label, required, hint, problem, half, focused, chil
         )}
       </Copy>
       <View style={[styles.control, wrong && styles.wrong, focused && styles.focused]}>{children}</View>
-      <FieldNotes problem={problem} hint={hint} />
+      <FieldNotes {...notes} />
     </View>
   );
 }
@@ -67,6 +78,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: theme.color.hairline,
   },
+  answers: { paddingVertical: theme.gap.tight },
   wrong: { borderColor: theme.color.error },
   focused: { borderColor: theme.color.brand, boxShadow: `0 1px 0 ${theme.color.brand}` },
 });

@@ -16,7 +16,7 @@ import { FieldFrame, type FrameProps } from './FieldFrame';
 // Half-typed values are mostly wrong, so a message waits for a pause.
 const PAUSE_MS = 700;
 
-type Props = Pick<FrameProps, 'problem' | 'half' | 'hint'> & {
+type Props = Pick<FrameProps, 'problem' | 'half' | 'hint' | 'onAnswer'> & {
   field: FieldDef;
   /** The accessible name, where the label alone is not enough. */
   name?: string;
@@ -81,6 +81,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
       hint={props.hint ?? field.hint}
       half={props.half}
       problem={shown}
+      onAnswer={props.onAnswer ?? (({ text }) => props.onChange(text))}
       focused={focused}
     >
       <Input

@@ -29,7 +29,7 @@ function describeLength(text: string): string {
 
 /** A typed field, with its calendar, stock wording or suggestions. */
 export function TextField({ place, name, half, value, problem, wanted, active }: Props) {
-  const { store, focusOrder, setValue, tidy } = useEditor();
+  const { store, focusOrder, setValue, setValues, tidy } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
   const set = (text: string) => setValue(key, text);
@@ -59,6 +59,7 @@ export function TextField({ place, name, half, value, problem, wanted, active }:
         hint={field.counter && describeLength(value)}
         proposed={field.type === 'number' && value === field.initial}
         onChange={set}
+        onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
         onFocus={() => store.setState({ active: key })}
         onBlur={() => tidy(key)}
         onNext={() => focusOrder.focusAfter(key)}

@@ -1,10 +1,21 @@
+import type { Values } from '@/types/document';
+
 /**
  * All three show beside their field. Errors are listed before export, and so are cautions, which are
  * legal but unlikely values. A warning is not.
  */
 type Severity = 'error' | 'caution' | 'warning';
 
-export type Problem = { message: string; severity: Severity };
+/** What the user may have meant, one tap away. */
+export type Answer = {
+  label: string;
+  /** Replaces the field's text. */
+  text: string;
+  /** Other values of the paper that belong to the answer, by key. */
+  alsoSets?: Values;
+};
+
+export type Problem = { message: string; severity: Severity; answers?: Answer[] };
 
 /** What a typed or derived value means. */
 export type Reading = {
@@ -32,6 +43,12 @@ export const refuse = (typed: string, message: string): Reading => ({
   text: typed,
   unreadable: true,
   problem: errorOf(message),
+});
+
+/** For a text that could mean several things. It has no value until the user has said which. */
+export const askWhich = (typed: string, message: string, answers: Answer[]): Reading => ({
+  ...refuse(typed, message),
+  problem: { ...errorOf(message), answers },
 });
 
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
