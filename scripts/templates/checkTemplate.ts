@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { referencesOfRule } from '@/lib/document/cautions';
 import { repeatingSection } from '@/lib/document/places';
 import { isFormatName } from '@/lib/page/wording/formats';
 import { fieldReferredTo, SLOT, slotsIn } from '@/lib/page/wording/slots';
@@ -35,6 +36,7 @@ const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Sectio
     ...paperRows.flat().filter((cell) => typeof cell === 'string'),
     ...(repeat?.initialRows ?? []).flatMap(Object.keys),
     ...fields.flatMap(inputsOf),
+    ...fields.flatMap(({ caution }) => (caution ? referencesOfRule(caution) : [])),
     ...fields.flatMap(({ check, counter, showWhen }) => [
       check?.atLeast,
       check?.atMost,

@@ -1,6 +1,7 @@
 // The one definition of a form's JSON. Only the build scripts run it; the app imports its types.
 import { z } from 'zod';
 
+import { caution } from './cautionSchema';
 import { fieldOnPaper, key, printKind, reference, sectionOnPaper, sentence } from './paperSchema';
 
 const references = z.array(reference);
@@ -112,6 +113,7 @@ const field = z.strictObject({
     .strictObject({ atLeast: reference.optional(), atMost: reference.optional(), message: z.string() })
     .optional()
     .describe('Compares this date, time or number with another'),
+  caution: caution.optional().describe('When the value is legal but unlikely'),
   counter: z
     .strictObject({ limit: reference, basis: reference })
     .optional()

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { FieldGrid } from '@/components/fields/FieldGrid';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { type Place, placeOf } from '@/lib/document/places';
+import { problemAt } from '@/lib/document/problems';
 import { ITEMS, typedAt } from '@/lib/document/values';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -30,13 +31,15 @@ function holdsOwnText({ draft }: FilledForm, { key, field }: Place): boolean {
 
 function FoldedFields({ places }: { places: Place[] }) {
   const { store } = useEditor();
-  const holdsText = useEditorState(({ form }) => places.some((place) => holdsOwnText(form, place)));
+  const hasNews = useEditorState(({ form }) =>
+    places.some((place) => holdsOwnText(form, place) || problemAt(form, place)?.severity === 'caution'),
+  );
   const [open, setOpen] = useFold(
-    () => holdsText,
+    () => hasNews,
     (key) => places.some((place) => place.key === key),
   );
-  // What a suggestion or a moved row brings in is shown, never filled in unseen.
-  if (holdsText && !open) setOpen(true);
+  // What a suggestion or a moved row brings in is shown, never filled in unseen, and so is a caution.
+  if (hasNews && !open) setOpen(true);
   if (open) return controlsFor(places);
 
   const labels = places

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
-import { MISSING, problemAt } from '@/lib/document/problems';
+import { problemAt, waitsForExport } from '@/lib/document/problems';
 import { typedAt } from '@/lib/document/values';
 import type { Problem } from '@/lib/fields/reading';
 
@@ -13,7 +13,7 @@ export function useFieldState(place: Place) {
   const { problemJson, ...state } = useEditorState(
     useShallow(({ form, checked, wanted, active }) => {
       const found = problemAt(form, place);
-      const problem = found === MISSING && !checked ? undefined : found;
+      const problem = waitsForExport(found) && !checked ? undefined : found;
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),
         hidden: isHidden(form, field),

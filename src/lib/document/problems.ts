@@ -3,11 +3,12 @@ import { cautionOf, errorOf, type Problem, type Reading } from '@/lib/fields/rea
 import { formatWon } from '@/lib/money/digits';
 import { addUp, MAX_TOTAL } from '@/lib/money/totals';
 
+import { cautionAt, UNANSWERED } from './cautions';
 import { type FilledForm, isHidden, placesIn } from './fillForm';
 import { nameOf, type Place } from './places';
 import { cellKey } from './values';
 
-export const MISSING = errorOf('필수 항목입니다.');
+const MISSING = errorOf('필수 항목입니다.');
 export const TOTAL_KEY = 'totals.total';
 
 const OVER_LIMIT = errorOf(`합계금액은 ${formatWon(MAX_TOTAL)}을 넘을 수 없습니다.`);
@@ -55,12 +56,16 @@ export function problemAt(form: FilledForm, place: Place): Problem | undefined {
   // The editor has no way to mend a field that it does not show.
   if (isHidden(form, place.field)) return undefined;
   const reading = form.read(place.key);
-  if (reading.problem) return reading.problem;
-  if (reading.text === '') return isNeeded(form, place) ? MISSING : undefined;
+  if (reading.problem?.severity === 'error') return reading.problem;
+  if (reading.text === '')
+    return isNeeded(form, place) ? MISSING : (reading.problem ?? cautionAt(form, place));
   if (place.field.meaning === 'discount' && form.pricing().state === 'discountTooLarge')
     return DISCOUNT_TOO_LARGE;
-  return failedCheck(form, place) ?? overCount(form, place);
+  return failedCheck(form, place) ?? reading.problem ?? overCount(form, place) ?? cautionAt(form, place);
 }
+
+/** True of every new paper, so the editor says nothing of it until the user has tried to export. */
+export const waitsForExport = (problem?: Problem) => problem === MISSING || problem === UNANSWERED;
 
 export const totalProblem = (form: FilledForm): Problem | undefined =>
   (form.pricing().totals?.total ?? 0n) > MAX_TOTAL ? OVER_LIMIT : undefined;
