@@ -1,13 +1,34 @@
 import { after, linesOf } from '@test/pages/paperOf';
 
-const letter = (typed) => linesOf('official-letter', { body: '협조하여 주시기 바랍니다. 끝.', ...typed });
+const letter = (typed) => linesOf('official-letter', { body: '협조하여 주시기 바랍니다.', ...typed });
 const endings = (typed) => letter(typed).filter((line) => line.includes('끝.'));
 
-test('ends the body with one 끝., although it was typed too', () => {
+test('ends with one 끝., which is the typed one if there is one', () => {
   expect(endings({})).toEqual(['협조하여 주시기 바랍니다.  끝.']);
+  const body = '바랍니다. 끝.';
+  expect(endings({ body })).toEqual([body]);
+  expect(endings({ body, attachments: [{ name: '견적서' }] })).toEqual([body]);
 });
 
-test('moves 끝. after the last attachment, and numbers only two or more', () => {
+test.each([
+  [
+    [
+      '1. 귀사의 발전을 기원합니다.',
+      '2. 2026. 12. 28.자 공문과 관련됩니다.',
+      '3. 요청합니다.',
+      '4. 2027. 1. 15.(금)까지 회신 바랍니다.',
+    ],
+  ],
+  [['1. 기한', '2. 문의', '12. 15(수) 18:00까지', '02) 555-1234']],
+  [['귀사의 무궁한 발전을', '기원합니다.', '협조 바랍니다.']],
+  [['1. 일', '1) 이', '3) 삼', '5. 사', '-아래-', '나. 오']],
+])('prints %j as typed', (lines) => {
+  expect(after(letter({ subject: '건', body: `${lines.join('\n')}\n끝.` }), '건', lines.length)).toEqual(
+    lines,
+  );
+});
+
+test('puts 끝. after the last attachment, and numbers only two or more', () => {
   expect(endings({ attachments: [{ name: '견적서' }] })).toEqual(['견적서 1부.  끝.']);
   const attachments = [{ name: '견적서' }, { name: '도면', copies: '2' }];
   expect(after(letter({ attachments }), '붙임', 2)).toEqual(['1. 견적서 1부.', '2. 도면 2부.  끝.']);

@@ -1,13 +1,13 @@
 import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
-import { text, type TextStyle } from '@/lib/page/blocks/text';
+import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { entriesOf } from '@/lib/page/sections/entries';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 import { numbered } from '@/lib/page/wording/numbering';
-import { outline, withoutEndMark } from '@/lib/page/wording/outline';
+import { hasEndMark, outline } from '@/lib/page/wording/outline';
 import { sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -43,24 +43,23 @@ function printHead(paper: Paper, section: Section): Block {
 }
 
 function printBody(paper: Paper, body: string, ending: string): Block[] {
-  const paragraphs = outline(withoutEndMark(body));
-  return paragraphs.map(({ text: content, depth, centred }, at) => {
-    const indent = depth * SIZE;
-    const words = content + (at === paragraphs.length - 1 && content ? ending : '');
+  const lines = outline(body);
+  return lines.map(({ text: content, depth, under, opensParagraph, centred }, at) => {
+    const indent = depth * SIZE + widthFor(under, BODY) - widthFor('', BODY);
+    const words = content + (at === lines.length - 1 && content ? ending : '');
     const block = row([
       blank(indent),
       text(words, paper.width - indent, centred ? { ...BODY, align: 'center' } : BODY),
     ]);
-    const afterDivider = paragraphs[at - 1]?.centred;
-    return { ...block, gap: depth === 0 || afterDivider ? roomy(paper, 6, 14) : 0, tied: afterDivider };
+    return { ...block, gap: opensParagraph ? roomy(paper, 6, 14) : 0, tied: lines[at - 1]?.centred };
   });
 }
 
 /** Numbered only when there are two or more. */
-function printAttachments(paper: Paper, attachments: string[]): Block | undefined {
+function printAttachments(paper: Paper, attachments: string[], ending: string): Block | undefined {
   if (attachments.length === 0) return undefined;
   const lines = attachments.map((name, at) => (attachments.length > 1 ? numbered(at + 1, name) : name));
-  return below(24, labelled('붙임', text(lines.join('\n') + END_MARK, paper.width - LABEL_WIDTH, BODY)));
+  return below(24, labelled('붙임', text(lines.join('\n') + ending, paper.width - LABEL_WIDTH, BODY)));
 }
 
 /** The sender under the seal, then the small type that a reply will quote. */
@@ -86,16 +85,14 @@ export const letterLayout = (blankPaper: Paper): Sheet[] =>
   flow(blankPaper, (paper) => {
     const { form } = paper;
     const attachments = form.template.sections.flatMap((section) => sayRows(form, section));
-    const body = sectionsOf(paper, 'text').flatMap((section) =>
-      entriesOf(paper, { section }).map((entry) => entry.text),
-    );
+    const body = sectionsOf(paper, 'text')
+      .flatMap((section) => entriesOf(paper, { section }).map((entry) => entry.text))
+      .join('\n');
+    const ending = [body, ...attachments].some(hasEndMark) ? '' : END_MARK;
     const letter = stack([
       ...sectionsOf(paper, 'list').map((section) => printHead(paper, section)),
-      below(
-        roomy(paper, 14, 24),
-        tied(stack(printBody(paper, body.join('\n'), attachments.length > 0 ? '' : END_MARK))),
-      ),
-      printAttachments(paper, attachments),
+      below(roomy(paper, 14, 24), tied(stack(printBody(paper, body, attachments.length > 0 ? '' : ending)))),
+      printAttachments(paper, attachments, ending),
     ]);
     const foot = stack(sectionsOf(paper, 'signature').map((section) => printFoot(paper, section)));
     const left = printableAreaOf(form.template).height - letter.height - foot.height;

@@ -8,7 +8,8 @@ import { splitHonorific } from '@/lib/page/wording/honorific';
 /** The underlined `○○ 귀하`. */
 export function printAddressee(paper: Paper, width: number, size: number): Block {
   const { name, honorific } = splitHonorific(
-    `${readMeaning(paper.form, 'partner.name').text} ${readMeaning(paper.form, 'partner.honorific').text || '귀하'}`,
+    readMeaning(paper.form, 'partner.name').text,
+    readMeaning(paper.form, 'partner.honorific').text || '귀하',
   );
   const style = { size: size - 3, padX: 2, padY: 3, look: 'underlined' };
   const honorificWidth = widthFor(honorific, style);

@@ -2,7 +2,6 @@ import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
-import { splitHonorific } from '@/lib/page/wording/honorific';
 import { say } from '@/lib/page/wording/sentence';
 
 import { hasOwnCell } from './entries';
@@ -22,8 +21,7 @@ export function printClosing(paper: Paper, formal = false): Block | undefined {
   const { form, width } = paper;
   const [statement] = sectionsOf(paper, 'statement');
   const [sentence, date] = [say(form, statement?.text), signingDateOf(paper)];
-  const { name, honorific } = splitHonorific(say(form, statement?.to));
-  const to = `${name} ${honorific}`.trim();
+  const to = say(form, statement?.to);
   const signers = signersOf(paper, formal ? SEAL_SIZES.large : SEAL_SIZES.plain);
   const [issuer] = signers;
   const size = formal ? 17 : 14.5;

@@ -2,6 +2,7 @@ import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/text';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
+import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import type { FieldDef, Section } from '@/types/template';
 
 type PaperCell = NonNullable<Section['pen']>[number];
@@ -34,7 +35,7 @@ export function scopesOf({ form }: Paper, section: Section): Scope[] {
 
 function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefined {
   const { form } = paper;
-  const { key, type, printAs, half, lines, align, mark, weight, strong } = field;
+  const { key, type, printAs, half, lines, align, weight, strong } = field;
   const typed = form.lookUp(key, scope)[0]?.text ?? '';
   const label = labelOf(paper, field, scope);
   const optional = field.printed === 'whenFilled';
@@ -43,8 +44,9 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
     return optional && !image ? undefined : { label, text: '', half, lines, field, image };
   }
   const boxes = type === 'checkbox' || (type === 'choice' && typed === '');
-  const text = sayIfFilled(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
-  if (optional && (printAs ? text : typed) === '') return undefined;
+  const said = sayIfFilled(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
+  if (optional && (printAs ? said : typed) === '') return undefined;
+  const { text, mark } = splitSigningMark(said, field.mark);
   const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.boxed, mark.length) : undefined;
   const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
   const style = { half, lines, align, mark, weight, strong };

@@ -5,6 +5,7 @@ import { groupDigits } from '@/lib/money/digits';
 import { sharesOf, type Totals } from '@/lib/money/totals';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
+import { numberedRow } from '@/lib/page/wording/numbering';
 import { sayIfFilled } from '@/lib/page/wording/sentence';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -63,14 +64,10 @@ export function printItems(paper: Paper, section: Section): Block {
         ? sayIfFilled(form, '{date:monthDay}', { section, row }) || sayIfFilled(form, `{${dateKey}:monthDay}`)
         : cellText(paper, field, { section, row }),
     );
-  const rows = form
-    .usedRows(section)
-    .map((row, at) => [
-      ...(numbered ? [String(at + 1)] : []),
-      ...cellsOf(before, row),
-      ...moneyAt(at),
-      ...cellsOf(after, row),
-    ]);
+  const rows = form.usedRows(section).map((row, at) => {
+    const cells = [...cellsOf(before, row), ...moneyAt(at), ...cellsOf(after, row)];
+    return numbered ? numberedRow(at + 1, cells) : cells;
+  });
   if (discount.text !== '' && discount.hundredths !== 0n) {
     const typed = discount.unreadable ? discount.text : `-${discount.text}`;
     const cells = before.map(({ key }) => (key === 'name' ? '할인' : key === 'unitPrice' ? typed : ''));

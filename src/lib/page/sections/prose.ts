@@ -2,7 +2,7 @@ import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
-import { withoutOwnNumber } from '@/lib/page/wording/numbering';
+import { isNumberedAsTyped } from '@/lib/page/wording/numbering';
 import type { Section } from '@/types/template';
 
 import { gridStyle, valueCell } from './cells';
@@ -25,9 +25,9 @@ const box = (paper: Paper, entry: Entry): Block =>
 /** A label with a # words the number: 제#호 의안: */
 function boxHeading(entry: Entry | undefined, number?: number): string {
   const { label = '', text: typed = '' } = entry ?? {};
-  if (number === undefined) return typed;
+  if (number === undefined || isNumberedAsTyped(number, typed)) return typed;
   const wording = label.includes('#') ? label : '#.';
-  return `${wording.replace('#', String(number))} ${withoutOwnNumber(number, typed)}`;
+  return `${wording.replace('#', String(number))} ${typed}`;
 }
 
 /** The first entry heads the box. The others keep their labels, unless the template prints none. */

@@ -12,6 +12,7 @@ export type Column = {
   align: TextStyle['align'];
   /** A figure or a date: its column widens, and then its type shrinks, before it is broken. */
   unbroken?: boolean;
+  strong?: boolean;
   /** Names what each row is about, so 이하 여백 goes under it. */
   namesRow?: boolean;
   /** Its cell in the sum row. */
@@ -90,10 +91,17 @@ export function ruledTable(paper: Paper, table: Table): Block {
     : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: roomy(paper, 27, 29) };
   const widths = columnWidths(table, paper.width, style);
   const minHeight = style.minHeight + (lines - 1) * roomy(paper, 6, 14);
-  const styles = columns.map(({ align, unbroken }, at): TextStyle => {
+  const styles = columns.map(({ align, unbroken, strong }, at): TextStyle => {
     const shrinks = unbroken || (widths[at] ?? 0) < NARROW_COLUMN;
     const fit = shrinks ? { lines: unbroken ? 1 : 2, smallest: SMALLEST_SIZE } : undefined;
-    return { ...style, minHeight, align, fit, hanging: align === 'left', look: 'cell' };
+    return {
+      ...style,
+      minHeight,
+      align,
+      fit,
+      hanging: align === 'left',
+      look: strong ? 'cell bold' : 'cell',
+    };
   });
   const cellsOf = (cells: string[]) =>
     widths.map((width, at) =>

@@ -5,6 +5,7 @@ import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
+import { splitSigningMark } from '@/lib/page/wording/signingMark';
 
 import { entriesOf, type Entry, scopesOf } from './entries';
 import { alignedList, listWidthFor } from './list';
@@ -20,13 +21,14 @@ export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
   const { form } = paper;
   return form.template.sections.flatMap((section) =>
     scopesOf(paper, section).flatMap((scope) =>
-      (section.signers ?? []).map(({ role, name, label = '성명', mark = '(인)' }, at): Signer => {
+      (section.signers ?? []).map(({ role, name, label = '성명', mark: own = '(인)' }, at): Signer => {
+        const { text: signed, mark = '' } = splitSigningMark(sayIfFilled(form, name, scope), own);
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
         const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
         return {
           company: company ? form.read(company.key).text : '',
           role: sayIfFilled(form, role, scope) || say(form, role?.replace(/\{[^}]*\}/g, '')),
-          line: { label, text: sayIfFilled(form, name, scope), mark, seal },
+          line: { label, text: signed, mark, seal },
           details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
         };
       }),

@@ -2,7 +2,7 @@ import { columnSum } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
-import { withoutOwnNumber } from '@/lib/page/wording/numbering';
+import { numberedRow } from '@/lib/page/wording/numbering';
 import { isFigure, say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import type { FieldDef, FieldType, Section } from '@/types/template';
 
@@ -40,6 +40,7 @@ export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Co
     weight: field.weight ?? WEIGHTS[field.type] ?? USUAL_WEIGHT,
     align: field.align ?? (isFigure(field) ? 'right' : isWords(field) ? 'left' : 'center'),
     unbroken: !isWords(field),
+    strong: field.strong,
     namesRow: isWords(field) && field.key === repeat?.requires,
   };
 }
@@ -47,14 +48,16 @@ export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Co
 const inPaperOrder = ({ fields, paperRows }: Section): FieldDef[] =>
   paperRows?.flat().flatMap((cell) => fields.find(({ key }) => key === cell) ?? []) ?? fields;
 
-/** The fields that have a column: an optional one only if some row fills it. */
-export const columnFields = ({ form }: Paper, section: Section): FieldDef[] =>
-  inPaperOrder(section).filter(
+/** The fields that have a column: an optional one only if some row fills it, or if none is left otherwise. */
+export function columnFields(paper: Paper, section: Section): FieldDef[] {
+  const fields = inPaperOrder(section).filter(hasOwnCell);
+  const wanted = fields.filter(
     (field) =>
-      hasOwnCell(field) &&
-      (field.printed !== 'whenFilled' ||
-        form.lookUp(`${section.repeat?.key}.${field.key}`).some(({ text }) => text)),
+      field.printed !== 'whenFilled' ||
+      paper.form.usedRows(section).some((row) => cellText(paper, field, { section, row })),
   );
+  return wanted.length > 0 ? wanted : fields;
+}
 
 /** What a running balance starts from, as a first row. */
 function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
@@ -83,14 +86,13 @@ export function printTable(paper: Paper, section: Section): Block {
   const { numbered, pen = [] } = section;
   const fields = columnFields(paper, section);
   const opening = openingRow(paper, fields);
-  const rows = form.usedRows(section).map((row, at) => [
-    ...(numbered ? [String(at + 1)] : []),
-    ...fields.map((field, column) => {
-      const cell = cellText(paper, field, { section, row });
-      return numbered && column === 0 ? withoutOwnNumber(at + 1, cell) : cell;
-    }),
-    ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
-  ]);
+  const rows = form.usedRows(section).map((row, at) => {
+    const cells = [
+      ...fields.map((field) => cellText(paper, field, { section, row })),
+      ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
+    ];
+    return numbered ? numberedRow(at + 1, cells) : cells;
+  });
   return ruledTable(paper, {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),

@@ -33,6 +33,7 @@ const withWonSign = (won: bigint) => (won < 0n ? `-â‚©${groupDigits(-won)}` : `â
 /** What may follow the colon in `{key:format}`. */
 export const formats = {
   plain: withUnit,
+  once: withUnit,
   bare,
   long: ofDay((day, { type }) => (type === 'yearMonth' ? longMonth(day) : longDate(day))),
   weekday: ofDay((day) => `${dottedDate(day)}(${WEEKDAYS[day.getDay()]})`),

@@ -1,14 +1,14 @@
-const HONORIFICS = /(?: ?귀[하중]){1,2}$/;
-// Only where it cannot be the end of a given name.
-const NIM = /( |대표|이사|[사회원팀부과차실]장|담당자|고객|선생)님$/;
+const FORMAL = / ?(?:귀[하중]|貴[下中])$/;
+const FRIENDLY = /(?:님|님께| 께| 씨| 앞| 제위| 여러분)$/;
+// 김순님 is a whole name, not 김순 with 님.
+const NAME_ENDING_IN_NIM = /(?:^| )[가-힣][순정복금옥덕점길귀]님$/;
 
-/**
- * A name and the one honorific that follows it: never two, and never 님 귀하. An honorific typed after the
- * name wins over the form's own.
- */
-export function splitHonorific(addressed: string): { name: string; honorific: string } {
-  const found = HONORIFICS.exec(addressed)?.[0];
-  if (!found) return { name: addressed, honorific: '' };
-  const name = addressed.slice(0, -found.length).replace(NIM, '$1').trimEnd();
-  return { name, honorific: found.trim().slice(0, 2) };
+export const hasHonorific = (addressee: string): boolean =>
+  FORMAL.test(addressee) || (FRIENDLY.test(addressee) && !NAME_ENDING_IN_NIM.test(addressee));
+
+/** A name and the 귀하 or 귀중 that is set apart after it. The form's own gives way to any that was typed. */
+export function splitHonorific(typed: string, own: string): { name: string; honorific: string } {
+  if (!hasHonorific(typed)) return { name: typed, honorific: own };
+  const name = typed.replace(FORMAL, '');
+  return { name, honorific: typed.slice(name.length).trim() };
 }

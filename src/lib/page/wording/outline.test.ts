@@ -1,42 +1,55 @@
-import { outline, withoutEndMark } from './outline';
+import { hasEndMark, outline } from './outline';
 
-const indented = (...typed) => outline(typed.join('\n')).map(({ depth, text }) => '>'.repeat(depth) + text);
+const indented = (...typed) =>
+  outline(typed.join('\n')).map(
+    ({ depth, under, text }) => '>'.repeat(depth) + '_'.repeat(under.length) + text,
+  );
 
 test('indents each of the eight levels one more character', () => {
   const levels = ['1. 일', '가. 이', '1) 삼', '가) 사', '(1) 오', '(가) 육', '① 칠', '㉮ 팔'];
   expect(indented(...levels)).toEqual(levels.map((line, depth) => '>'.repeat(depth) + line));
 });
 
-test('closes skipped levels and numbers', () => {
-  expect(indented('1. 일', '1) 이', '3) 삼', '5. 사', '나. 오')).toEqual([
-    '1. 일',
-    '>가. 이',
-    '>나. 삼',
-    '2. 사',
-    '>가. 오',
+test('keeps skipped levels and numbers', () => {
+  expect(indented('1. 일', '3) 이', '5. 삼', '나. 사')).toEqual(['1. 일', '>3) 이', '5. 삼', '>나. 사']);
+});
+
+test('a marker may stand before a date', () => {
+  const lines = ['1. 일', '2. 2026. 12. 28.자 공문', '3. 12. 28.까지', '4. 1. 15(금)까지'];
+  expect(indented(...lines)).toEqual(lines);
+});
+
+test('lines up dates, decimals and telephone numbers under the item that they continue', () => {
+  const lines = [
+    '10. 14. 오후',
+    '10. 14. 18:00',
+    '12. 15(수) 18:00까지',
+    '2026. 10. 14.',
+    '1.5배',
+    '02) 555-1234',
+  ];
+  expect(indented('1. 일', ...lines)).toEqual(['1. 일', ...lines.map((line) => `___${line}`)]);
+});
+
+test('a sentence broken with Enter is one paragraph, and none is numbered', () => {
+  expect(outline('  귀사의 발전을\n기원합니다.\n협조 바랍니다.')).toMatchObject([
+    { text: '  귀사의 발전을' },
+    { text: '기원합니다.', opensParagraph: false },
+    { text: '협조 바랍니다.', opensParagraph: true },
   ]);
 });
 
-test('numbers bare paragraphs, but not a single one', () => {
-  expect(indented('인사', '요청', '가. 내용')).toEqual(['1. 인사', '2. 요청', '>가. 내용']);
-  expect(indented('요청')).toEqual(['요청']);
-});
-
-test('centres 아래, after which numbering may start again', () => {
-  expect(indented('1. 일', '2. 이', '-아래-', '1. 삼')).toEqual(['1. 일', '2. 이', '- 아  래 -', '1. 삼']);
-});
-
-test('takes neither a date nor a decimal for a number', () => {
-  const lines = ['10. 14. 오후', '2026. 10. 14.', '1.5배 인상'];
-  expect(indented('1. 일', ...lines)).toEqual(['1. 일', ...lines.map((line) => `>${line}`)]);
+test.each(['-아래-', '- 아 래 -', '다  음'])('centres %j', (text) => {
+  expect(outline(`1. 일\n${text}`)[1]).toMatchObject({ text, centred: true, depth: 0, under: '' });
 });
 
 test.each([
-  ['바랍니다.  끝.', '바랍니다.'],
-  ['바랍니다.끝.\n끝', '바랍니다.'],
-  ['끝.', ''],
-  ['복도 끝', '복도 끝'],
-  ['위치는 손끝.', '위치는 손끝.'],
-])('takes the end mark off %j', (typed, kept) => {
-  expect(withoutEndMark(typed)).toBe(kept);
+  ['바랍니다.  끝.', true],
+  ['바랍니다.끝', true],
+  ['바랍니다.\n- 끝 -', true],
+  ['끝.', true],
+  ['복도 끝', false],
+  ['위치는 손끝.', false],
+])('%j has an end mark: %s', (typed, expected) => {
+  expect(hasEndMark(typed)).toBe(expected);
 });

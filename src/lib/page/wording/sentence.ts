@@ -6,14 +6,19 @@ import { addUp } from '@/lib/money/totals';
 import type { FieldDef, Section } from '@/types/template';
 
 import { blankFor, formats, isFormatName } from './formats';
+import { isParticle, particleAfter } from './particles';
+import { isSaidBeside, joinWithoutRepeats, type Piece } from './repeats';
 import { fieldReferredTo, parseSlot, SLOT, type Slot } from './slots';
 
 /** The row that a sentence is read in, if any. */
 export type Scope = { section: Section; row?: number };
 
-type Said = { text: string; filled: boolean };
+type Said = Piece & { filled: boolean };
+/** A piece of a sentence. Only a slot has a format. */
+type Run = Said & { format?: string };
+type Part = { optional: boolean; runs: Run[] };
 
-const PART = /\[\[([^]*?)\]\](?!\])|\{([^{}]*)\}/g;
+const OPTIONAL_PART = /\[\[([^]*?)\]\](?!\])/;
 
 export const isFigure = ({ type }: FieldDef) => type === 'won' || type === 'number';
 
@@ -39,11 +44,13 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
   const format = isFormatName(formatName) ? formatName : 'plain';
   const readings = form.lookUp(reference, scope);
   const reading = reference.includes('.') ? readTogether(readings, field) : (readings[0] ?? EMPTY);
+  if (isParticle(formatName)) return { text: particleAfter(reading.text, formatName), filled: true };
   // A paper without VAT has none to mention, although a figure that it must print is 0.
   const isUntaxed = reference === 'totals.vat' && form.draft.vatMode === 'none';
   const empty = reading.text === '' || (isUntaxed && (format === 'if' || format === 'unless'));
   return {
     text: empty ? blankFor(field, format) : formats[format](reading, field),
+    field,
     filled: format === 'boxes' || empty === (format === 'unless'),
   };
 }
@@ -65,22 +72,42 @@ function saySlot(form: FilledForm, { references, format, fallback }: Slot, scope
   };
 }
 
-// One pass over the template's own words, so that what the user typed is never read as a sentence.
+// Only the template's own words are split, so that what the user typed is never read as a sentence.
+const partsOf = (form: FilledForm, sentence: string, scope?: Scope): Part[] =>
+  sentence.split(OPTIONAL_PART).map((source, at) => ({
+    optional: at % 2 === 1,
+    runs: source.split(SLOT).map((text, place) => {
+      if (place % 2 === 0) return { text, filled: true };
+      const slot = parseSlot(text);
+      return { ...saySlot(form, slot, scope), format: slot.format };
+    }),
+  }));
+
+/** Whether a `:once` value has been said by the nearest of the sentence's other values. */
+function isRepeated(run: Run, runs: Run[]): boolean {
+  if (run.format !== 'once') return false;
+  const values = runs.filter(
+    (other) => other === run || (other.field && other.text && other.format !== 'once'),
+  );
+  const at = values.indexOf(run);
+  return isSaidBeside(run, values[at - 1]?.text ?? '', values[at + 1]?.text ?? '');
+}
+
+const slotsOf = ({ runs }: Part) => runs.filter(({ format }) => format !== undefined);
+
 function compose(form: FilledForm, sentence: string, scope?: Scope): Said {
-  let [slots, filled] = [0, false];
-  const text = sentence.replace(PART, (_, optional?: string, source?: string) => {
-    const values: Said[] = [];
-    const part = (optional ?? `{${source}}`).replace(SLOT, (__, slot: string) => {
-      const value = saySlot(form, parseSlot(slot), scope);
-      values.push(value);
-      return value.text;
-    });
-    const complete = values.every((value) => value.filled);
-    slots += values.length;
-    filled ||= complete;
-    return complete || optional === undefined ? part : '';
-  });
-  return { text: text.replace(/^\n+/, '').trimEnd(), filled: filled || slots === 0 };
+  const parts = partsOf(form, sentence, scope);
+  const complete = parts.filter(({ optional, runs }) => !optional || runs.every(({ filled }) => filled));
+  const runs = complete.flatMap((part) => part.runs);
+  const said = complete.filter((part) => !part.optional || !part.runs.some((run) => isRepeated(run, runs)));
+  const text = joinWithoutRepeats(said.flatMap((part) => part.runs));
+  const hasValue = complete.some(
+    (part) => part.optional || slotsOf(part).some(({ filled, format = '' }) => filled && !isParticle(format)),
+  );
+  return {
+    text: text.replace(/^\n+/, '').trimEnd(),
+    filled: hasValue || parts.flatMap(slotsOf).length === 0,
+  };
 }
 
 /** A sentence with its values in place, and a blank for the pen where a needed one is empty. */
