@@ -1,15 +1,16 @@
 import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { rowCountOf, rowOfKey } from '@/lib/document/values';
 import { styleHints } from '@/platform/styleHints';
-import { showToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
 import { ColumnSums } from './ColumnSums';
 import { useEditor, useEditorState } from './editorContext';
+import { createRemovedRows } from './removedRows';
 import { RowCard } from './RowCard';
 
 // A long table opens with its first rows, and the rest follow in batches that typing can interrupt.
@@ -18,6 +19,13 @@ const BATCH = 5;
 /** The one row editor, for line items and every other repeating section. */
 export function RowList({ section, repeat }: { section: Section; repeat: Repeat }) {
   const { addRow, removeRow, insertRow } = useEditor();
+  const [removed] = useState(() =>
+    createRemovedRows(repeat, {
+      remove: (row) => removeRow(repeat, row),
+      insert: (row, cells) => insertRow(repeat, row, cells),
+    }),
+  );
+  const removedCount = useStore(removed.store, ({ rows }) => rows.length);
   const count = useEditorState(({ form }) => rowCountOf(form.draft.values, repeat.key));
   const wantedBatch = useEditorState(({ wanted }) => {
     const cell = rowOfKey(wanted ?? '');
@@ -33,14 +41,6 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
     const timer = setTimeout(() => startTransition(() => setMounted(mounted + 1)));
     return () => clearTimeout(timer);
   }, [mounted, count]);
-
-  function remove(row: number) {
-    const cells = removeRow(repeat, row);
-    showToast(`${repeat.rowName} ${row + 1}번을 삭제했습니다.`, {
-      label: '되돌리기',
-      onPress: () => insertRow(repeat, row, cells),
-    });
-  }
 
   return (
     <>
@@ -60,13 +60,21 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
                 repeat={repeat}
                 row={row}
                 last={row === count - 1}
-                onRemove={remove}
+                onRemove={removed.remove}
               />
             ))}
           </View>
         );
       })}
       <Button icon="add" label={`${repeat.rowName} 추가`} onPress={() => addRow(section, repeat)} />
+      {removedCount > 0 && (
+        <Button
+          kind="quiet"
+          icon="arrow-undo-outline"
+          label={`삭제한 ${repeat.rowName} 되돌리기 (${removedCount})`}
+          onPress={removed.undo}
+        />
+      )}
       {section.fields.some(({ sum }) => sum) && section.print !== 'items' && (
         <ColumnSums section={section} repeat={repeat} />
       )}
