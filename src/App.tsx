@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/TapShield';
 import { LateScreensContext } from '@/navigation/lateScreens';
 import { Navigation } from '@/navigation/Navigation';
 import { KeyboardProvider } from '@/platform/keyboard';
@@ -62,6 +63,7 @@ export function App() {
         ) : (
           <Run onFailure={setFault} />
         )}
+        <TapShield />
       </KeyboardProvider>
     </SafeAreaProvider>
   );

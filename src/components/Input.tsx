@@ -1,9 +1,10 @@
-import type { Ref } from 'react';
+import { type Ref, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { styleHints } from '@/platform/styleHints';
 import { theme, type TypeStyle } from '@/theme/theme';
 
+import { shieldIfMoved, type Tap, tapOf } from './doubleTap';
 import { useTypeStyle } from './useTypeStyle';
 
 type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInput> };
@@ -15,7 +16,8 @@ type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInput> };
 export const PASTE_CEILING = 30_000;
 
 /** The bare, borderless text box. */
-export function Input({ look = 'input', multiline, style, ...props }: Props) {
+export function Input({ look = 'input', multiline, style, onFocus, ...props }: Props) {
+  const lastTap = useRef<Tap>(null);
   return (
     <TextInput
       allowFontScaling={false}
@@ -28,6 +30,16 @@ export function Input({ look = 'input', multiline, style, ...props }: Props) {
       scrollEnabled={multiline ? false : undefined}
       placeholderTextColor={theme.color.hint}
       style={[useTypeStyle(look, 'ink'), styles.input, multiline && styles.growing, style]}
+      onStartShouldSetResponderCapture={(event) => {
+        lastTap.current = tapOf(event);
+        return false;
+      }}
+      onFocus={(event) => {
+        // Taking the focus can close the suggestions above, and pull a button under the finger.
+        if (lastTap.current) shieldIfMoved(lastTap.current);
+        lastTap.current = null;
+        onFocus?.(event);
+      }}
       {...props}
     />
   );

@@ -10,15 +10,26 @@ import {
 
 import { theme } from '@/theme/theme';
 
-export type TouchProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle>; ref?: Ref<View> };
+import { guardPress } from './doubleTap';
 
-/** Everything that can be pressed: thumb-sized, and dimmed while it is. */
-export function Touch({ style, disabled, ...props }: TouchProps) {
+export type TouchProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+  /** Quick taps each count, as on an arrow. Toggles are so unless they say otherwise. */
+  repeatable?: boolean;
+};
+
+const TOGGLE_STATES = ['aria-checked', 'aria-pressed', 'aria-selected'];
+
+/** Everything that can be pressed: thumb-sized, dimmed while it is, and pressed once by a double tap. */
+export function Touch({ style, disabled, onPress, repeatable, ...props }: TouchProps) {
+  const repeats = repeatable ?? TOGGLE_STATES.some((state) => state in props);
   return (
     <Pressable
       role="button"
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      onPress={onPress && guardPress(onPress, repeats)}
       {...props}
     />
   );

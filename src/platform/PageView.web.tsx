@@ -75,10 +75,17 @@ export function PageView({ html, landscape }: PageViewProps) {
         </div>
       </div>
       <View style={styles.zoom}>
-        <IconButton icon="remove" label="축소" onPress={() => zoom(-1)} disabled={zoomSteps === 0} />
+        <IconButton
+          icon="remove"
+          label="축소"
+          repeatable
+          onPress={() => zoom(-1)}
+          disabled={zoomSteps === 0}
+        />
         <IconButton
           icon="add"
           label="확대"
+          repeatable
           onPress={() => zoom(1)}
           disabled={scale * zoomFactor > largestScale}
         />

@@ -3,7 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Bar } from '@/components/Bar';
 import { Copy } from '@/components/Copy';
+import { guardPress } from '@/components/doubleTap';
 import { IconButton } from '@/components/IconButton';
+import { TapShield } from '@/components/TapShield';
 import { useWideScreen } from '@/components/useLayout';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { theme } from '@/theme/theme';
@@ -28,7 +30,11 @@ export function SheetHost() {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={dismissSheet}
     >
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={dismissSheet} />
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={guardPress(dismissSheet)}
+      />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
         <View
           key={sheet.id}
@@ -48,6 +54,7 @@ export function SheetHost() {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -32,6 +32,7 @@ export function Calendar({ chosen, today, onChoose }: Props) {
         aria-label={name}
         {...toggleState(isChosen)}
         style={[styles.day, name === longDate(today) && styles.today, isChosen && styles.chosen]}
+        repeatable={false}
         onPress={() => onChoose(day)}
       >
         <Copy tone={isChosen ? 'onFill' : day.getDay() === 0 ? 'error' : 'ink'}>{day.getDate()}</Copy>
@@ -42,13 +43,19 @@ export function Calendar({ chosen, today, onChoose }: Props) {
   return (
     <Bar>
       <View style={styles.line}>
-        <IconButton icon="play-back-outline" tone="softInk" label="이전 해" onPress={move(-12)} />
-        <IconButton icon="chevron-back" label="이전 달" onPress={move(-1)} />
+        <IconButton icon="play-back-outline" tone="softInk" label="이전 해" repeatable onPress={move(-12)} />
+        <IconButton icon="chevron-back" label="이전 달" repeatable onPress={move(-1)} />
         <Copy look="title" aria-live="polite" style={styles.centred}>
           {longMonth(first)}
         </Copy>
-        <IconButton icon="chevron-forward" label="다음 달" onPress={move(1)} />
-        <IconButton icon="play-forward-outline" tone="softInk" label="다음 해" onPress={move(12)} />
+        <IconButton icon="chevron-forward" label="다음 달" repeatable onPress={move(1)} />
+        <IconButton
+          icon="play-forward-outline"
+          tone="softInk"
+          label="다음 해"
+          repeatable
+          onPress={move(12)}
+        />
       </View>
       <View aria-hidden style={styles.line}>
         {WEEKDAYS.map((weekday) => (

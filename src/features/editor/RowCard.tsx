@@ -38,6 +38,7 @@ export function RowCard({ section, repeat, row, last, onRemove }: Props) {
               tone="softInk"
               label={`${name} 위로`}
               disabled={row === 0}
+              repeatable
               onPress={() => moveRow(repeat, row, row - 1)}
             />
             <IconButton
@@ -45,6 +46,7 @@ export function RowCard({ section, repeat, row, last, onRemove }: Props) {
               tone="softInk"
               label={`${name} 아래로`}
               disabled={last}
+              repeatable
               onPress={() => moveRow(repeat, row, row + 1)}
             />
             <IconButton
