@@ -1,5 +1,5 @@
 import { holds } from '@test/logic/holds';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { useToast } from '@/shell/toast';
 import type { Values } from '@/types/document';
