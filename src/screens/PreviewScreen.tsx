@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { StackHeader } from '@/components/StackHeader';
+import { Waiting } from '@/components/Waiting';
 import { ExportBar } from '@/features/preview/ExportBar';
 import { ExportWarnings } from '@/features/preview/ExportWarnings';
 import { OfferInPreview } from '@/features/preview/OfferInPreview';
+import { useExportWarnings } from '@/features/preview/useExportWarnings';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { exportWarnings } from '@/lib/document/problems';
 import { DocumentGate } from '@/shell/DocumentGate';
 import { PagesPane } from '@/shell/PagesPane';
 import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
@@ -18,16 +19,18 @@ import { useStack } from './useStack';
 
 function OpenPreview({ form }: { form: FilledForm }) {
   const stack = useStack();
-  const [warnings, setWarnings] = useState(() => exportWarnings(form));
+  const warnings = useExportWarnings(form);
+  const [continued, setContinued] = useState(false);
   const carryOver = useCarryOver((id) => stack.popTo('Editor', { id }));
   const { id } = form.draft;
 
-  if (warnings.length > 0) {
+  if (!warnings) return <Waiting />;
+  if (warnings.length > 0 && !continued) {
     return (
       <ExportWarnings
         warnings={warnings}
         onFix={(field) => stack.popTo('Editor', { id, field })}
-        onContinue={() => setWarnings([])}
+        onContinue={() => setContinued(true)}
       />
     );
   }

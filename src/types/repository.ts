@@ -16,11 +16,21 @@ export type DocumentQuery = {
   after?: Pick<DocumentSummary, 'updatedAt' | 'id'>;
 };
 
+export type NumberQuery = {
+  templateId: string;
+  /** The key of the form's number field. */
+  key: string;
+  number: string;
+  limit: number;
+};
+
 /** Calls run in the order they were made, each whole or not at all. They reject with a `StorageError`. */
 export type Repository = {
   getDocument(id: string): Promise<StoredDocument | null>;
   /** Newest first. */
   listDocuments(query: DocumentQuery): Promise<DocumentSummary[]>;
+  /** The form's documents that have exactly this number, newest first. */
+  listNumbered(query: NumberQuery): Promise<Pick<DocumentSummary, 'id' | 'title'>[]>;
   /** An existing document keeps its `status` and `lastExportedAt`: only `recordExport` moves those. */
   upsertDocument(stored: StoredDocument, index: DocumentIndex): Promise<void>;
   deleteDocument(id: string): Promise<void>;

@@ -70,6 +70,14 @@ export function createMemoryRepository(): Repository {
         .slice(0, limit);
     },
 
+    listNumbered: async ({ templateId, key, number, limit }) =>
+      [...entries.values()]
+        .map(({ stored }) => stored.document)
+        .filter((each) => each.templateId === templateId && String(each.values[key] ?? '').trim() === number)
+        .sort((a, b) => descending(a.updatedAt, b.updatedAt))
+        .slice(0, limit)
+        .map(({ id, title }) => ({ id, title })),
+
     async upsertDocument(...saved) {
       const [stored, index] = copy(saved);
       const before = entries.get(stored.document.id);

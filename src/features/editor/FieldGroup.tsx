@@ -31,8 +31,10 @@ function holdsOwnText({ draft }: FilledForm, { key, field }: Place): boolean {
 
 function FoldedFields({ places }: { places: Place[] }) {
   const { store } = useEditor();
-  const hasNews = useEditorState(({ form }) =>
-    places.some((place) => holdsOwnText(form, place) || problemAt(form, place)?.severity === 'caution'),
+  const hasNews = useEditorState(({ form, numberTwin }) =>
+    places.some(
+      (place) => holdsOwnText(form, place) || problemAt(form, place, numberTwin)?.severity === 'caution',
+    ),
   );
   const [open, setOpen] = useFold(
     () => hasNews,

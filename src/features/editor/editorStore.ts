@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm, isHidden } from '@/lib/document/fillForm';
 import { initialValues } from '@/lib/document/newDraft';
+import type { NumberTwin } from '@/lib/document/numberTwin';
 import { locate } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
 import { cellKey, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from '@/lib/document/values';
@@ -28,6 +29,7 @@ type EditorState = {
   /** The text field that was focused last. */
   active: string | null;
   lastEdit: Edit;
+  numberTwin: NumberTwin | null;
 };
 
 export type Editor = ReturnType<typeof createEditor>;
@@ -41,6 +43,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     wanted: null,
     active: null,
     lastEdit: ANYWHERE,
+    numberTwin: null,
   }));
   const draft = () => store.getState().form.draft;
 

@@ -10,6 +10,7 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { createEditor } from './editorStore';
 import { createFocusOrder } from './focusOrder';
 import { createRowStores } from './rowStores';
+import { useNumberTwin } from './useNumberTwin';
 
 export function useEditorSession(opened: FilledForm) {
   const workspace = useWorkspace();
@@ -24,6 +25,7 @@ export function useEditorSession(opened: FilledForm) {
   const { store, flush, save, template } = editor;
 
   useSaveOnLeaving(flush);
+  useNumberTwin(store);
 
   useEffect(() => {
     // A document that opens unsaved is tried again at once, which also tells the user why.

@@ -11,8 +11,8 @@ import { useEditorState } from './editorContext';
 export function useFieldState(place: Place) {
   const { key, field } = place;
   const { problemJson, ...state } = useEditorState(
-    useShallow(({ form, checked, wanted, active }) => {
-      const found = problemAt(form, place);
+    useShallow(({ form, checked, wanted, active, numberTwin }) => {
+      const found = problemAt(form, place, numberTwin);
       const problem = waitsForExport(found) && !checked ? undefined : found;
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),

@@ -5,6 +5,7 @@ import { addUp, MAX_TOTAL } from '@/lib/money/totals';
 
 import { cautionAt, UNANSWERED } from './cautions';
 import { type FilledForm, isHidden, placesIn } from './fillForm';
+import { type NumberTwin, sharedNumber } from './numberTwin';
 import { nameOf, type Place } from './places';
 import { cellKey } from './values';
 
@@ -52,7 +53,11 @@ function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
   return field.required && !field.derive && (row === undefined || used.includes(row));
 }
 
-export function problemAt(form: FilledForm, place: Place): Problem | undefined {
+export function problemAt(
+  form: FilledForm,
+  place: Place,
+  twin: NumberTwin | null = null,
+): Problem | undefined {
   // The editor has no way to mend a field that it does not show.
   if (isHidden(form, place.field)) return undefined;
   const reading = form.read(place.key);
@@ -61,7 +66,13 @@ export function problemAt(form: FilledForm, place: Place): Problem | undefined {
     return isNeeded(form, place) ? MISSING : (reading.problem ?? cautionAt(form, place));
   if (place.field.meaning === 'discount' && form.pricing().state === 'discountTooLarge')
     return DISCOUNT_TOO_LARGE;
-  return failedCheck(form, place) ?? reading.problem ?? overCount(form, place) ?? cautionAt(form, place);
+  return (
+    failedCheck(form, place) ??
+    reading.problem ??
+    overCount(form, place) ??
+    sharedNumber(form, place, twin) ??
+    cautionAt(form, place)
+  );
 }
 
 /** True of every new paper, so the editor says nothing of it until the user has tried to export. */
@@ -73,7 +84,7 @@ export const totalProblem = (form: FilledForm): Problem | undefined =>
 export type ExportWarning = { key: string; name: string; message: string; caution?: true };
 
 /** The errors and cautions that export warns about, in the editor's order. */
-export function exportWarnings(form: FilledForm): ExportWarning[] {
+export function exportWarnings(form: FilledForm, twin: NumberTwin | null = null): ExportWarning[] {
   const warnings = form.template.sections.flatMap((section): ExportWarning[] => {
     const { repeat } = section;
     if (repeat?.requires && form.usedRows(section).length === 0) {
@@ -86,7 +97,7 @@ export function exportWarnings(form: FilledForm): ExportWarning[] {
       ];
     }
     return placesIn(form, [section]).flatMap((place) => {
-      const problem = problemAt(form, place);
+      const problem = problemAt(form, place, twin);
       if (!problem || problem.severity === 'warning') return [];
       const warning = { key: place.key, name: nameOf(form.template, place), message: problem.message };
       return [problem.severity === 'caution' ? { ...warning, caution: true } : warning];

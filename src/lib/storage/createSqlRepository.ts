@@ -9,6 +9,7 @@ import { deleteFavourite, listFavourites, upsertFavourite } from './favourites';
 import { listImageNames } from './imageNames';
 import { inTransaction } from './inTransaction';
 import { getProfile, upsertProfile } from './issuerProfile';
+import { listNumbered } from './listNumbered';
 import { listSuggestions } from './listSuggestions';
 import { prepareDatabase } from './prepareDatabase';
 import { takeNumber } from './takeNumber';
@@ -31,6 +32,7 @@ export async function createSqlRepository(connect: () => Promise<SqlDriver>): Pr
   return {
     getDocument: queued(getDocument),
     listDocuments: queued(listDocuments),
+    listNumbered: queued(listNumbered),
     upsertDocument: atomic(upsertDocument),
     deleteDocument: atomic(deleteDocument),
     recordExport: atomic(recordExport),

@@ -3,6 +3,7 @@ import { copyDraft, renewalValues } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
+import { numberOf } from '@/lib/document/numberTwin';
 import { EMPTY_PROFILE } from '@/lib/document/profile';
 import { withTypedTitle } from '@/lib/document/title';
 import { createTurns } from '@/lib/turns';
@@ -69,6 +70,9 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
 
     open: inTurn(drafts.open),
     list: inTurn(drafts.list),
+    findNumberTwin: inTurn((form: FilledForm) =>
+      drafts.findNumbered(form.template, numberOf(form), form.draft.id),
+    ),
     isUnsaved: drafts.isUnsaved,
     listSuggestions: inTurn(repository.listSuggestions),
     listRecentTemplateIds: inTurn(repository.listRecentTemplateIds),

@@ -1,12 +1,15 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { imageNamesIn } from '@/lib/document/imageNames';
 import { grandTotalOf, indexDocument } from '@/lib/document/indexDocument';
+import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
+import { fieldMeaning } from '@/lib/document/places';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';
 import type { DocumentSummary, ExportRecord } from '@/types/document';
 import { StorageError } from '@/types/errors';
 import type { DocumentQuery, Repository } from '@/types/repository';
+import type { FormTemplate } from '@/types/template';
 
 export function templateFor(id: string) {
   const template = findTemplate(id);
@@ -81,6 +84,28 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
       .slice(0, limit);
   }
 
+  async function findNumbered(
+    template: FormTemplate,
+    number: string,
+    exceptId?: string,
+  ): Promise<NumberTwin | null> {
+    const key = fieldMeaning(template, 'documentNumber')?.key;
+    if (!key || number === '') return null;
+    const held = new Map(unsaved);
+    const stored = await repository.listNumbered({
+      templateId: template.id,
+      key,
+      number,
+      limit: held.size + 2,
+    });
+    const found = [...held.values()]
+      .filter((form) => form.template.id === template.id && numberOf(form) === number)
+      .map(({ draft: { id, title } }) => ({ id, title }))
+      .concat(stored.filter(({ id }) => !held.has(id)))
+      .find(({ id }) => id !== exceptId);
+    return found ? { number, title: found.title } : null;
+  }
+
   /** From now on a late save of these documents is dropped. */
   async function forget(ids: string[]) {
     lastUsed = null;
@@ -98,6 +123,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     write: (id: string) => writeHeld(id).finally(() => retryAndAnnounce(id)),
     open,
     list,
+    findNumbered,
     isUnsaved: (id: string) => unsaved.has(id),
     heldImageNames: () => [...unsaved.values()].flatMap(({ draft }) => imageNamesIn(draft.values)),
     remove: (id: string) => repository.deleteDocument(id).then(() => forget([id])),

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { NUMBER_UNCHECKED, numberOf } from '@/lib/document/numberTwin';
+import { reportFailure } from '@/shell/toast';
+import { useWorkspace } from '@/shell/workspaceContext';
+
+import type { Editor } from './editorStore';
+
+const PAUSE_MS = 500;
+
+/** Looks for another paper with this one's number, after opening and once the number has stopped changing. */
+export function useNumberTwin(store: Editor['store']) {
+  const { findNumberTwin } = useWorkspace();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function lookSoon() {
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        findNumberTwin(store.getState().form).then(
+          // Nearly always there is none, and then no field need look again.
+          (numberTwin) => numberTwin !== store.getState().numberTwin && store.setState({ numberTwin }),
+          reportFailure(NUMBER_UNCHECKED),
+        );
+      }, PAUSE_MS);
+    }
+    lookSoon();
+    const unsubscribe = store.subscribe((now, before) => {
+      if (numberOf(now.form) !== numberOf(before.form)) lookSoon();
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, findNumberTwin]);
+}
