@@ -20,6 +20,7 @@ test.each([
   [{ text: '{name:loud}' }, 'no format :loud'],
   [{ text: '[[{name}' }, 'unmatched bracket'],
   [{ text: '{name}을 맡는다' }, 'a particle follows'],
+  [{ text: '{name}(이하 “갑”)은 맡는다' }, 'a particle follows'],
   [{ text: '업무을(를) 맡는다' }, 'undecided'],
   [{ paperRows: [['nome']] }, 'nome names no field'],
   [{ print: 'table' }, 'needs "repeat"'],

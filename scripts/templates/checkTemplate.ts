@@ -3,12 +3,13 @@ import path from 'node:path';
 import { referencesOfRule } from '@/lib/document/cautions';
 import { repeatingSection } from '@/lib/document/places';
 import { isFormatName } from '@/lib/page/wording/formats';
+import { isParticle } from '@/lib/page/wording/particles';
 import { fieldReferredTo, SLOT, slotsIn } from '@/lib/page/wording/slots';
 import categories from '@/templates/categories.json';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 
 const UNDECIDED_PARTICLE = /을\(를\)|를\(을\)|이\(가\)|은\(는\)|[와과]\([와과]\)|\(으\)로/;
-const PARTICLE_AFTER_SLOT = /\{([^{}|:]*)\}(?:을|를|은|는|이|가|와|과|으로|로)[ ,]/g;
+const PARTICLE_AFTER_SLOT = /\{([^{}|:]*)(?::once)?\}(?:\([^()]*\))?(?:을|를|은|는|이|가|와|과|으로|로)[ ,]/g;
 
 const present = <Value>(values: (Value | undefined)[]) => values.filter((value) => value !== undefined);
 const repeated = (keys: string[]) => keys.filter((key, at) => keys.indexOf(key) !== at);
@@ -48,7 +49,7 @@ const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Sectio
 
 function sentenceFaults(template: FormTemplate, sentence: string, rows?: Section): string[] {
   const faults = slotsIn(sentence).flatMap(({ references, format }) => [
-    ...(isFormatName(format) ? [] : [`there is no format :${format}`]),
+    ...(isFormatName(format) || isParticle(format) ? [] : [`there is no format :${format}`]),
     ...references
       .filter((name) => !fieldReferredTo(template, name, rows) && !repeatingSection(template, name))
       .map((name) => `{${name}} names no field`),
@@ -57,7 +58,8 @@ function sentenceFaults(template: FormTemplate, sentence: string, rows?: Section
     faults.push('unmatched bracket');
   for (const [, name = ''] of sentence.matchAll(PARTICLE_AFTER_SLOT)) {
     const type = fieldReferredTo(template, name, rows)?.type;
-    if (type === 'text' || type === 'multiline') faults.push(`a particle follows the typed text {${name}}`);
+    if (type === 'text' || type === 'multiline')
+      faults.push(`a particle follows the typed text {${name}}: write it as {${name}:은/는}`);
   }
   return faults.map((fault) => `${fault} in "${sentence}"`);
 }

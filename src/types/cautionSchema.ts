@@ -27,8 +27,13 @@ export const caution = z.discriminatedUnion('rule', [
   rule('neededWith', {
     of: z.array(reference),
     words: z.array(z.string()).optional(),
+    unless: reference.optional(),
     answers: z.array(z.string()).optional(),
     message,
   }).describe('Empty although another field holds a value other than 0, or one of the words'),
+  rule('agreesWith', { of: reference, words: z.array(z.string()) }).describe(
+    'A sentence whose verb is one of the words, but not the one that another field holds',
+  ),
+  rule('earlyEndMark', { rows: reference }).describe('A typed 끝. with attachments still to come'),
   rule('unanswered', {}).describe('An empty answer in a row that asks a question'),
 ]);

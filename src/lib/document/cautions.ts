@@ -6,6 +6,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { dottedDate } from '@/lib/fields/dateText';
 import { cautionOf, EMPTY, type Problem, type Reading } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
+import { hasEndMark } from '@/lib/page/wording/outline';
 import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { FieldDef } from '@/types/template';
 
@@ -83,6 +84,19 @@ function leaveNoticeDay({ day }: Reading, { day: expires }: Reading, { hundredth
   );
 }
 
+function disagreement({ text }: Reading, { text: wanted }: Reading, words: string[]) {
+  const stray = words.find((word) => word !== wanted && text.includes(`${word}합니다`));
+  if (!stray || wanted === '') return undefined;
+  return {
+    ...cautionOf(`표제와 달리 문구에는 ‘${stray}합니다’라고 적혀 있습니다.`),
+    answers: [
+      { label: `‘${wanted}합니다’로 바꾸기`, text: text.replace(`${stray}합니다`, `${wanted}합니다`) },
+    ],
+  };
+}
+
+const EARLY_END_MARK = cautionOf('‘끝.’은 붙임 뒤에 옵니다. 본문에서 지우면 붙임 뒤에 붙여 인쇄합니다.');
+
 const isNegative = ({ hundredths = 0n }: Reading) => hundredths < 0n;
 
 /** One slip leaves every balance under it negative, so only the first of them is pointed out. */
@@ -130,10 +144,15 @@ export function cautionAt(form: FilledForm, place: Place): Problem | undefined {
     case 'notNegative':
       return fallsBelowZero(form, place) ? cautionOf(rule.message) : undefined;
     case 'neededWith': {
-      const needed = own.text === '' && rule.of.some((reference) => callsFor(other(reference), rule.words));
+      const isEmpty = own.text === '' && other(rule.unless).text === '';
+      const needed = isEmpty && rule.of.some((reference) => callsFor(other(reference), rule.words));
       const answers = rule.answers?.map((text) => ({ label: text, text }));
       return needed ? { ...cautionOf(rule.message), answers } : undefined;
     }
+    case 'agreesWith':
+      return disagreement(own, other(rule.of), rule.words);
+    case 'earlyEndMark':
+      return hasEndMark(own.text) && other(rule.rows).text !== '' ? EARLY_END_MARK : undefined;
     case 'unanswered':
       return own.text === '' ? UNANSWERED : undefined;
   }

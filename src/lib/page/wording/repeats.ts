@@ -39,7 +39,9 @@ export function isSaidBeside({ text, field }: Piece, before: string, after: stri
 /** Own words that lead in to typed text, without a last one that it begins with: 대표, 예금주: or ①. */
 function leadingTo(own: string, typed: string): string {
   const [found = '', word = ''] = /([가-힣]+:?|[①-⑳]) +$/.exec(own) ?? [];
-  const isRepeated = /[가-힣]$/.test(word) ? startsWithWord(typed, word) : typed.startsWith(word);
+  const isRepeated = /[가-힣]$/.test(word)
+    ? [word, `${word}자`].some((label) => startsWithWord(typed, label))
+    : typed.startsWith(word);
   return isRepeated ? own.slice(0, own.length - found.length) : own;
 }
 
