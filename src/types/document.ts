@@ -21,6 +21,8 @@ export type DocumentRecord = {
   sourceDocumentId: string | null;
   /** A copy that has not yet been given, or refused, today's date and a new number. */
   offersRenewal: boolean;
+  /** Absent from what version 1.1.0 stored, which read some texts that are now asked about. */
+  asksWhenInDoubt?: true;
 };
 
 /** A document in memory. Its line items sit in `values` as the rows of `items`, like any other rows. */

@@ -1,17 +1,19 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { Input, PASTE_CEILING } from '@/components/Input';
 import { useLargeText } from '@/components/useLayout';
 import { capEdit } from '@/lib/fields/characters';
-import { fieldTypes, limitOf, unitOf } from '@/lib/fields/fieldTypes';
+import { limitOf, unitOf } from '@/lib/fields/fieldTypes';
+import { exampleOf, keyboardOf } from '@/lib/fields/keyboards';
 import { warningOf } from '@/lib/fields/reading';
 import { groupDigits } from '@/lib/money/digits';
 import type { TypeStyle } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
 
 import { FieldFrame, type FrameProps } from './FieldFrame';
+import { useTyping } from './useTyping';
 
 // Half-typed values are mostly wrong, so a message waits for a pause.
 const PAUSE_MS = 700;
@@ -25,6 +27,8 @@ type Props = Pick<FrameProps, 'problem' | 'half' | 'hint' | 'onAnswer'> & {
   /** The value is the app's proposal, so typing replaces it. */
   proposed?: boolean;
   autoFocus?: boolean;
+  /** Gives a date that is typed without a year its year. */
+  now?(): Date;
   onChange(text: string): void;
   onFocus?(): void;
   onBlur?(): void;
@@ -36,19 +40,27 @@ type Props = Pick<FrameProps, 'problem' | 'half' | 'hint' | 'onAnswer'> & {
   children?: ReactNode;
 };
 
-function inputModeOf(field: FieldDef) {
-  // The number pads have no minus sign.
-  if (field.signed && Platform.OS !== 'web') return undefined;
-  const { keyboard } = fieldTypes[field.type];
+function keyboardProps(field: FieldDef): TextInputProps {
+  const keyboard = keyboardOf(field);
+  // Android's number pad has a minus. A phone's browser may have none but on its full keyboard.
+  if (keyboard === 'signed')
+    return Platform.select({
+      ios: { keyboardType: 'numbers-and-punctuation' },
+      android: { keyboardType: 'numeric' },
+      default: {},
+    });
   // A browser's e-mail box rewrites what is typed into it.
-  return keyboard === 'email' && Platform.OS === 'web' ? undefined : keyboard;
+  return keyboard === 'email' && Platform.OS === 'web' ? {} : { inputMode: keyboard };
 }
+
+const systemClock = () => new Date();
 
 /** Echoes the text exactly as typed, because any change mid-syllable breaks the Korean keyboard. */
 export function TypedField({ field, name, value, look, proposed, problem, children, ref, ...props }: Props) {
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   const [leftOut, setLeftOut] = useState<string>();
+  const box = useTyping(field, value, props.now ?? systemClock);
   const limit = limitOf(field);
   const multiline = field.type === 'multiline';
   // At large sizes one line holds only a few syllables.
@@ -58,21 +70,21 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
     if (!typing) return;
     const timer = setTimeout(() => setTyping(false), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typing, value]);
+  }, [typing, box.shown]);
 
   function change(text: string) {
-    const capped = capEdit(value, text, limit);
+    const capped = capEdit(box.shown, text, limit);
     // At the ceiling the system has dropped more than can be counted here.
     if (text.length >= PASTE_CEILING - 1) setLeftOut('나머지');
     else setLeftOut(capped.leftOut > 0 ? `${groupDigits(capped.leftOut)}자` : undefined);
     setTyping(!problem);
-    props.onChange(capped.text);
+    props.onChange(box.type(capped.text));
   }
 
   const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${leftOut}는 넣지 않았습니다.`;
   const shown = leftOut ? warningOf(overflow) : typing ? undefined : problem;
   const unit = unitOf(field);
-  const example = field.placeholder ?? fieldTypes[field.type].example;
+  const example = exampleOf(field);
 
   return (
     <FieldFrame
@@ -90,12 +102,12 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         aria-required={field.required || undefined}
         aria-invalid={shown?.severity === 'error' || undefined}
         look={look}
-        value={value}
+        value={box.shown}
         // Grey that passes the contrast rule is dark enough to be taken for a value.
         placeholder={example && `예: ${example}`}
         multiline={multiline || wraps}
         style={multiline && styles.tall}
-        inputMode={inputModeOf(field)}
+        {...keyboardProps(field)}
         enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
         inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
         submitBehavior={multiline ? 'newline' : 'submit'}
@@ -104,6 +116,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         selectTextOnFocus={proposed}
         autoFocus={props.autoFocus}
         onChangeText={change}
+        onSelectionChange={box.select}
         onSubmitEditing={multiline ? undefined : props.onNext}
         onFocus={() => {
           setFocused(true);
@@ -111,6 +124,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         }}
         onBlur={() => {
           setFocused(false);
+          box.stop();
           props.onBlur?.();
         }}
       />

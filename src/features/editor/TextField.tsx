@@ -58,6 +58,7 @@ export function TextField({ place, name, half, value, problem, wanted, active }:
         problem={problem}
         hint={field.counter && describeLength(value)}
         proposed={field.type === 'number' && value === field.initial}
+        now={now}
         onChange={set}
         onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
         onFocus={() => store.setState({ active: key })}

@@ -1,9 +1,10 @@
-import { filled, madeUpTemplate, TWO_ITEMS, type Typing } from '@test/logic/forms';
+import { filled, item, madeUpTemplate, TWO_ITEMS, type Typing } from '@test/logic/forms';
 
 import { UNKNOWN } from '@/lib/fields/reading';
 import type { Derivation, FieldType } from '@/types/template';
 
 import { columnSum } from './fillForm';
+import { repeatingSection } from './places';
 
 const INPUTS = {
   won: ['a', 'b', 'c'],
@@ -40,7 +41,7 @@ const EXAMPLES: [Derivation, Typing, string, FieldType?][] = [
   [days, { from: '2028-02-28', to: '2028-03-31' }, '33', 'number'],
   [days, { from: '2026-10-14', to: '2026-10-14' }, '1', 'number'],
   [hours, { start: '9', end: '18:20', n: '60' }, '8.33', 'number'],
-  [hours, { start: '22:00', end: '1:30' }, '3.5', 'number'],
+  [hours, { start: '22:00', end: '0130' }, '3.5', 'number'],
   [{ op: 'age', birth: 'from', on: 'to' }, { from: '1995-10-15', to: '2026-10-14' }, '만 30세', 'text'],
   [{ op: 'tenure', from: 'from', to: 'to' }, { from: '2021-03-02', to: '2026-10-14' }, '5년 7개월', 'text'],
 ];
@@ -148,6 +149,41 @@ describe('in the bundled forms', () => {
     expect(careerOf({ from: '2019.3', to: '2023.2' }, { from: '2026.1', to }).text).toBe('4년 10개월');
   });
 
+  test('이력서: months after 작성일 are not counted', () => {
+    expect(careerOf({ from: '2026.1', to: '2027.12' }).text).toBe('10개월');
+    const ahead = [{ from: '2026.11', to: '2027.2' }, { from: '2027.3' }];
+    expect(careerOf({ from: '2019.3', to: '2023.2' }, ...ahead).text).toBe('4년');
+  });
+
+  test.each([
+    ['overtime-request', 3, '18:00', '19:20', '4'],
+    ['part-time-contract', 3, '18:00', '19:20', '4'],
+    ['part-time-contract', 6, '13:00', '15:30', '15'],
+    ['part-time-contract', 9, '13:00', '14:40', '15'],
+  ])('%s: %i times %s to %s are %s hours', (id, length, from, to, hours) => {
+    const form = filled(id, { shifts: Array.from({ length }, () => ({ from, to })) });
+    const { repeat, fields } = repeatingSection(form.template, 'shifts')!;
+    expect(
+      columnSum(
+        form,
+        repeat!,
+        fields.find(({ key }) => key === 'hours')!,
+      ).text,
+    ).toBe(hours);
+  });
+
+  test('a quantity may end in its row’s unit, and in no other', () => {
+    const form = filled('quotation', { items: [{ ...item('3포', '1,000'), unit: '포' }] });
+    expect(form.read('items.0.amount').text).toBe('3,000');
+    const values = { ...form.draft.values, 'items.0.unit': '박스' };
+    expect(form.refill({ ...form.draft, values }, 'items.0.unit').read('items.0.amount')).toEqual(UNKNOWN);
+  });
+
+  test('재고수불부: a quantity may end in the ledger’s unit', () => {
+    const form = filled('inventory-ledger', { unit: '포', opening: '5 포', moves: [{ incoming: '3포' }] });
+    expect(form.read('moves.0.stock').text).toBe('8');
+  });
+
   test('이력서: a job with no dates yet is passed over', () => {
     expect(careerOf({ from: '2019.3', to: '2023.2' }, { company: '가나상사' }).text).toBe('4년');
   });
@@ -165,6 +201,8 @@ test.each([
   [['홍길동', '심청'], '2'],
   [['홍길동, 심청,', '임꺽정，장길산'], '4'],
   [['홍길동(영업, 기획)'], '1'],
+  [['Kim, Minsu', '김, 민수', 'Kim, Min Su (CTO)', 'John Smith, Jr.'], '4'],
+  [['Kim, Minsu, Lee, Jiho', 'John Smith, Mary Lee', 'Tom, 홍길동'], '6'],
   [['홍길동 외 2명', '심청'], '4'],
 ])('the cells %j name %s people', (names, people) => {
   const lines = names.map((name) => ({ name }));

@@ -8,7 +8,7 @@ import { addUp, totalsOf } from '@/lib/money/totals';
 import type { Derivation, FieldDef } from '@/types/template';
 
 import { headcountOf } from './headcount';
-import { ageText, careerText, daysCountingBothEnds, tenureText } from './periods';
+import { ageText, careerText, daysCountingBothEnds, minutesFromTo, tenureText } from './periods';
 
 type Inputs = {
   /** One reading for a field, one per used row for a column. */
@@ -17,13 +17,22 @@ type Inputs = {
   above(): Reading | undefined;
 };
 
-const MINUTES_A_DAY = 24 * 60;
-
 const numbersIn = (readings: Reading[]) => readings.flatMap(({ hundredths }) => hundredths ?? []);
 
 const counted = (count: number) => (count > 0 ? numberReading(BigInt(count * 100)) : EMPTY);
 
+const hoursReading = (exactHours: bigint): Reading => ({
+  ...numberReading(divideHalfUp(exactHours, 60n)),
+  exactHours,
+});
+
+const exactHoursIn = (readings: Reading[]) =>
+  addUp(readings.map(({ exactHours, hundredths = 0n }) => exactHours ?? hundredths * 60n));
+
 function net(added: Reading[], taken: Reading[]): Reading {
+  // Three times 1 hour 20 is 4 hours, although each of them shows as 1.33.
+  if ([added, taken].some((readings) => readings.some(({ exactHours }) => exactHours !== undefined)))
+    return hoursReading(exactHoursIn(added) - exactHoursIn(taken));
   const [plus, minus] = [numbersIn(added), numbersIn(taken)];
   return plus.length + minus.length === 0 ? EMPTY : numberReading(addUp(plus) - addUp(minus));
 }
@@ -85,10 +94,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
     case 'hours': {
       const [from, to] = [one(rule.from).minutes, one(rule.to).minutes];
       if (from === undefined || to === undefined) return EMPTY;
-      // An end before the start is on the next day.
-      const span = to < from ? to - from + MINUTES_A_DAY : to - from;
-      const worked = BigInt(span * 100) - (one(rule.breakMinutes).hundredths ?? 0n);
-      return worked < 0n ? UNKNOWN : numberReading(divideHalfUp(worked, 60n));
+      const worked = BigInt(minutesFromTo(from, to) * 100) - (one(rule.breakMinutes).hundredths ?? 0n);
+      return worked < 0n ? UNKNOWN : hoursReading(worked);
     }
     case 'age':
       return between(rule.birth, rule.on, (birth, on) => ({ text: ageText(birth, on) }));
@@ -99,9 +106,11 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
       const periods: [Date, Date][] = [];
       for (const [row, { day: from, text }] of lookUp(rule.from).entries()) {
         if (!text && !ends[row]?.text) continue;
-        const to = ends[row]?.day ?? on;
-        if (!from || !to || from > to) return UNKNOWN;
-        periods.push([from, to]);
+        const end = ends[row]?.day;
+        // What lies ahead of the paper's date is no career yet.
+        const to = end && !(on && on < end) ? end : on;
+        if (!from || !to || (end && from > end)) return UNKNOWN;
+        if (from <= to) periods.push([from, to]);
       }
       return { text: careerText(periods) };
     }

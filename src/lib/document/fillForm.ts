@@ -12,6 +12,12 @@ import { ITEMS, rowCountOf, typedAt } from './values';
 
 type Scope = Pick<Place, 'section' | 'row'>;
 
+/** `alone`: nothing outside the place's own row went into it. */
+type Computed = { reading: Reading; alone: boolean };
+
+/** The key of the text that says what a quantity counts. */
+const UNIT = 'unit';
+
 /** A template with a draft's values read into it. Everything is computed on demand, once. */
 export type FilledForm = {
   template: FormTemplate;
@@ -51,7 +57,7 @@ export const readMeaning = ({ template, read }: Pick<FilledForm, 'template' | 'r
   read(fieldMeaning(template, meaning)?.key ?? '');
 
 export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory = new Map()): FilledForm {
-  // Short years are read against the last edit, so that reopening changes nothing.
+  // Only for messages and their answers: typing has already fixed whatever the day decides.
   const today = new Date(draft.updatedAt);
   const readings = new Map<string, Reading>();
 
@@ -66,16 +72,23 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });
 
-  /** `alone`: nothing outside the place's own row went into it. */
-  function compute(place: Place): { reading: Reading; alone: boolean } {
-    const { key, field, section, row } = place;
+  function readTyped(place: Place): Computed {
+    const { key, field } = place;
+    const typed = typedAt(draft.values, key);
     // What was typed before its field was hidden is kept, but must not be printed or added in.
-    if (!field.derive) {
-      return {
-        reading: isHidden({ read }, field) ? EMPTY : readField(field, typedAt(draft.values, key), today),
-        alone: field.showWhen === undefined,
-      };
-    }
+    const reading = isHidden({ read }, field) ? EMPTY : readField(field, typed, today);
+    if (!reading.unreadable || field.type !== 'number' || field.unit)
+      return { reading, alone: field.showWhen === undefined };
+    // 3포 is 3 where the row, or a ledger of one item, counts in 포.
+    return {
+      reading: readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today),
+      alone: false,
+    };
+  }
+
+  function compute(place: Place): Computed {
+    const { field, section, row } = place;
+    if (!field.derive) return readTyped(place);
     if (row !== undefined && !isUsed(section, row)) return { reading: EMPTY, alone: true };
     let alone = true;
     const reading = derive(field.derive, field, {

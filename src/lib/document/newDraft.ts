@@ -45,6 +45,7 @@ export const freshRecord = (id: string, now: Date) =>
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
     lastExportedAt: null,
+    asksWhenInDoubt: true,
   }) as const;
 
 export function newDraft(template: FormTemplate, { id, now, profile, serial }: DraftSeed): Draft {

@@ -14,6 +14,11 @@ function yearsAndMonths(months: number): string {
 
 export const daysCountingBothEnds = (from: Date, to: Date) => differenceInCalendarDays(to, from) + 1;
 
+const MINUTES_A_DAY = 24 * 60;
+
+/** An end before the start is on the next day. */
+export const minutesFromTo = (from: number, to: number) => (to < from ? to + MINUTES_A_DAY : to) - from;
+
 export const ageText = (birth: Date, on: Date) => `만 ${Math.floor(wholeMonths(birth, on) / 12)}세`;
 
 /** Both end days count. */

@@ -25,7 +25,7 @@ export const countWithAndWithoutSpaces = (text: string) => ({
 });
 
 /** What an edit left alone at either end, in whole characters. */
-function untouchedEnds(before: string, after: string): [start: string, end: string] {
+export function untouchedEnds(before: string, after: string): [start: string, end: string] {
   const old = charactersOf(before);
   const opening = charactersOf(takeCharacters(after, old.length));
   const changed = old.findIndex((character, index) => character !== opening[index]);

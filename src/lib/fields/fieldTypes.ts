@@ -3,9 +3,10 @@ import type { FieldDef, FieldType } from '@/types/template';
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
 import { EMPTY, type Reading, refuse, toPlainSymbols, withoutInvisibles } from './reading';
-import { readNumber } from './readNumber';
-import { readPhone } from './readPhone';
-import { readTime } from './readTime';
+import { readNumber, withoutCommas } from './readNumber';
+import { readPhone, regroupPhone } from './readPhone';
+import { readTime, regroupTime } from './readTime';
+import { regroupDate, regroupYearMonth } from './regroupDate';
 
 export const TEXT_LIMIT = 200;
 const MULTILINE_LIMIT = 5000;
@@ -15,6 +16,8 @@ type FieldKind = {
   control: 'input' | 'calendar' | 'checkbox' | 'choice' | 'image';
   keyboard?: 'numeric' | 'decimal' | 'tel' | 'email';
   example?: string;
+  /** Mends the app's own commas, dots or hyphens after digits were added or deleted among them. */
+  regroup?(edited: string): string;
 };
 
 const cleanLines = (typed: string) =>
@@ -51,13 +54,37 @@ const dated = (read: (typed: string, today: Date) => Reading) => (typed: string,
 export const fieldTypes: Record<FieldType, FieldKind> = {
   text: { read: readLine, control: 'input' },
   multiline: { read: readLines, control: 'input' },
-  date: { read: dated(readDate), control: 'calendar', keyboard: 'decimal', example: '20270106' },
-  birthDate: { read: dated(readBirthDate), control: 'input', keyboard: 'decimal', example: '19951015' },
-  yearMonth: { read: dated(readYearMonth), control: 'input', keyboard: 'decimal', example: '202403' },
-  time: { read: readTime, control: 'input', keyboard: 'numeric', example: '1430' },
-  number: { read: readNumber, control: 'input', keyboard: 'decimal' },
-  won: { read: readNumber, control: 'input', keyboard: 'numeric' },
-  phone: { read: readPhone, control: 'input', keyboard: 'tel', example: '02-000-0000' },
+  date: {
+    read: dated(readDate),
+    control: 'calendar',
+    keyboard: 'decimal',
+    example: '20270106',
+    regroup: regroupDate,
+  },
+  birthDate: {
+    read: dated(readBirthDate),
+    control: 'input',
+    keyboard: 'decimal',
+    example: '19951015',
+    regroup: regroupDate,
+  },
+  yearMonth: {
+    read: dated(readYearMonth),
+    control: 'input',
+    keyboard: 'decimal',
+    example: '202403',
+    regroup: regroupYearMonth,
+  },
+  time: { read: readTime, control: 'input', keyboard: 'numeric', example: '1430', regroup: regroupTime },
+  number: { read: readNumber, control: 'input', keyboard: 'decimal', regroup: withoutCommas },
+  won: { read: readNumber, control: 'input', keyboard: 'numeric', regroup: withoutCommas },
+  phone: {
+    read: readPhone,
+    control: 'input',
+    keyboard: 'tel',
+    example: '02-000-0000',
+    regroup: regroupPhone,
+  },
   bizNo: { read: readBizNo, control: 'input', keyboard: 'numeric', example: '000-00-00000' },
   email: { read: readEmail, control: 'input', keyboard: 'email', example: 'hong@example.com' },
   checkbox: { read: readLine, control: 'checkbox' },

@@ -11,7 +11,7 @@ function hasValidCheckDigit(digits: string): boolean {
 export function readBizNo(typed: string): Reading {
   const digits = toPlainSymbols(typed).replace(/[\s.-]/g, '');
   if (!/^\d{10}$/.test(digits)) {
-    return { text: typed, problem: warningOf('사업자등록번호는 숫자 10자리(000-00-00000)입니다.') };
+    return { text: typed, problem: warningOf('사업자등록번호는 숫자 10자리입니다.') };
   }
   const text = digits.replace(/(\d{3})(\d{2})/, '$1-$2-');
   // Tax office codes start at 101 and no part is all zeros, although 000-00-00000 passes the arithmetic.

@@ -1,8 +1,6 @@
 import { holds } from '@test/logic/holds';
-import { readAs, refusal, toFullWidth } from '@test/logic/readAs';
+import { answersTo, readAs, refusal, toFullWidth } from '@test/logic/readAs';
 import * as fc from 'fast-check';
-
-import { readDate } from './readDate';
 
 const date = readAs({ type: 'date' });
 const birthDate = readAs({ type: 'birthDate' });
@@ -20,6 +18,9 @@ describe('a date', () => {
 
   test.each([
     ['99.12.31', '1999. 12. 31.'],
+    ['26/12/11', '2026. 12. 11.'],
+    ['26.12.28', '2026. 12. 28.'],
+    ['12년 11월 26일', '2012. 11. 26.'],
     ['45.1.1', '2045. 1. 1.'],
     ['2028-02-29', '2028. 2. 29.'],
     ['2027년 1월 4일 월', '2027. 1. 4.'],
@@ -55,7 +56,7 @@ describe('a date', () => {
     ['1월 6일 (수)', '2027. 1. 6.'],
     ['6. 30.', '2027. 6. 30.'],
   ])('%j, typed on 6 January 2027, is %s', (typed, text) => {
-    expect(readDate(typed, new Date(2027, 0, 6)).text).toBe(text);
+    expect(date(typed).text).toBe(text);
   });
 
   test.each([
@@ -63,7 +64,19 @@ describe('a date', () => {
     ['2/29', '달력에 없는'],
     ['1/6(목)', '이 날은 수요일'],
   ])('%j, typed on 6 January 2027, is refused: %s', (typed, cause) => {
-    expect(readDate(typed, new Date(2027, 0, 6))).toEqual(refusal(typed, cause));
+    expect(date(typed)).toEqual(refusal(typed, cause));
+  });
+
+  test.each([
+    ['12/28', ['2026. 12. 28.', '2027. 12. 28.']],
+    ['12/28(월)', ['2026. 12. 28.']],
+    ['12/11/26', ['2026. 12. 11.', '2026. 11. 12.', '2012. 11. 26.']],
+    ['12.11.26', ['2026. 12. 11.', '2026. 11. 12.', '2012. 11. 26.']],
+    ['12/28/26', ['2026. 12. 28.']],
+    ['1/6/2027', ['2027. 1. 6.', '2027. 6. 1.']],
+  ])('%j has no value until one of %j is chosen', (typed, answers) => {
+    expect(date(typed).unreadable).toBe(true);
+    expect(answersTo(date(typed))).toEqual(answers);
   });
 
   test('reads the same however it is dressed', () =>
@@ -99,6 +112,8 @@ describe('a birth date', () => {
     ['951015', '1995. 10. 15.'],
     ['95.10.15', '1995. 10. 15.'],
     ['1995년 10월 15일생', '1995. 10. 15.'],
+    ['05.10.15', '2005. 10. 15.'],
+    ['95/10/15', '1995. 10. 15.'],
     ['000229', '2000. 2. 29.'],
     ['270106', '2027. 1. 6.'],
     ['270107', '1927. 1. 7.'],
@@ -108,6 +123,7 @@ describe('a birth date', () => {
   });
 
   test.each([
+    ['05/10/01', '순서'],
     ['20270107', '오늘보다 뒤'],
     ['951015-0000000', '주민등록번호'],
     ['9510150000000', '주민등록번호'],

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 import { dottedDate, dottedMonth, WEEKDAYS } from './dateText';
-import { type Reading, refuse, toPlainSymbols } from './reading';
+import { askWhich, type Reading, refuse, toPlainSymbols } from './reading';
 
 const YEARS_AHEAD = 20;
 
@@ -54,30 +54,70 @@ function readDay(typed: string, latest: Date): Reading {
     : dateReading(day);
 }
 
+const nearestFirst = (days: Date[], today: Date) =>
+  [...days].sort((a, b) => Math.abs(+a - +today) - Math.abs(+b - +today));
+
+const askWhichDay = (typed: string, message: string, days: Date[]): Reading =>
+  askWhich(
+    typed,
+    message,
+    [...new Set(days.map(dottedDate))].map((text) => ({ label: text, text })),
+  );
+
 const MONTH_AND_DATE = /^(0?[1-9]|1[0-2])\s*[월./-]\s*(\d{1,2})\s*[일.]?\s*$/;
 const HALF_A_YEAR_MS = 182 * 24 * 60 * 60 * 1000;
 
-/** Without a year, a date is this year's where that is also the nearest one. 12/28 in January is in doubt. */
-export function readDate(typed: string, today: Date): Reading {
-  const plain = toPlainSymbols(typed);
-  const [, month, date] = MONTH_AND_DATE.exec(plain.replace(WEEKDAY, '')) ?? [];
-  if (!month || !date) return readDay(typed, yearsAhead(today));
-
+/** A date with no year is presumed to be this year's where that is also the nearest. 12/28 in January is not. */
+function readWithoutYear(typed: string, [month, date]: number[], today: Date): Reading {
   const year = today.getFullYear();
-  if (
-    Math.abs(new Date(year, Number(month) - 1, Number(date)).getTime() - today.getTime()) > HALF_A_YEAR_MS
-  ) {
-    return refuse(typed, '어느 해인지 분명하지 않습니다. 연도부터 입력해 주십시오. 예: 20270106');
-  }
-  const reading = readDay(`${year}. ${plain}`, yearsAhead(today));
-  return reading.unreadable ? { ...reading, text: typed } : reading;
+  const inYear = (offset: number) => readDay(`${year + offset}. ${toPlainSymbols(typed)}`, today);
+  const thisYear = inYear(0);
+  const isNear = Math.abs(+new Date(year, (month ?? 1) - 1, date) - +today) <= HALF_A_YEAR_MS;
+  const days = nearestFirst(
+    [-1, 0, 1].flatMap((offset) => inYear(offset).day ?? []),
+    today,
+  ).slice(0, 2);
+  if (thisYear.unreadable && (isNear || days.length === 0)) return { ...thisYear, text: typed };
+  const asked = askWhichDay(typed, '어느 해인지 골라 주십시오.', days);
+  return isNear ? { ...asked, presumed: thisYear.text } : asked;
+}
+
+const YEAR_MAY_BE_LAST = /^(\d{1,2})[\s./-]+(\d{1,2})[\s./-]+(\d{4}|\d{2})[\s.]*$/;
+
+/** 12/11/26 is three days: the year comes last in American and European order. */
+function readInAnyOrder(typed: string, today: Date, latest: Date): Reading {
+  const yearFirst = readDay(typed, latest);
+  const plain = toPlainSymbols(typed);
+  const numbers = plain.replace(WEEKDAY, '');
+  const [, first, second, year] = YEAR_MAY_BE_LAST.exec(numbers) ?? [];
+  if (!year) return yearFirst;
+
+  const weekday = plain.slice(numbers.length);
+  const others = [`${first}.${second}`, `${second}.${first}`]
+    .flatMap((monthAndDate) => readDay(`${year}.${monthAndDate}${weekday}`, latest).day ?? [])
+    .filter((day) => dottedDate(day) !== yearFirst.text);
+  if (others.length === 0) return yearFirst;
+  const days = nearestFirst(yearFirst.day ? [yearFirst.day, ...others] : others, today);
+  const asked = askWhichDay(typed, '연, 월, 일의 순서가 분명하지 않습니다. 날짜를 골라 주십시오.', days);
+  return days[0] === yearFirst.day ? { ...asked, presumed: yearFirst.text } : asked;
+}
+
+export function readDate(typed: string, today: Date): Reading {
+  const monthAndDate = MONTH_AND_DATE.exec(toPlainSymbols(typed).replace(WEEKDAY, ''));
+  return monthAndDate
+    ? readWithoutYear(typed, monthAndDate.slice(1).map(Number), today)
+    : readInAnyOrder(typed, today, yearsAhead(today));
 }
 
 export function readBirthDate(typed: string, today: Date): Reading {
-  if (/^\d{6}\s*-\s*\d|^\d{13}$/.test(toPlainSymbols(typed))) {
+  const plain = toPlainSymbols(typed);
+  if (/^\d{6}\s*-\s*\d|^\d{13}$/.test(plain)) {
     return refuse(typed, '주민등록번호 뒷자리는 빼고 생년월일만 입력해 주십시오.');
   }
-  const reading = readDay(typed, today);
+  // 05.10.15 is how an ID card has it, and that a birthday is the nearest one makes it no likelier.
+  const reading = plain.includes('/')
+    ? { ...readInAnyOrder(typed, today, today), presumed: undefined }
+    : readDay(typed, today);
   return reading.day && reading.day > today ? refuse(typed, '생년월일이 오늘보다 뒤입니다.') : reading;
 }
 

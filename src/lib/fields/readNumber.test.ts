@@ -1,5 +1,5 @@
 import { holds } from '@test/logic/holds';
-import { readAs, refusal, toFullWidth } from '@test/logic/readAs';
+import { answersTo, readAs, refusal, toFullWidth } from '@test/logic/readAs';
 import * as fc from 'fast-check';
 import { numToKorean } from 'num-to-korean';
 
@@ -67,6 +67,24 @@ describe('won', () => {
     expect(won(typed)).toEqual(refusal(typed, cause));
   });
 
+  test.each([
+    ['500 700', ['500,700', '500', '700']],
+    ['500\n700', ['500', '700']],
+    ['500\r\n700\r\n', ['500', '700']],
+    ['1,500 2,700', ['1,500', '2,700']],
+    ['15.000', ['15,000', '15']],
+    ['1.500만원', ['15,000,000', '15,000']],
+    ['1,5', ['15']],
+    ['15,0000', ['150,000']],
+  ])('%j has no value until one of %j is chosen', (typed, answers) => {
+    expect(won(typed).unreadable).toBe(true);
+    expect(answersTo(won(typed))).toEqual(answers);
+  });
+
+  test('an answer keeps the minus', () => {
+    expect(answersTo(signedWon('-1,5'))).toEqual(['-15']);
+  });
+
   test.each(['-500', '−500', 'ㅡ500', '△500', '-₩500', '₩-500', '- 500원'])('signed %j is -500', (typed) => {
     expect(signedWon(typed)).toEqual({ text: '-500', hundredths: -50_000n });
   });
@@ -81,7 +99,7 @@ describe('won', () => {
     holds(
       fc.property(
         anyWon,
-        fc.constantFrom(',', ' ', ''),
+        fc.constantFrom(',', ''),
         fc.constantFrom('', '₩', '\\ ', 'KRW ', '금 '),
         fc.constantFrom('', '원', ' 원', '.00', '.-', '원정'),
         fc.constantFrom(String, toFullWidth, (text: string) => ` "${text}"\r\n`),
@@ -114,7 +132,7 @@ describe('won', () => {
 
   test('digits never join across a foreign sign', () =>
     holds(
-      fc.property(fc.nat(999), fc.constantFrom(...'\\₩원-+/~x*:\t\n²"\''), fc.nat(999), (a, sign, b) => {
+      fc.property(fc.nat(999), fc.constantFrom(...'\\₩원-+/~x*: \t\n²"\''), fc.nat(999), (a, sign, b) => {
         expect(won(`${a}${sign}${b}`).unreadable).toBe(true);
       }),
     ));

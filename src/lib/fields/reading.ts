@@ -23,6 +23,8 @@ export type Reading = {
   text: string;
   /** Any number, won included, times 100. */
   hundredths?: bigint;
+  /** Hours times 6,000, which is exact where `hundredths` had to be rounded. */
+  exactHours?: bigint;
   /** Local midnight. A year and month is its first day. */
   day?: Date;
   /** A time of day, since midnight. */
@@ -30,6 +32,8 @@ export type Reading = {
   /** There is a value but it is not known, so whatever is computed from it stays blank. */
   unreadable?: true;
   problem?: Problem;
+  /** The answer that needs no asking on the day of reading. Typing stores it, since another day has another. */
+  presumed?: string;
 };
 
 export const EMPTY: Reading = { text: '' };
@@ -48,7 +52,7 @@ export const refuse = (typed: string, message: string): Reading => ({
 /** For a text that could mean several things. It has no value until the user has said which. */
 export const askWhich = (typed: string, message: string, answers: Answer[]): Reading => ({
   ...refuse(typed, message),
-  problem: { ...errorOf(message), answers },
+  problem: { ...errorOf(message), ...(answers.length > 0 && { answers }) },
 });
 
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

@@ -1,4 +1,5 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
+import { withFirstReleaseMeanings } from '@/lib/document/firstReleaseMeanings';
 import { imageNamesIn } from '@/lib/document/imageNames';
 import { grandTotalOf, indexDocument } from '@/lib/document/indexDocument';
 import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
@@ -6,7 +7,7 @@ import { fieldMeaning } from '@/lib/document/places';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';
-import type { DocumentSummary, ExportRecord } from '@/types/document';
+import type { DocumentSummary, ExportRecord, StoredDocument } from '@/types/document';
 import { StorageError } from '@/types/errors';
 import type { DocumentQuery, Repository } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
@@ -15,6 +16,11 @@ export function templateFor(id: string) {
   const template = findTemplate(id);
   if (!template) throw new StorageError('unreadableDocument');
   return template;
+}
+
+function formOf(stored: StoredDocument): FilledForm {
+  const template = templateFor(stored.document.templateId);
+  return fillForm(template, withFirstReleaseMeanings(template, fromStored(stored)));
 }
 
 type Position = NonNullable<DocumentQuery['after']>;
@@ -60,7 +66,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     seen.add(id);
     if (!unsaved.has(id) && lastUsed?.draft.id !== id) {
       const stored = await repository.getDocument(id);
-      lastUsed = stored && fillForm(templateFor(stored.document.templateId), fromStored(stored));
+      lastUsed = stored && formOf(stored);
     }
     return unsaved.get(id) ?? lastUsed;
   }
