@@ -18,6 +18,8 @@ export default defineConfig({
     baseURL,
     launchOptions: chromiumLaunchOptions(),
     ...KOREAN_PHONE,
+    // Storing the whole site is slow, and is tested once, in offline.spec.ts.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
   // A plain static server: no fallback page and no special headers.

@@ -9,6 +9,8 @@
     <meta name="theme-color" content="#F6F6F4" />
     <meta name="color-scheme" content="only light" />
     <meta name="description" content="견적서, 영수증, 이력서 등 업무 서식을 작성하고 PDF로 내보냅니다." />
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="icons/192.png" />
     <title>서류뚝딱</title>
     <style>
       /* The app fills the window, and its own lists do the scrolling. */

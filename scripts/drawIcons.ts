@@ -24,10 +24,13 @@ const sparks = `<path d="M-30.5 -25.5l-5.5 -1M-27.5 -33l-4.2 -4.2M-20 -37.5l-1 -
 
 /** `span` is how much of the drawing the square shows. Android's masks keep only a middle circle. */
 const pictures = [
-  { file: 'icon.png', pixels: 1024, span: 108, drawing: mark + sparks, opaque: true },
-  { file: 'adaptive-icon.png', pixels: 1024, span: 172, drawing: mark + sparks, opaque: false },
-  { file: 'splash.png', pixels: 1024, span: 124, drawing: mark + sparks, opaque: false },
-  { file: 'favicon.png', pixels: 96, span: 76, drawing: mark, opaque: true },
+  { file: 'assets/icon.png', pixels: 1024, span: 108, drawing: mark + sparks, opaque: true },
+  { file: 'assets/adaptive-icon.png', pixels: 1024, span: 172, drawing: mark + sparks, opaque: false },
+  { file: 'assets/splash.png', pixels: 1024, span: 124, drawing: mark + sparks, opaque: false },
+  { file: 'assets/favicon.png', pixels: 96, span: 76, drawing: mark, opaque: true },
+  { file: 'public/icons/192.png', pixels: 192, span: 108, drawing: mark + sparks, opaque: true },
+  { file: 'public/icons/512.png', pixels: 512, span: 108, drawing: mark + sparks, opaque: true },
+  { file: 'public/icons/maskable.png', pixels: 512, span: 132, drawing: mark + sparks, opaque: true },
 ];
 
 async function drawIcons(): Promise<void> {
@@ -37,7 +40,7 @@ async function drawIcons(): Promise<void> {
       const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });
       await page.setContent(`<body style="margin:0;background:${opaque ? brand.page : 'none'}">
         <svg style="display:block" viewBox="${-span / 2} ${-span / 2} ${span} ${span}">${drawing}</svg>`);
-      await page.screenshot({ path: join(__dirname, '../assets', file), omitBackground: !opaque });
+      await page.screenshot({ path: join(__dirname, '..', file), omitBackground: !opaque });
     }
   } finally {
     await browser.close();

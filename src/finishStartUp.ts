@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createWorkspace } from '@/lib/workspace/createWorkspace';
 import type { LateScreens } from '@/navigation/lateScreens';
+import { installation } from '@/platform/installation';
 import { ports } from '@/platform/ports';
 import { DocumentsScreen } from '@/screens/DocumentsScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
@@ -19,7 +20,8 @@ const screens: LateScreens = {
 };
 
 export async function finishStartUp() {
-  const workspace = await createWorkspace(ports);
+  // Also after a failure, which a newer version may mend.
+  const workspace = await createWorkspace(ports).finally(() => void installation.secure());
   // No dialog of the last run can still be reading a file. What cannot be cleared now is at the next start.
   void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
   // A browser may be offline by the time a certificate needs its serif. A phone has it in the bundle.

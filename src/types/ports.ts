@@ -40,6 +40,11 @@ export type ImageStore = {
   remove(name: string): Promise<void>;
 };
 
+export type Installation = {
+  /** Asks the system to keep the app and its data on the device, and says what it granted. Never rejects. */
+  secure(): Promise<{ worksOffline: boolean; keepsData: boolean }>;
+};
+
 export type Ports = {
   /** Rejects with a `StorageError`. */
   openRepository(): Promise<Repository>;

@@ -13,7 +13,10 @@ export const test = base.extend<{ sealed: void; user: AppUser }>({
       });
       context.on('weberror', (error) => leaks.push(error.error().message));
       // The browser's own remarks carry no arguments; a script's do.
-      context.on('console', (message) => message.args().length > 0 && leaks.push(message.text()));
+      context.on('console', (message) => {
+        if (message.args().length > 0 && !message.text().endsWith('blocked by Playwright'))
+          leaks.push(message.text());
+      });
       await use();
       expect(leaks).toEqual([]);
     },

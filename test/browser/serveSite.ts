@@ -3,10 +3,13 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
-/** A plain static server on a free loopback port. It ends with the process. */
-export async function serveSite(folder: string): Promise<{ url: string }> {
-  const server = createServer(sirv(folder));
+/** A plain static server on a free loopback port. It ends with the process at the latest. */
+export async function serveSite(folder: string, { changing = false } = {}) {
+  const server = createServer(sirv(folder, { dev: changing }));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   server.unref();
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/` };
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    stop: () => void server.close().closeAllConnections(),
+  };
 }
