@@ -12,7 +12,7 @@ type Site = { folder: string; stop(): void; launch(): Promise<App> };
 
 const test = base.extend<{ site: Site }>({
   /** A copy of the build in a sub-folder of its own server, and a browser profile that outlives a restart. */
-  async site({}, provide, { outputDir }) {
+  async site({ browserName: _ }, provide, { outputDir }) {
     const folder = path.join(outputDir, 'host/tools/papers');
     cpSync(process.env.E2E_SITE ?? 'dist/web', folder, { recursive: true });
     const { url, stop } = await serveSite(path.join(outputDir, 'host'), { changing: true });
