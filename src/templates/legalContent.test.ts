@@ -26,7 +26,9 @@ describe('경력증명서 holds only what the worker asked for (근로기준법 
   ])('%j', (post, labels) => {
     const typed = { name: '성춘향', posts: [post] };
     expect(linesOf('career-certificate', typed).filter((line) => LABELS.includes(line))).toEqual(labels);
-    expect(warnedAt('career-certificate', typed)).toEqual([]);
+    expect(exportWarnings(formOf('career-certificate', typed))).toMatchObject(
+      post.start ? [] : [{ key: 'total', caution: true }],
+    );
   });
 
   test('an empty one has every column, for the pen', () => {

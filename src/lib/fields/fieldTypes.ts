@@ -1,5 +1,6 @@
 import type { FieldDef, FieldType } from '@/types/template';
 
+import { unprintableSymbolIn, withStandardSymbols } from './pastedSymbols';
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
 import { EMPTY, type Reading, refuse, toPlainSymbols, withoutInvisibles } from './reading';
@@ -21,23 +22,31 @@ type FieldKind = {
 };
 
 const cleanLines = (typed: string) =>
-  withoutInvisibles(typed)
-    .normalize('NFC')
-    .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+  withStandardSymbols(
+    withoutInvisibles(typed)
+      .normalize('NFC')
+      .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n'),
+  );
 
 export const cleanLine = (typed: string) =>
   cleanLines(typed)
     .replace(/[\n\t]+/g, ' ')
     .trim();
 
-const readLine = (typed: string): Reading => ({ text: cleanLine(typed) });
+function wordsReading(text: string): Reading {
+  const problem = unprintableSymbolIn(text);
+  return problem ? { text, problem } : { text };
+}
+
+const readLine = (typed: string) => wordsReading(cleanLine(typed));
 
 // A first line's indent is part of the text.
-const readLines = (typed: string): Reading => ({
-  text: cleanLines(typed)
-    .replace(/^\s*\n/, '')
-    .trimEnd(),
-});
+const readLines = (typed: string) =>
+  wordsReading(
+    cleanLines(typed)
+      .replace(/^\s*\n/, '')
+      .trimEnd(),
+  );
 
 function readEmail(typed: string): Reading {
   // Mail apps copy an address as a link, or as 홍길동 <hong@example.com>.
