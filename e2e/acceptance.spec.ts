@@ -5,6 +5,8 @@ import { expect, test } from '@test/browser/fixtures';
 import { closeApp, readDatabase, withDatabase } from '@test/browser/storedFiles';
 import { setTextScale } from '@test/browser/textScale';
 
+import { commonFontFiles } from '@/lib/page/fonts/faces';
+
 const CATEGORIES = [
   '거래',
   '결재',
@@ -167,9 +169,10 @@ test('10. once loaded, a document is created, edited and exported offline', asyn
   await user.showDocuments();
   await user.text('아직 작성한 서류가 없습니다').waitFor();
   await page.waitForFunction(
-    () =>
+    (files) =>
       document.fonts.status === 'loaded' &&
-      performance.getEntriesByType('resource').some(({ name }) => name.includes('serifFont')),
+      files.every((file) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(file))),
+    commonFontFiles(),
   );
   await context.setOffline(true);
   const failed: string[] = [];

@@ -20,10 +20,11 @@ async function printSamples(page: Page, template: FormTemplate, folder: string):
   const counts: string[] = [];
   for (const kind of SAMPLE_KINDS) {
     const form = sampleForm(template, kind);
-    const { html, pageCount } = renderSample(form);
+    const pages = renderSample(form);
+    const { html, pageCount } = pages;
     const file = path.join(folder, `${template.id}.${kind}`);
     writeFileSync(`${file}.html`, html);
-    const found = await inspectSheets(page, html);
+    const found = await inspectSheets(page, pages);
     const printed = countPdfPages(await page.pdf({ path: `${file}.pdf`, preferCSSPageSize: true }));
     if (printed !== pageCount) found.push(`${pageCount} sheets printed as ${printed} pages`);
     if (kind === 'typical')

@@ -1,9 +1,11 @@
 // Everything but the catalogue, as one lazy chunk: Metro would move what several shared into start-up.
 import { Platform } from 'react-native';
 
+import { commonFontFiles } from '@/lib/page/fonts/faces';
 import { createWorkspace } from '@/lib/workspace/createWorkspace';
 import type { LateScreens } from '@/navigation/lateScreens';
 import { installation } from '@/platform/installation';
+import { loadFonts } from '@/platform/loadFonts';
 import { ports } from '@/platform/ports';
 import { DocumentsScreen } from '@/screens/DocumentsScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
@@ -24,7 +26,7 @@ export async function finishStartUp() {
   const workspace = await createWorkspace(ports).finally(() => void installation.secure());
   // No dialog of the last run can still be reading a file. What cannot be cleared now is at the next start.
   void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
-  // A browser may be offline by the time a certificate needs its serif. A phone has it in the bundle.
-  if (Platform.OS === 'web') import('@/templates/generated/serifFont').catch(() => undefined);
+  // The first preview then waits for no download. A phone has the fonts in its bundle.
+  if (Platform.OS === 'web') void loadFonts(commonFontFiles());
   return { workspace, screens, SheetHost, ToastHost };
 }

@@ -20,8 +20,9 @@ for (const template of readTemplates()) {
 
     for (const kind of SAMPLE_KINDS) {
       const form = sampleForm(template, kind);
-      const { html, pageCount, landscape } = renderSample(form);
-      expect(await inspectSheets(page, html), kind).toEqual([]);
+      const pages = renderSample(form);
+      const { pageCount, landscape } = pages;
+      expect(await inspectSheets(page, pages), kind).toEqual([]);
       if (kind !== 'typical') continue;
 
       expect(exportWarnings(form)).toEqual([]);

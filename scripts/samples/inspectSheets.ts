@@ -1,64 +1,40 @@
 import type { Page } from '@playwright/test';
 
+import type { Pages } from '@/lib/page/pages';
+
+import { layoutFaults } from './layoutFaults';
+import { textsOn } from './printedText';
+
+// Browsers round each run of a font up to a 64th of a pixel, and the page's spacings to a 100th.
+const TOLERANCE = 1;
+
 // Runs in the browser, so it can use nothing from outside itself.
-function findFaults(): string[] {
-  const faults: string[] = [];
-  const range = document.createRange();
-  document.querySelectorAll<HTMLElement>('.sheet').forEach((sheet, at) => {
-    const name = `sheet ${at + 1}`;
-    sheet.style.contentVisibility = 'visible';
-    const main = sheet.querySelector('main');
-    if (!main) return;
-    const [page, body] = [sheet.getBoundingClientRect(), main.getBoundingClientRect()];
-    if (body.bottom > page.bottom - parseFloat(getComputedStyle(sheet).paddingBottom) + 0.5) {
-      faults.push(`${name} overflows`);
-    }
-
-    const texts = [...main.querySelectorAll('p')].filter((box) => box.textContent?.trim());
-    for (const box of texts) {
-      const edges = box.getBoundingClientRect();
-      const spaced = box.querySelector<HTMLElement>('span');
-      // A seal and the space after a last letter may pass a text's edge; letters may not.
-      range.selectNodeContents(box);
-      const seal = box.querySelector('img');
-      if (seal) range.setEndBefore(seal);
-      const ink = range.getBoundingClientRect();
-      const right = ink.right - parseFloat(spaced?.style.letterSpacing || '0');
-      const slack = parseFloat(box.style.fontSize) * 0.15 + 1;
-      if (right > edges.right + 0.5 || ink.bottom > edges.bottom + slack || edges.right > body.right + 0.5) {
-        faults.push(`${name} spills "${box.textContent?.slice(0, 30)}"`);
-      }
-    }
-
-    for (const seal of main.querySelectorAll('.seal')) {
-      const edge = (seal.closest('.cell') ?? main).getBoundingClientRect().right;
-      if (seal.getBoundingClientRect().right > edge + 0.5) faults.push(`${name} has a seal over the edge`);
-    }
-
-    const closing = main.querySelector('.closing');
-    if (texts.length === 0 && !main.querySelector('img, .cell')) faults.push(`${name} is blank`);
-    else if (closing && texts.every((box) => closing.contains(box))) {
-      // A closing taller than half a sheet, with dozens of signers say, has to run on.
-      const runsOn = sheet.previousElementSibling?.querySelector('.closing');
-      if (!runsOn && !main.querySelector('.cell')) faults.push(`${name} holds only the closing`);
-    }
-    const last = texts.at(-1);
-    const continues = sheet.nextElementSibling && last?.classList.contains('heading');
-    if (last && continues && last.getBoundingClientRect().bottom > body.bottom - 2) {
-      faults.push(`${name} ends with the heading "${last.textContent?.slice(0, 30)}"`);
-    }
-    const leak = /undefined|NaN|\bnull\b|\[object|\{[a-z][\w.:~|]*\}|\[\[/.exec(main.textContent ?? '');
-    if (leak) faults.push(`${name} prints ${leak[0]}`);
+async function measureLines() {
+  await Promise.all([...document.fonts].map((font) => font.load()));
+  return [...document.querySelectorAll<HTMLElement>('.sheet')].map((sheet) => {
+    const { left, top } = sheet.getBoundingClientRect();
+    return [...sheet.querySelectorAll('p, h1, h2')].map((line) => {
+      const { right, bottom } = line.getBoundingClientRect();
+      return { end: right - left, baseline: bottom - top };
+    });
   });
-  return faults;
 }
 
-/** Loads a document into the browser and lists what an office would send back. */
-export async function inspectSheets(page: Page, html: string): Promise<string[]> {
+/** Loads a document into the browser. Lists its layout's faults, and each line that is not where it was laid. */
+export async function inspectSheets(page: Page, { html, layout }: Pages): Promise<string[]> {
   await page.setContent(html);
-  if (html.includes('@font-face'))
-    await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load().then(String))));
-  return page.evaluate(findFaults);
+  const shown = await page.evaluate(measureLines);
+  const strays = layout.sheets.flatMap((sheet, at) =>
+    textsOn(sheet)
+      .filter(({ runs }) => runs.length > 0)
+      .filter(({ x, width, spacing, baseline }, index) => {
+        const line = shown[at]?.[index];
+        const offsets = line && [line.end - (x + width + spacing), line.baseline - baseline];
+        return !offsets?.every((offset) => Math.abs(offset) <= TOLERANCE);
+      })
+      .map(({ text }) => `sheet ${at + 1} misplaces "${text.slice(0, 30)}"`),
+  );
+  return [...layoutFaults(layout), ...strays];
 }
 
 export const countPdfPages = (pdf: Buffer): number =>

@@ -1,15 +1,15 @@
 import type { FilledForm } from '@/lib/document/fillForm';
-import { renderPages } from '@/lib/page/renderPages';
+import { layOutPages } from '@/lib/page/layOutPages';
+import type { Mark } from '@/lib/page/marks';
 
-const CHARACTERS: Record<string, string> = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"' };
+export const textsOn = (sheet: Mark[]) => sheet.filter((mark) => mark.kind === 'text');
 
-/** Each sheet's text without a browser: a line for each printed line, cell by cell. */
+/** Each sheet's text without a browser: a line for each printed line, cell by cell, then its margins' words. */
 export const printedSheets = (form: FilledForm): string[] =>
-  renderPages(form, { images: {} })
-    .html.split('<section')
-    .slice(1)
-    .map((sheet) =>
-      `<${sheet}`.replace(/<[^>]*>/g, '').replace(/&\w+;/g, (entity) => CHARACTERS[entity] ?? entity),
-    );
+  layOutPages(form).sheets.map((sheet) =>
+    textsOn(sheet)
+      .map(({ text, role }) => (role === 'margin' ? text : `${text}\n`))
+      .join(''),
+  );
 
 export const printedText = (form: FilledForm): string => printedSheets(form).join('\n');

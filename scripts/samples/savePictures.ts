@@ -12,7 +12,7 @@ import { sampleForm } from './sampleForms';
 export async function savePictures(browser: Browser, templates: FormTemplate[], folder: string) {
   const page = await browser.newPage({ deviceScaleFactor: 0.75 });
   for (const template of templates.filter(({ featured }) => featured)) {
-    const faults = await inspectSheets(page, renderSample(sampleForm(template, 'typical')).html);
+    const faults = await inspectSheets(page, renderSample(sampleForm(template, 'typical')));
     if (faults.length > 0) throw new Error(`${template.id}: ${faults.join('; ')}`);
     const file = path.join(folder, `${template.id}.jpg`);
     await page.locator('.sheet').first().screenshot({ path: file, quality: 70 });

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Waiting } from '@/components/Waiting';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { loadPages, type Pages } from '@/lib/workspace/loadPages';
+import { loadFonts } from '@/platform/loadFonts';
 import { PageView } from '@/platform/PageView';
 import { theme } from '@/theme/theme';
 
@@ -20,7 +21,9 @@ type Props = {
 
 function Attempt({ form, children, onRetry }: Props & { onRetry(): void }) {
   const { images } = useWorkspace();
-  const { value: pages, failed } = useLoaded(useCallback(() => loadPages(form, images), [form, images]));
+  const { value: pages, failed } = useLoaded(
+    useCallback(() => loadPages(form, images, loadFonts), [form, images]),
+  );
   if (failed) {
     const action = { label: '다시 시도', onPress: onRetry };
     return (

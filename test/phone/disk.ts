@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { Platform } from 'react-native';
+
+import { fontsFolder } from '../../scripts/fonts/fontsFolder';
 
 const roots = ['/cache', '/document', '/chosen'];
 const files = new Map<string, Buffer>();
@@ -15,7 +19,9 @@ export const disk = {
   /** The files under a folder, or all of them. */
   paths: (folder = '') => [...files.keys()].filter((path) => isInside(folder, path)).sort(),
   text: (path: string) => files.get(path)?.toString(),
-  bytes: (path: string) => files.get(path),
+  /** `/bundle` is read-only, and holds the app's fonts. */
+  bytes: (path: string) =>
+    isInside('/bundle', path) ? readFileSync(path.replace('/bundle', fontsFolder)) : files.get(path),
   isFolder: (path: string) => folders.has(path),
   children: (folder: string) => [...folders, ...files.keys()].filter((path) => parentOf(path) === folder),
 

@@ -13,6 +13,10 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: mockFileSystem,
 }));
+// Each font asset stands for its file in the app's bundle.
+jest.mock('@/templates/generated/fontAssets', () => ({
+  fontAssets: new Proxy({}, { get: (_, file: string) => () => `file:///bundle/${file}` }),
+}));
 jest.mock('expo-sqlite', () => mockSqlite);
 jest.mock('expo-print', () => mockPrint);
 jest.mock('expo-sharing', () => mockSharing);

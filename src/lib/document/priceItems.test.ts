@@ -2,8 +2,7 @@ import { filled, item, TWO_ITEMS } from '@test/logic/forms';
 import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 
-import { renderPages } from '@/lib/page/renderPages';
-
+import { printedText } from '../../../scripts/samples/printedText';
 const quotation = (items: Record<string, string>[], discount = '') =>
   filled('quotation', { items, discount });
 
@@ -19,14 +18,14 @@ test('the editor and the page show the same total, in digits and in words', () =
   const form = quotation([item('1', '96,297')]);
   expect(form.pricing().totals).toEqual({ supply: 96_297n, vat: 9629n, total: 105_926n });
   expect(form.lookUp('totals.total')[0].text).toBe('105,926');
-  const { html } = renderPages(form, { images: {} });
-  expect(html).toContain('105,926');
-  expect(html).toContain('일십만오천구백이십육원정');
+  const printed = printedText(form);
+  expect(printed).toContain('105,926');
+  expect(printed).toContain('일십만오천구백이십육원정');
 });
 
 test('the printed VAT of three rows of 1,005 adds up to 301', () => {
-  const { html } = renderPages(quotation(Array(3).fill(item('1', '1,005'))), { images: {} });
-  expect(html.match(/(?<=>)(10[01]|301)(?=\s*<)/g)?.slice(0, 4)).toEqual(['100', '101', '100', '301']);
+  const printed = printedText(quotation(Array(3).fill(item('1', '1,005'))));
+  expect(printed.match(/^(10[01]|301)$/gm)?.slice(0, 4)).toEqual(['100', '101', '100', '301']);
 });
 
 test.each([

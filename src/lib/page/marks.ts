@@ -22,6 +22,8 @@ export type TextMark = {
   size: number;
   /** Added after each character of a run that has a file. */
   spacing: number;
+  /** Added after each space of a justified line. A run ends there, so the next one's `x` includes it. */
+  wordSpacing: number;
   color: string;
   /** `margin` is what stands outside the body: the running head, the disclaimer and the sheet's number. */
   role?: 'title' | 'heading' | 'closing' | 'margin';
@@ -64,5 +66,5 @@ export type Layout = {
   fontFiles: string[];
 };
 
-/** Each font file's WOFF bytes, in base64. */
+/** Each font file's WOFF bytes, in base64. A file that could not be read is absent. */
 export type Fonts = Record<string, string>;

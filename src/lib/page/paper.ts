@@ -1,7 +1,7 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { Section } from '@/types/template';
 
-import type { Seal } from './blocks/text';
+import type { Seal } from './blocks/drawLine';
 
 /** What every part of a page is laid out against. */
 export type Paper = {

@@ -1,4 +1,5 @@
 import { below, blank, keptWhole, tied } from './blocks/block';
+import { blankCanvas } from './blocks/canvas';
 import { row } from './blocks/row';
 import { framed, stack } from './blocks/stack';
 import { text } from './blocks/text';
@@ -7,7 +8,11 @@ import { flow, paginate, roomiest } from './sheets';
 // Every line is 10 px tall.
 const lines = (content) => text([...content].join('\n'), 100, { size: 10, leading: 1 });
 const cut = (body, height) =>
-  paginate(body, height).map((sheet) => sheet.body.draw(sheet.body.height).html.replace(/<[^>]*>|\n/g, ''));
+  paginate(body, height).map((sheet) => {
+    const canvas = blankCanvas();
+    sheet.body.draw(canvas, 0, 0, sheet.body.height);
+    return canvas.layers.texts.map((mark) => mark.text).join('');
+  });
 
 test('runs a paragraph on, with at least two lines on each side of the break', () => {
   expect(cut(lines('abcdef'), 50)).toEqual(['abcd', 'ef']);

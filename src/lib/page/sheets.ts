@@ -1,13 +1,14 @@
 import type { FormTemplate } from '@/types/template';
 
 import type { Block } from './blocks/block';
-import { type Markup, markup } from './markup';
+import type { PathMark } from './marks';
 import type { Paper } from './paper';
 
 export type Sheet = {
   body: Block;
   pageNumber?: string;
-  ornament?: Markup;
+  /** A ceremonial sheet's frame, which has no paths on paper that is already framed. */
+  ornament?: PathMark[];
   /** Holds small copies to be cut apart, each with its own disclaimer. */
   toBeCut?: boolean;
 };
@@ -81,10 +82,4 @@ export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
     const relaxed = paginate(arrange({ ...paper, spare }), height);
     return relaxed.length === sheets.length ? relaxed : undefined;
   });
-}
-
-export function drawSheet(sheet: Sheet, template: FormTemplate): Markup {
-  const { body, pageNumber = '', ornament, toBeCut } = sheet;
-  const footer = markup`<footer><span>${toBeCut ? '' : disclaimerOf(template)}</span><span>${pageNumber}</span></footer>`;
-  return markup`<section class="sheet${ornament ? ' ceremonial' : ''}${toBeCut ? ' to-be-cut' : ''}">${ornament ?? ''}<main>${body.draw(body.height)}</main>${footer}</section>`;
 }

@@ -1,17 +1,18 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { imageNamesIn } from '@/lib/document/imageNames';
-import { loadPageFonts } from '@/lib/page/loadPageFonts';
-import { renderPages } from '@/lib/page/renderPages';
+import type { FontLoader } from '@/lib/page/fonts/createFontLoader';
+import { layOutPages } from '@/lib/page/layOutPages';
+import { type Pages, pagesOf } from '@/lib/page/pages';
 import type { ImageStore } from '@/types/ports';
 
-export type Pages = ReturnType<typeof renderPages>;
+export type { Pages };
 
 /** The document's sheets, with its pictures and fonts inside. A missing picture is left out. */
-export async function loadPages(form: FilledForm, store: ImageStore): Promise<Pages> {
+export async function loadPages(form: FilledForm, store: ImageStore, loadFonts: FontLoader): Promise<Pages> {
   const pictures = imageNamesIn(form.draft.values).map(async (name) => {
     const uri = await store.read(name);
     return uri ? [[name, uri] as const] : [];
   });
-  const [fonts, found] = await Promise.all([loadPageFonts(form.template), Promise.all(pictures)]);
-  return renderPages(form, { ...fonts, images: Object.fromEntries(found.flat()) });
+  const layout = layOutPages(form, Object.fromEntries((await Promise.all(pictures)).flat()));
+  return pagesOf(layout, await loadFonts(layout.fontFiles));
 }

@@ -1,11 +1,12 @@
-import { type Markup, markup } from '@/lib/page/markup';
+import { type Border, drawBox } from './boxStyle';
+import type { Canvas } from './canvas';
 
 /** A rectangle of the page whose size, in CSS pixels, is known without a browser. */
 export type Block = {
   width: number;
   height: number;
-  /** Fills a height of at least its own. */
-  draw(height: number): Markup;
+  /** Leaves its marks with its top left at a point, filling a height of at least its own. */
+  draw(canvas: Canvas, x: number, y: number, height: number): void;
   /**
    * The most that fits in less than its height, and the rest; nothing where it should not break there.
    * When forced, it breaks wherever it can.
@@ -19,10 +20,10 @@ export type Block = {
   repeats?: boolean;
 };
 
-export const blank = (width: number, height = 0, look = ''): Block => ({
+export const blank = (width: number, height = 0, border?: Border): Block => ({
   width,
   height,
-  draw: (filled) => markup`<div class="${look}" style="width:${width}px;height:${filled}px"></div>`,
+  draw: (canvas, x, y, filled) => drawBox(canvas, { x, y, width, height: filled }, { border }),
 });
 
 export const below = (gap: number, block: Block): Block => ({ ...block, gap });

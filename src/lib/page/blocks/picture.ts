@@ -1,13 +1,17 @@
-import { markup } from '@/lib/page/markup';
-
 import type { Block } from './block';
+import { drawBox, RULE } from './boxStyle';
+
+const PADDING = 3;
 
 /** A ruled cell holding an image whole and in its own proportions. */
 export function picture(uri: string, name: string, width: number, height: number): Block {
   return {
     width,
     height,
-    draw: (filled) =>
-      markup`<div class="cell picture" style="width:${width}px;height:${filled}px"><img alt="${name}" src="${uri}"></div>`,
+    draw(canvas, x, y, filled) {
+      drawBox(canvas, { x, y, width, height: filled }, { border: 'cell' });
+      const size = { width: width - 2 * PADDING - RULE, height: filled - 2 * PADDING - RULE };
+      canvas.layers.fills.push({ kind: 'picture', uri, name, x: x + PADDING, y: y + PADDING, ...size });
+    },
   };
 }

@@ -1,10 +1,9 @@
-import { markup } from '@/lib/page/markup';
+import { type Block, shareEqually } from './block';
+import { drawFrame } from './boxStyle';
+import type { Canvas } from './canvas';
 
-import { blank, type Block, shareEqually } from './block';
-
-type StackStyle = {
-  /** Classes of the stylesheet. */
-  look?: string;
+type StackStyle = Partial<Pick<Canvas, 'ink' | 'role'>> & {
+  hasFrame?: boolean;
   /** Printed first, and again on every sheet that the stack runs on to. */
   header?: Block;
   /** In a taller box its blocks grow, so that ruled boxes side by side end level. */
@@ -13,7 +12,7 @@ type StackStyle = {
 
 /** Blocks one under another. It breaks at the last place that parts no tied blocks. */
 export function stack(parts: readonly (Block | undefined)[], style: StackStyle = {}): Block {
-  const { header, look = '', stretches } = style;
+  const { header, hasFrame, stretches } = style;
   const blocks = parts.filter((block) => block !== undefined);
   const gapAbove = (at: number) => (at > 0 && blocks[at]?.gap) || 0;
   let height = header?.height ?? 0;
@@ -27,13 +26,17 @@ export function stack(parts: readonly (Block | undefined)[], style: StackStyle =
   return {
     width,
     height,
-    draw(filled) {
-      const extra = stretches ? shareEqually(filled - height, blocks.length) : [];
-      const drawn = blocks.flatMap((block, at) => [
-        ...(gapAbove(at) ? [blank(0).draw(gapAbove(at))] : []),
-        block.draw(block.height + (extra[at] ?? 0)),
-      ]);
-      return markup`<div class="${look}" style="width:${width}px">${header?.draw(header.height) ?? ''}${drawn}</div>`;
+    draw(outer, x, y, filled) {
+      const canvas = { ...outer, ink: style.ink ?? outer.ink, role: style.role ?? outer.role };
+      const extras = stretches ? shareEqually(filled - height, blocks.length) : [];
+      header?.draw(canvas, x, y, header.height);
+      let start = y;
+      blocks.forEach((block, at) => {
+        const extra = extras[at] ?? 0;
+        block.draw(canvas, x, start + (tops[at] ?? 0), block.height + extra);
+        start += extra;
+      });
+      if (hasFrame) drawFrame(canvas, { x, y, width, height: filled });
     },
     split(room, forced) {
       const over = blocks.findIndex((block, at) => (tops[at] ?? 0) + block.height > room);
@@ -55,4 +58,4 @@ export function stack(parts: readonly (Block | undefined)[], style: StackStyle =
 
 /** Ruled rows inside a heavier border. */
 export const framed = (rows: readonly (Block | undefined)[], header?: Block): Block =>
-  stack(rows, { look: 'frame', header, stretches: true });
+  stack(rows, { hasFrame: true, header, stretches: true });

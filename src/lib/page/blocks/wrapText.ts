@@ -1,9 +1,14 @@
 import { charactersOf } from '@/lib/fields/characters';
-
-import { emsOf } from './textWidth';
+import { emsOf, type Type } from '@/lib/page/fonts/measureText';
 
 /** `lead` is a paragraph's indent and bullet; it and the lines hanging under it take `indent` ems. */
-export type Line = { text: string; lead: string; indent: number };
+export type Line = {
+  text: string;
+  lead: string;
+  indent: number;
+  /** Its paragraph goes on in the next line. */
+  wraps: boolean;
+};
 
 // ㅇ and ㆍ are the bullets that a Korean keyboard has at hand. A symbol needs no space before Hangul.
 const SYMBOL = '[-*•·ㆍ○●◦□■▪▶※①-⑳㉮-㉻](?: +|(?=[가-힣]))';
@@ -13,10 +18,10 @@ const DATE_START = /^ *\d+\. +\d+\./;
 // A dotted date counts as one word, spaces and all.
 const WORD_OR_SPACE = /(?:(?:\d{4}\. )?\d{1,2}\. \d{1,2}\.|\d{4}\. \d{1,2}\.|[^ ])+| /g;
 
-function breakLines(paragraph: string, ems: number, spacing: number): string[] {
+function breakLines(paragraph: string, ems: number, type: Type): string[] {
   // The spacing after a line's last letter takes no room.
-  const room = ems + spacing;
-  if (emsOf(paragraph, spacing) <= room) return [paragraph];
+  const room = ems + (type.spacing ?? 0);
+  if (emsOf(paragraph, type) <= room) return [paragraph];
 
   const lines: string[] = [];
   let [line, used] = ['', 0];
@@ -30,10 +35,10 @@ function breakLines(paragraph: string, ems: number, spacing: number): string[] {
     used += width;
   }
   function addWord(word: string) {
-    const width = emsOf(word, spacing);
+    const width = emsOf(word, type);
     if (width <= room || word === ' ') add(word, width);
     else if (word.includes(' ')) word.split(/( )/).forEach(addWord);
-    else for (const character of charactersOf(word)) add(character, emsOf(character, spacing));
+    else for (const character of charactersOf(word)) add(character, emsOf(character, type));
   }
   paragraph.match(WORD_OR_SPACE)?.forEach(addWord);
   return line === '' ? lines : [...lines, line];
@@ -43,17 +48,18 @@ function breakLines(paragraph: string, ems: number, spacing: number): string[] {
  * Breaks between words, and inside one only when it is longer than a line. The page prints these lines
  * as they are, so that every engine and font gives the same pages.
  */
-export function wrapText(text: string, ems: number, spacing = 0, hanging = false): Line[] {
+export function wrapText(text: string, ems: number, type: Type = {}, hanging = false): Line[] {
   return text.split('\n').flatMap((typed) => {
     const paragraph = typed.replace(/\t/g, '    ');
     const bullet = hanging && !DATE_START.test(paragraph) ? (BULLET.exec(paragraph)?.[0] ?? '') : '';
     // A bare indent belongs to the first line only, as a paragraph's does.
-    const lead = bullet.trim() !== '' && emsOf(bullet, spacing) < ems / 2 ? bullet : '';
-    const indent = emsOf(lead, spacing);
-    return breakLines(paragraph.slice(lead.length), ems - indent, spacing).map((line, at) => ({
+    const lead = bullet.trim() !== '' && emsOf(bullet, type) < ems / 2 ? bullet : '';
+    const indent = emsOf(lead, type);
+    return breakLines(paragraph.slice(lead.length), ems - indent, type).map((line, at, all) => ({
       text: line,
       lead: at === 0 ? lead : '',
       indent,
+      wraps: at < all.length - 1,
     }));
   });
 }

@@ -1,6 +1,6 @@
 import { after, formOf, linesOf, sheetsOf } from '@test/pages/paperOf';
 
-import { renderPages } from '@/lib/page/renderPages';
+import { layOutPages } from '@/lib/page/layOutPages';
 
 test.each(['award-certificate', 'completion-certificate'])('%s stays on one page', (id) => {
   for (const citation of ['뷁'.repeat(300), '가\n'.repeat(150)]) {
@@ -17,13 +17,13 @@ test('상장 has its chosen title, a long date, and a number only when there is 
 });
 
 test("a long company name stands above its representative's", () => {
-  const issuerName = '주식회사 가나종합인테리어';
+  const issuerName = '주식회사 가나다라종합인테리어';
   expect(after(linesOf('award-certificate', { issuerName }), issuerName)).toEqual(['대표 홍길동']);
 });
 
 test('leaves the frame off for pre-printed paper', () => {
   const hasFrame = (showFrame) =>
-    renderPages(formOf('award-certificate', { showFrame }), { images: {} }).html.includes('<svg');
+    layOutPages(formOf('award-certificate', { showFrame })).sheets[0].some(({ kind }) => kind === 'path');
   expect([hasFrame(true), hasFrame(false)]).toEqual([true, false]);
 });
 

@@ -3,7 +3,6 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { markup } from '@/lib/page/markup';
 import { type Paper, SEAL_SIZES } from '@/lib/page/paper';
 import { signingDateOf } from '@/lib/page/sections/closing';
 import { entriesOf } from '@/lib/page/sections/entries';
@@ -18,6 +17,7 @@ import { ornamentalFrame } from './ornament';
 
 // Clear of the frame's corners.
 const INSET = { side: 56, top: 62, bottom: 84 };
+const face = 'serif';
 const SCALES = [1, 0.92, 0.84, 0.76, 0.68, 0.6, 0.52, 0.45, 0.38];
 
 type Scale = (size: number) => number;
@@ -29,18 +29,19 @@ function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
     const isName = at === all.length - 1;
     const [size, spacing] = isName ? [scaled(32), line.length <= 4 ? 0.4 : 0] : [scaled(21), 0];
     return text(line, paper.width, {
+      face,
       size,
       spacing,
       align: 'right',
       fit: { lines: 1, smallest: scaled(14) },
     });
   });
-  return stack([prize ? text(prize, paper.width, { size: scaled(27), padY: 4 }) : undefined, ...lines]);
+  return stack([prize ? text(prize, paper.width, { face, size: scaled(27), padY: 4 }) : undefined, ...lines]);
 }
 
 /** Centred lines of about the same length: as narrow as they can be without taking another. */
 function balanced(content: string, width: number, size: number): Block {
-  const within = (padX: number) => text(content, width, { size, padX, leading: 1.95, align: 'center' });
+  const within = (padX: number) => text(content, width, { face, size, padX, leading: 1.95, align: 'center' });
   const { height } = within(0);
   let padX = 0;
   while (padX < width / 4 && within(padX + size / 2).height === height) padX += size / 2;
@@ -51,7 +52,7 @@ function printPart(paper: Paper, section: Section, scaled: Scale): Block[] {
   if (section.print === 'party') return [printRecipient(paper, section, scaled)];
   const entries = entriesOf(paper, { section });
   if (section.print === 'list')
-    return [alignedList(entries, paper.width, { size: scaled(20), padY: scaled(4) })];
+    return [alignedList(entries, paper.width, { face, size: scaled(20), padY: scaled(4) })];
   if (section.print !== 'text') return [];
   return entries.map(({ text: citation }) => {
     // Line breaks typed to fill a page would otherwise push the certificate on to a second.
@@ -66,14 +67,14 @@ function arrange(paper: Paper, height: number, scale: number): Block {
   const parts = paper.form.template.sections.flatMap((section) => printPart(paper, section, scaled));
   const blocks = [
     stack([
-      text(numberOf(paper), width, { size: Math.max(10, scaled(16)), padX: 14 }),
-      below(scaled(36), titleBlock(titleOf(paper), width, Math.max(44, scaled(68)))),
+      text(numberOf(paper), width, { face, size: Math.max(10, scaled(16)), padX: 14 }),
+      below(scaled(36), titleBlock(titleOf(paper), width, Math.max(44, scaled(68)), face)),
     ]),
     ...parts,
     stack([
-      text(signingDateOf(paper), width, { size: Math.max(12, scaled(23)), align: 'center' }),
+      text(signingDateOf(paper), width, { face, size: Math.max(12, scaled(23)), align: 'center' }),
       ...signersOf(paper, SEAL_SIZES.large).map((signer) =>
-        below(scaled(44), printIssuerName(signer, width, Math.max(16, scaled(32)))),
+        below(scaled(44), printIssuerName(signer, width, Math.max(16, scaled(32)), face)),
       ),
     ]),
   ];
@@ -90,6 +91,6 @@ export function ceremonialLayout(blankPaper: Paper): Sheet[] {
   const isFramed = !locate(form.template, 'showFrame') || form.read('showFrame').text !== '';
   return paginate(arrange(paper, height, scale), height).map(({ body }) => ({
     body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
-    ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : markup``,
+    ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : [],
   }));
 }

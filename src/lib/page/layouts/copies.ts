@@ -1,5 +1,6 @@
 import { fieldMeaning } from '@/lib/document/places';
 import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
+import { INKS } from '@/lib/page/blocks/canvas';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
@@ -18,7 +19,7 @@ import {
 } from '@/lib/page/sheets';
 import type { Section } from '@/types/template';
 
-const INKS = ['blue', 'red'];
+const COPY_INKS = [INKS.blue, INKS.red];
 // 190 mm, and the space on each side of a cut.
 const SLIP_HEIGHT = 718;
 const CUT_MARGIN = { down: 20, across: 20 };
@@ -33,7 +34,7 @@ function printCopyHead(paper: Paper, label: string): Block {
   const titled = (room: number) =>
     stack([
       titleBlock(titleOf(paper), room, compact ? 22 : 30),
-      text(label && `(${label})`, room, { size, leading: 1.3, align: 'center', look: 'copy' }),
+      text(label && `(${label})`, room, { size, leading: 1.3, align: 'center', tone: 'label' }),
     ]);
   if (fieldMeaning(form.template, 'partner.name')?.printed === 'elsewhere') {
     const left = Math.round(width * 0.38);
@@ -55,7 +56,7 @@ function printCopyBody(paper: Paper): Block {
   );
   // A copy that is cut from its sheet takes the disclaimer with it.
   const disclaimer = paper.compact
-    ? below(4, text(disclaimerOf(template), paper.width, { size: 9.5, look: 'muted' }))
+    ? below(4, text(disclaimerOf(template), paper.width, { size: 9.5, tone: 'muted' }))
     : undefined;
   return stack([...printSections(paper, ordered), disclaimer]);
 }
@@ -65,7 +66,9 @@ function printCopies(paper: Paper, height: number): Block[] {
   const gap = paper.compact ? 5 : 14;
   const room = height - printCopyHead(paper, '').height - gap;
   const body = below(gap, tied(roomiest(paper, room, printCopyBody)));
-  return labelsOf(paper).map((label, at) => stack([printCopyHead(paper, label), body], { look: INKS[at] }));
+  return labelsOf(paper).map((label, at) =>
+    stack([printCopyHead(paper, label), body], { ink: COPY_INKS[at] }),
+  );
 }
 
 function wholeSheets(paper: Paper): Sheet[] {
@@ -81,7 +84,7 @@ export function halvesLayout(paper: Paper): Sheet[] {
   const room = half - CUT_MARGIN.across;
   const [upper, lower] = printCopies({ ...paper, compact: true }, room);
   if (!upper || !lower || upper.height > room) return wholeSheets(paper);
-  const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cut-across'));
+  const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cutAcross'));
   return [{ body: stack([upper, cut, lower]), toBeCut: true }];
 }
 
@@ -90,7 +93,7 @@ export function slipsLayout(paper: Paper): Sheet[] {
   const width = paper.width / 2 - CUT_MARGIN.down;
   const [left, right] = printCopies({ ...paper, width, compact: true }, SLIP_HEIGHT);
   if (!left || left.height + CUT_MARGIN.across >= cutSheetHeightOf(paper)) return wholeSheets(paper);
-  const cut = blank(CUT_MARGIN.down, left.height + CUT_MARGIN.across, 'cut-down');
+  const cut = blank(CUT_MARGIN.down, left.height + CUT_MARGIN.across, 'cutDown');
   const slips = row([left, blank(CUT_MARGIN.down), cut, right ?? blank(width)]);
-  return [{ body: stack([slips, blank(paper.width, 1, 'cut-across')]), toBeCut: true }];
+  return [{ body: stack([slips, blank(paper.width, 1, 'cutAcross')]), toBeCut: true }];
 }

@@ -26,7 +26,7 @@ function printHead(paper: Paper, section: Section): Block {
   const { form, width } = paper;
   const company = sayIfFilled(form, form.template.paperTitle);
   const lines = entriesOf(paper, { section }).map(({ label, text: content, field }) => {
-    const style = { ...BODY, padY: 2, look: field?.meaning === 'subject' ? 'bold' : '' };
+    const style: TextStyle = { ...BODY, padY: 2, face: field?.meaning === 'subject' ? 'sansBold' : 'sans' };
     return labelled(label, text(content, width - LABEL_WIDTH, style), style);
   });
   return stack([
@@ -34,11 +34,13 @@ function printHead(paper: Paper, section: Section): Block {
       size: 30,
       spacing: 0.2,
       align: 'center',
-      look: 'title',
+      face: 'sansBold',
+      tone: 'label',
+      role: 'title',
       fit: { lines: 1, smallest: 18 },
     }),
     below(roomy(paper, 20, 40), stack(lines)),
-    tied(blank(width, 8, 'underlined')),
+    tied(blank(width, 8, 'underline')),
   ]);
 }
 
@@ -49,7 +51,7 @@ function printBody(paper: Paper, body: string, ending: string): Block[] {
     const words = content + (at === lines.length - 1 && content ? ending : '');
     const block = row([
       blank(indent),
-      text(words, paper.width - indent, centred ? { ...BODY, align: 'center' } : BODY),
+      text(words, paper.width - indent, { ...BODY, align: centred ? 'center' : 'justify' }),
     ]);
     return { ...block, gap: opensParagraph ? roomy(paper, 6, 14) : 0, tied: lines[at - 1]?.centred };
   });
@@ -74,10 +76,10 @@ function printFoot(paper: Paper, section: Section): Block {
     ...senders,
     blank(width, 36),
     recipients ? text(recipients, width, { size: 13, padY: 2 }) : undefined,
-    blank(width, 6, 'thick'),
+    blank(width, 6, 'thickUnderline'),
     below(8, text(sayIfFilled(form, section.note), width, { size: 12, leading: 1.75 })),
   ];
-  return keptWhole(stack(parts, { look: 'closing' }), TALLEST_UNBROKEN_FOOT);
+  return keptWhole(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_FOOT);
 }
 
 /** A letter to another organisation: a `list` heads it, `text` is its body, and rows are its attachments. */

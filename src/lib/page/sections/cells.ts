@@ -2,6 +2,8 @@ import type { Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
+import { emsOf } from '@/lib/page/fonts/measureText';
+import type { Face } from '@/lib/page/marks';
 import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
 
 import type { Entry } from './entries';
@@ -16,12 +18,13 @@ export const gridStyle = (paper: Paper): TextStyle =>
     ? { size: 11, leading: 1.3, padX: 5, ...compactRow(paper, 22) }
     : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: roomy(paper, 30, 38) };
 
-/** Two- and three-syllable labels are spread to the width of a longer one, as on printed forms. */
-export const spreadTo = (label: string, ems: number): number =>
-  /^[가-힣]{2,}$/.test(label) && label.length < ems ? (ems - label.length) / (label.length - 1) : 0;
+/** The letter spacing that spreads a short label of syllables to a width in ems, as on printed forms. */
+export const spreadTo = (label: string, ems: number, face?: Face): number =>
+  /^[가-힣]{2,}$/.test(label) ? Math.max(0, ems - emsOf(label, { face })) / (label.length - 1) : 0;
 
 export function labelCell(label: string, width: number, style: TextStyle, spread = 4): Block {
   const { size = BODY_SIZE, padY, minHeight } = style;
+  const syllables = Math.max(0, Math.min(spread, Math.floor((width - (spread < 4 ? 24 : 12)) / size)));
   const cell = text(label, width, {
     size,
     padY,
@@ -29,8 +32,10 @@ export function labelCell(label: string, width: number, style: TextStyle, spread
     padX: 3,
     leading: 1.3,
     align: 'center',
-    look: 'cell label',
-    spacing: spreadTo(label, Math.min(spread, Math.floor((width - (spread < 4 ? 24 : 12)) / size))),
+    border: 'cell',
+    shaded: true,
+    tone: 'label',
+    spacing: spreadTo(label, emsOf('가'.repeat(syllables))),
     fit: { lines: label.includes(' ') || label.includes('\n') ? 2 : 1, smallest: size - 2.5 },
   });
   return { ...cell, repeats: true };
@@ -40,7 +45,10 @@ export function labelCell(label: string, width: number, style: TextStyle, spread
 export function sideLabel(label: string, width: number, size: number): Block {
   const letters = [...label.replace(/\s/g, '')].join('\n');
   const leading = label.length > 3 ? 1.25 : 1.7;
-  return { ...text(letters, width, { size, leading, align: 'center', look: 'cell label' }), repeats: true };
+  return {
+    ...text(letters, width, { size, leading, align: 'center', border: 'cell', shaded: true, tone: 'label' }),
+    repeats: true,
+  };
 }
 
 /** An entry's value, with the room that it asks for and its place to sign. */
@@ -71,11 +79,18 @@ export function valueCell(
     minHeight: Math.max(style.minHeight ?? 0, room),
     hanging: isProse,
     align: entry.align ?? style.align,
-    look: `cell ${entry.strong ? 'bold' : (style.look ?? '')}`,
+    border: 'cell',
+    face: entry.strong ? 'sansBold' : style.face,
   };
   if (!entry.mark) return text(entry.text, width, cellStyle);
 
-  const markStyle = { size: size - 1.5, padX: entry.takesSeal ? 0 : 3, look: 'cell muted', seal: entry.seal };
+  const markStyle: TextStyle = {
+    size: size - 1.5,
+    padX: entry.takesSeal ? 0 : 3,
+    border: 'cell',
+    tone: 'muted',
+    seal: entry.seal,
+  };
   const ownWidth = widthFor(entry.mark, markStyle);
   // A seal may lie over the end of the name, but not over the rule at its right.
   const wanted = entry.takesSeal
@@ -83,7 +98,7 @@ export function valueCell(
     : ownWidth;
   const markWidth = Math.min(wanted, Math.floor(width * 0.6));
   return ruledRow([
-    text(entry.text, width - markWidth, { ...cellStyle, look: `${cellStyle.look} open` }),
+    text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' }),
     text(entry.mark, markWidth, markStyle),
   ]);
 }

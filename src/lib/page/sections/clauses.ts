@@ -9,7 +9,7 @@ import type { Section } from '@/types/template';
 
 type Clause = { title?: string; text: string };
 
-const CLAUSE: TextStyle = { leading: 1.6, hanging: true };
+const CLAUSE: TextStyle = { leading: 1.6, align: 'justify', hanging: true };
 const INDENT = 14;
 
 /** The clauses that have anything to say. Under a heading, a section's rows are the items of one article. */
@@ -47,7 +47,11 @@ export function printClauses(paper: Paper, section: Section): Block | undefined 
     count(clause);
     if (!clause.title)
       return below(roomy(paper, 6, 12), text(numbered(item, clause.text), paper.width, CLAUSE));
-    const title = text(`제${article}조 (${clause.title})`, paper.width, { ...CLAUSE, look: 'heading' });
+    const title = text(`제${article}조 (${clause.title})`, paper.width, {
+      ...CLAUSE,
+      face: 'sansBold',
+      role: 'heading',
+    });
     const body = row([blank(INDENT), text(clause.text, paper.width - INDENT, CLAUSE)]);
     return below(roomy(paper, 9, 14), stack([title, tied(body)]));
   });

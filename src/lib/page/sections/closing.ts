@@ -32,9 +32,9 @@ export function printClosing(paper: Paper, formal = false): Block | undefined {
     sentence ? text(sentence, width, { size, leading: 1.7, align }) : undefined,
     date ? text(date, width, { size, align: 'center' }) : undefined,
     issuer && (formal && signers.length === 1 ? printIssuer(paper, issuer) : printSigners(paper, signers)),
-    to ? text(to, width, { size: 19, look: 'bold' }) : undefined,
+    to ? text(to, width, { size: 19, face: 'sansBold' }) : undefined,
   ].flatMap((part) => (part ? below(gap, part) : []));
   if (parts.length === 0) return undefined;
-  const closing = keptWhole(stack(parts, { look: 'closing' }), TALLEST_UNBROKEN_CLOSING);
+  const closing = keptWhole(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_CLOSING);
   return below(roomy(paper, 20, formal ? 60 : 40), tied(closing));
 }

@@ -1,5 +1,5 @@
 import { locate } from '@/lib/document/places';
-import type { Seal } from '@/lib/page/blocks/text';
+import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';

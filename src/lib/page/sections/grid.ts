@@ -44,7 +44,7 @@ export const gridRows = (
 
 export function printGrid(paper: Paper, section: Section): Block | undefined {
   const photo = section.portrait && imageNamed(paper, paper.form.read(section.portrait).text);
-  const style = { ...gridStyle(paper), ...(section.prominent && { size: 15, look: 'bold' }) };
+  const style: TextStyle = { ...gridStyle(paper), ...(section.prominent && { size: 15, face: 'sansBold' }) };
   const grids = scopesOf(paper, section).flatMap((scope) => {
     const rows = entryRowsOf(paper, scope);
     if (rows.length === 0) return [];

@@ -3,6 +3,7 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
+import type { Face } from '@/lib/page/marks';
 import { type Paper, roomy, sectionsOf } from '@/lib/page/paper';
 import { isWordedNumber } from '@/lib/page/wording/numbering';
 import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
@@ -30,10 +31,19 @@ export function dateLineOf({ form }: Paper): string {
   return date ? `${date.printLabel ?? date.label} : ${say(form, `{${date.key}:long}`)}` : '';
 }
 
-export function titleBlock(title: string, width: number, size: number): Block {
+export function titleBlock(title: string, width: number, size: number, face: Face = 'sansBold'): Block {
   const spacing = TITLE_SPACING[title.length] ?? 0;
   const fit = { lines: 1, smallest: Math.min(size, 20) };
-  return text(title, width, { size, spacing, fit, leading: 1.35, align: 'center', look: 'title' });
+  return text(title, width, {
+    size,
+    spacing,
+    fit,
+    leading: 1.35,
+    align: 'center',
+    face,
+    tone: 'label',
+    role: 'title',
+  });
 }
 
 function approvalBox(paper: Paper): Block | undefined {

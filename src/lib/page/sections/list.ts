@@ -2,7 +2,8 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { emsOf } from '@/lib/page/blocks/textWidth';
+import { emsOf } from '@/lib/page/fonts/measureText';
+import type { Face } from '@/lib/page/marks';
 import { SEAL_SIZES } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 
@@ -12,10 +13,11 @@ import type { Entry } from './entries';
 // Keeps a seal off the address or telephone number above it.
 const SEAL_HEADROOM = 12;
 
-const labelEmsOf = (entries: Entry[]) =>
-  Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label))));
+const labelEmsOf = (entries: Entry[], face?: Face) =>
+  Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label, { face }))));
 const colonWidthOf = (size: number) => Math.round(size * 0.6) + 6;
-const labelWidthOf = (entries: Entry[], size: number) => Math.ceil(labelEmsOf(entries) * size) + 3;
+const labelWidthOf = (entries: Entry[], size: number, face?: Face) =>
+  Math.ceil(labelEmsOf(entries, face) * size) + 3;
 
 /** A place to sign holds a whole seal, which would otherwise reach into the margin or the next party. */
 const markWidthOf = ({ mark, seal }: Entry, size: number) =>
@@ -36,8 +38,8 @@ export function listWidthFor(entries: Entry[], size: number): number {
 
 /** Unruled lines with their colons aligned. */
 export function alignedList(entries: Entry[], width: number, style: TextStyle): Block {
-  const { size = BODY_SIZE } = style;
-  const [labelWidth, colonWidth] = [labelWidthOf(entries, size), colonWidthOf(size)];
+  const { size = BODY_SIZE, face } = style;
+  const [labelWidth, colonWidth] = [labelWidthOf(entries, size, face), colonWidthOf(size)];
   const nameWidth = nameWidthOf(entries, size);
   const line = { ...style, top: true };
   return stack(
@@ -47,7 +49,7 @@ export function alignedList(entries: Entry[], width: number, style: TextStyle): 
       const room = width - labelWidth - colonWidth - markWidth;
       const valueWidth = mark ? Math.min(room, nameWidth) : room;
       const cells = row([
-        text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries)) }),
+        text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries, face), face) }),
         text(label && ':', colonWidth, { ...line, padX: 2 }),
         text(value, valueWidth, { ...line, hanging: true }),
         ...(mark

@@ -1,7 +1,7 @@
 import { madeUpTemplate } from '@test/logic/forms';
 import { after } from '@test/pages/paperOf';
 
-import { renderPages } from '@/lib/page/renderPages';
+import { layOutPages } from '@/lib/page/layOutPages';
 
 import { printedText } from '../../../../scripts/samples/printedText';
 import { formWith } from '../../../../scripts/samples/sampleForms';
@@ -102,6 +102,8 @@ test('이하 여백 stands under the column that names the rows, although anothe
   const fields = [field('code'), field('name'), field('method', 'multiline')];
   const repeat = { key: 'rows', rowName: '줄', requires: 'name' };
   const template = templateOf([{ print: 'table', repeat, endMark: true, fields }]);
-  const { html } = renderPages(formWith(template, { rows: [{ name: '책자' }] }), { images: {} });
-  expect(html).toMatch(/"row"><div class="cell"[^>]*><\/div><p [^>]*>- 이하 여백 -/);
+  const [marks] = layOutPages(formWith(template, { rows: [{ name: '책자' }] })).sheets;
+  const middleOf = (words) =>
+    marks.filter(({ text }) => text === words).map(({ x, width }) => Math.round(x + width / 2));
+  expect(middleOf('- 이하 여백 -')).toEqual(middleOf('name'));
 });

@@ -1,6 +1,6 @@
 import { below, type Block, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
-import { text } from '@/lib/page/blocks/text';
+import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, roomy } from '@/lib/page/paper';
 import { hasValueIn, say, sayIfFilled } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
@@ -53,14 +53,21 @@ function printSection(paper: Paper, section: Section): Block | undefined {
   const [title, paragraph] = [headsItself ? '' : say(form, section.heading), say(form, section.text)];
   if (!body && !paragraph && !band) return undefined;
 
-  const small = { size: compact ? 10 : 11.5, look: 'muted', hanging: true };
+  const small: TextStyle = { size: compact ? 10 : 11.5, tone: 'muted', hanging: true };
   const isPriced = print === 'items';
   const [note, remark] = [sayIfFilled(form, section.note), isPriced ? priceRemark(paper, section) : ''];
   const needsTotal = isPriced && !form.template.copies && !form.template.sections.some((other) => other.band);
   const parts = [
     title ? heading(title, width) : undefined,
     paragraph
-      ? below(4, text(paragraph, width, { ...PARAGRAPH, ...(compact && { size: 12 }), align }))
+      ? below(
+          4,
+          text(paragraph, width, {
+            ...PARAGRAPH,
+            ...(compact && { size: 12 }),
+            align: align ?? PARAGRAPH.align,
+          }),
+        )
       : undefined,
     band && below(6, printBand(paper, band)),
     remark ? below(band && !compact ? 8 : 2, text(remark, width, { ...small, align: 'right' })) : undefined,

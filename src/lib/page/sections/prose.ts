@@ -11,13 +11,23 @@ import { gridRows } from './grid';
 
 const BOX_LINES = 6;
 
-export const PARAGRAPH: TextStyle = { size: 14, leading: 1.7, hanging: true };
+export const PARAGRAPH: TextStyle = { size: 14, leading: 1.7, align: 'justify', hanging: true };
 
 export const heading = (content: string, width: number): Block =>
-  keptWhole(text(content, width, { size: 14.5, padY: 2, look: 'heading' }));
+  keptWhole(text(content, width, { size: 14.5, padY: 2, face: 'sansBold', role: 'heading' }));
 
 const shadedHeading = (paper: Paper, content: string): Block =>
-  keptWhole(text(content, paper.width, { ...gridStyle(paper), minHeight: 30, look: 'cell label heading' }));
+  keptWhole(
+    text(content, paper.width, {
+      ...gridStyle(paper),
+      minHeight: 30,
+      border: 'cell',
+      shaded: true,
+      tone: 'label',
+      face: 'sansBold',
+      role: 'heading',
+    }),
+  );
 
 const box = (paper: Paper, entry: Entry): Block =>
   valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, top: true }, BOX_LINES);
@@ -35,7 +45,9 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Bl
   const parts = entries.flatMap((entry) => {
     if (entry.label !== '') return gridRows(paper, [[entry]]);
     if (entry.field?.type === 'multiline') return box(paper, entry);
-    return keptWhole(text(entry.text, paper.width, { padX: 12, minHeight: 30, look: 'heading' }));
+    return keptWhole(
+      text(entry.text, paper.width, { padX: 12, minHeight: 30, face: 'sansBold', role: 'heading' }),
+    );
   });
   const leadsIn = (at: number) =>
     at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');
@@ -65,7 +77,7 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
 /** Running text without rules, as in a letter. Only a `printLabel` is printed, as a heading. */
 export function printText(paper: Paper, section: Section): Block | undefined {
   const entries = scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope));
-  const paragraphs = entries.map(({ label, text: content, field, lines = 1, align }) => {
+  const paragraphs = entries.map(({ label, text: content, field, lines = 1, align = PARAGRAPH.align }) => {
     const minHeight = roomy(paper, 0, lines * 24);
     const body = text(content, paper.width, { ...PARAGRAPH, minHeight, align, top: true });
     const headed = label !== '' && (!field || field.printLabel !== undefined);

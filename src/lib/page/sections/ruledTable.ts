@@ -40,9 +40,11 @@ export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'cente
 
 function columnWidths({ columns, rows }: Table, width: number, style: TextStyle): number[] {
   const unitShare = width / totalOf(columns.map(({ weight }) => weight));
-  const needs = columns.map(({ unbroken, sum = '', label, weight }, at) => {
+  const needs = columns.map(({ unbroken, strong, sum = '', label, weight }, at) => {
+    const bold: TextStyle = { ...style, face: 'sansBold' };
     const widest = Math.max(
-      ...[sum, ...rows.map((cells) => cells[at] ?? '')].map((cell) => widthFor(cell, style)),
+      widthFor(sum, bold),
+      ...rows.map((cells) => widthFor(cells[at] ?? '', strong ? bold : style)),
     );
     const labelWidth = label.length <= 4 ? widthFor(label, style) : 0;
     const need = Math.max(labelWidth, widest);
@@ -77,7 +79,7 @@ function sumRow({ columns, sumLabel }: Table, widths: number[], styles: TextStyl
   const first = columns.findIndex(({ sum }) => sum !== undefined);
   if (first < 0) return undefined;
   const sums = columns.map(({ sum = '' }, at) =>
-    text(sum, widths[at] ?? 0, { ...styles[at], look: 'cell bold' }),
+    text(sum, widths[at] ?? 0, { ...styles[at], border: 'cell', face: 'sansBold' }),
   );
   const label = first > 0 ? [labelCell(sumLabel, totalOf(widths.slice(0, first)), style)] : [];
   return tied(ruledRow([...label, ...sums.slice(first)]));
@@ -100,7 +102,8 @@ export function ruledTable(paper: Paper, table: Table): Block {
       align,
       fit,
       hanging: align === 'left',
-      look: strong ? 'cell bold' : 'cell',
+      border: 'cell',
+      face: strong ? 'sansBold' : 'sans',
     };
   });
   const cellsOf = (cells: string[]) =>
@@ -115,7 +118,7 @@ export function ruledTable(paper: Paper, table: Table): Block {
     const named = columns.findIndex(({ namesRow }) => namesRow);
     const at = named < 0 ? columns.findIndex(({ unbroken }) => !unbroken) : named;
     const fit = { lines: 1, smallest: SMALLEST_SIZE };
-    const mark: TextStyle = { ...style, padX: 0, fit, align: 'center', look: 'cell muted' };
+    const mark: TextStyle = { ...style, padX: 0, fit, align: 'center', border: 'cell', tone: 'muted' };
     blanks[0][at] = text('- 이하 여백 -', widths[at] ?? 0, mark);
   }
 

@@ -2,6 +2,7 @@ import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
+import type { Face } from '@/lib/page/marks';
 import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
@@ -41,7 +42,7 @@ const atRight = (paper: Paper, block: Block) => row([blank(paper.width - block.w
 function party({ role, line, details }: Signer, width: number): Block {
   const list = alignedList([...details, line], width, { padY: 4 });
   return stack([
-    role ? stack([heading(role, width), blank(width, 3, 'underlined'), blank(width, 4)]) : undefined,
+    role ? stack([heading(role, width), blank(width, 3, 'underline'), blank(width, 4)]) : undefined,
     list,
   ]);
 }
@@ -66,10 +67,15 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
 }
 
 /** An issuer's name, large and centred, with the seal on its mark or else on its last character. */
-export function printIssuerName({ role, company, line }: Signer, width: number, size: number): Block {
+export function printIssuerName(
+  { role, company, line }: Signer,
+  width: number,
+  size: number,
+  face: Face = 'sansBold',
+): Block {
   const name = [role, line.text || penSpace(line.mark ? 8 : 0), line.mark].filter(Boolean).join(' ');
   const seal = name ? line.seal : undefined;
-  const style: TextStyle = { size, seal, padX: 30, spacing: 0.08, align: 'center', look: 'bold' };
+  const style: TextStyle = { size, seal, padX: 30, spacing: 0.08, align: 'center', face };
   // A long company name takes a line of its own rather than shrink the whole to small print.
   const isLong = widthFor(name, { ...style, size: size * 0.8 }) > width;
   const lines = isLong && name.startsWith(`${company} `) ? [company, name.slice(company.length + 1)] : [name];

@@ -1,16 +1,13 @@
 import { after, formOf, linesOf } from '@test/pages/paperOf';
 
-import { findTemplate } from '@/templates/findTemplate';
-
-import { loadPageFonts } from './loadPageFonts';
-import { renderPages } from './renderPages';
+import { renderSample } from '../../../scripts/samples/renderSample';
 
 const images = { seal: 'data:image/png;base64,AAAA' };
 const sealsOn = (id, typed, given = images) =>
-  renderPages(formOf(id, typed), { images: given }).html.split('<img').length - 1;
+  renderSample(formOf(id, typed), given).html.split('<img').length - 1;
 
 test('is a Korean page that can run and fetch nothing', () => {
-  const { html, pageCount, landscape } = renderPages(formOf('quotation'), { images });
+  const { html, pageCount, landscape } = renderSample(formOf('quotation'), images);
   expect({ pageCount, landscape }).toEqual({ pageCount: 1, landscape: false });
   expect(html).toContain('<html lang="ko">');
   expect(html).toContain(
@@ -22,9 +19,7 @@ test('is a Korean page that can run and fetch nothing', () => {
 test.each(['<img src=x>', '</style>', '{{name}}', '$&'])('prints %s as text', (typed) => {
   const values = { partnerName: typed, note: typed, issuerAddress: typed, items: [{ name: typed }] };
   expect(linesOf('quotation', values).filter((line) => line === typed)).toHaveLength(4);
-  expect(renderPages(formOf('quotation', values), { images: {} }).html.match(/<img|<\/style>/g)).toEqual([
-    '</style>',
-  ]);
+  expect(renderSample(formOf('quotation', values), {}).html.match(/<img|<\/style>/g)).toEqual(['</style>']);
 });
 
 test('prints both lines of a note as typed', () => {
@@ -57,9 +52,12 @@ test('prints no seal that is switched off, omitted, missing or not an inline ima
   expect(sealsOn('quotation', {}, { seal: 'file:///seal.png' })).toBe(0);
 });
 
-test('loads the serif for ceremonial forms alone', async () => {
-  expect(await loadPageFonts(findTemplate('quotation'))).toEqual({});
-  const fonts = await loadPageFonts(findTemplate('award-certificate'));
-  const { html } = renderPages(formOf('award-certificate'), { images, ...fonts });
-  expect(html.includes('font-display:swap;src:url(data:font/woff2;base64,d09GMg')).toBe(true);
+test('embeds the font files that a page needs, and no others', () => {
+  const { html, layout } = renderSample(formOf('quotation'));
+  expect(html.match(/font-display:swap;[^}]*src:url\(data:font\/woff;base64,d09GR/g)).toHaveLength(
+    layout.fontFiles.length,
+  );
+  expect(layout.fontFiles.length).toBeLessThan(30);
+  expect(layout.fontFiles.join()).not.toContain('myeongjo');
+  expect(renderSample(formOf('award-certificate')).layout.fontFiles.join()).toContain('myeongjo');
 });

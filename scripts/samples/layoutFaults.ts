@@ -1,0 +1,71 @@
+import type { Layout, Mark, Rect, TextMark } from '@/lib/page/marks';
+import { CUT_SHEET_MARGIN, MARGINS } from '@/lib/page/sheets';
+
+import { textsOn } from './printedText';
+
+/** Where a line's syllables are inked, a little within their em squares. */
+const inkOf = ({ x, width, baseline, size }: TextMark): Rect => ({
+  x: x + 0.5,
+  y: baseline - 0.8 * size,
+  width: width - 1,
+  height: 0.86 * size,
+});
+
+const meet = (a: Rect, b: Rect) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+const quoted = ({ text }: TextMark) => `"${text.trim().slice(0, 30)}"`;
+
+const bodyOf = (sheet: Mark[] = []) =>
+  textsOn(sheet).filter(({ text, role }) => role !== 'margin' && text.trim() !== '');
+
+function spills(sheet: Mark[], { width, height }: Layout): string[] {
+  const rules = sheet.filter((mark) => mark.kind === 'box').filter(({ opacity }) => opacity === 1);
+  const lines = bodyOf(sheet);
+  return lines.flatMap((line, at) => {
+    const ink = inkOf(line);
+    if (line.baseline > height - CUT_SHEET_MARGIN) return `overflows with ${quoted(line)}`;
+    const isOutside = ink.x < MARGINS.side || ink.x + ink.width > width - MARGINS.side;
+    if (isOutside || rules.some((rule) => meet(rule, ink))) return `spills ${quoted(line)}`;
+    const under = lines.slice(at + 1).find((other) => meet(inkOf(other), ink));
+    return under ? `prints ${quoted(under)} over ${quoted(line)}` : [];
+  });
+}
+
+function sealFaults(sheet: Mark[], { width }: Layout): string[] {
+  const seals = sheet.filter((mark) => mark.kind === 'picture').filter(({ blends }) => blends);
+  return seals.flatMap((seal) =>
+    seal.x + seal.width > width - MARGINS.side ? 'has a seal over the edge' : [],
+  );
+}
+
+function breakFaults(sheet: Mark[], before?: Mark[], after?: Mark[]): string[] {
+  const lines = bodyOf(sheet);
+  const isRuled = sheet.some(({ kind }) => kind === 'box' || kind === 'picture');
+  if (lines.length === 0) return isRuled ? [] : ['is blank'];
+  // A closing taller than half a sheet, with dozens of signers say, has to run on.
+  const runsOn = bodyOf(before).some(({ role }) => role === 'closing');
+  const hasCells = sheet.some((mark) => mark.kind === 'box' && mark.height > 2);
+  if (!runsOn && !hasCells && lines.every(({ role }) => role === 'closing'))
+    return ['holds only the closing'];
+  const last = lines.at(-1);
+  const hasRoomUnder = sheet.some((mark) => mark.kind === 'box' && last && mark.y > last.baseline + 30);
+  return after && last?.role === 'heading' && !hasRoomUnder ? [`ends with the heading ${quoted(last)}`] : [];
+}
+
+function leaks(sheet: Mark[]): string[] {
+  const printed = textsOn(sheet).map(({ text }) => text);
+  const leak = /undefined|NaN|\bnull\b|\[object|\{[a-z][\w.:~|]*\}|\[\[/.exec(printed.join('\n'));
+  return leak ? [`prints ${leak[0]}`] : [];
+}
+
+/** What an office would send back, as far as it shows in the marks. */
+export const layoutFaults = (layout: Layout): string[] =>
+  layout.sheets.flatMap((sheet, at, sheets) =>
+    [
+      ...spills(sheet, layout),
+      ...sealFaults(sheet, layout),
+      ...breakFaults(sheet, sheets[at - 1], sheets[at + 1]),
+      ...leaks(sheet),
+    ].map((fault) => `sheet ${at + 1} ${fault}`),
+  );

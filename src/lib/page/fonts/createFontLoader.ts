@@ -1,0 +1,27 @@
+import type { Fonts } from '@/lib/page/marks';
+
+export type FontLoader = (files: string[]) => Promise<Fonts>;
+
+/**
+ * Reads each file once. One that cannot be read, in a browser that has just gone offline say, is left out
+ * and tried again next time: its few characters are then drawn in a font of the system.
+ */
+export function createFontLoader(read: (file: string) => Promise<string>): FontLoader {
+  const readings = new Map<string, Promise<[file: string, font: string][]>>();
+
+  function load(file: string) {
+    const reading =
+      readings.get(file) ??
+      read(file).then(
+        (font): [string, string][] => [[file, font]],
+        () => {
+          readings.delete(file);
+          return [];
+        },
+      );
+    readings.set(file, reading);
+    return reading;
+  }
+
+  return async (files) => Object.fromEntries((await Promise.all(files.map(load))).flat());
+}

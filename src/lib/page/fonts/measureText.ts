@@ -1,0 +1,57 @@
+import { charactersOf } from '@/lib/fields/characters';
+import type { Face, Run } from '@/lib/page/marks';
+
+import { glyphsOf } from './faces';
+import { reservedEms } from './reservedEms';
+
+/** `spacing` is the ems between letters. */
+export type Type = { face?: Face; spacing?: number };
+
+export const SPACES = /[ \u00a0]/g;
+
+const isSpace = (character: string) => character === ' ' || character === '\u00a0';
+
+/** A line's runs, in ems from its start. `wordSpacing` is the ems added to each space. */
+export function runsOf(line: string, { face = 'sans', spacing = 0 }: Type, wordSpacing = 0): Run[] {
+  const { advances, files, names } = glyphsOf(face);
+  const characters = charactersOf(line).map((typed) => (typed.length > 1 ? typed.normalize() : typed));
+  const fileOf = (character: string) =>
+    character.length === 1 ? names[files[character.charCodeAt(0)] ?? 0] : undefined;
+
+  const runs: Run[] = [];
+  let open: Run | undefined;
+  let x = 0;
+  characters.forEach((character, at) => {
+    const isForeign = open !== undefined && !open.file;
+    // A phrase of another script stays one run, or its words would be set from left to right.
+    const joins = isForeign && character === ' ' && !fileOf(characters[at + 1] ?? ' ');
+    const file = joins ? undefined : fileOf(character);
+    const ems = file ? (advances[character.charCodeAt(0)] ?? 0) + spacing : reservedEms(character, face);
+    if (ems === 0 && !isForeign) return;
+    if (!open || open.file !== file) {
+      if (isForeign) x += spacing;
+      runs.push((open = { text: '', x, width: 0, file }));
+    }
+    open.text += character;
+    open.width += ems;
+    x += ems;
+    if (wordSpacing > 0 && file && isSpace(character)) [open, x] = [undefined, x + wordSpacing];
+  });
+  return runs;
+}
+
+/** A text's advance in ems, with the spacing after each letter, the last one too. */
+export function emsOf(text: string, type: Type = {}): number {
+  const { face = 'sans', spacing = 0 } = type;
+  const { advances, files } = glyphsOf(face);
+  let ems = 0;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (!files[code]) {
+      const last = runsOf(text, type).at(-1);
+      return last ? last.x + last.width + (last.file ? 0 : spacing) : 0;
+    }
+    ems += (advances[code] ?? 0) + spacing;
+  }
+  return ems;
+}
