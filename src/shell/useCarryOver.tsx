@@ -18,7 +18,7 @@ export function useCarryOver(onCreated: (id: string) => void) {
     const templateId = await ask<string>(CARRY_OVER, (answer) => (
       <>
         <Copy look="note" tone="softInk">
-          거래처와 품목, 합계금액을 그대로 옮겨 새 서류를 만듭니다.
+          거래처와 품목, 금액을 그대로 옮겨 새 서류를 만듭니다.
         </Copy>
         {targets.map((form) => (
           <MenuRow

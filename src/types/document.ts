@@ -21,6 +21,10 @@ export type DocumentRecord = {
   sourceDocumentId: string | null;
   /** A copy that has not yet been given, or refused, today's date and a new number. */
   offersRenewal: boolean;
+  /** By field, the issuer's details that today's profile replaced, until the user has answered the notice. */
+  replacedDetails?: Values;
+  /** By meaning, what a carry-over brought that this form has no field for, and the two parties' names. */
+  handedOn?: Values;
   /** Absent from what version 1.1.0 stored, which read some texts that are now asked about. */
   asksWhenInDoubt?: true;
 };

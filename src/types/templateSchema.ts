@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { caution } from './cautionSchema';
 import { fieldOnPaper, key, printKind, reference, sectionOnPaper, sentence } from './paperSchema';
+import { formReuse } from './reuseSchema';
 
 const references = z.array(reference);
 const fieldType = z.enum([
@@ -43,6 +44,9 @@ const meaning = z.enum([
   'documentDate',
   'subject',
   'discount',
+  'owedBefore',
+  'received',
+  'ownSide',
   'paymentTerms',
   'deliveryPlace',
   'issuerContact',
@@ -92,6 +96,10 @@ const field = z.strictObject({
   maxLength: z.int().positive().nullable().default(null),
   prefillFrom: profileKey.nullable().default(null),
 
+  prefillOnly: z
+    .boolean()
+    .optional()
+    .describe("Only starts as the profile's value: it is never saved to the profile or updated from it"),
   placeholder: z.string().optional(),
   hint: z.string().optional().describe('One line under the field in the editor'),
   initial: z
@@ -181,6 +189,7 @@ const templateShape = {
   paperTitle: sentence.optional().describe("The printed title; the form's name by default"),
   copies: z.array(z.string()).max(2).optional().describe('What each copy is marked, in halves and slips'),
   subtitle: sentence.optional().describe('A line under the printed title'),
+  ...formReuse,
 };
 
 export const templateSourceSchema = z.strictObject({

@@ -2,11 +2,13 @@ import { Fragment, type ReactNode } from 'react';
 
 import { Column } from '@/components/Column';
 import { Notice } from '@/components/Notice';
+import { ownDetailOf } from '@/lib/document/ownDetails';
 import { ITEMS } from '@/lib/document/values';
 
 import { useEditor } from './editorContext';
 import { OfferInEditor } from './OfferInEditor';
 import { RenewalOffer } from './RenewalOffer';
+import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
 import { SectionCard } from './SectionCard';
 import { TitleCard } from './TitleCard';
 import { TotalsCard } from './TotalsCard';
@@ -25,10 +27,11 @@ export function EditorForm({ children }: { children?: ReactNode }) {
   return (
     <Column>
       <RenewalOffer />
+      <ReplacedDetailsNotice />
       {disclaimer && <Notice text={DISCLAIMERS[disclaimer]} />}
       <TitleCard />
       {sections.map((section, index) => {
-        const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
+        const company = section.fields.find((field) => ownDetailOf(field) === 'companyName');
         return (
           <Fragment key={index}>
             <SectionCard section={section} />

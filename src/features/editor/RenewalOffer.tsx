@@ -1,44 +1,65 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { plansAsResults } from '@/lib/document/copyDraft';
+import type { FilledForm } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
+import { plansAsResults, previewRenewal, renewDraft } from '@/lib/document/renewDraft';
+import { showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
+import type { FormTemplate } from '@/types/template';
 
 import { useEditor, useEditorState } from './editorContext';
 
-/** A copy keeps its original's date and number until the user says otherwise. */
-export function RenewalOffer() {
-  const { renewalValues } = useWorkspace();
-  const { template, store, edit, setValues } = useEditor();
-  const offered = useEditorState(({ form }) => form.draft.offersRenewal);
-  const hasPlans = useEditorState(({ form }) => form.draft.offersRenewal && plansAsResults(form) !== null);
-  const once = useOneAtATime();
+function questionFor(copy: FilledForm, now: Date): string {
+  const { moved, cleared } = previewRenewal(copy, now);
+  return [
+    '복제한 서류입니다. 새 서류로 쓰시겠습니까?',
+    moved.length > 0 && `바뀌는 칸: ${moved.join(', ')}`,
+    cleared.length > 0 && `비우는 칸: ${cleared.join(', ')}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function answerFor(template: FormTemplate): string {
   const parts = [
     fieldMeaning(template, 'documentDate') && '오늘 날짜',
     fieldMeaning(template, 'documentNumber') && '새 번호',
   ];
-  const renewed = parts.filter(Boolean).join('와 ');
-  if (!offered || !renewed) return null;
+  return `${parts.filter(Boolean).join('와 ') || '새 서류'}로 바꾸기`;
+}
 
-  async function renew() {
-    setValues(await renewalValues(template));
-    edit({ offersRenewal: false });
-  }
+function Offer() {
+  const { renewalSeed, now } = useWorkspace();
+  const { template, store, edit } = useEditor();
+  // Worded once, so that the form does not jump while it is typed in.
+  const [question] = useState(() => questionFor(store.getState().form, now()));
+  const hasPlans = useEditorState(({ form }) => plansAsResults(form) !== null);
+  const once = useOneAtATime();
 
-  async function renewFromPlans() {
-    const values = plansAsResults(store.getState().form);
-    if (values) edit({ values });
-    await renew();
+  async function renew(fromPlans: boolean) {
+    const seed = await renewalSeed(store.getState().form);
+    const copy = store.getState().form;
+    const renewed = renewDraft(copy, seed);
+    edit({ ...renewed, values: (fromPlans && plansAsResults(copy, renewed.values)) || renewed.values });
+    const undo = () => edit({ replacedDetails: undefined, ...copy.draft });
+    showToast('새 서류로 바꾸었습니다.', { label: '되돌리기', onPress: undo });
   }
 
   return (
-    <Notice text="복제한 서류입니다. 새 서류로 쓰시겠습니까?">
-      <Button kind="solid" label={`${renewed}로 바꾸기`} onPress={() => once(renew)} />
+    <Notice text={question}>
+      <Button kind="solid" label={answerFor(template)} onPress={() => once(() => renew(false))} />
       {hasPlans && (
-        <Button label="지난 계획을 실적으로 옮겨 새로 쓰기" onPress={() => once(renewFromPlans)} />
+        <Button label="지난 계획을 실적으로 옮겨 새로 쓰기" onPress={() => once(() => renew(true))} />
       )}
       <Button kind="plain" label="그대로 두기" onPress={() => edit({ offersRenewal: false })} />
     </Notice>
   );
+}
+
+/** A copy is the same as its original until the user says otherwise. */
+export function RenewalOffer() {
+  return useEditorState(({ form }) => form.draft.offersRenewal) && <Offer />;
 }

@@ -4,6 +4,7 @@ import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
 import { MenuRow } from '@/components/MenuRow';
+import { isSettlement } from '@/lib/document/carryOver';
 import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { problemAt } from '@/lib/document/problems';
@@ -20,6 +21,8 @@ const SUMMARY_VALUES = 3;
 const SUMMARY_CHARACTERS = 30;
 
 function startsOpen(form: FilledForm, section: Section): boolean {
+  // A payment that came along from another paper changes what is asked for, so it is not left folded away.
+  if (section.fields.some((field) => isSettlement(field.meaning) && form.read(field.key).text)) return true;
   if (section.collapsed !== 'whenComplete') return section.collapsed === undefined;
   return placesIn(form, [section]).some((place) => problemAt(form, place));
 }

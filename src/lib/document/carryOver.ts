@@ -1,50 +1,121 @@
-import type { Draft } from '@/types/document';
-import type { FieldDef, FormTemplate } from '@/types/template';
+import type { Draft, Values } from '@/types/document';
+import type { FieldDef, FormTemplate, Meaning } from '@/types/template';
 
 import { type FilledForm, readMeaning } from './fillForm';
 import { type DraftSeed, newDraft } from './newDraft';
+import { ownDetailOf, withTodaysDetails } from './ownDetails';
 import { fieldMeaning, repeatingSection, singleFieldsOf } from './places';
 import { withFollowingTitle } from './title';
-import { ITEMS, maxRowsOf, rowCountOf, rowsOf, withRows } from './values';
+import { cellKey, ITEMS, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from './values';
 
-/** Whether the other form can show the same grand total. */
-export function canCarryOver({ template, draft, read }: FilledForm, target: FormTemplate): boolean {
-  const discount = readMeaning({ template, read }, 'discount');
+/** The options of a choice with the meaning `ownSide`. */
+export const SIDE_NAMES = { supplier: '공급자', buyer: '구매자' } as const;
+
+const ISSUER = 'issuer.companyName';
+const PARTNER = 'partner.name';
+
+/** What every paper has for itself. */
+const NEVER_CARRIED: Meaning[] = ['documentDate', 'documentNumber', 'ownSide'];
+
+/** What has happened in one deal, and must not be counted in the next. */
+const SETTLEMENT: Meaning[] = ['owedBefore', 'received'];
+
+export const isSettlement = (identity?: string) => SETTLEMENT.some((meaning) => meaning === identity);
+
+/** 공급자 or 구매자; empty while a form that asks has no answer. */
+function sideOf(form: FilledForm): string {
+  const side = form.template.deal?.side;
+  return side ? SIDE_NAMES[side] : readMeaning(form, 'ownSide').text;
+}
+
+/** Whether the other form has the user on the same side of the deal, and can show the same grand total. */
+export function canCarryOver(source: FilledForm, target: FormTemplate): boolean {
+  const { template, draft } = source;
+  const discount = readMeaning(source, 'discount');
   const discounted = discount.text !== '' && discount.hundredths !== 0n;
   const rows = repeatingSection(target, ITEMS)?.repeat;
+  if (!template.deal || !target.deal || !rows) return false;
   return (
-    template.hasLineItems &&
-    target.hasLineItems &&
-    rows !== undefined &&
-    rowCountOf(draft.values, ITEMS) <= maxRowsOf(rows) &&
     target.id !== template.id &&
+    (!target.deal.side || sideOf(source) === '' || SIDE_NAMES[target.deal.side] === sideOf(source)) &&
+    rowCountOf(draft.values, ITEMS) <= maxRowsOf(rows) &&
     (target.vatMode !== 'none' || draft.vatMode === 'none') &&
     (!discounted || fieldMeaning(target, 'discount') !== undefined)
   );
 }
 
-/** What two forms' fields must share to be the same thing. A paper's date and number are its own. */
-function identityOf({ meaning, prefillFrom, showWhen }: FieldDef): string | undefined {
-  if (meaning === 'documentDate' || meaning === 'documentNumber') return undefined;
-  return meaning ?? (prefillFrom ? `issuer.${prefillFrom}` : showWhen && `switch.${showWhen}`);
+/** What two forms' fields must share to be the same thing. */
+function identityOf(field: FieldDef): string | undefined {
+  const { meaning, showWhen, derive } = field;
+  const own = ownDetailOf(field);
+  if (derive || (meaning && NEVER_CARRIED.includes(meaning))) return undefined;
+  return meaning ?? (own ? `issuer.${own}` : showWhen && `switch.${showWhen}`);
 }
 
-export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftSeed): Draft {
-  const sourceValues = source.draft.values;
-  const fresh = newDraft(target, seed);
-  const values = withRows(fresh.values, ITEMS, rowsOf(sourceValues, ITEMS));
-
-  for (const field of singleFieldsOf(target)) {
+const identifiedFieldsOf = (template: FormTemplate) =>
+  singleFieldsOf(template).flatMap((field) => {
     const identity = identityOf(field);
-    const twin = singleFieldsOf(source.template).find((other) => identity && identityOf(other) === identity);
-    const value = twin && !field.derive ? sourceValues[twin.key] : undefined;
-    // What was never filled leaves room for the profile. What the user cleared, a seal say, stays clear.
-    if (value !== undefined) values[field.key] = value;
-  }
-  return withFollowingTitle(target, {
-    ...fresh,
-    values,
-    vatMode: source.draft.vatMode,
-    sourceDocumentId: source.draft.id,
+    return identity ? [{ key: field.key, identity }] : [];
   });
+
+const only = (values: Values, isKept: (key: string) => boolean): Values =>
+  Object.fromEntries(Object.entries(values).filter(([key]) => isKept(key)));
+
+/** By identity: what the paper shows, and what it was handed but has no field for. */
+function dealValuesOf({ template, draft: { values, handedOn = {} } }: FilledForm): Values {
+  const fields = identifiedFieldsOf(template);
+  const shown: Values = Object.fromEntries(
+    fields.flatMap(({ key, identity }) => (values[key] === undefined ? [] : [[identity, values[key]]])),
+  );
+  // What is out of sight cannot be corrected, so it lapses once the party that it is about is another.
+  const isAsHanded = (name: string) =>
+    !(name in shown) || typedAt(shown, name).trim() === typedAt(handedOn, name).trim();
+  const unseen = only(handedOn, (identity) => isAsHanded(identity.startsWith('issuer.') ? ISSUER : PARTNER));
+  return { ...unseen, ...shown };
+}
+
+/** A row with no date of its own prints its paper's, which the next paper does not share. */
+function datedRowsOf(source: FilledForm): Values[] {
+  const section = repeatingSection(source.template, ITEMS);
+  const dated = section?.fields.some(({ key }) => key === 'date') ? source.usedRows(section) : [];
+  const papers = readMeaning(source, 'documentDate');
+  return rowsOf(source.draft.values, ITEMS).map((cells, row) => {
+    const own = source.read(cellKey(ITEMS, row, 'date'));
+    const date = own.text ? own : papers;
+    return dated.includes(row) && date.day ? { ...cells, date: date.text } : cells;
+  });
+}
+
+/** Without what the draft holds out of sight of an earlier deal: its payments and its rows' dates. */
+export function forNextDeal(template: FormTemplate, draft: Draft): Draft {
+  const section = repeatingSection(template, ITEMS);
+  if (!section) return draft;
+  const showsDates = section.fields.some(({ key }) => key === 'date');
+  const rows = rowsOf(draft.values, ITEMS).map((cells) => only(cells, (key) => showsDates || key !== 'date'));
+  return {
+    ...draft,
+    values: withRows(draft.values, ITEMS, rows),
+    handedOn: draft.handedOn && only(draft.handedOn, (identity) => !isSettlement(identity)),
+  };
+}
+
+/** The next paper of a deal: its customer, rows and what is owed, with today's issuer, date and number. */
+export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftSeed): Draft {
+  const fresh = newDraft(target, seed);
+  // The issuer starts as the source has it, so that what today's profile changes can be told and restored.
+  const prefilled = singleFieldsOf(target).flatMap((field) => (ownDetailOf(field) ? field.key : []));
+  const blank = only(fresh.values, (key) => !prefilled.includes(key));
+  const values = withRows(blank, ITEMS, datedRowsOf(source));
+  const handedOn = dealValuesOf(source);
+  for (const { key, identity } of identifiedFieldsOf(target)) {
+    if (handedOn[identity] !== undefined) values[key] = handedOn[identity];
+    if (identity !== ISSUER && identity !== PARTNER) delete handedOn[identity];
+  }
+  const side = fieldMeaning(target, 'ownSide');
+  if (side) values[side.key] = sideOf(source);
+
+  const { id, vatMode } = source.draft;
+  const carried = { ...fresh, values, vatMode, sourceDocumentId: id, handedOn };
+  const draft = target.deal?.ahead ? forNextDeal(target, carried) : carried;
+  return withFollowingTitle(target, withTodaysDetails(target, draft, seed.profile));
 }

@@ -1,8 +1,11 @@
 import { filled, TWO_ITEMS } from '@test/logic/forms';
 
-import { copyDraft, renewalValues } from './copyDraft';
+import type { Draft, Values } from '@/types/document';
+
+import { copyDraft } from './copyDraft';
 import { editDraft } from './editDraft';
 import { fillForm } from './fillForm';
+import { withCopyTitleUntyped } from './title';
 
 const LATER = new Date(2028, 4, 5, 12);
 const { template, draft } = filled('invoice', {
@@ -13,6 +16,7 @@ const { template, draft } = filled('invoice', {
 const exported = {
   ...draft,
   title: '1월 대금',
+  titleTyped: true,
   status: 'exported',
   lastExportedAt: draft.updatedAt,
 } as const;
@@ -32,7 +36,7 @@ test('a copy is a new draft with the same values, date and number included', () 
   });
 });
 
-test('its title survives an edit', () => {
+test('a title that the user typed survives an edit', () => {
   const copy = copyDraft(fillForm(template, exported), 'copy', LATER);
   expect(editDraft(template, copy, LATER).title).toBe('1월 대금 사본');
 });
@@ -41,7 +45,25 @@ test('a document whose title was emptied is copied under the name that the list 
   expect(copyDraft(fillForm(template, { ...draft, title: '' }), 'copy', LATER).title).toBe('청구서 사본');
 });
 
-test('renewing gives the date and, if there is one, the number', () => {
-  expect(renewalValues(template, LATER, 12)).toEqual({ date: '2028. 5. 5.', number: '2028-012' });
-  expect(renewalValues(template, LATER, null)).toEqual({ date: '2028. 5. 5.' });
+describe('a title that the user did not type', () => {
+  const copy = copyDraft(fillForm(template, draft), 'copy', LATER);
+  const named = editDraft(template, draft, LATER);
+  const titleAfter = (from: Draft, typed: Values) =>
+    editDraft(template, { ...from, values: { ...from.values, ...typed } }, LATER).title;
+
+  test('stays "… 사본" until the name changes', () => {
+    const first = copyDraft(fillForm(template, named), 'copy', LATER);
+    const second = copyDraft(fillForm(template, first), 'second', LATER);
+    expect(titleAfter(first, { note: '급함' })).toBe('다라물산 사본');
+    expect(titleAfter(second, { note: '급함' })).toBe('다라물산 사본 사본');
+    expect(titleAfter(second, { partnerName: '마바유통' })).toBe('마바유통');
+    expect(titleAfter(first, { partnerName: '다라' })).toBe('다라');
+  });
+
+  test('is told from a typed one in a copy that version 1.1.0 stored', () => {
+    const opened = (title: string) =>
+      withCopyTitleUntyped(template, { ...copy, title, titleTyped: true, asksWhenInDoubt: undefined });
+    expect(titleAfter(opened('다라물산 사본'), { partnerName: '마바유통' })).toBe('마바유통');
+    expect(titleAfter(opened('급한 건 사본'), { partnerName: '마바유통' })).toBe('급한 건 사본');
+  });
 });

@@ -4,7 +4,7 @@ import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { DocumentIndex } from '@/types/document';
 
 import { type FilledForm, placesIn } from './fillForm';
-import { imageNamesIn } from './imageNames';
+import { imageNamesHeldBy } from './imageNames';
 import { suggestionsFrom } from './suggestions';
 
 export function grandTotalOf(form: FilledForm): string | null {
@@ -23,7 +23,7 @@ export function indexDocument(form: FilledForm): DocumentIndex {
   return {
     searchText: [...lines].map(foldForSearch).filter(Boolean).join('\n'),
     total,
-    imageNames: imageNamesIn(draft.values),
+    imageNames: imageNamesHeldBy(draft),
     suggestions: suggestionsFrom(form),
   };
 }

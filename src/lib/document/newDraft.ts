@@ -1,6 +1,6 @@
 import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
 import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
-import type { FieldDef, FormTemplate, Section, VatMode } from '@/types/template';
+import type { FieldDef, FormTemplate, Repeat, Section, VatMode } from '@/types/template';
 
 import { fieldMeaning } from './places';
 import { withFollowingTitle } from './title';
@@ -22,6 +22,12 @@ export function initialValues(section: Section, now: Date, profile: IssuerProfil
   });
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
+
+export const initialRows = (section: Section, repeat: Repeat, now: Date, profile?: IssuerProfile | null) =>
+  (repeat.initialRows ?? [{}]).map((cells): Values => ({
+    ...initialValues(section, now, profile),
+    ...cells,
+  }));
 
 /** 2027-001 */
 export const numberText = (now: Date, serial: number) =>
@@ -50,10 +56,9 @@ export const freshRecord = (id: string, now: Date) =>
 
 export function newDraft(template: FormTemplate, { id, now, profile, serial }: DraftSeed): Draft {
   const values = template.sections.reduce((filled: Values, section) => {
-    const initial = initialValues(section, now, profile);
-    if (!section.repeat) return { ...filled, ...initial };
-    const rows = (section.repeat.initialRows ?? [{}]).map((cells) => ({ ...initial, ...cells }));
-    return withRows(filled, section.repeat.key, rows);
+    const { repeat } = section;
+    if (!repeat) return { ...filled, ...initialValues(section, now, profile) };
+    return withRows(filled, repeat.key, initialRows(section, repeat, now, profile));
   }, {});
 
   return withFollowingTitle(template, {

@@ -1,6 +1,7 @@
 import type { IssuerProfile } from '@/types/document';
 
 import type { FilledForm } from './fillForm';
+import { ownDetailOf } from './ownDetails';
 import { singleFieldsOf } from './places';
 
 export const EMPTY_PROFILE: IssuerProfile = {
@@ -25,6 +26,6 @@ export const EMPTY_PROFILE: IssuerProfile = {
 export const profileTypedIn = ({ template, read }: FilledForm): Partial<IssuerProfile> =>
   Object.fromEntries(
     singleFieldsOf(template)
-      .filter(({ key, prefillFrom }) => prefillFrom && read(key).text !== '')
-      .map(({ key, prefillFrom }) => [prefillFrom, read(key).text]),
+      .filter((field) => ownDetailOf(field) && read(field.key).text !== '')
+      .map((field) => [ownDetailOf(field), read(field.key).text]),
   );

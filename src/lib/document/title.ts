@@ -6,15 +6,34 @@ import type { FormTemplate } from '@/types/template';
 import { singleFieldsOf } from './places';
 import { typedAt } from './values';
 
-/** Until the user types a title, it is the customer and the subject, or else the form's name. */
-export function withFollowingTitle(template: FormTemplate, draft: Draft): Draft {
-  if (draft.titleTyped) return draft;
+export const COPY_MARK = ' 사본';
+
+/** The customer and the subject, or else the form's name. */
+function followedTitle(template: FormTemplate, { values }: Draft): string {
   const parts = singleFieldsOf(template)
     .filter(({ meaning }) => meaning === 'partner.name' || meaning === 'subject')
-    .map(({ key }) => cleanLine(typedAt(draft.values, key)));
-  const title = takeCharacters(parts.filter(Boolean).join(' '), TEXT_LIMIT) || template.name;
-  return { ...draft, title };
+    .map(({ key }) => cleanLine(typedAt(values, key)));
+  return takeCharacters(parts.filter(Boolean).join(' '), TEXT_LIMIT) || template.name;
 }
+
+/** Whether the title is the followed one, marked as a copy once or more. */
+function hasCopyTitle(template: FormTemplate, draft: Draft): boolean {
+  if (draft.sourceDocumentId === null || !draft.title.endsWith(COPY_MARK)) return false;
+  const followed = followedTitle(template, draft);
+  return (
+    draft.title.startsWith(followed) && draft.title.slice(followed.length).replaceAll(COPY_MARK, '') === ''
+  );
+}
+
+/** Until the user types a title it follows the name. A copy stays "… 사본" for as long as that is the same. */
+export const withFollowingTitle = (template: FormTemplate, draft: Draft): Draft =>
+  draft.titleTyped || hasCopyTitle(template, draft)
+    ? draft
+    : { ...draft, title: followedTitle(template, draft) };
+
+/** Version 1.1.0 stored every copy's title as if the user had typed it. */
+export const withCopyTitleUntyped = (template: FormTemplate, draft: Draft): Draft =>
+  !draft.asksWhenInDoubt && hasCopyTitle(template, draft) ? { ...draft, titleTyped: false } : draft;
 
 export const withTypedTitle = (draft: Draft, title: string): Draft => ({
   ...draft,

@@ -5,8 +5,6 @@ import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContra
 import { EMPTY_PROFILE } from '@/lib/document/profile';
 import { StorageError } from '@/types/errors';
 
-import { templateFor } from './draftKeeper';
-
 describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
   async function setUp() {
     const repository = await openRepository();
@@ -43,7 +41,7 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
       const { workspace, open, write, nextNumber } = await setUp();
       const copy = await open(await workspace.duplicate((await write('quotation')).draft.id));
       expect(copy.read('number').text).toBe('2027-001');
-      expect((await workspace.renewalValues(templateFor('quotation'))).number).toBe('2027-002');
+      expect((await workspace.renewalSeed(copy)).serial).toBe(2);
       expect(await nextNumber()).toBe('2027-003');
     });
   });

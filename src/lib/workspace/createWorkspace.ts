@@ -1,10 +1,11 @@
 import { canCarryOver, carryOver } from '@/lib/document/carryOver';
-import { copyDraft, renewalValues } from '@/lib/document/copyDraft';
+import { copyDraft } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { numberOf } from '@/lib/document/numberTwin';
 import { EMPTY_PROFILE } from '@/lib/document/profile';
+import type { RenewalSeed } from '@/lib/document/renewDraft';
 import { withTypedTitle } from '@/lib/document/title';
 import { createTurns } from '@/lib/turns';
 import { formSummaries } from '@/templates/catalogue';
@@ -93,9 +94,11 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
       return add(source.template, copyDraft(source, newId(), now()));
     }),
 
-    renewalValues: inTurn(async (template: FormTemplate) => {
-      const seed = await seedFor(template);
-      return renewalValues(template, seed.now, seed.serial);
+    renewalSeed: inTurn(async ({ template, draft }: FilledForm): Promise<RenewalSeed> => {
+      // A copy can be renewed without its original, which only tells what has been typed since.
+      const source = await drafts.open(draft.sourceDocumentId ?? '').catch(() => null);
+      const original = source && source.draft.updatedAt <= draft.createdAt ? source : undefined;
+      return { ...(await seedFor(template)), original };
     }),
 
     carryOverTargets: inTurn(async (id: string) => {

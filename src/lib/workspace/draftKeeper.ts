@@ -1,10 +1,11 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { withFirstReleaseMeanings } from '@/lib/document/firstReleaseMeanings';
-import { imageNamesIn } from '@/lib/document/imageNames';
+import { imageNamesHeldBy } from '@/lib/document/imageNames';
 import { grandTotalOf, indexDocument } from '@/lib/document/indexDocument';
 import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
 import { fieldMeaning } from '@/lib/document/places';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
+import { withCopyTitleUntyped } from '@/lib/document/title';
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { findTemplate } from '@/templates/findTemplate';
 import type { DocumentSummary, ExportRecord, StoredDocument } from '@/types/document';
@@ -20,7 +21,8 @@ export function templateFor(id: string) {
 
 function formOf(stored: StoredDocument): FilledForm {
   const template = templateFor(stored.document.templateId);
-  return fillForm(template, withFirstReleaseMeanings(template, fromStored(stored)));
+  const draft = withCopyTitleUntyped(template, fromStored(stored));
+  return fillForm(template, withFirstReleaseMeanings(template, draft));
 }
 
 type Position = NonNullable<DocumentQuery['after']>;
@@ -131,7 +133,7 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     list,
     findNumbered,
     isUnsaved: (id: string) => unsaved.has(id),
-    heldImageNames: () => [...unsaved.values()].flatMap(({ draft }) => imageNamesIn(draft.values)),
+    heldImageNames: () => [...unsaved.values()].flatMap(({ draft }) => imageNamesHeldBy(draft)),
     remove: (id: string) => repository.deleteDocument(id).then(() => forget([id])),
     wipe: () => repository.wipe().then(() => forget([...seen])),
 

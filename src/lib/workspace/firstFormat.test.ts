@@ -11,8 +11,6 @@ import { placesIn } from '@/lib/document/fillForm';
 import { exportWarnings } from '@/lib/document/problems';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
 
-import { templateFor } from './draftKeeper';
-
 const folder = mkdtempSync(path.join(tmpdir(), 'first-format-'));
 const file = path.join(folder, 'documents.db');
 copyFileSync(require.resolve('@test/storage/fixtures/format-1.db'), file);
@@ -68,6 +66,7 @@ test('totals, invalid text and a copy’s origin are as they were left', async (
   );
   expect((await open('id-6')).draft).toMatchObject({ titleTyped: false, values: { birth: '951015' } });
   expect((await open('id-8')).draft).toMatchObject({
+    title: '1월 첫 회의 사본',
     titleTyped: true,
     offersRenewal: true,
     sourceDocumentId: 'id-7',
@@ -125,6 +124,6 @@ test('search and suggestions find what the first release wrote', async () => {
 });
 
 test('numbering goes on past the quotation that was deleted', async () => {
-  const { workspace } = await opened;
-  expect((await workspace.renewalValues(templateFor('quotation'))).number).toBe('2027-003');
+  const { workspace, open } = await opened;
+  expect((await workspace.renewalSeed(await open('id-1'))).serial).toBe(3);
 });

@@ -1,0 +1,52 @@
+import { readField } from '@/lib/fields/fieldTypes';
+import type { Draft, IssuerProfile, Values } from '@/types/document';
+import type { FieldDef, FormTemplate, ProfileKey } from '@/types/template';
+
+import { singleFieldsOf } from './places';
+import { typedAt } from './values';
+
+/** The part of the profile that a field is. A 근무장소 only starts as the company's address, and is none. */
+export const ownDetailOf = ({ prefillFrom, prefillOnly }: FieldDef): ProfileKey | undefined =>
+  prefillFrom && !prefillOnly ? prefillFrom : undefined;
+
+const ACCOUNT: ProfileKey[] = ['bankName', 'accountNumber', 'accountHolder'];
+
+/**
+ * The draft with today's profile in place of the issuer's details that it took from an older paper, which are
+ * kept in `replacedDetails`. Where the profile is blank the paper's own value stays, unless that would mix two
+ * companies or two accounts, or bring back a seal.
+ */
+export function withTodaysDetails(
+  template: FormTemplate,
+  draft: Draft,
+  profile: IssuerProfile | null,
+): Draft {
+  const now = new Date(draft.updatedAt);
+  const differing = singleFieldsOf(template).flatMap((field) => {
+    const detail = ownDetailOf(field);
+    if (!detail) return [];
+    const todays = profile?.[detail] ?? '';
+    const former = readField(field, typedAt(draft.values, field.key), now).text;
+    return former === readField(field, todays, now).text ? [] : [{ key: field.key, detail, todays, former }];
+  });
+
+  const isReplaced = (details: ProfileKey[]) =>
+    differing.some(({ detail, todays, former }) => details.includes(detail) && todays && former);
+  const changes = differing.filter(
+    ({ detail, todays }) =>
+      todays !== '' ||
+      isReplaced(['companyName']) ||
+      (ACCOUNT.includes(detail) && isReplaced(ACCOUNT)) ||
+      (detail === 'sealImagePath' && profile?.companyName),
+  );
+
+  const todaysValues: Values = Object.fromEntries(changes.map(({ key, todays }) => [key, todays || null]));
+  const formerValues: Values = Object.fromEntries(changes.map(({ key }) => [key, draft.values[key] ?? null]));
+  // Filling in what the old paper never had is not worth a notice.
+  const isWorthSaying = changes.some(({ key }) => draft.values[key] !== undefined);
+  return {
+    ...draft,
+    values: { ...draft.values, ...todaysValues },
+    replacedDetails: isWorthSaying ? formerValues : undefined,
+  };
+}

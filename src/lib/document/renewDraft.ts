@@ -1,0 +1,66 @@
+import { dottedDate } from '@/lib/fields/dateText';
+import { unitOf } from '@/lib/fields/fieldTypes';
+import type { Draft, Values } from '@/types/document';
+
+import { forNextDeal } from './carryOver';
+import { type FilledForm, fillForm, placesIn } from './fillForm';
+import { type DraftSeed, numberValues } from './newDraft';
+import { withTodaysDetails } from './ownDetails';
+import { fieldMeaning, nameOf, repeatingSection } from './places';
+import { renewedValues } from './renewedValues';
+import { withFollowingTitle } from './title';
+import { cellKey, typedAt, withRows } from './values';
+
+/** `original` is the paper that was copied, if it is still as it was then. */
+export type RenewalSeed = Omit<DraftSeed, 'id'> & { original?: FilledForm };
+
+/** Makes a copy a paper of its own, with today's date, details and period, a new number and its own title. */
+export function renewDraft(copy: FilledForm, { now, serial, profile, original }: RenewalSeed): Draft {
+  const { template, draft } = copy;
+  const date = fieldMeaning(template, 'documentDate');
+  const values = {
+    ...renewedValues(copy, now, original),
+    ...(date && { [date.key]: dottedDate(now) }),
+    ...numberValues(template, now, serial),
+  };
+  const title = draft.titleTyped ? draft.title : '';
+  const renewed = forNextDeal(template, { ...draft, values, title, offersRenewal: false });
+  return withFollowingTitle(template, withTodaysDetails(template, renewed, profile));
+}
+
+/** What renewing would do besides the date and number: `보고기간 시작일 2027. 1. 4.` is moved, `요약` cleared. */
+export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; cleared: string[] } {
+  const { template, draft } = copy;
+  const next = fillForm(template, { ...draft, values: renewedValues(copy, now) });
+  const [moved, cleared] = [new Set<string>(), new Set<string>()];
+  for (const place of placesIn(copy)) {
+    const { key, field, section } = place;
+    const { text } = next.read(key);
+    if (field.derive || field.meaning === 'documentDate' || text === copy.read(key).text) continue;
+    const { repeat } = section;
+    if (repeat && template.renewal?.clears?.includes(repeat.key)) cleared.add(section.title);
+    else if (text === '') cleared.add(nameOf(template, { ...place, row: undefined }));
+    else moved.add(repeat ? field.label : `${field.label} ${text}${unitOf(field)}`);
+  }
+  return { moved: [...moved], cleared: [...cleared] };
+}
+
+/** `values` with the form's plans as the first draft of the next period's results. Null with no plans. */
+export function plansAsResults(form: FilledForm, values = form.draft.values): Values | null {
+  const results = form.template.sections.find(({ repeat }) => repeat?.followsOn);
+  const { key, followsOn } = results?.repeat ?? {};
+  const plans = followsOn && repeatingSection(form.template, followsOn);
+  if (!results || !key || !plans || form.usedRows(plans).length === 0) return null;
+
+  const rows = form
+    .usedRows(plans)
+    .map((row) =>
+      Object.fromEntries(
+        results.fields.map((field) => [
+          field.key,
+          typedAt(form.draft.values, cellKey(followsOn, row, field.key)),
+        ]),
+      ),
+    );
+  return withRows(withRows(values, key, rows), followsOn, [{}]);
+}
