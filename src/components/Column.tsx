@@ -1,10 +1,12 @@
-import { createContext, type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type FormScroller, FormScrollView } from '@/platform/keyboard';
 import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
+
+import { CardsAcross } from './lineWidth';
 
 /** Scrolls the enclosing column to one of its views. */
 export const ScrollToView = createContext((_view: View) => {});
@@ -14,6 +16,9 @@ export function Column({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef<FormScroller>(null);
   const column = useRef<View>(null);
+  // The guess is right unless a scroll bar or a notch takes some of the window.
+  const guessed = Math.min(useWindowDimensions().width, theme.size.column);
+  const [measured, setMeasured] = useState(0);
 
   function scrollTo(view: View) {
     if (!column.current) return;
@@ -22,8 +27,14 @@ export function Column({ children }: { children: ReactNode }) {
 
   return (
     <FormScrollView ref={scroller} style={styles.scroller} contentContainerStyle={styleHints.flow}>
-      <View ref={column} style={[styles.column, { paddingBottom: bottom + 2 * theme.gap.side }]}>
-        <ScrollToView value={scrollTo}>{children}</ScrollToView>
+      <View
+        ref={column}
+        style={[styles.column, { paddingBottom: bottom + 2 * theme.gap.side }]}
+        onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
+      >
+        <ScrollToView value={scrollTo}>
+          <CardsAcross width={measured || guessed}>{children}</CardsAcross>
+        </ScrollToView>
       </View>
     </FormScrollView>
   );

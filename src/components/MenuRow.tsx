@@ -4,6 +4,7 @@ import { theme } from '@/theme/theme';
 
 import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
+import { Narrower } from './lineWidth';
 import { Touch, type TouchProps } from './Touch';
 
 type Props = TouchProps & { label: string; detail?: string; icon?: IconName };
@@ -13,12 +14,14 @@ export function MenuRow({ label, detail, icon = 'chevron-forward', style, ...pro
   return (
     <Touch aria-label={label} accessibilityHint={detail} style={[styles.row, style]} {...props}>
       <View style={styles.words}>
-        <Copy look="title">{label}</Copy>
-        {detail ? (
-          <Copy look="note" tone="softInk">
-            {detail}
-          </Copy>
-        ) : null}
+        <Narrower by={theme.size.target}>
+          <Copy look="title">{label}</Copy>
+          {detail ? (
+            <Copy look="note" tone="softInk">
+              {detail}
+            </Copy>
+          ) : null}
+        </Narrower>
       </View>
       <Icon name={icon} tone="softInk" size={18} />
     </Touch>

@@ -1,30 +1,43 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
 import { Bar } from './Bar';
 import { Copy } from './Copy';
 import { IconButton } from './IconButton';
+import { useShortScreen } from './useLayout';
 
-export function TabHeader({ title, onSettings }: { title: string; onSettings(): void }) {
+type Props = {
+  title: string;
+  onSettings(): void;
+  /** The search box: under the title, or beside it on a phone on its side. */
+  children: ReactNode;
+};
+
+export function TabHeader({ title, onSettings, children }: Props) {
+  const short = useShortScreen();
+  // One tree for both, so that turning the phone leaves the search box its focus.
   return (
-    <Bar style={styles.header}>
-      <Copy role="heading" look="display" tone="brand">
-        {title}
-      </Copy>
-      <IconButton icon="settings-outline" label="설정" onPress={onSettings} />
+    <Bar style={[styles.header, short && styles.oneLine]}>
+      <View style={[styles.title, !short && styles.titleLine]}>
+        <Copy role="heading" look="display" tone="brand">
+          {title}
+        </Copy>
+      </View>
+      <View style={[styles.settings, !short && styles.titleLine]}>
+        <IconButton icon="settings-outline" label="설정" onPress={onSettings} />
+      </View>
+      <View style={short && styles.search}>{children}</View>
     </Bar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: theme.size.bar,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: theme.gap.wide,
-    paddingRight: theme.gap.snug,
-    marginTop: 4,
-  },
+  header: { marginTop: 4 },
+  oneLine: { flexDirection: 'row', paddingRight: theme.size.target },
+  title: { justifyContent: 'center', paddingLeft: theme.gap.wide },
+  titleLine: { minHeight: theme.size.bar },
+  settings: { position: 'absolute', top: 0, right: theme.gap.snug, zIndex: 1, justifyContent: 'center' },
+  search: { flex: 1 },
 });

@@ -12,9 +12,12 @@ export const useLimitedTextScale = () => Math.min(useTextScale(), useContext(Tex
 
 const styles = new Map<string, TextStyle>();
 
+export const fontSizeOf = (look: TypeStyle, textScale: number) =>
+  Math.min(theme.type[look].fontSize * textScale, theme.textScale.largestFont);
+
 function createStyle(look: TypeStyle, tone: Tone, textScale: number): TextStyle {
   const { fontSize, lineHeight, ...rest } = theme.type[look];
-  const scale = Math.min(textScale, theme.textScale.largestFont / fontSize);
+  const scale = fontSizeOf(look, textScale) / fontSize;
   const text = {
     ...rest,
     ...styleHints.font,

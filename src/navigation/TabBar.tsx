@@ -6,6 +6,7 @@ import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touch } from '@/components/Touch';
+import { useShortScreen } from '@/components/useLayout';
 import { useNewDocumentSheet } from '@/features/catalogue/useNewDocumentSheet';
 import { theme } from '@/theme/theme';
 
@@ -19,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     (id) => navigation.navigate('Editor', { id }),
     () => navigation.navigate('Catalogue'),
   );
+  const short = useShortScreen();
   return (
     <Bar role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -31,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={current}
-              style={[styles.tab, current && styles.current]}
+              style={[styles.tab, short && styles.thinTab, current && styles.current]}
               onPress={() => navigation.navigate(route)}
             >
               <Icon name={current ? icon : `${icon}-outline`} tone={tone} />
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         icon="create-outline"
         tone="onFill"
         label="새 서류"
-        style={styles.raised}
+        style={[styles.raised, short && styles.level]}
         onPress={openSheet}
       />
     </Bar>
@@ -78,6 +80,13 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderColor: theme.color.card,
   },
+  thinTab: {
+    minHeight: theme.size.target + 4,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: theme.gap.tight,
+    paddingVertical: 0,
+  },
   current: { borderColor: theme.color.brand },
   raised: {
     position: 'absolute',
@@ -87,4 +96,5 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.brand,
     boxShadow: theme.lift.floating,
   },
+  level: { top: 2, height: theme.size.target, boxShadow: 'none' },
 });

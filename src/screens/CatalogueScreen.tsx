@@ -43,8 +43,9 @@ export function CatalogueScreen() {
 
   return (
     <Page>
-      <TabHeader title="서류뚝딱" onSettings={() => stack.navigate('Settings')} />
-      <SearchBox label="서식 검색" placeholder="이름, 초성으로 검색" value={query} onChange={search} />
+      <TabHeader title="서류뚝딱" onSettings={() => stack.navigate('Settings')}>
+        <SearchBox label="서식 검색" placeholder="이름, 초성으로 검색" value={query} onChange={search} />
+      </TabHeader>
       <FilterChips chosen={filter} onChoose={setFilter} />
       <FormList
         key={filter.id}

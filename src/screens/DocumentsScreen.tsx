@@ -33,8 +33,9 @@ export function DocumentsScreen() {
     <Page>
       <View style={styles.split}>
         <View style={selected && !largeText ? styles.sidebar : styles.whole}>
-          <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')} />
-          <SearchBox label="서류 검색" placeholder="제목, 내용으로 검색" value={query} onChange={search} />
+          <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')}>
+            <SearchBox label="서류 검색" placeholder="제목, 내용으로 검색" value={query} onChange={search} />
+          </TabHeader>
           <FlatList
             {...tabListProps}
             style={styles.list}

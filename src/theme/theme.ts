@@ -42,6 +42,8 @@ export const theme = {
     column: 680,
     dialog: 420,
     wideScreen: 720,
+    /** Lower than this, a screen that lies on its side keeps its bars thin. */
+    shortScreen: 480,
   },
   textScale: {
     /** From here on, things that sat side by side are stacked. */

@@ -3,22 +3,22 @@ import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react
 
 import { Copy } from '@/components/Copy';
 import { Input, PASTE_CEILING } from '@/components/Input';
-import { useLargeText } from '@/components/useLayout';
 import { capEdit } from '@/lib/fields/characters';
 import { limitOf, unitOf } from '@/lib/fields/fieldTypes';
-import { exampleOf, keyboardOf } from '@/lib/fields/keyboards';
+import { keyboardOf } from '@/lib/fields/keyboards';
 import { warningOf } from '@/lib/fields/reading';
 import { groupDigits } from '@/lib/money/digits';
 import type { TypeStyle } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
 
 import { FieldFrame, type FrameProps } from './FieldFrame';
+import { isFigure, placeholderOf, useFigureSize, useSharesLine } from './fieldRoom';
 import { useTyping } from './useTyping';
 
 // Half-typed values are mostly wrong, so a message waits for a pause.
 const PAUSE_MS = 700;
 
-type Props = Pick<FrameProps, 'problem' | 'half' | 'hint' | 'onAnswer'> & {
+type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
   field: FieldDef;
   /** The accessible name, where the label alone is not enough. */
   name?: string;
@@ -63,8 +63,10 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   const box = useTyping(field, value, props.now ?? systemClock);
   const limit = limitOf(field);
   const multiline = field.type === 'multiline';
-  // At large sizes one line holds only a few syllables.
-  const wraps = useLargeText() && field.type === 'text';
+  // Always, because a box that began to wrap in the middle of a word would be a new box to the keyboard.
+  const wraps = !multiline && !isFigure(field);
+  const half = useSharesLine(field, value);
+  const fitted = useFigureSize(field, box.shown);
 
   useEffect(() => {
     if (!typing) return;
@@ -84,14 +86,13 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${leftOut}는 넣지 않았습니다.`;
   const shown = leftOut ? warningOf(overflow) : typing ? undefined : problem;
   const unit = unitOf(field);
-  const example = exampleOf(field);
 
   return (
     <FieldFrame
       label={field.label}
       required={field.required}
       hint={props.hint ?? field.hint}
-      half={props.half}
+      half={half}
       problem={shown}
       onAnswer={props.onAnswer ?? (({ text }) => props.onChange(text))}
       focused={focused}
@@ -103,10 +104,9 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         aria-invalid={shown?.severity === 'error' || undefined}
         look={look}
         value={box.shown}
-        // Grey that passes the contrast rule is dark enough to be taken for a value.
-        placeholder={example && `예: ${example}`}
+        placeholder={placeholderOf(field)}
         multiline={multiline || wraps}
-        style={multiline && styles.tall}
+        style={multiline ? styles.tall : fitted}
         {...keyboardProps(field)}
         enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
         inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
@@ -129,7 +129,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         }}
       />
       {unit !== '' && (
-        <Copy aria-hidden tone="softInk">
+        <Copy aria-hidden tone="softInk" style={fitted}>
           {unit}
         </Copy>
       )}

@@ -1,8 +1,8 @@
 import { Copy } from '@/components/Copy';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { FieldFrame } from '@/components/fields/FieldFrame';
-import { useLargeText } from '@/components/useLayout';
+import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
+import { useSharesLine } from '@/components/fields/fieldRoom';
 import { nameOf, type Place } from '@/lib/document/places';
 import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
 import { PictureField } from '@/shell/PictureField';
@@ -12,33 +12,35 @@ import { Target } from './Target';
 import { TextField } from './TextField';
 import { useFieldState } from './useFieldState';
 
+type DerivedProps = { place: Place; value: string; frame: FrameProps };
+
+function DerivedField({ place: { key, field }, value, frame }: DerivedProps) {
+  return (
+    <Target id={key} half={useSharesLine(field, value)}>
+      <FieldFrame {...frame}>
+        <Copy look="title" tone={value ? 'brand' : 'hint'}>
+          {value ? value + unitOf(field) : '자동 계산'}
+        </Copy>
+      </FieldFrame>
+    </Target>
+  );
+}
+
 /** The control that a field's type calls for. */
 export function EditorField({ place }: { place: Place }) {
   const { template, setValue } = useEditor();
   const state = useFieldState(place);
-  const largeText = useLargeText();
   const { key, field } = place;
   const { value, problem, hidden } = state;
   const { control } = fieldTypes[field.type];
-  const half = field.half && !field.options && !largeText;
   if (hidden) return null;
 
   const name = nameOf(template, place);
   const frame = { label: field.label, required: field.required, hint: field.hint, problem };
 
-  if (field.derive) {
-    return (
-      <Target id={key} half={half}>
-        <FieldFrame {...frame}>
-          <Copy look="title" tone={value ? 'brand' : 'hint'}>
-            {value ? value + unitOf(field) : '자동 계산'}
-          </Copy>
-        </FieldFrame>
-      </Target>
-    );
-  }
+  if (field.derive) return <DerivedField place={place} value={value} frame={frame} />;
   if (control === 'input' || control === 'calendar')
-    return <TextField place={place} name={name} half={half} {...state} />;
+    return <TextField place={place} name={name} {...state} />;
 
   const set = (next: string | boolean | null) => setValue(key, next);
   return (

@@ -20,7 +20,7 @@ import { Suggestions } from './Suggestions';
 import type { FieldState } from './useFieldState';
 import { useWhenWanted } from './useWanted';
 
-type Props = FieldState & { place: Place; name: string; half?: boolean };
+type Props = FieldState & { place: Place; name: string };
 
 function describeLength(text: string): string {
   const { withSpaces, withoutSpaces } = countWithAndWithoutSpaces(text);
@@ -28,7 +28,7 @@ function describeLength(text: string): string {
 }
 
 /** A typed field, with its calendar, stock wording or suggestions. */
-export function TextField({ place, name, half, value, problem, wanted, active }: Props) {
+export function TextField({ place, name, value, problem, wanted, active }: Props) {
   const { store, focusOrder, setValue, setValues, tidy } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
@@ -53,7 +53,6 @@ export function TextField({ place, name, half, value, problem, wanted, active }:
         ref={(input) => focusOrder.register(key, input)}
         field={field}
         name={name}
-        half={half}
         value={value}
         problem={problem}
         hint={field.counter && describeLength(value)}

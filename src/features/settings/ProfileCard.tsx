@@ -4,7 +4,6 @@ import { Keyboard, type TextInput } from 'react-native';
 import { Card } from '@/components/Card';
 import { FieldGrid } from '@/components/fields/FieldGrid';
 import { TypedField } from '@/components/fields/TypedField';
-import { useLargeText } from '@/components/useLayout';
 import { readField } from '@/lib/fields/fieldTypes';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { IssuerProfile } from '@/types/document';
@@ -19,7 +18,6 @@ type Props = {
 
 export function ProfileCard({ fields, profile, onChange }: Props) {
   const { now } = useWorkspace();
-  const largeText = useLargeText();
   const inputs = useRef<(TextInput | null)[]>([]);
 
   return (
@@ -36,7 +34,6 @@ export function ProfileCard({ fields, profile, onChange }: Props) {
                 inputs.current[index] = input;
               }}
               field={field}
-              half={field.half && !largeText}
               value={value}
               problem={problem}
               last={last}
