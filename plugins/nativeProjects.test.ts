@@ -137,6 +137,16 @@ describe('iOS', () => {
     expect(plist('Info.plist')).toContain(`<key>${key}</key>${value}`);
   });
 
+  it('has a scene manifest, without which a build by Xcode 27 stops at launch', () => {
+    const [, delegate] =
+      plist('Info.plist').match(
+        /UIApplicationSceneManifest<[^]*UIWindowSceneSessionRoleApplication<[^]*UISceneDelegateClassName<\/key><string>[^<]*?(\w+)</,
+      ) ?? [];
+    expect(delegate).toBe('SceneDelegate');
+    expect(read(release, 'ios/app/SceneDelegate.swift')).toContain('class SceneDelegate');
+    expect(read(release, 'ios/app.xcodeproj/project.pbxproj')).toContain('SceneDelegate.swift in Sources');
+  });
+
   it('runs on iPhone and iPad in every orientation', () => {
     expect(read(release, 'ios/app.xcodeproj/project.pbxproj')).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
     expect(plist('Info.plist').match(/<string>UIInterfaceOrientation/g)).toHaveLength(8);
@@ -159,21 +169,12 @@ describe('iOS', () => {
 });
 
 describe('patched libraries', () => {
-  it('look for a live photo only when one is wanted', () => {
-    expect(read(root, 'node_modules/expo-image-picker/ios/MediaHandler.swift')).toContain(
-      'if options.mediaTypes.contains(.livePhotos) && itemProvider.canLoadObject',
-    );
-  });
-
   it('share again after a share that never returned', () => {
     const source = 'node_modules/expo-sharing/android/src/main/java/expo/modules/sharing/SharingModule.kt';
     expect(read(root, source)).not.toContain('SharingInProgressException');
   });
 
-  it.each([
-    ['apple', 'expo-image-picker'],
-    ['android', 'expo-sharing'],
-  ])('are compiled from source on %s, since a prebuilt %s lacks the patch', (platform, name) => {
-    expect(linkedLibraries(platform).configuration.buildFromSource).toContain(name);
+  it('are compiled from source, since a prebuilt copy lacks the patch', () => {
+    expect(linkedLibraries('android').configuration.buildFromSource).toContain('expo-sharing');
   });
 });

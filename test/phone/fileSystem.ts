@@ -52,7 +52,7 @@ class FileSystemFile extends Entry {
     return this.content().toString('base64');
   }
 
-  write(content: string | Uint8Array) {
+  async write(content: string | Uint8Array) {
     requireFolder(parentOf(this.path));
     disk.write(this.path, content);
   }
@@ -120,3 +120,9 @@ export const nativeFileSystem = {
     return { uri: `${uriOf('/chosen')}/` };
   },
 };
+
+jest.mock('../../node_modules/expo-file-system/build/ExpoFileSystem', () => ({
+  __esModule: true,
+  default: mockFileSystem,
+}));
+const mockFileSystem = nativeFileSystem;
