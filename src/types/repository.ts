@@ -53,8 +53,8 @@ export type Repository = {
   /** 1, 2, 3… per form and year; never the same twice. */
   takeNumber(templateId: string, year: number): Promise<number>;
   /**
-   * Names from other documents that start with the typed letters or 초성, most recent first, each once.
-   * A partner's details are merged from their documents, the newest non-empty value winning.
+   * Names from other documents that start with the typed letters or 초성, most recent first; an item once for each
+   * 규격, with its latest price. A partner's details are merged from their documents, the newest value winning.
    */
   listSuggestions(query: {
     kind: Suggestion['kind'];

@@ -1,8 +1,17 @@
 import { queryWordsOf } from '@/lib/search/foldForSearch';
 import { toJson, toMatchable } from '@/lib/storage/storedText';
-import { keyPrefixOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
+import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
+import {
+  eachOnce,
+  identityOf,
+  inheritsFrom,
+  isSameUse,
+  lacksPrice,
+  mergePartnerDetails,
+} from '@/lib/storage/suggestionUses';
 import type {
   DocumentIndex,
+  DocumentRecord,
   ExportRecord,
   Favourite,
   IssuerProfile,
@@ -21,24 +30,29 @@ const unique = <Value>(values: Value[]) => [...new Set(values)];
 const ascending = (a: string, b: string) => Number(a > b) - Number(a < b);
 const descending = (a: string, b: string) => ascending(b, a);
 
-function usesAfterSave({ document }: StoredDocument, { suggestions }: DocumentIndex, before: Use[]): Use[] {
-  const lastOfEachName = new Map(suggestions.map((each) => [each.kind + each.name, each]));
-  return [...lastOfEachName.values()].map(
-    (suggestion) =>
-      before.find((use) => toJson(use.suggestion) === toJson(suggestion)) ?? {
-        suggestion,
-        usedAt: document.updatedAt,
-        documentId: document.id,
-      },
-  );
+const identityOfUse = ({ suggestion }: Pick<Use, 'suggestion'>) =>
+  identityOf(suggestion.kind, suggestion.name, specOf(suggestion));
+
+function usesAfterSave(
+  document: DocumentRecord,
+  suggestions: Suggestion[],
+  before: Use[],
+  source: Use[],
+): Use[] {
+  return [...eachOnce(suggestions)].map(([identity, suggestion]) => {
+    const isOfIt = (use: Use) => identityOfUse(use) === identity;
+    const stored = before.find(isOfIt);
+    if (stored && isSameUse(stored.suggestion.details, suggestion.details)) return stored;
+    const inherited = before.length === 0 ? source.find(isOfIt) : undefined;
+    return { suggestion, usedAt: inherited?.usedAt ?? document.updatedAt, documentId: document.id };
+  });
 }
 
-function mergePartner(name: string, newestFirst: Use[]): Suggestion {
-  const details: Record<string, string> = {};
-  for (const { suggestion } of newestFirst) {
-    for (const [key, value] of Object.entries(suggestion.details)) if (value) details[key] ??= value;
-  }
-  return { kind: 'partner', name, details };
+function merged(newestFirst: Suggestion[]): Suggestion[] {
+  const [newest] = newestFirst;
+  if (!newest) return [];
+  if (newest.kind === 'item') return [newestFirst.find((each) => !lacksPrice(each)) ?? newest];
+  return [{ ...newest, details: mergePartnerDetails(newestFirst.map(({ details }) => details)) }];
 }
 
 /** The in-memory stand-in. It passes the same contract tests as the SQL repository. */
@@ -81,13 +95,14 @@ export function createMemoryRepository(): Repository {
     async upsertDocument(...saved) {
       const [stored, index] = copy(saved);
       const before = entries.get(stored.document.id);
+      const source = entries.get(inheritsFrom(stored.document) ?? '');
       const { status, lastExportedAt } = (before?.stored ?? stored).document;
       Object.assign(stored.document, { status, lastExportedAt });
       stored.lineItems.sort((a, b) => a.position - b.position);
       entries.set(stored.document.id, {
         stored,
         index,
-        uses: usesAfterSave(stored, index, before?.uses ?? []),
+        uses: usesAfterSave(stored.document, index.suggestions, before?.uses ?? [], source?.uses ?? []),
       });
     },
 
@@ -134,22 +149,27 @@ export function createMemoryRepository(): Repository {
     },
 
     async listSuggestions({ kind, text, exceptDocumentId, limit }) {
-      const matches = [...entries.values()]
-        .flatMap(({ uses }) => uses)
+      const uses = [...entries.values()]
+        .flatMap((entry) => entry.uses)
         .filter(({ documentId, suggestion }) => documentId !== exceptDocumentId && suggestion.kind === kind)
-        .filter(({ suggestion }) => suggestionKeysOf(suggestion.name).includes(keyPrefixOf(text)))
         .sort(
           (a, b) =>
             descending(a.usedAt, b.usedAt) ||
             ascending(toJson(a.suggestion.name), toJson(b.suggestion.name)) ||
+            ascending(toJson(specOf(a.suggestion)), toJson(specOf(b.suggestion))) ||
             descending(a.documentId, b.documentId),
         );
-      return unique(matches.map(({ suggestion }) => suggestion.name))
-        .slice(0, limit)
-        .flatMap((name) => {
-          const uses = matches.filter(({ suggestion }) => suggestion.name === name);
-          return kind === 'partner' ? mergePartner(name, uses) : copy(uses[0]?.suggestion ?? []);
-        });
+      const known = unique(uses.map(identityOfUse)).flatMap((identity) =>
+        merged(uses.filter((use) => identityOfUse(use) === identity).map(({ suggestion }) => suggestion)),
+      );
+      const isBare = (each: Suggestion) =>
+        lacksPrice(each) &&
+        specOf(each) === '' &&
+        known.some((other) => other !== each && other.name === each.name);
+      const matches = known.filter(
+        (each) => suggestionKeysOf(each.name, specOf(each)).includes(keyPrefixOf(text)) && !isBare(each),
+      );
+      return copy(matches.slice(0, limit));
     },
 
     async listImageNames() {

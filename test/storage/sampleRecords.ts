@@ -59,10 +59,10 @@ export function sampleDocument(id: string, sketch: DocumentSketch = {}): [Stored
   ];
 }
 
-export const sampleItem = (name: string, unitPrice = '15,000'): Suggestion => ({
+export const sampleItem = (name: string, unitPrice = '15,000', spec = ''): Suggestion => ({
   kind: 'item',
   name,
-  details: { spec: '', unit: '개', unitPrice, vatMode: 'separate' },
+  details: { spec, unit: '개', unitPrice, vatMode: 'separate' },
 });
 
 export const sampleExport = (documentId: string, minute: number, fileName = '견적서.pdf'): ExportRecord => ({

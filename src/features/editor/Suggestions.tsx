@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { VAT_MODE_NAMES } from '@/components/fields/VatModeField';
 import { MenuRow } from '@/components/MenuRow';
 import type { Place } from '@/lib/document/places';
-import { valuesFromSuggestion } from '@/lib/document/suggestions';
+import { convertedPriceOf, type ItemSuggestion, valuesFromSuggestion } from '@/lib/document/suggestions';
+import { specOf } from '@/lib/storage/suggestionKeys';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { Suggestion } from '@/types/document';
@@ -14,7 +15,16 @@ import { useEditor, useEditorState } from './editorContext';
 
 const SHOWN = 3;
 
-function describe({ kind, details }: Suggestion, vatMode: VatMode): string {
+function describePrice(item: ItemSuggestion, vatMode: VatMode): string {
+  const { unitPrice, vatMode: basis } = item.details;
+  if (unitPrice === '') return '';
+  const converted = convertedPriceOf(item, vatMode);
+  if (converted) return `${converted}원 (${VAT_MODE_NAMES[basis]} ${unitPrice}원에서 환산)`;
+  return basis === vatMode ? `${unitPrice}원` : `${unitPrice}원 (${VAT_MODE_NAMES[basis]} 기준 단가)`;
+}
+
+function describe(suggestion: Suggestion, vatMode: VatMode): string {
+  const { kind, details } = suggestion;
   if (kind === 'partner') {
     return [
       details['partner.bizNo'],
@@ -26,10 +36,7 @@ function describe({ kind, details }: Suggestion, vatMode: VatMode): string {
       .slice(0, 2)
       .join(' · ');
   }
-  const basis = details.vatMode === vatMode ? '' : ` (${VAT_MODE_NAMES[details.vatMode]} 기준 단가)`;
-  return [details.spec, details.unit, details.unitPrice && `${details.unitPrice}원${basis}`]
-    .filter(Boolean)
-    .join(' · ');
+  return [details.spec, details.unit, describePrice(suggestion, vatMode)].filter(Boolean).join(' · ');
 }
 
 type Props = { place: Place; kind: Suggestion['kind']; text: string };
@@ -37,7 +44,7 @@ type Props = { place: Place; kind: Suggestion['kind']; text: string };
 /** Customers or items from the user's other documents. They stay until another field is entered. */
 export function Suggestions({ place, kind, text }: Props) {
   const { listSuggestions } = useWorkspace();
-  const { template, store, setValues, focusOrder } = useEditor();
+  const { store, setValues, focusOrder, detailLog } = useEditor();
   const documentId = useEditorState(({ form }) => form.draft.id);
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
   const [found, setFound] = useState<Suggestion[]>([]);
@@ -56,7 +63,10 @@ export function Suggestions({ place, kind, text }: Props) {
     // Leaving the field first ends a syllable in the making, which would otherwise be typed again.
     if (kind === 'item') focusOrder.focusAfter(place.key);
     else focusOrder.leave(place.key);
-    setValues(valuesFromSuggestion(template, place, suggestion));
+    const { form } = store.getState();
+    setValues(
+      valuesFromSuggestion(form, place, suggestion, (key) => detailLog.standingOf(form, key, suggestion)),
+    );
     store.setState(({ active }) => ({ active: active === place.key ? null : active }));
   }
 
@@ -67,7 +77,7 @@ export function Suggestions({ place, kind, text }: Props) {
         const detail = describe(suggestion, vatMode);
         return (
           <MenuRow
-            key={suggestion.name}
+            key={`${suggestion.name}\n${specOf(suggestion)}`}
             icon="add-circle-outline"
             label={suggestion.name}
             detail={detail}

@@ -1,11 +1,17 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import type { DetailLog } from '@/lib/document/detailLog';
+
 import type { Editor } from './editorStore';
 import type { FocusOrder } from './focusOrder';
 import type { ReadableStore } from './rowStores';
 
-type OpenEditor = Editor & { focusOrder: FocusOrder; storeOfRow(table: string, row: number): ReadableStore };
+type OpenEditor = Editor & {
+  focusOrder: FocusOrder;
+  detailLog: DetailLog;
+  storeOfRow(table: string, row: number): ReadableStore;
+};
 
 export const EditorContext = createContext<OpenEditor | null>(null);
 

@@ -9,6 +9,7 @@ import { useWorkspace } from '@/shell/workspaceContext';
 
 import { createEditor } from './editorStore';
 import { createFocusOrder } from './focusOrder';
+import { followDetails } from './followDetails';
 import { createRowStores } from './rowStores';
 import { useNumberTwin } from './useNumberTwin';
 
@@ -19,6 +20,7 @@ export function useEditorSession(opened: FilledForm) {
     return {
       ...created,
       focusOrder: createFocusOrder(() => created.store.getState().form),
+      detailLog: followDetails(created.store),
       storeOfRow: createRowStores(created.store),
     };
   });

@@ -1,12 +1,23 @@
-import type { Suggestion, Values } from '@/types/document';
-import type { FieldDef, FormTemplate } from '@/types/template';
+import { convertPrice } from '@/lib/money/convertPrice';
+import { groupDigits } from '@/lib/money/digits';
+import type { StoredValue, Suggestion, Values } from '@/types/document';
+import type { FormTemplate, VatMode } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
 import { fieldMeaning, type Place, repeatingSection, singleFieldsOf } from './places';
 import { cellKey, ITEMS } from './values';
 
-const isPartnerDetail = ({ meaning }: FieldDef) =>
-  meaning?.startsWith('partner.') && meaning !== 'partner.name';
+export type ItemSuggestion = Extract<Suggestion, { kind: 'item' }>;
+
+/** What a detail in the form is to a name that is picked: just typed for it, its own from before, or neither. */
+export type Standing = 'typed' | 'own' | 'foreign';
+
+export const ITEM_DETAILS = ['spec', 'unit', 'unitPrice'] as const;
+
+export const partnerDetailsOf = (template: FormTemplate) =>
+  singleFieldsOf(template).filter(
+    ({ meaning }) => meaning?.startsWith('partner.') && meaning !== 'partner.name',
+  );
 
 export function suggestionKindAt({ field, section }: Place): Suggestion['kind'] | undefined {
   if (section.repeat?.key === ITEMS) return field.key === 'name' ? 'item' : undefined;
@@ -18,8 +29,9 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
   const { template, draft } = form;
   const clean = (key = '') => (form.read(key).unreadable ? '' : form.read(key).text);
 
-  const details = singleFieldsOf(template)
-    .filter((field) => isPartnerDetail(field) && clean(field.key))
+  // An emptied field holds text, unlike one that was never filled, and says that the detail no longer holds.
+  const details = partnerDetailsOf(template)
+    .filter(({ key }) => typeof draft.values[key] === 'string' && !form.read(key).unreadable)
     .map(({ key, meaning }) => [meaning, clean(key)]);
   const partner: Suggestion = {
     kind: 'partner',
@@ -44,20 +56,40 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
   return [partner, ...items].filter(({ name }) => name !== '');
 }
 
-/** What tapping a suggestion fills in. A customer's details are replaced whole, so that two never mix. */
+/** A remembered price on the paper's VAT basis, if that is another figure. */
+export function convertedPriceOf({ details }: ItemSuggestion, vatMode: VatMode): string | undefined {
+  const digits = details.unitPrice.replaceAll(',', '');
+  const price = /^\d+$/.test(digits) ? convertPrice(BigInt(digits), details.vatMode, vatMode) : undefined;
+  return price === undefined ? undefined : groupDigits(price);
+}
+
+/**
+ * What tapping a suggestion fills in. Its details replace those of the customer or item before it whole, so that
+ * two never mix; those that are its own already are not blanked. What was just typed for a customer is newer
+ * than anything remembered, whereas an item is picked for its price.
+ */
 export function valuesFromSuggestion(
-  template: FormTemplate,
+  { template, draft }: FilledForm,
   { key, row = 0 }: Place,
   suggestion: Suggestion,
+  standingOf: (key: string) => Standing,
 ): Values {
-  const { name } = suggestion;
+  const filling = (
+    at: string,
+    known: string | undefined,
+    blank: StoredValue = null,
+  ): [string, StoredValue][] => (known || standingOf(at) === 'foreign' ? [[at, known || blank]] : []);
+
   if (suggestion.kind === 'item') {
-    const { spec, unit, unitPrice } = suggestion.details;
-    const cells = Object.entries({ name, spec, unit, unitPrice }).filter(([, text]) => text !== '');
-    return Object.fromEntries(cells.map(([column, text]) => [cellKey(ITEMS, row, column), text]));
+    const unitPrice = convertedPriceOf(suggestion, draft.vatMode) ?? suggestion.details.unitPrice;
+    const known = { ...suggestion.details, unitPrice };
+    const cells = ITEM_DETAILS.flatMap((column) => filling(cellKey(ITEMS, row, column), known[column]));
+    return { ...Object.fromEntries(cells), [key]: suggestion.name };
   }
-  const details = singleFieldsOf(template)
-    .filter(isPartnerDetail)
-    .map((field) => [field.key, (field.meaning && suggestion.details[field.meaning]) ?? field.initial ?? '']);
-  return { ...Object.fromEntries(details), [key]: name };
+  const details = partnerDetailsOf(template)
+    .filter((field) => standingOf(field.key) !== 'typed')
+    .flatMap((field) =>
+      filling(field.key, field.meaning && suggestion.details[field.meaning], field.initial),
+    );
+  return { ...Object.fromEntries(details), [key]: suggestion.name };
 }

@@ -5,6 +5,7 @@ import type { SqlDriver } from './driver';
 import { writeDocumentImages } from './imageNames';
 import { readLineItems, writeLineItems } from './lineItems';
 import { fromJson, isRecord, textFromJson, toJson, toMatchable } from './storedText';
+import { inheritsFrom } from './suggestionUses';
 import { writeSuggestions } from './writeSuggestions';
 
 type Columns = Pick<
@@ -63,11 +64,11 @@ export async function upsertDocument(
   );
   await writeLineItems(db, id, lineItems);
   await writeDocumentImages(db, id, index.imageNames);
-  await writeSuggestions(db, id, index.suggestions, updatedAt);
+  await writeSuggestions(db, id, index.suggestions, { savedAt: updatedAt, sourceId: inheritsFrom(document) });
 }
 
 export async function deleteDocument(db: SqlDriver, id: string): Promise<void> {
-  await writeSuggestions(db, id, [], '');
+  await writeSuggestions(db, id, [], { savedAt: '', sourceId: null });
   // Foreign keys are a setting of the connection, so the cascade is only the second line of defence.
   for (const table of ['document_contents', 'line_items', 'document_images', 'export_records']) {
     await db.query(`DELETE FROM ${table} WHERE document_id = ?1`, [id]);

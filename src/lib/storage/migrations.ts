@@ -1,3 +1,5 @@
+import { itemsBySpec } from './itemsBySpec';
+
 /** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
 export const migrations: readonly string[] = [
   `
@@ -77,4 +79,5 @@ export const migrations: readonly string[] = [
     PRIMARY KEY (template_id, year)
   ) STRICT, WITHOUT ROWID;
   `,
+  itemsBySpec,
 ];

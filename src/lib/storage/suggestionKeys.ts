@@ -1,4 +1,5 @@
 import { initialsOf, keystrokesOf } from '@/lib/search/hangulKeys';
+import type { Suggestion } from '@/types/document';
 
 import { toMatchable } from './storedText';
 
@@ -8,13 +9,21 @@ const words = /[가-힣ㄱ-ㅣ]+|[0-9a-zà-ž０-９ａ-ｚ]+|[ぁ-ヿ一-鿿]+/
 /** Keeps the keys of a name with many words from growing with the square of its length. */
 const CHARACTERS_FROM_A_WORD = 30;
 
-/** One line for the keystrokes and one for the 초성, from the start of the name and of each word in it. */
-export function suggestionKeysOf(name: string): string {
+/** An item is its name and its 규격 together. */
+export const specOf = (suggestion: Suggestion): string =>
+  suggestion.kind === 'item' ? suggestion.details.spec : '';
+
+/**
+ * One line for the keystrokes and one for the 초성, from the start of the name and of each word in it. Each runs on
+ * into the 규격, so that typing further tells the sizes of one item apart.
+ */
+export function suggestionKeysOf(name: string, spec = ''): string {
   const composed = name.normalize('NFC');
+  const whole = composed + spec.normalize('NFC');
   const tails = [...composed.matchAll(words)]
     .filter(({ index }) => index > 0)
-    .map(({ index }) => composed.slice(index, index + CHARACTERS_FROM_A_WORD));
-  const keys = new Set([composed, ...tails].flatMap((tail) => [keystrokesOf(tail), initialsOf(tail)]));
+    .map(({ index }) => whole.slice(index, index + CHARACTERS_FROM_A_WORD));
+  const keys = new Set([whole, ...tails].flatMap((tail) => [keystrokesOf(tail), initialsOf(tail)]));
   return toMatchable(['', ...keys].join('\n'));
 }
 

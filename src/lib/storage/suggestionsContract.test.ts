@@ -59,6 +59,35 @@ describe.each(repositoriesUnderContract)('suggestions from %s', (_, open) => {
     expect(await suggest('볼')).toEqual([sampleItem('볼펜', '700')]);
   });
 
+  it('tell the sizes of an item apart, also within one paper', async () => {
+    const [a3, a4] = [sampleItem('복사용지', '30,000', 'A3'), sampleItem('복사용지', '15,000', 'A4')];
+    await save('a', { suggestions: [a4, a3] });
+    expect(await suggest('복')).toEqual([a3, a4]);
+    expect(await suggest('복사용지 a4')).toEqual([a4]);
+    expect(await suggest('a4')).toEqual([]);
+  });
+
+  it('keep a known price in sight of a row without one', async () => {
+    const known = [sampleItem('복사용지', '15,000', 'A4'), sampleItem('볼펜', '500')];
+    await save('a', { updatedAt: atMinute(1), suggestions: [...known, sampleItem('볼펜', '')] });
+    const unpriced = [sampleItem('복사용지', '', 'A4'), sampleItem('복사용지', ''), sampleItem('볼펜', '')];
+    await save('b', { updatedAt: atMinute(2), suggestions: [...unpriced, sampleItem('봉투', '')] });
+    expect(await suggest('ㅂ')).toEqual([...known, sampleItem('봉투', '')]);
+  });
+
+  it('do not take a copied price for a new one until it is changed', async () => {
+    const at = (minute, price) => ({ updatedAt: atMinute(minute), suggestions: [sampleItem('볼펜', price)] });
+    const copy = { sourceDocumentId: 'old', createdAt: atMinute(3) };
+    await save('old', at(1, '500'));
+    await save('new', at(2, '600'));
+    await save('copy', { ...copy, ...at(3, '500') });
+    await save('copy', { ...copy, ...at(4, '500') });
+    expect(await suggest('볼')).toEqual([sampleItem('볼펜', '600')]);
+
+    await save('copy', { ...copy, ...at(5, '550') });
+    expect(await suggest('볼')).toEqual([sampleItem('볼펜', '550')]);
+  });
+
   it('forget a half-typed name', async () => {
     await save('a', { suggestions: [sampleItem('볼')] });
     await save('a', { suggestions: [sampleItem('볼펜')] });
@@ -66,12 +95,12 @@ describe.each(repositoriesUnderContract)('suggestions from %s', (_, open) => {
   });
 
   it("merge a partner's details, and drop those of a deleted document", async () => {
-    const partner = (phone, address) => ({
+    const partner = (phone, address?) => ({
       kind: 'partner',
       name: '가나상사',
-      details: { 'partner.phone': phone, 'partner.address': address },
+      details: { 'partner.phone': phone, ...(address !== undefined && { 'partner.address': address }) },
     });
-    const papers = [partner('1', '예시로 1'), partner('2', ''), partner('3', ''), partner('2', '')];
+    const papers = [partner('1', '예시로 1'), partner('2'), partner('3'), partner('2')];
     for (const [minute, paper] of papers.entries()) {
       await save(`d${minute}`, { updatedAt: atMinute(minute), suggestions: [paper] });
     }
@@ -79,5 +108,8 @@ describe.each(repositoriesUnderContract)('suggestions from %s', (_, open) => {
 
     await repository.deleteDocument('d3');
     expect(await suggest('가', { kind: 'partner' })).toEqual([partner('3', '예시로 1')]);
+
+    await save('cleared', { updatedAt: atMinute(9), suggestions: [partner('3', '')] });
+    expect(await suggest('가', { kind: 'partner' })).toEqual([partner('3')]);
   });
 });

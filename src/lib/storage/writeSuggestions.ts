@@ -1,41 +1,43 @@
 import type { Suggestion } from '@/types/document';
 
 import type { SqlDriver } from './driver';
-import { textFromJson, toJson } from './storedText';
-import { suggestionKeysOf } from './suggestionKeys';
+import { fromJson, isRecord, textFromJson, toJson } from './storedText';
+import { specOf, suggestionKeysOf } from './suggestionKeys';
+import { eachOnce, identityOf, isSameUse } from './suggestionUses';
 
-/** `name` and `details` are JSON, as in their columns. */
-type Use = { kind: string; name: string; details: string };
+/** `name`, `spec` and `details` are JSON, as in their columns. */
+type Use = { id: number; kind: string; name: string; spec: string; details: string };
 
-const byName = <Row extends Use>(uses: Row[]) => new Map(uses.map((use) => [use.kind + use.name, use]));
+/** `sourceId` is a document whose own time holds for the names that it has too. */
+type When = { savedAt: string; sourceId: string | null };
 
 /**
  * Writes only what differs from the last save. A name therefore keeps the time at which it or its details
- * were typed, and mending a typo in an old paper does not make its prices the latest.
+ * were typed, and neither mending a typo in an old paper nor copying it makes its prices the latest.
  */
 export async function writeSuggestions(
   db: SqlDriver,
   documentId: string,
   suggestions: Suggestion[],
-  savedAt: string,
+  { savedAt, sourceId }: When,
 ): Promise<void> {
-  const wanted = byName(
-    suggestions.map(({ kind, name, details }) => ({ kind, name: toJson(name), details: toJson(details) })),
+  const changed = eachOnce(suggestions);
+  const droppedIds: number[] = [];
+  const stored = await db.query<Use>(
+    `SELECT id, kind, name, spec, details FROM suggestion_uses JOIN suggestion_names ON id = name_id
+     WHERE document_id = ?1`,
+    [documentId],
   );
-  const stored = byName(
-    await db.query<Use & { id: number }>(
-      `SELECT id, kind, name, details FROM suggestion_uses JOIN suggestion_names ON id = name_id
-       WHERE document_id = ?1`,
-      [documentId],
-    ),
-  );
-  const droppedIds = [...stored].filter(([key]) => !wanted.has(key)).map(([, { id }]) => id);
-  const changed = [...wanted]
-    .filter(([key, use]) => stored.get(key)?.details !== use.details)
-    .map(([, use]) => use);
+  for (const use of stored) {
+    const identity = identityOf(use.kind, textFromJson(use.name), textFromJson(use.spec));
+    const [wanted, details] = [changed.get(identity), fromJson(use.details)];
+    if (!wanted) droppedIds.push(use.id);
+    else if (isRecord(details) && isSameUse(details, wanted.details)) changed.delete(identity);
+  }
 
   if (droppedIds.length > 0) await dropUses(db, documentId, droppedIds);
-  if (changed.length > 0) await addUses(db, documentId, changed, savedAt);
+  const when = { savedAt, sourceId: stored.length === 0 ? sourceId : null };
+  if (changed.size > 0) await addUses(db, documentId, [...changed.values()], when);
 }
 
 async function dropUses(db: SqlDriver, documentId: string, nameIds: number[]) {
@@ -50,16 +52,29 @@ async function dropUses(db: SqlDriver, documentId: string, nameIds: number[]) {
   );
 }
 
-async function addUses(db: SqlDriver, documentId: string, uses: Use[], usedAt: string) {
+async function addUses(db: SqlDriver, documentId: string, suggestions: Suggestion[], when: When) {
+  const uses = toJson(
+    suggestions.map((each) => ({
+      kind: each.kind,
+      name: toJson(each.name),
+      spec: toJson(specOf(each)),
+      keys: suggestionKeysOf(each.name, specOf(each)),
+      details: toJson(each.details),
+    })),
+  );
+  // A name from format 1 has keys without its 규격.
   await db.query(
-    `INSERT OR IGNORE INTO suggestion_names (kind, name, keys)
-     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?1)`,
-    [toJson(uses.map(({ kind, name }) => [kind, name, suggestionKeysOf(textFromJson(name))]))],
+    `INSERT INTO suggestion_names (kind, name, spec, keys)
+     SELECT value ->> 'kind', value ->> 'name', value ->> 'spec', value ->> 'keys' FROM json_each(?1) WHERE true
+     ON CONFLICT DO UPDATE SET keys = excluded.keys WHERE keys <> excluded.keys`,
+    [uses],
   );
   await db.query(
     `INSERT OR REPLACE INTO suggestion_uses (name_id, used_at, document_id, details)
-     SELECT names.id, ?2, ?3, value ->> 'details' FROM json_each(?1)
-     CROSS JOIN suggestion_names AS names ON kind = value ->> 'kind' AND name = value ->> 'name'`,
-    [toJson(uses), usedAt, documentId],
+     SELECT names.id, coalesce(source.used_at, ?2), ?3, value ->> 'details' FROM json_each(?1)
+     CROSS JOIN suggestion_names AS names
+       ON kind = value ->> 'kind' AND name = value ->> 'name' AND spec = value ->> 'spec'
+     LEFT JOIN suggestion_uses AS source ON source.document_id = ?4 AND source.name_id = names.id`,
+    [uses, when.savedAt, documentId, when.sourceId],
   );
 }
