@@ -23,6 +23,13 @@ export const caution = z.discriminatedUnion('rule', [
     unless: reference.optional(),
     message,
   }).describe('A day that is fewer than so many after another'),
+  rule('endTime', {
+    start: reference,
+    hours: z.int().positive(),
+    firstDay: reference.optional(),
+    lastDay: reference.optional(),
+  }).describe('An end on the next day, so many hours or more after the start, unless the days differ'),
+  rule('wholeShares', { of: reference }).describe('A sum of percentages that rounding cannot make 100'),
   rule('notNegative', { message }).describe('Below zero; in a running balance, where it falls below'),
   rule('neededWith', {
     of: z.array(reference),

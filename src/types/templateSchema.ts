@@ -44,6 +44,7 @@ const meaning = z.enum([
   'documentDate',
   'subject',
   'discount',
+  'noVat',
   'owedBefore',
   'received',
   'ownSide',
@@ -64,8 +65,16 @@ const meaning = z.enum([
 const operation = <Name extends string, Shape extends z.ZodRawShape>(name: Name, shape: Shape) =>
   z.strictObject({ op: z.literal(name), ...shape });
 
-/** `exempt` is the part of the sum that bears no VAT; `includedIf` is a tick that says the rest holds it. */
-const taxed = { of: references, exempt: reference.optional(), includedIf: reference.optional() };
+/**
+ * `exempt` is the part of the sum that bears no VAT; `includedIf` is a tick that says the rest holds it;
+ * `unless` is a tick that says there is none.
+ */
+const taxed = {
+  of: references,
+  exempt: reference.optional(),
+  includedIf: reference.optional(),
+  unless: reference.optional(),
+};
 
 const derivation = z.discriminatedUnion('op', [
   operation('sum', { of: references }),

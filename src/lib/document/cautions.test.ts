@@ -144,3 +144,14 @@ test('an error comes before a caution', () => {
 test('the questions of a new 자기소개서 are not pointed out before export', () => {
   expect(waitsForExport(problemIn('self-introduction', {}, 'questions.1.answer'))).toBe(true);
 });
+
+test.each([
+  [['50', '50'], []],
+  [['33.33', '33.33', '33.33'], []],
+  [Array(6).fill('16.67'), []],
+  [['50', '49.99'], ['shareTotal']],
+  [['33', '33', '33'], ['shareTotal']],
+])('shares of %j', (shares, keys) => {
+  const partners = shares.map((share) => ({ share }));
+  expect(cautionedKeys('partnership-agreement', { partners })).toEqual(keys);
+});

@@ -11,6 +11,7 @@ import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { FieldDef } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
+import { longNight } from './longNight';
 import { daysCountingBothEnds } from './periods';
 import { type Place, placeOf } from './places';
 
@@ -97,6 +98,12 @@ function disagreement({ text }: Reading, { text: wanted }: Reading, words: strin
 
 const EARLY_END_MARK = cautionOf('‘끝.’은 붙임 뒤에 옵니다. 본문에서 지우면 붙임 뒤에 붙여 인쇄합니다.');
 
+/** Each share may have been rounded by half a hundredth, as three of 33.33% were. */
+function wholeShares({ hundredths: sum }: Reading, shares: Reading[]) {
+  const gap = sum === undefined ? 0 : Math.abs(Number(sum - inHundredths(100)));
+  return gap > 0 && gap >= shares.length / 2 ? cautionOf('지분율의 합계가 100%가 아닙니다.') : undefined;
+}
+
 const isNegative = ({ hundredths = 0n }: Reading) => hundredths < 0n;
 
 /** One slip leaves every balance under it negative, so only the first of them is pointed out. */
@@ -141,6 +148,12 @@ export function cautionAt(form: FilledForm, place: Place): Problem | undefined {
       const short = own.day && from && own.day < addDays(from, rule.days);
       return short && other(rule.unless).text === '' ? cautionOf(rule.message) : undefined;
     }
+    case 'endTime': {
+      const [first, last] = [other(rule.firstDay).day, other(rule.lastDay).day];
+      return first && last && first < last ? undefined : longNight(other(rule.start), own, rule.hours);
+    }
+    case 'wholeShares':
+      return wholeShares(own, form.lookUp(rule.of));
     case 'notNegative':
       return fallsBelowZero(form, place) ? cautionOf(rule.message) : undefined;
     case 'neededWith': {

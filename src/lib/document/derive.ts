@@ -75,10 +75,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
       const [sum, exempt = 0n] = [net(all(rule.of), []).hundredths, one(rule.exempt).hundredths];
       if (sum === undefined) return EMPTY;
       if (exempt > sum) return UNKNOWN;
-      const { supply, vat } = totalsOf(
-        (sum - exempt) / 100n,
-        one(rule.includedIf).text ? 'included' : 'separate',
-      );
+      const charged = one(rule.includedIf).text ? 'included' : 'separate';
+      const { supply, vat } = totalsOf((sum - exempt) / 100n, one(rule.unless).text ? 'none' : charged);
       return numberReading(rule.op === 'vat' ? vat * 100n : supply * 100n + exempt);
     }
     case 'addDays': {

@@ -15,10 +15,13 @@ function initialValueOf({ initial }: FieldDef, now: Date): StoredValue {
   return initial ?? null;
 }
 
+/** A form with no priced rows has a tick in place of a VAT mode. */
+const fromProfile = ({ meaning, prefillFrom }: FieldDef, profile: IssuerProfile) =>
+  meaning === 'noVat' ? profile.defaultVatMode === 'none' : prefillFrom && profile[prefillFrom];
+
 export function initialValues(section: Section, now: Date, profile: IssuerProfile | null = null): Values {
   const entries = section.fields.map((field) => {
-    const prefilled = field.prefillFrom && profile?.[field.prefillFrom];
-    return [field.key, prefilled || initialValueOf(field, now)] as const;
+    return [field.key, (profile && fromProfile(field, profile)) || initialValueOf(field, now)] as const;
   });
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
