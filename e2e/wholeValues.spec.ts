@@ -31,13 +31,13 @@ const cutValues = (page: Page) =>
     return [...boxes, ...figures];
   });
 
-async function expectWholeAtEverySize(page: Page) {
+async function expectWholeAtEverySize(page: Page, widths = [390, 360, 320]) {
   await page.evaluate(() => (document.activeElement as HTMLElement).blur());
   const captions = page.getByRole('heading', { level: 2 }).filter({ visible: true });
   for (const scale of [3.57, 2, 1.3, 1]) {
     await setTextScale(page, scale);
     await expect(captions.first()).toHaveCSS('font-size', `${(12 * Math.round(16 * scale)) / 16}px`);
-    for (const width of [390, 360, 320]) {
+    for (const width of widths) {
       await page.setViewportSize({ width, height: 740 });
       await expect.poll(() => cutValues(page), `${width} wide at ${scale}`).toEqual([]);
     }
@@ -79,7 +79,7 @@ test('so does a quotation, with its totals in the editor and in the list', async
   await expectWholeAtEverySize(page);
   await user.showDocuments();
   await user.documentCard(COMPANY).waitFor();
-  await expectWholeAtEverySize(page);
+  await expectWholeAtEverySize(page, [768, 390, 360, 320]);
 });
 
 for (const [form, values] of Object.entries({

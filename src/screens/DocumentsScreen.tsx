@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Caption } from '@/components/Caption';
+import { Narrower } from '@/components/lineWidth';
 import { Page } from '@/components/Page';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
@@ -18,6 +19,8 @@ import { theme } from '@/theme/theme';
 import { useStack } from './useStack';
 import { useTabsInSight } from './useTabsInSight';
 
+const SIDEBAR = 360;
+
 export function DocumentsScreen() {
   const stack = useStack();
   const [wide, largeText, visible] = [useWideScreen(), useLargeText(), useIsFocused()];
@@ -28,6 +31,8 @@ export function DocumentsScreen() {
 
   const rows = listing?.rows ?? [];
   const selected = wide ? (rows.find(({ id }) => id === chosenId) ?? rows[0]) : undefined;
+  const { width } = useWindowDimensions();
+  const pagesWidth = largeText ? width / 2 : width - SIDEBAR;
 
   return (
     <Page>
@@ -36,31 +41,33 @@ export function DocumentsScreen() {
           <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')}>
             <SearchBox label="서류 검색" placeholder="제목, 내용으로 검색" value={query} onChange={search} />
           </TabHeader>
-          <FlatList
-            {...tabListProps}
-            style={styles.list}
-            data={rows}
-            initialNumToRender={6}
-            onEndReached={loadMore}
-            onEndReachedThreshold={2}
-            ListHeaderComponent={rows.length > 0 ? <Caption place="list">최근에 고친 순</Caption> : null}
-            ListEmptyComponent={
-              <NoDocuments
-                listing={listing}
-                onRetry={reload}
-                onClearSearch={() => search('')}
-                onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
-              />
-            }
-            renderItem={({ item }) => (
-              <DocumentCard
-                document={item}
-                selected={selected && item === selected}
-                actions={actions}
-                onPress={wide ? setChosenId : open}
-              />
-            )}
-          />
+          <Narrower by={selected ? pagesWidth : 0}>
+            <FlatList
+              {...tabListProps}
+              style={styles.list}
+              data={rows}
+              initialNumToRender={6}
+              onEndReached={loadMore}
+              onEndReachedThreshold={2}
+              ListHeaderComponent={rows.length > 0 ? <Caption place="list">최근에 고친 순</Caption> : null}
+              ListEmptyComponent={
+                <NoDocuments
+                  listing={listing}
+                  onRetry={reload}
+                  onClearSearch={() => search('')}
+                  onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
+                />
+              }
+              renderItem={({ item }) => (
+                <DocumentCard
+                  document={item}
+                  selected={selected && item === selected}
+                  actions={actions}
+                  onPress={wide ? setChosenId : open}
+                />
+              )}
+            />
+          </Narrower>
         </View>
         {selected && visible && (
           <SelectedDocument
@@ -77,6 +84,6 @@ export function DocumentsScreen() {
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
-  sidebar: { width: 360 },
+  sidebar: { width: SIDEBAR },
   list: { marginTop: theme.gap.snug },
 });

@@ -1,6 +1,6 @@
 import { simulateRestart } from '@test/storage/expoSqliteDouble';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
 
 import { App } from '@/App';
 import { useToast } from '@/shell/toast';
@@ -23,9 +23,13 @@ export async function type(values: Record<string, string>) {
   for (const [name, text] of Object.entries(values)) fireEvent.changeText(await field(name), text);
 }
 
+export function resize(change: Partial<ScaledSize> = {}) {
+  const size = { width: 390, height: 844, scale: 3, fontScale: 1, ...change };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
 export async function launch() {
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: size, screen: size });
+  resize();
   useToast.setState({ toast: null });
   render(<App />);
   await pause(0);

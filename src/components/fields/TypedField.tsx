@@ -8,6 +8,7 @@ import { limitOf, unitOf } from '@/lib/fields/fieldTypes';
 import { keyboardOf } from '@/lib/fields/keyboards';
 import { warningOf } from '@/lib/fields/reading';
 import { groupDigits } from '@/lib/money/digits';
+import { styleHints } from '@/platform/styleHints';
 import type { TypeStyle } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
 
@@ -106,7 +107,10 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         value={box.shown}
         placeholder={placeholderOf(field)}
         multiline={multiline || wraps}
-        style={multiline ? styles.tall : fitted}
+        // A browser that cannot grow the box would start it at two lines; a phone would end it at one.
+        numberOfLines={wraps && Platform.OS === 'web' ? 1 : undefined}
+        lineBreakStrategyIOS="hangul-word"
+        style={[multiline && styles.tall, wraps && styles.wrapping, fitted]}
         {...keyboardProps(field)}
         enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
         inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
@@ -138,4 +142,4 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   );
 }
 
-const styles = StyleSheet.create({ tall: { minHeight: 88 } });
+const styles = StyleSheet.create({ tall: { minHeight: 88 }, wrapping: styleHints.prose });

@@ -12,20 +12,17 @@ const PAUSE_MS = 500;
 export function useNumberTwin(store: Editor['store']) {
   const { findNumberTwin } = useWorkspace();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function lookSoon() {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        findNumberTwin(store.getState().form).then(
-          // Nearly always there is none, and then no field need look again.
-          (numberTwin) => numberTwin !== store.getState().numberTwin && store.setState({ numberTwin }),
-          reportFailure(NUMBER_UNCHECKED),
-        );
-      }, PAUSE_MS);
-    }
-    lookSoon();
+    const look = () =>
+      findNumberTwin(store.getState().form).then(
+        // Nearly always there is none, and then no field need look again.
+        (numberTwin) => numberTwin !== store.getState().numberTwin && store.setState({ numberTwin }),
+        reportFailure(NUMBER_UNCHECKED),
+      );
+    let timer = setTimeout(look);
     const unsubscribe = store.subscribe((now, before) => {
-      if (numberOf(now.form) !== numberOf(before.form)) lookSoon();
+      if (numberOf(now.form) === numberOf(before.form)) return;
+      clearTimeout(timer);
+      timer = setTimeout(look, PAUSE_MS);
     });
     return () => {
       unsubscribe();
