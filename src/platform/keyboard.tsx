@@ -6,8 +6,8 @@ export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-co
 
 export type FormScroller = KeyboardAwareScrollViewRef;
 
-// Leaves room under the caret for the field's message and its first suggestions.
-const CLEARANCE = 112;
+// Leaves room under the caret for the field's message and its first two answers or suggestions.
+const CLEARANCE = 160;
 
 /** Keeps the focused field above the keyboard, which edge-to-edge Android no longer does by itself. */
 export function FormScrollView(props: ScrollViewProps & { ref?: Ref<FormScroller> }) {
