@@ -1,5 +1,6 @@
 import { charactersOf } from '@/lib/fields/characters';
 import { emsOf, type Type } from '@/lib/page/fonts/measureText';
+import { markerOf } from '@/lib/page/wording/markers';
 
 /** `lead` is a paragraph's indent and bullet; it and the lines hanging under it take `indent` ems. */
 export type Line = {
@@ -11,12 +12,16 @@ export type Line = {
 };
 
 // ㅇ and ㆍ are the bullets that a Korean keyboard has at hand. A symbol needs no space before Hangul.
-const SYMBOL = '[-*•·ㆍ○●◦□■▪▶※①-⑳㉮-㉻](?: +|(?=[가-힣]))';
-const ORDINAL = '\\(?(?:\\d{1,2}|[가나다라마바사아자차카타파하])[.)] +';
-const BULLET = new RegExp(`^ *(?:${SYMBOL}|ㅇ +|${ORDINAL})?`);
-const DATE_START = /^ *\d+\. +\d+\./;
+const BULLET = /^(?:[-*•·ㆍ○●◦□■▪▶※◆◇❖★✓](?: +|(?=[가-힣]))|ㅇ +)/;
 // A dotted date counts as one word, spaces and all.
 const WORD_OR_SPACE = /(?:(?:\d{4}\. )?\d{1,2}\. \d{1,2}\.|\d{4}\. \d{1,2}\.|[^ ])+| /g;
+
+/** A bullet or a number with the indent before it. A bare indent belongs to the first line only. */
+function leadOf(paragraph: string): string {
+  const words = paragraph.replace(/^ +/, '');
+  const bullet = markerOf(words)?.text ?? BULLET.exec(words)?.[0];
+  return bullet ? paragraph.slice(0, -words.length) + bullet : '';
+}
 
 function breakLines(paragraph: string, ems: number, type: Type): string[] {
   // The spacing after a line's last letter takes no room.
@@ -51,9 +56,8 @@ function breakLines(paragraph: string, ems: number, type: Type): string[] {
 export function wrapText(text: string, ems: number, type: Type = {}, hanging = false): Line[] {
   return text.split('\n').flatMap((typed) => {
     const paragraph = typed.replace(/\t/g, '    ');
-    const bullet = hanging && !DATE_START.test(paragraph) ? (BULLET.exec(paragraph)?.[0] ?? '') : '';
-    // A bare indent belongs to the first line only, as a paragraph's does.
-    const lead = bullet.trim() !== '' && emsOf(bullet, type) < ems / 2 ? bullet : '';
+    const bullet = hanging ? leadOf(paragraph) : '';
+    const lead = emsOf(bullet, type) < ems / 2 ? bullet : '';
     const indent = emsOf(lead, type);
     return breakLines(paragraph.slice(lead.length), ems - indent, type).map((line, at, all) => ({
       text: line,
