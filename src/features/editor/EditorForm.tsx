@@ -27,9 +27,9 @@ export function EditorForm({ children }: { children?: ReactNode }) {
   return (
     <Column>
       <RenewalOffer />
-      <ReplacedDetailsNotice />
       {disclaimer && <Notice text={DISCLAIMERS[disclaimer]} />}
       <TitleCard />
+      <ReplacedDetailsNotice />
       {sections.map((section, index) => {
         const company = section.fields.find((field) => ownDetailOf(field) === 'companyName');
         return (

@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
 import { plansAsResults, previewRenewal, renewDraft } from '@/lib/document/renewDraft';
-import { showToast } from '@/shell/toast';
+import { hideActionToast, showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { FormTemplate } from '@/types/template';
@@ -16,8 +16,8 @@ function questionFor(copy: FilledForm, now: Date): string {
   const { moved, cleared } = previewRenewal(copy, now);
   return [
     '복제한 서류입니다. 새 서류로 쓰시겠습니까?',
-    moved.length > 0 && `바뀌는 칸: ${moved.join(', ')}`,
-    cleared.length > 0 && `비우는 칸: ${cleared.join(', ')}`,
+    ...moved.map((change) => `· ${change}`),
+    cleared.length > 0 && `· 비우는 칸: ${cleared.join(', ')}`,
   ]
     .filter(Boolean)
     .join('\n');
@@ -46,6 +46,12 @@ function Offer() {
     edit({ ...renewed, values: (fromPlans && plansAsResults(copy, renewed.values)) || renewed.values });
     const undo = () => edit({ replacedDetails: undefined, ...copy.draft });
     showToast('새 서류로 바꾸었습니다.', { label: '되돌리기', onPress: undo });
+    // Undoing after a later edit would take that edit with it.
+    const stop = store.subscribe(({ form }, before) => {
+      if (form === before.form) return;
+      stop();
+      hideActionToast();
+    });
   }
 
   return (

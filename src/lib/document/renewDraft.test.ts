@@ -164,7 +164,7 @@ test('the offer says what moves and what is cleared, and plans can become result
   const period = { start: '2027. 1. 4.', end: '2027. 1. 8.' };
   const copy = copyOf(saved('work-report', { ...period, summary: '끝', plans: [{ task: '할 일' }] }));
   expect(previewRenewal(copy, TODAY)).toEqual({
-    moved: ['보고기간 시작일 2027. 1. 11.', '보고기간 종료일 2027. 1. 15.'],
+    moved: ['보고기간 시작일 → 2027. 1. 11.', '보고기간 종료일 → 2027. 1. 15.'],
     cleared: ['요약', '계획'],
   });
   expect(plansAsResults(copy, renewed(copy).draft.values)).toMatchObject({

@@ -28,7 +28,7 @@ export function renewDraft(copy: FilledForm, { now, serial, profile, original }:
   return withFollowingTitle(template, withTodaysDetails(template, renewed, profile));
 }
 
-/** What renewing would do besides the date and number: `보고기간 시작일 2027. 1. 4.` is moved, `요약` cleared. */
+/** What renewing would do besides the date and number: `지급기한 → 2027. 2. 5.` is moved, `요약` cleared. */
 export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; cleared: string[] } {
   const { template, draft } = copy;
   const next = fillForm(template, { ...draft, values: renewedValues(copy, now) });
@@ -40,7 +40,10 @@ export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; 
     const { repeat } = section;
     if (repeat && template.renewal?.clears?.includes(repeat.key)) cleared.add(section.title);
     else if (text === '') cleared.add(nameOf(template, { ...place, row: undefined }));
-    else moved.add(repeat ? field.label : `${field.label} ${text}${unitOf(field)}`);
+    else
+      moved.add(
+        `${field.label} → ${repeat || field.type === 'multiline' ? '지난 서류에서 이어받음' : text + unitOf(field)}`,
+      );
   }
   return { moved: [...moved], cleared: [...cleared] };
 }
