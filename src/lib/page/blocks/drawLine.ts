@@ -37,14 +37,15 @@ export function drawLine(canvas: Canvas, line: Line, rect: Rect, style: LineStyl
   const x = rect.x + size * (indent + (align === 'center' ? slack / 2 : align === 'right' ? slack : 0));
   const width = size * (wordSpacing ? ems + slack : ems);
   const middle = rect.y + rect.height / 2;
+  const runs = runsOf(text, style, wordSpacing);
+  for (const run of runs) {
+    run.x = x + run.x * size;
+    run.width *= size;
+  }
   canvas.layers.texts.push({
     kind: 'text',
     text,
-    runs: runsOf(text, style, wordSpacing).map((run) => ({
-      ...run,
-      x: x + run.x * size,
-      width: run.width * size,
-    })),
+    runs,
     x,
     baseline: Math.round(middle + BASELINE_DROP[face] * size),
     width,

@@ -11,10 +11,18 @@ export const SPACES = /[ \u00a0]/g;
 
 const isSpace = (character: string) => character === ' ' || character === '\u00a0';
 
+function isInFace(text: string, face: Face): boolean {
+  const { files } = glyphsOf(face);
+  for (let at = 0; at < text.length; at++) if (!files[text.charCodeAt(at)]) return false;
+  return true;
+}
+
 /** A line's runs, in ems from its start. `wordSpacing` is the ems added to each space. */
 export function runsOf(line: string, { face = 'sans', spacing = 0 }: Type, wordSpacing = 0): Run[] {
   const { advances, files, names } = glyphsOf(face);
-  const characters = charactersOf(line).map((typed) => (typed.length > 1 ? typed.normalize() : typed));
+  const characters = isInFace(line, face)
+    ? line.split('')
+    : charactersOf(line).map((typed) => (typed.length > 1 ? typed.normalize() : typed));
   const fileOf = (character: string) =>
     character.length === 1 ? names[files[character.charCodeAt(0)] ?? 0] : undefined;
 
@@ -43,15 +51,12 @@ export function runsOf(line: string, { face = 'sans', spacing = 0 }: Type, wordS
 /** A text's advance in ems, with the spacing after each letter, the last one too. */
 export function emsOf(text: string, type: Type = {}): number {
   const { face = 'sans', spacing = 0 } = type;
-  const { advances, files } = glyphsOf(face);
-  let ems = 0;
-  for (let at = 0; at < text.length; at++) {
-    const code = text.charCodeAt(at);
-    if (!files[code]) {
-      const last = runsOf(text, type).at(-1);
-      return last ? last.x + last.width + (last.file ? 0 : spacing) : 0;
-    }
-    ems += (advances[code] ?? 0) + spacing;
+  if (!isInFace(text, face)) {
+    const last = runsOf(text, type).at(-1);
+    return last ? last.x + last.width + (last.file ? 0 : spacing) : 0;
   }
+  const { advances } = glyphsOf(face);
+  let ems = 0;
+  for (let at = 0; at < text.length; at++) ems += (advances[text.charCodeAt(at)] ?? 0) + spacing;
   return ems;
 }
