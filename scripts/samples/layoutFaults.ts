@@ -1,18 +1,16 @@
+import { inkOf } from '@/lib/page/blocks/clearOfText';
 import type { Layout, Mark, Rect, TextMark } from '@/lib/page/marks';
 import { CUT_SHEET_MARGIN, MARGINS } from '@/lib/page/sheets';
 
 import { textsOn } from './printedText';
 
-/** Where a line's syllables are inked, a little within their em squares. */
-const inkOf = ({ x, width, baseline, size }: TextMark): Rect => ({
-  x: x + 0.5,
-  y: baseline - 0.8 * size,
-  width: width - 1,
-  height: 0.86 * size,
-});
+// Edges may touch.
+const OVERLAP = 0.5;
+// 8 mm.
+const SMALLEST_SEAL = 30;
 
 const meet = (a: Rect, b: Rect) =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+  Math.min(a.x + a.width - b.x, b.x + b.width - a.x, a.y + a.height - b.y, b.y + b.height - a.y) > OVERLAP;
 
 const quoted = ({ text }: TextMark) => `"${text.trim().slice(0, 30)}"`;
 
@@ -25,7 +23,7 @@ function spills(sheet: Mark[], { width, height }: Layout): string[] {
   return lines.flatMap((line, at) => {
     const ink = inkOf(line);
     if (line.baseline > height - CUT_SHEET_MARGIN) return `overflows with ${quoted(line)}`;
-    const isOutside = ink.x < MARGINS.side || ink.x + ink.width > width - MARGINS.side;
+    const isOutside = Math.min(ink.x, width - ink.x - ink.width) < MARGINS.side - OVERLAP;
     if (isOutside || rules.some((rule) => meet(rule, ink))) return `spills ${quoted(line)}`;
     const under = lines.slice(at + 1).find((other) => meet(inkOf(other), ink));
     return under ? `prints ${quoted(under)} over ${quoted(line)}` : [];
@@ -34,9 +32,15 @@ function spills(sheet: Mark[], { width, height }: Layout): string[] {
 
 function sealFaults(sheet: Mark[], { width }: Layout): string[] {
   const seals = sheet.filter((mark) => mark.kind === 'picture').filter(({ blends }) => blends);
-  return seals.flatMap((seal) =>
-    seal.x + seal.width > width - MARGINS.side ? 'has a seal over the edge' : [],
-  );
+  return seals.flatMap((seal) => {
+    if (seal.x + seal.width > width - MARGINS.side) return 'has a seal over the edge';
+    if (seal.width < SMALLEST_SEAL) return `has a seal of ${seal.width} px`;
+    const covered = bodyOf(sheet).filter((line) => meet(inkOf(line), seal));
+    const other = covered.find(
+      ({ baseline, size }) => Math.abs(baseline - (covered[0]?.baseline ?? 0)) > size * 0.8,
+    );
+    return other ? `has a seal over ${covered.map(quoted).join(', ')}` : [];
+  });
 }
 
 function breakFaults(sheet: Mark[], before?: Mark[], after?: Mark[]): string[] {

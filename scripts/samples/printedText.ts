@@ -4,11 +4,11 @@ import type { Mark } from '@/lib/page/marks';
 
 export const textsOn = (sheet: Mark[]) => sheet.filter((mark) => mark.kind === 'text');
 
-/** Each sheet's text without a browser: a line for each printed line, cell by cell, then its margins' words. */
+/** Each sheet's text without a browser: a line for each printed line, cell by cell, then its footer. */
 export const printedSheets = (form: FilledForm): string[] =>
   layOutPages(form).sheets.map((sheet) =>
     textsOn(sheet)
-      .map(({ text, role }) => (role === 'margin' ? text : `${text}\n`))
+      .map(({ text, role }, at) => (role === 'margin' && at > 0 ? text : `${text}\n`))
       .join(''),
   );
 

@@ -7,6 +7,8 @@ import type { Paper } from './paper';
 export type Sheet = {
   body: Block;
   pageNumber?: string;
+  /** It goes on from the sheet before. */
+  continues?: boolean;
   /** A ceremonial sheet's frame, which has no paths on paper that is already framed. */
   ornament?: PathMark[];
   /** Holds small copies to be cut apart, each with its own disclaimer. */
@@ -68,6 +70,7 @@ export function paginate(body: Block, height: number): Sheet[] {
   bodies.push(rest);
   return bodies.map((part, at) => ({
     body: part,
+    continues: at > 0,
     pageNumber: bodies.length > 1 ? `${at + 1} / ${bodies.length}` : undefined,
   }));
 }

@@ -1,4 +1,6 @@
-import type { BoxMark, Mark, Rect, TextMark } from '@/lib/page/marks';
+import type { BoxMark, Mark, PictureMark, Rect, TextMark } from '@/lib/page/marks';
+
+import { clearOfText } from './clearOfText';
 
 /** The colours of one copy of a paper. */
 export type Ink = { rule: string; border: string; label: string; shade: string; shadeOpacity: number };
@@ -17,7 +19,7 @@ export type Canvas = {
    * From the bottom up. A seal lies under the rest as well as being blended, since some print engines
    * ignore blending, and shades are translucent so that it shows through.
    */
-  layers: { seals: Mark[]; fills: Mark[]; rules: Mark[]; borders: Mark[]; texts: TextMark[] };
+  layers: { seals: PictureMark[]; fills: Mark[]; rules: Mark[]; borders: Mark[]; texts: TextMark[] };
   /** The last rule drawn along each line of the sheet. */
   lastRules: Map<string, BoxMark>;
 };
@@ -28,7 +30,13 @@ export const blankCanvas = (): Canvas => ({
   lastRules: new Map(),
 });
 
-export const marksOn = ({ layers }: Canvas): Mark[] => Object.values<Mark[]>(layers).flat();
+export const marksOn = ({ layers: { seals, fills, rules, borders, texts } }: Canvas): Mark[] => [
+  ...seals.map((seal) => clearOfText(seal, texts)),
+  ...fills,
+  ...rules,
+  ...borders,
+  ...texts,
+];
 
 /** The rules of neighbouring cells join into one, which is fewer marks and leaves no seam. */
 export function drawRule({ ink, layers, lastRules }: Canvas, rect: Rect): void {

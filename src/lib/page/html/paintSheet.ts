@@ -13,7 +13,9 @@ function paintText(mark: TextMark): Markup {
   const { runs, x, baseline, face, size, spacing, wordSpacing, color, role } = mark;
   if (runs.length === 0) return markup``;
   const tag = role === 'title' ? 'h1' : role === 'heading' ? 'h2' : 'p';
-  const content = runs.every(({ file }) => file) ? runs.map(({ text }) => text).join('') : runs.map((run) => paintRun(run, spacing));
+  const content = runs.every(({ file }) => file)
+    ? runs.map(({ text }) => text).join('')
+    : runs.map((run) => paintRun(run, spacing));
   const letters = spacing ? `;letter-spacing:${pixels(spacing)}px` : '';
   const words = wordSpacing ? `;word-spacing:${pixels(wordSpacing)}px` : '';
   return markup`<${tag} class="${face}" style="left:${pixels(x)}px;top:${baseline - size}px;font-size:${size}px;color:${color}${letters}${words}">${content}</${tag}>\n`;

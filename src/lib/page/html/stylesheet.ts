@@ -10,12 +10,20 @@ const FAMILIES: { face: Face; family: string; weight: number }[] = [
   { face: 'serif', family: 'Page Serif', weight: 700 },
 ];
 
+// A page beside the editor is painted at every pause, and its fonts are most of its text.
+const rules = new Map<string, Markup>();
+
 /** Print views are given neither the app's fonts nor its files, so the fonts travel inside the page. */
 function fontFaces(fonts: Fonts): Markup[] {
   return FAMILIES.flatMap(({ face, family, weight }) =>
-    metricsOf(face).flatMap((file) =>
-      fonts[file.name] ? fontFaceRule(family, weight, file, `data:font/woff;base64,${fonts[file.name]}`) : [],
-    ),
+    metricsOf(face).flatMap((file) => {
+      const font = fonts[file.name];
+      if (!font) return [];
+      const rule =
+        rules.get(file.name) ?? fontFaceRule(family, weight, file, `data:font/woff;base64,${font}`);
+      rules.set(file.name, rule);
+      return rule;
+    }),
   );
 }
 

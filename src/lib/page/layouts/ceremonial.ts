@@ -9,7 +9,7 @@ import { entriesOf } from '@/lib/page/sections/entries';
 import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
 import { alignedList } from '@/lib/page/sections/list';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
-import { paginate, printableAreaOf, type Sheet, sheetSizeOf } from '@/lib/page/sheets';
+import { printableAreaOf, type Sheet, sheetSizeOf } from '@/lib/page/sheets';
 import { sayIfFilled } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -18,7 +18,9 @@ import { ornamentalFrame } from './ornament';
 // Clear of the frame's corners.
 const INSET = { side: 56, top: 62, bottom: 84 };
 const face = 'serif';
-const SCALES = [1, 0.92, 0.84, 0.76, 0.68, 0.6, 0.52, 0.45, 0.38];
+const SCALE_STEP = 0.92;
+// Small enough for the longest text that every field can hold at once.
+const SMALLEST_SCALE = 0.2;
 
 type Scale = (size: number) => number;
 
@@ -82,15 +84,20 @@ function arrange(paper: Paper, height: number, scale: number): Block {
   return stack(blocks.map((block) => below(Math.max(scaled(26), gap), block)));
 }
 
-/** One framed sheet in serif type, which shrinks before it would take a second. */
+/** One framed sheet in serif type, which shrinks as far as it must: there is never a second. */
 export function ceremonialLayout(blankPaper: Paper): Sheet[] {
   const { form } = blankPaper;
   const paper = { ...blankPaper, width: blankPaper.width - 2 * INSET.side };
   const height = printableAreaOf(form.template).height - INSET.top - INSET.bottom;
-  const scale = SCALES.find((tried) => arrange(paper, height, tried).height <= height) ?? Math.min(...SCALES);
+  let body = arrange(paper, height, 1);
+  for (let scale = SCALE_STEP; body.height > height && scale >= SMALLEST_SCALE; scale *= SCALE_STEP) {
+    body = arrange(paper, height, scale);
+  }
   const isFramed = !locate(form.template, 'showFrame') || form.read('showFrame').text !== '';
-  return paginate(arrange(paper, height, scale), height).map(({ body }) => ({
-    body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
-    ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : [],
-  }));
+  return [
+    {
+      body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
+      ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : [],
+    },
+  ];
 }

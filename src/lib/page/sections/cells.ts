@@ -9,6 +9,7 @@ import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
 import type { Entry } from './entries';
 
 const PROSE_LEADING = 1.65;
+const NARROWEST_JUSTIFIED = 400;
 const PICTURE_LINES = 10;
 export const SMALLEST_SIZE = 9;
 
@@ -78,7 +79,7 @@ export function valueCell(
       }),
     minHeight: Math.max(style.minHeight ?? 0, room),
     hanging: isProse,
-    align: entry.align ?? style.align,
+    align: entry.align ?? style.align ?? (isProse && width >= NARROWEST_JUSTIFIED ? 'justify' : 'left'),
     border: 'cell',
     face: entry.strong ? 'sansBold' : style.face,
   };
@@ -97,8 +98,10 @@ export function valueCell(
     ? Math.max(ownWidth, Math.ceil((ownWidth + SEAL_SIZES.boxed) / 2))
     : ownWidth;
   const markWidth = Math.min(wanted, Math.floor(width * 0.6));
+  // A higher row lets the seal keep its size between the lines above and below.
+  const sealRoom = entry.takesSeal ? roomy(paper, 0, 10) : 0;
   return ruledRow([
     text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' }),
-    text(entry.mark, markWidth, markStyle),
+    text(entry.mark, markWidth, { ...markStyle, minHeight: (style.minHeight ?? 0) + sealRoom }),
   ]);
 }

@@ -1,4 +1,4 @@
-import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
+import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
@@ -11,6 +11,8 @@ type Clause = { title?: string; text: string };
 
 const CLAUSE: TextStyle = { leading: 1.6, align: 'justify', hanging: true };
 const INDENT = 14;
+// A title and six lines. The signatures then bring a whole article to their sheet, not its last words.
+const TALLEST_UNBROKEN_ARTICLE = 160;
 
 /** The clauses that have anything to say. Under a heading, a section's rows are the items of one article. */
 function clausesOf({ form }: Paper, section: Section): Clause[] {
@@ -53,7 +55,7 @@ export function printClauses(paper: Paper, section: Section): Block | undefined 
       role: 'heading',
     });
     const body = row([blank(INDENT), text(clause.text, paper.width - INDENT, CLAUSE)]);
-    return below(roomy(paper, 9, 14), stack([title, tied(body)]));
+    return below(roomy(paper, 9, 14), keptWhole(stack([title, tied(body)]), TALLEST_UNBROKEN_ARTICLE));
   });
   return blocks.length > 0 ? stack(blocks) : undefined;
 }

@@ -7,7 +7,7 @@ import { say } from '@/lib/page/wording/sentence';
 import { hasOwnCell } from './entries';
 import { printIssuer, printSigners, signersOf } from './signers';
 
-const TALLEST_UNBROKEN_CLOSING = 520;
+const TALLEST_UNBROKEN_CLOSING = 800;
 
 /** 2026년 10월 14일, or room to write it. */
 export function signingDateOf(paper: Paper): string {

@@ -11,7 +11,7 @@ import { spreadTo } from './cells';
 import type { Entry } from './entries';
 
 // Keeps a seal off the address or telephone number above it.
-const SEAL_HEADROOM = 12;
+const SEAL_HEADROOM = 15;
 
 const labelEmsOf = (entries: Entry[], face?: Face) =>
   Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label, { face }))));
