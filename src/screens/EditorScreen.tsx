@@ -1,6 +1,5 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
@@ -14,10 +13,8 @@ import { DocumentGate } from '@/shell/DocumentGate';
 import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
 import type { StackRoutes } from '@/types/routes';
 
+import { useArrived } from './useArrived';
 import { useStack } from './useStack';
-
-// A field cannot take the focus while the preview is still sliding off it.
-const TRANSITION_MS = Platform.OS === 'web' ? 0 : 450;
 
 function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
   const stack = useStack();
@@ -29,11 +26,8 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
 
   useEffect(() => {
     if (!field) return;
-    const timer = setTimeout(() => {
-      goToField(field);
-      stack.setParams({ field: undefined });
-    }, TRANSITION_MS);
-    return () => clearTimeout(timer);
+    goToField(field);
+    stack.setParams({ field: undefined });
   }, [stack, field, goToField]);
 
   const afterSaving = (next: () => void) => () => {
@@ -63,10 +57,12 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
 export function EditorScreen() {
   const stack = useStack();
   const { id, field } = useRoute<RouteProp<StackRoutes, 'Editor'>>().params;
+  // Asked here, because the transition may end before the document has loaded.
+  const wanted = useArrived() ? field : undefined;
   return (
     <Page>
       <DocumentGate key={id} id={id} header={<StackHeader title="서류" onBack={stack.goBack} />}>
-        {(form) => <OpenEditor opened={form} field={field} />}
+        {(form) => <OpenEditor opened={form} field={wanted} />}
       </DocumentGate>
     </Page>
   );
