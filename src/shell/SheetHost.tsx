@@ -28,6 +28,7 @@ export function SheetHost() {
       navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={() => useSheet.setState({ shown: true })}
       onRequestClose={dismissSheet}
     >
       <View

@@ -4,10 +4,18 @@ import { create } from 'zustand';
 
 type Sheet = { id: number; title: string; content: ReactNode; dismiss(): void };
 
+type SheetState = {
+  sheet: Sheet | null;
+  visible: boolean;
+  /** The system has put the sheet's window up. */
+  shown: boolean;
+};
+
 /** The last sheet stays in the store, so that it is still there to be drawn while it fades. */
-export const useSheet = create<{ sheet: Sheet | null; visible: boolean }>(() => ({
+export const useSheet = create<SheetState>(() => ({
   sheet: null,
   visible: false,
+  shown: false,
 }));
 
 let sheetCount = 0;
@@ -20,7 +28,7 @@ export function ask<Answer>(title: string, render: (answer: (value?: Answer) => 
     function answer(value?: Answer) {
       resolve(value);
       // iOS drops a modal presented while another is leaving, so a follow-up question reuses this one.
-      setTimeout(() => id === sheetCount && useSheet.setState({ visible: false }));
+      setTimeout(() => id === sheetCount && useSheet.setState({ visible: false, shown: false }));
     }
     dismissSheet();
     useSheet.setState({
