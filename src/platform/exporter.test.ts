@@ -1,4 +1,5 @@
 import { disk, folderPicker, pdfRenderer, printDialog, shareSheet } from '@test/phone';
+import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { StorageError } from '@/types/errors';
@@ -97,8 +98,16 @@ describe('saving to a folder', () => {
   it('never overwrites a file', async () => {
     for (const html of ['하나', '둘', '셋']) await run('file', { html });
     expect(disk.text(`/chosen/${fileName}`)).toContain('하나');
-    expect(disk.text('/chosen/견적서_한빛 상사_20270106 (2).pdf')).toContain('둘');
-    expect(disk.text('/chosen/견적서_한빛 상사_20270106 (3).pdf')).toContain('셋');
+    const [second, third] = onAndroid ? [1, 2] : [2, 3];
+    expect(disk.text(`/chosen/견적서_한빛 상사_20270106 (${second}).pdf`)).toContain('둘');
+    expect(disk.text(`/chosen/견적서_한빛 상사_20270106 (${third}).pdf`)).toContain('셋');
+  });
+
+  it('lists the folder on iOS only, since a large one freezes Android', async () => {
+    const list = jest.spyOn(Directory.prototype, 'list');
+    await run('file');
+    expect(list.mock.contexts.some(({ uri }) => uri.includes('chosen'))).toBe(!onAndroid);
+    list.mockRestore();
   });
 
   it('is cancelled with the picker', async () => {

@@ -1,4 +1,5 @@
 import { Directory, type File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { ExportOutcome } from '@/types/ports';
 
@@ -9,6 +10,8 @@ import { unlessCancelled } from './unlessCancelled';
 const comparable = (name: string) => name.normalize('NFC').toLowerCase();
 
 function freeName(folder: Directory, wanted: string): string {
+  // Android numbers a taken name itself, and its listing blocks the app with a query for each entry.
+  if (Platform.OS === 'android') return wanted;
   const taken = new Set(folder.list().map((entry) => comparable(entry.name)));
   let name = wanted;
   for (let copy = 2; taken.has(comparable(name)); copy++) name = wanted.replace(/(\.pdf)?$/, ` (${copy})$1`);
