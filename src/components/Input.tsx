@@ -1,5 +1,5 @@
 import { type Ref, useRef } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { styleHints } from '@/platform/styleHints';
 import { theme, type TypeStyle } from '@/theme/theme';
@@ -29,7 +29,13 @@ export function Input({ look = 'input', multiline, style, onFocus, ...props }: P
       multiline={multiline}
       scrollEnabled={multiline ? false : undefined}
       placeholderTextColor={theme.color.hint}
-      style={[useTypeStyle(look, 'ink'), styles.input, multiline && styles.growing, style]}
+      style={[
+        useTypeStyle(look, 'ink'),
+        styles.input,
+        multiline && styles.growing,
+        style,
+        !multiline && styles.oneLine,
+      ]}
       onStartShouldSetResponderCapture={(event) => {
         lastTap.current = tapOf(event);
         return false;
@@ -47,5 +53,7 @@ export function Input({ look = 'input', multiline, style, onFocus, ...props }: P
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: theme.size.target, padding: 0, ...styleHints.input },
+  // With a line height, iOS sets a single line low and cuts a long value without an ellipsis.
+  oneLine: Platform.OS === 'ios' ? { lineHeight: undefined } : {},
   growing: { paddingVertical: theme.gap.snug, verticalAlign: 'top', ...styleHints.growingInput },
 });
