@@ -34,6 +34,15 @@ const importRules = layers.flatMap((folders, depth) =>
 );
 
 const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const networkProperties = [...networkGlobals, 'sendBeacon'].map((property) => ({ property }));
+
+// The rest of what Hermes lacks is newer than the `lib` in tsconfig.json, so the compiler refuses it.
+const missingFromHermes = [
+  { property: 'toSorted' },
+  ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'PluralRules', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes, which runs the app on phones, may lack it.' }));
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'test-results', 'src/templates/generated'] },
@@ -68,11 +77,13 @@ module.exports = defineConfig([
       // Nothing leaves the device, and no user text reaches a log.
       'no-console': 'error',
       'no-restricted-globals': ['error', ...networkGlobals],
-      'no-restricted-properties': [
-        'error',
-        ...[...networkGlobals, 'sendBeacon'].map((property) => ({ property })),
-      ],
+      'no-restricted-properties': ['error', ...networkProperties],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*', '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...networkProperties, ...missingFromHermes] },
   },
   ...importRules,
 ]);
