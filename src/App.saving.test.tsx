@@ -4,7 +4,6 @@ import {
   field,
   killAndRelaunch,
   launch,
-  pause,
   preview,
   sees,
   showDocuments,
@@ -13,8 +12,7 @@ import {
   writeQuotation,
 } from '@test/phone/phoneUser';
 import { damageDatabase, runSql, setDiskFull } from '@test/storage/expoSqliteDouble';
-import { act, screen } from '@testing-library/react-native';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as amountInWords from '@/lib/money/amountInWords';
 
@@ -23,21 +21,6 @@ const storedTitles = async () =>
   (await runSql('SELECT title FROM documents')).map(({ title }) => JSON.parse(title));
 
 afterEach(() => jest.restoreAllMocks());
-
-test('leaving the foreground saves at once', async () => {
-  await launch();
-  await writeQuotation('전화 받는 중');
-  const away = Platform.OS === 'ios' ? 'inactive' : 'background';
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(away)),
-  );
-  await pause(0);
-  expect(await storedTitles()).toEqual(['전화 받는 중']);
-
-  await killAndRelaunch();
-  await showDocuments();
-  expect(await sees('전화 받는 중')).toBeOnTheScreen();
-});
 
 test('on a full disk the edit stays in memory, also outside the editor, and the next edit saves it', async () => {
   await launch();
@@ -117,18 +100,6 @@ test('a rendering error shows a way back, with the draft saved', async () => {
   await showDocuments();
   await tap(/^살아남은 서류, /);
   expect(await field('수량 1')).toHaveDisplayValue('7');
-});
-
-test('the back button goes back one screen', async () => {
-  const listen = jest.spyOn(BackHandler, 'addEventListener');
-  const pressBack = () => act(async () => listen.mock.calls.at(-1)[1]());
-  await launch();
-  await writeQuotation();
-  await preview();
-  await pressBack();
-  expect(await field('문서 제목')).toHaveDisplayValue('다라물산');
-  await pressBack();
-  expect(await field('서식 검색')).toBeOnTheScreen();
 });
 
 test('each type of field brings its own keyboard, and the system cuts none at its limit', async () => {

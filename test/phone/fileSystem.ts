@@ -53,6 +53,8 @@ class FileSystemFile extends Entry {
   }
 
   async write(content: string | Uint8Array) {
+    // The bytes are not there yet when the call returns.
+    await Promise.resolve();
     requireFolder(parentOf(this.path));
     disk.write(this.path, content);
   }
@@ -120,9 +122,3 @@ export const nativeFileSystem = {
     return { uri: `${uriOf('/chosen')}/` };
   },
 };
-
-jest.mock('../../node_modules/expo-file-system/build/ExpoFileSystem', () => ({
-  __esModule: true,
-  default: mockFileSystem,
-}));
-const mockFileSystem = nativeFileSystem;

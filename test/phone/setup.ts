@@ -9,7 +9,7 @@ import { expoPrint as mockPrint } from './print';
 import { expoSharing as mockSharing } from './sharing';
 
 // These are imported above, not in the factories, so the phone outlives a `jest.resetModules()` restart.
-jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
+jest.mock('../../node_modules/expo-file-system/build/ExpoFileSystem', () => ({
   __esModule: true,
   default: mockFileSystem,
 }));

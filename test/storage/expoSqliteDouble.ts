@@ -44,10 +44,9 @@ export const runSql = <Row>(sql: string) => db.query<Row>(sql);
 function nativeError(call: string, cause: unknown): Error {
   const words = (cause as Error).message.replace('attempt to write a readonly database', DISK_FULL);
   const code = resultCodes.find(([wording]) => wording.test(words))?.[1] ?? 1;
-  // Android appends the code as a character, so 13 arrives as a carriage return.
   const message =
     Platform.OS === 'android'
-      ? `Call to function '${call}' has been rejected.\n→ Caused by: Error code ${String.fromCharCode(code)}: ${words}`
+      ? `Call to function '${call}' has been rejected.\n→ Caused by: Error code ${code}: ${words}`
       : `Calling the '${call}' function has failed\n→ Caused by: Error code ${code}: ${words}`;
   return Object.assign(new Error(message), { code: 'ERR_INTERNAL_SQLITE_ERROR' });
 }
