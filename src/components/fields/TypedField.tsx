@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps, type TextInputInstance } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { Input, PASTE_CEILING } from '@/components/Input';
@@ -14,6 +14,7 @@ import type { FieldDef } from '@/types/template';
 
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { isFigure, placeholderOf, useFigureSize, useSharesLine } from './fieldRoom';
+import { spokenState } from './spokenState';
 import { useTyping } from './useTyping';
 
 // Half-typed values are mostly wrong, so a message waits for a pause.
@@ -27,7 +28,6 @@ type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
   look?: TypeStyle;
   /** The value is the app's proposal, so typing replaces it. */
   proposed?: boolean;
-  autoFocus?: boolean;
   /** Gives a date that is typed without a year its year. */
   now?(): Date;
   onChange(text: string): void;
@@ -36,7 +36,7 @@ type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
   /** The keyboard's next key, which reads as done on the last field. */
   onNext(): void;
   last?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
   /** Sits at the end of the line. */
   children?: ReactNode;
 };
@@ -103,6 +103,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         aria-label={name ?? field.label}
         aria-required={field.required || undefined}
         aria-invalid={shown?.severity === 'error' || undefined}
+        accessibilityHint={spokenState({ required: field.required, unit, problem: shown })}
         look={look}
         value={box.shown}
         placeholder={placeholderOf(field)}
@@ -118,7 +119,6 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
         // The browser knows only this older prop, and needs it to tell Enter from a new line.
         blurOnSubmit={wraps}
         selectTextOnFocus={proposed}
-        autoFocus={props.autoFocus}
         onChangeText={change}
         onSelectionChange={box.select}
         onSubmitEditing={multiline ? undefined : props.onNext}
