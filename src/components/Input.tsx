@@ -1,5 +1,5 @@
 import { type Ref, useRef } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, type TextInputInstance } from 'react-native';
 
 import { styleHints } from '@/platform/styleHints';
 import { theme, type TypeStyle } from '@/theme/theme';
@@ -7,7 +7,7 @@ import { theme, type TypeStyle } from '@/theme/theme';
 import { shieldIfMoved, type Tap, tapOf } from './doubleTap';
 import { useTypeStyle } from './useTypeStyle';
 
-type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInput> };
+type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInputInstance> };
 
 /**
  * A field's limit is never its `maxLength`, which would cut a syllable in the making. This one is far past

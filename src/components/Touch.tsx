@@ -4,8 +4,8 @@ import {
   type PressableProps,
   type StyleProp,
   StyleSheet,
-  type View,
   type ViewStyle,
+  type ViewInstance,
 } from 'react-native';
 
 import { theme } from '@/theme/theme';
@@ -14,7 +14,7 @@ import { guardPress } from './doubleTap';
 
 export type TouchProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
+  ref?: Ref<ViewInstance>;
   /** Quick taps each count, as on an arrow. Toggles are so unless they say otherwise. */
   repeatable?: boolean;
 };

@@ -37,7 +37,8 @@ function isShielded({ x, y }: Point): boolean {
 export function tapOf(event?: GestureResponderEvent): Tap | null {
   const touch: { pageX?: number; pageY?: number; detail?: number } = event?.nativeEvent ?? {};
   if (!event || touch.pageX === undefined || touch.pageY === undefined || touch.detail === 0) return null;
-  return { x: touch.pageX, y: touch.pageY, control: event.currentTarget };
+  // The type also allows the view tags of React Native's old architecture.
+  return { x: touch.pageX, y: touch.pageY, control: event.currentTarget as Control };
 }
 
 /** For a control that may be tapped again at once, as long as it stays under the finger. */

@@ -49,7 +49,9 @@ export function DocumentsScreen() {
               initialNumToRender={6}
               onEndReached={loadMore}
               onEndReachedThreshold={2}
-              ListHeaderComponent={rows.length > 0 ? <Caption place="list">최근에 고친 순</Caption> : null}
+              ListHeaderComponent={
+                rows.length > 0 ? <Caption place="list">최근에 고친 순</Caption> : undefined
+              }
               ListEmptyComponent={
                 <NoDocuments
                   listing={listing}

@@ -33,7 +33,7 @@ export function FormList({ forms, caption, favourites, empty, onStart, onStar }:
       windowSize={41}
       data={forms}
       ListHeaderComponent={
-        forms.length > 0 ? <Caption place="list">{`${caption} ${forms.length}개`}</Caption> : null
+        forms.length > 0 ? <Caption place="list">{`${caption} ${forms.length}개`}</Caption> : undefined
       }
       ListEmptyComponent={empty}
       renderItem={({ item }) => (

@@ -1,5 +1,5 @@
 import { type ReactNode, useContext, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { ScrollToView } from '@/components/Column';
 
@@ -8,7 +8,7 @@ import { useWhenWanted } from './useWanted';
 
 /** Lets 수정하기 scroll to something that cannot take the keyboard's focus. */
 export function Target({ id, half, children }: { id: string; half?: boolean; children: ReactNode }) {
-  const view = useRef<View>(null);
+  const view = useRef<ViewInstance>(null);
   const scrollTo = useContext(ScrollToView);
   const wanted = useEditorState((state) => state.wanted === id);
   useWhenWanted(id, wanted, () => view.current && scrollTo(view.current));

@@ -1,4 +1,4 @@
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, type TextInputInstance } from 'react-native';
 
 import type { FilledForm } from '@/lib/document/fillForm';
 import { placeOf } from '@/lib/document/places';
@@ -19,9 +19,9 @@ function keysInScreenOrder({ template, draft }: FilledForm): string[] {
 
 /** Knows which text fields are on screen, so that the next key skips what is folded away. */
 export function createFocusOrder(currentForm: () => FilledForm) {
-  const inputs = new Map<string, TextInput>();
+  const inputs = new Map<string, TextInputInstance>();
   return {
-    register(key: string, input: TextInput | null) {
+    register(key: string, input: TextInputInstance | null) {
       if (input) inputs.set(key, input);
       else inputs.delete(key);
     },

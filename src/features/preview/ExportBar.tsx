@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Announced } from '@/components/Announced';
@@ -25,7 +25,7 @@ type ButtonProps = {
 };
 
 function ExportButton({ action, main, busy, onRun }: ButtonProps) {
-  const button = useRef<View>(null);
+  const button = useRef<ViewInstance>(null);
   const anchor = useRef<ExportJob['anchor']>(undefined);
   return (
     <Button

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, type TextInputInstance } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { FieldGrid } from '@/components/fields/FieldGrid';
@@ -18,7 +18,7 @@ type Props = {
 
 export function ProfileCard({ fields, profile, onChange }: Props) {
   const { now } = useWorkspace();
-  const inputs = useRef<(TextInput | null)[]>([]);
+  const inputs = useRef<(TextInputInstance | null)[]>([]);
 
   return (
     <Card>
