@@ -42,8 +42,7 @@ test('only 완료 marks a document exported, and only an edit after that marks i
 
   await user.openDocument('다라물산');
   await user.preview();
-  await user.tap('파일에 저장');
-  await user.tap('완료');
+  await user.savePdf();
   await expect(user.text('PDF를 저장했습니다.')).toBeVisible();
   await user.back();
   await user.field('단가 1').focus();

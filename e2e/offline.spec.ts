@@ -5,6 +5,7 @@ import { expect, type Page, test as base } from '@playwright/test';
 import { launchApp } from '@test/browser/launchApp';
 import { serveSite } from '@test/browser/serveSite';
 
+import { pdfText } from '../scripts/samples/poppler';
 import { writeServiceWorker } from '../scripts/site/writeServiceWorker';
 
 type App = Awaited<ReturnType<typeof launchApp>>;
@@ -63,11 +64,10 @@ test('10. after a restart with the server gone, a document is created, edited an
   const failed: string[] = [];
   context.on('requestfailed', (request) => failed.push(request.url()));
   await user.start('상장');
-  await user.fill({ 성명: '성춘향' });
+  await user.fill({ 성명: '성춘향 成春香' });
   await user.preview();
   await expect(user.paper()).toContainText('성춘향');
-  await user.tap('인쇄');
-  await user.tap('완료');
+  expect(await pdfText((await user.savePdf()).bytes)).toMatch(/성\s*춘\s*향\s*成\s*春\s*香/);
   await user.showDocuments();
   await expect(user.text('내보냄')).toBeVisible();
   expect(failed).toEqual([]);

@@ -26,7 +26,6 @@ async function startCounting(page: Page) {
   return () => counted.evaluate((effort) => ({ ...effort, fields: [...effort.fields] }));
 }
 
-const printDialogOpened = (page: Page) => expect(page.getByTitle('인쇄할 문서')).toBeAttached();
 const suggestions = (user: AppUser) =>
   user.page.getByRole('group', { name: '전에 쓴 내용' }).getByRole('button');
 
@@ -40,14 +39,12 @@ test('a quotation for a new customer takes 6 fields and 4 taps', async ({ user, 
   await user.fill({ '품명 2': '볼펜', '단가 2': '2500' });
   await user.tap('미리보기');
   await expect(user.paper()).toContainText('52,250');
-  await user.tap('파일에 저장');
-  await printDialogOpened(page);
+  const { name } = await user.savePdf();
 
   const { taps, fields } = await effort();
   expect([fields.length, taps]).toEqual([6, 4]);
-  await expect(page.getByTitle('인쇄할 문서').contentFrame().locator('title')).toHaveJSProperty(
-    'textContent',
-    `견적서_다라물산_${new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' }).replaceAll('-', '')}`,
+  expect(name).toBe(
+    `견적서_다라물산_${new Date().toLocaleDateString('sv', { timeZone: 'Asia/Seoul' }).replaceAll('-', '')}.pdf`,
   );
 });
 
@@ -79,8 +76,7 @@ test('a known customer and known items take only first letters and quantities', 
   await user.tap('볼펜');
   await user.tap('미리보기');
   await expect(user.paper()).toContainText('52,250');
-  await user.tap('파일에 저장');
-  await printDialogOpened(page);
+  await user.savePdf();
 
   expect(await effort()).toMatchObject({ fields: ['수신', '품명 1', '수량 1', '품명 2'], characters: 4 });
 });

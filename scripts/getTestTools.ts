@@ -19,6 +19,7 @@ const tools = [
     brew: 'font-noto-color-emoji',
     present: () => hasFont('Noto Color Emoji'),
   },
+  { apt: 'fonts-tlwg-loma-otf', brew: 'font-noto-sans-thai', present: () => hasFont(':lang=th') },
   { apt: 'poppler-utils', brew: 'poppler', present: () => runs('pdftotext', '-v') },
 ];
 

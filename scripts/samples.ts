@@ -1,4 +1,4 @@
-// Prints every form, or those named, empty, typical and full, and reports what went wrong on paper.
+// Writes every form, or those named, empty, typical and full, as HTML and PDF, and reports what went wrong.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -8,7 +8,8 @@ import { chromiumLaunchOptions } from '@test/browser/chromium';
 import { exportWarnings } from '@/lib/document/problems';
 import type { FormTemplate } from '@/types/template';
 
-import { countPdfPages, inspectSheets } from './samples/inspectSheets';
+import { pictureFaults, samplePdf, textFaults } from './samples/inspectPdf';
+import { inspectSheets } from './samples/inspectSheets';
 import { renderSample } from './samples/renderSample';
 import { SAMPLE_KINDS, sampleForm } from './samples/sampleForms';
 import { savePictures } from './samples/savePictures';
@@ -21,16 +22,19 @@ async function printSamples(page: Page, template: FormTemplate, folder: string):
   for (const kind of SAMPLE_KINDS) {
     const form = sampleForm(template, kind);
     const pages = renderSample(form);
-    const { html, pageCount } = pages;
+    const pdf = await samplePdf(page, pages);
     const file = path.join(folder, `${template.id}.${kind}`);
-    writeFileSync(`${file}.html`, html);
-    const found = await inspectSheets(page, pages);
-    const printed = countPdfPages(await page.pdf({ path: `${file}.pdf`, preferCSSPageSize: true }));
-    if (printed !== pageCount) found.push(`${pageCount} sheets printed as ${printed} pages`);
+    writeFileSync(`${file}.html`, pages.html);
+    writeFileSync(`${file}.pdf`, pdf);
+    const found = [
+      ...(await inspectSheets(page, pages)),
+      ...(await textFaults(pdf, pages.layout)),
+      ...(await pictureFaults(page, pdf, pages.layout.sheets.keys())),
+    ];
     if (kind === 'typical')
       found.push(...exportWarnings(form).map(({ name, message }) => `${name}: ${message}`));
     faults.push(...found.map((fault) => `${kind}: ${fault}`));
-    counts.push(`${kind} ${printed}`);
+    counts.push(`${kind} ${pages.pageCount}`);
   }
   console.log(`${template.id}: pages ${counts.join(', ')}`);
   return faults;

@@ -1,11 +1,11 @@
 import { expect, test } from '@test/browser/fixtures';
 import * as fc from 'fast-check';
 
-import { placesIn } from '@/lib/document/fillForm';
 import { takeCharacters } from '@/lib/fields/characters';
 import { limitOf } from '@/lib/fields/fieldTypes';
 
 import { inspectSheets } from '../../scripts/samples/inspectSheets';
+import { lostCharacters } from '../../scripts/samples/lostCharacters';
 import { renderSample } from '../../scripts/samples/renderSample';
 import { everyField, formWith, valueFor } from '../../scripts/samples/sampleForms';
 import { readTemplates } from '../../scripts/templates/readTemplates';
@@ -60,14 +60,6 @@ const documents = fc.record({
   vatMode: fc.constantFrom('separate', 'included', 'none'),
 });
 
-/** The characters that were typed more often than they are printed. */
-function lostCharacters(typed: string, printed: string): string[] {
-  const owed = new Map<string, number>();
-  for (const character of typed.replace(/\s/g, '')) owed.set(character, (owed.get(character) ?? 0) + 1);
-  for (const character of printed) owed.set(character, (owed.get(character) ?? 0) - 1);
-  return [...owed].filter(([, count]) => count > 0).map(([character]) => character);
-}
-
 const templates = readTemplates().filter(
   ({ featured, id }) => featured || id === 'employment-contract' || id === 'cash-book',
 );
@@ -90,10 +82,7 @@ for (const [formIndex, template] of templates.entries()) {
       const form = formWith(template, typed, template.hasLineItems ? { vatMode } : {});
       expect(await inspectSheets(page, renderSample(form))).toEqual([]);
 
-      const words = placesIn(form)
-        .filter(({ field }) => !field.derive && (field.type === 'text' || field.type === 'multiline'))
-        .map(({ key }) => form.read(key).text);
-      expect(lostCharacters(words.join(''), await page.locator('body').textContent())).toEqual([]);
+      expect(lostCharacters(form, await page.locator('body').textContent())).toEqual([]);
     });
     await fc.assert(holds, {
       seed: SEED + formIndex,

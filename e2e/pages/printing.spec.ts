@@ -1,6 +1,7 @@
 import { expect, test } from '@test/browser/fixtures';
 
 import { countPdfPages, inspectSheets } from '../../scripts/samples/inspectSheets';
+import { pdfFacts } from '../../scripts/samples/poppler';
 import { renderSample } from '../../scripts/samples/renderSample';
 import { formWith } from '../../scripts/samples/sampleForms';
 import { readTemplates } from '../../scripts/templates/readTemplates';
@@ -54,6 +55,17 @@ test('a quotation of 100 rows prints as many pages as it has sheets', async ({ p
   const pages = renderSample(formWith(quotation, { items }));
   expect(await inspectSheets(page, pages)).toEqual([]);
   expect(countPdfPages(await page.pdf({ preferCSSPageSize: true }))).toBe(pages.pageCount);
+});
+
+test('a browser prints upright and sideways sheets on A4', async ({ page }) => {
+  const sizes = new Set<string>();
+  for (const template of readTemplates(['quotation', 'payroll-register'])) {
+    await page.setContent(renderSample(formWith(template, {})).html);
+    const facts = await pdfFacts(await page.pdf({ preferCSSPageSize: true }));
+    expect(facts).toMatch(/Pages:\s+1\n[^]*\(A4\)/);
+    sizes.add(/Page size:.*/.exec(facts)[0]);
+  }
+  expect(sizes.size).toBe(2);
 });
 
 test('the inspection notices a line that the browser sets at another width', async ({ page }) => {

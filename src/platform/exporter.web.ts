@@ -1,72 +1,60 @@
-import type { Exporter } from '@/types/ports';
+import type { Layout } from '@/lib/page/marks';
+import type { Exporter, ExportJob, ExportOutcome } from '@/types/ports';
 
-/** A phone's browser returns from `print()` at once and reads the frame later, so the frame stays. */
-let lastPrint: { documentId: string; discard(): void } | null = null;
+import { discardLastPrint, printInBrowser } from './printInBrowser';
 
-function discardLastPrint(): void {
-  lastPrint?.discard();
-  lastPrint = null;
+const PDF = { type: 'application/pdf' };
+/** Safari reads a download's address only once the user has allowed it. */
+const DOWNLOAD_LIFE_MS = 60_000;
+/** The pages get on screen first. */
+const WARM_UP_DELAY_MS = 200;
+
+const loadWriter = () => import('./makePdf');
+
+/** For as long as their pages are on show, so that a second tap is answered at once. */
+const made = new WeakMap<Layout, Uint8Array<ArrayBuffer>>();
+
+async function pdfOf({ layout, fonts, fileName }: ExportJob): Promise<File> {
+  const bytes = made.get(layout) ?? (await (await loadWriter()).makePdf(layout, fonts));
+  made.set(layout, bytes);
+  return new File([bytes], fileName, PDF);
 }
 
-function createPrintFrame(html: string): HTMLIFrameElement {
-  const frame = document.createElement('iframe');
-  // No `allow-scripts`. The app needs the same origin to call `print()`, and the dialog is a modal.
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  frame.setAttribute('aria-hidden', 'true');
-  frame.title = '인쇄할 문서';
-  frame.tabIndex = -1;
-  // A frame with `display: none` prints blank.
-  frame.style.cssText = 'position:fixed;left:0;top:0;width:0;height:0;border:0';
-  frame.srcdoc = html;
-  return frame;
+function download(file: File): ExportOutcome {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LIFE_MS);
+  return 'done';
 }
 
-/** Browsers suggest a file name from the title: some from the frame's, others from the tab's. */
-function borrowTabTitle(title: string): () => void {
-  const previous = document.title;
-  document.title = title;
-  const borrowed = document.title;
-  return () => {
-    if (document.title === borrowed) document.title = previous;
-  };
+async function share(file: File): Promise<ExportOutcome> {
+  // A tap opens the sheet for a few seconds only.
+  if (navigator.userActivation?.isActive === false) return 'needsTap';
+  try {
+    await navigator.share({ files: [file] });
+    return 'done';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
+    throw error;
+  }
 }
+
+const sharesFiles = navigator.canShare?.({ files: [new File(['%PDF'], 'any.pdf', PDF)] });
 
 export const exporter: Exporter = {
-  actions: ['file', 'print'],
-  saveHint: '인쇄 창의 대상에서 ‘PDF로 저장’을 선택해 주십시오.',
+  actions: sharesFiles ? ['file', 'share', 'print'] : ['file', 'print'],
+  saveHint: null,
 
-  async run(_action, { documentId, html, fileName }, onPresented) {
-    discardLastPrint();
-    // The browser adds the extension itself.
-    const title = fileName.replace(/\.pdf$/, '');
-    const frame = createPrintFrame(html);
-    const returnTabTitle = borrowTabTitle(title);
-    const page = await new Promise<Window | null>((resolve) => {
-      lastPrint = {
-        documentId,
-        discard() {
-          frame.remove();
-          returnTabTitle();
-          resolve(null);
-        },
-      };
-      frame.onload = () => {
-        // Fonts start to load only once the page is laid out.
-        frame.contentDocument?.body.getBoundingClientRect();
-        void frame.contentDocument?.fonts.ready.then(() => resolve(frame.contentWindow));
-      };
-      document.body.append(frame);
-    });
-    if (!page) return 'cancelled';
-    page.document.title = title;
-    page.addEventListener('afterprint', returnTabTitle);
+  // A writer that fails to load is asked for again at the tap, which reports it.
+  warmUp: () => void setTimeout(() => loadWriter().catch(() => undefined), WARM_UP_DELAY_MS),
+
+  async run(action, job, onPresented) {
+    if (action === 'print') return printInBrowser(job, onPresented);
+    const file = await pdfOf(job);
     onPresented();
-    page.print();
-    return 'unknown';
+    return action === 'share' ? share(file) : download(file);
   },
 
-  async forget(documentId) {
-    if (lastPrint?.documentId === documentId) discardLastPrint();
-  },
+  forget: async (documentId) => discardLastPrint(documentId),
   sweep: async () => discardLastPrint(),
 };

@@ -1,13 +1,22 @@
+// eslint-disable-next-line no-restricted-imports
+import type { Fonts, Layout } from '@/lib/page/marks';
+
 import type { ExportAction } from './document';
 import type { Repository } from './repository';
 import type { PictureKind } from './template';
 
-/** `unknown`: the system dialog does not say whether the user went through with it. */
-export type ExportOutcome = 'done' | 'cancelled' | 'unknown';
+/**
+ * `unknown`: the system dialog does not say whether the user went through with it.
+ * `needsTap`: the PDF is ready, but took so long that the browser wants a new tap before it opens a dialog.
+ */
+export type ExportOutcome = 'done' | 'cancelled' | 'unknown' | 'needsTap';
 
 export type ExportJob = {
   documentId: string;
+  /** The pages twice over: a phone and a printer take the HTML, and the browser's PDF the marks. */
   html: string;
+  layout: Layout;
+  fonts: Fonts;
   fileName: string;
   landscape: boolean;
   /** The pressed button in window coordinates; an iPad's share sheet points at it. */
@@ -19,6 +28,8 @@ export type Exporter = {
   actions: readonly ExportAction[];
   /** One line to show before saving, where the system's dialog needs explaining. */
   saveHint: string | null;
+  /** Told that an export is likely, so that the tap finds its tools loaded. */
+  warmUp?(): void;
   /**
    * `onPresented` fires once the PDF is made and the system's dialog is about to open. From then on the
    * promise may never settle, so nothing may stay locked on it.

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, type Page } from '@playwright/test';
 
 type Item = [name: string, quantity: string, unitPrice: string];
@@ -84,6 +86,12 @@ export class AppUser {
     await this.button('계속 내보내기').or(this.button('인쇄')).waitFor();
     if (await this.button('계속 내보내기').isVisible()) await this.tap('계속 내보내기');
     await expect(this.pagesFrame()).toBeVisible();
+  }
+
+  async savePdf(button = '파일에 저장') {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(button)]);
+    await this.text('PDF를 저장했습니다.').waitFor();
+    return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
   }
 
   async pickPicture(button: string, buffer: Buffer) {

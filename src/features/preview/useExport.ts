@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { exportFileName } from '@/lib/document/exportFileName';
 import type { FilledForm } from '@/lib/document/fillForm';
@@ -20,12 +20,14 @@ export const EXPORT_WORDS = {
 
 type Attempt = { action: ExportAction; fileName: string };
 
-export function useExport({ template, draft }: FilledForm, { html, landscape }: Pages) {
+export function useExport({ template, draft }: FilledForm, { html, layout, fonts, landscape }: Pages) {
   const { exporter, recordExport, now } = useWorkspace();
   const [busy, setBusy] = useState(false);
   // The system did not say how this one ended, so the user is asked.
   const [unconfirmed, setUnconfirmed] = useState<Attempt | null>(null);
   const holder = useRef<Attempt | null>(null);
+
+  useEffect(() => exporter.warmUp?.(), [exporter]);
 
   const complete = (attempt: Attempt) =>
     recordExport({ ...attempt, documentId: draft.id }).then(
@@ -54,13 +56,15 @@ export function useExport({ template, draft }: FilledForm, { html, landscape }: 
       showToast(message, { label: '다시 시도', onPress: () => run(action, anchor) });
     };
 
-    const job = { documentId: draft.id, html, landscape, fileName: attempt.fileName, anchor };
+    const job = { documentId: draft.id, html, layout, fonts, landscape, fileName: attempt.fileName, anchor };
     exporter
       .run(action, job, () => setTimeout(release, DIALOG_OPENING_MS))
       .then((outcome) => {
         // Android's print call returns before its dialog is up, so an unknown outcome keeps the short lock.
         if (outcome === 'unknown') return setUnconfirmed(attempt);
         release();
+        if (outcome === 'needsTap')
+          showToast('PDF가 준비되었습니다.', { label: '지금 공유', onPress: () => run(action, anchor) });
         return outcome === 'done' ? complete(attempt) : undefined;
       }, fail);
   };
