@@ -2,10 +2,11 @@ import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 
 /** The characters that were typed into the form's texts more often than they are printed. */
 export function lostCharacters(form: FilledForm, printed: string): string[] {
-  const typed = placesIn(form)
+  const texts = placesIn(form)
     .filter(({ field }) => !field.derive && (field.type === 'text' || field.type === 'multiline'))
-    .map(({ key }) => form.read(key).text)
-    .join('');
+    .map(({ key }) => form.read(key).text);
+  // A name that was typed as both the company and its representative is printed once.
+  const typed = [...new Set(texts)].join('');
   const owed = new Map<string, number>();
   for (const character of typed.replace(/\s/g, '')) owed.set(character, (owed.get(character) ?? 0) + 1);
   for (const character of printed) owed.set(character, (owed.get(character) ?? 0) - 1);
