@@ -12,7 +12,7 @@ import { rowsOf, typedAt, withRows } from './values';
 const declaredName = ({ repeat }: Section, { key }: FieldDef) => (repeat ? `${repeat.key}.${key}` : key);
 
 /** A date is about last time unless the form says that it is a fact; anything else is the other way round. */
-export function startsAfresh({ renewal }: FormTemplate, section: Section, field: FieldDef): boolean {
+function startsAfresh({ renewal }: FormTemplate, section: Section, field: FieldDef): boolean {
   const name = declaredName(section, field);
   if (field.derive || renewal?.keeps?.includes(name)) return false;
   return field.type === 'date' || String(field.initial).startsWith('@') || !!renewal?.clears?.includes(name);
