@@ -5,8 +5,10 @@ export function lostCharacters(form: FilledForm, printed: string): string[] {
   const texts = placesIn(form)
     .filter(({ field }) => !field.derive && (field.type === 'text' || field.type === 'multiline'))
     .map(({ key }) => form.read(key).text);
-  // A name that was typed as both the company and its representative is printed once.
-  const typed = [...new Set(texts)].join('');
+  // A value that another one holds, such as a company named after its representative, may be printed once.
+  const typed = [...new Set(texts)]
+    .filter((text, _, all) => !all.some((other) => other !== text && other.includes(text)))
+    .join('');
   const owed = new Map<string, number>();
   for (const character of typed.replace(/\s/g, '')) owed.set(character, (owed.get(character) ?? 0) + 1);
   for (const character of printed) owed.set(character, (owed.get(character) ?? 0) - 1);
