@@ -60,7 +60,9 @@ test('one unreadable document, or a missing image, takes nothing else down', asy
   await user.back();
   await user.openDocument('마바유통');
   await expect(user.text('이미지를 찾을 수 없습니다.')).toBeVisible();
-  await user.preview();
+  await user.tap('미리보기');
+  await expect(user.button(/^도장: 이미지를 찾을 수 없어/)).toBeVisible();
+  await user.tap('계속 내보내기');
   await expect(user.paper()).toContainText('52,250');
 });
 

@@ -3,6 +3,7 @@ import { StorageError } from '@/types/errors';
 import type { Repository } from '@/types/repository';
 
 import { connectSqlite } from './connectSqlite';
+import { spareRoom } from './spareRoom';
 
 /** Long enough for the page that this one replaces, on a reload, to let go. */
 const HANDOVER_MS = 1500;
@@ -25,9 +26,11 @@ function claimDatabase(): Promise<void> {
   });
 }
 
-export function openRepository(): Promise<Repository> {
-  return createSqlRepository(async () => {
+export async function openRepository(): Promise<Repository> {
+  const repository = await createSqlRepository(async () => {
     if (!claimed) await claimDatabase();
     return connectSqlite();
-  });
+  }, spareRoom);
+  void spareRoom.setAside();
+  return repository;
 }

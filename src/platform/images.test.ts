@@ -5,20 +5,21 @@ import { ImageError, StorageError } from '@/types/errors';
 import { images } from './images';
 
 const stored = (name) => JSON.parse(disk.text(`/document/images/${name}`));
-const failure = (kind) => images.pick(kind).catch((error) => [error.constructor, error.fault]);
+const pick = async (kind) => (await images.choose(kind))?.store() ?? null;
+const failure = (kind) => pick(kind).catch((error) => [error.constructor, error.fault]);
 
 // However a pick ends, it leaves no copy and no bitmap behind.
 afterEach(() => expect([disk.paths('/cache'), photoLibrary.unreleased]).toEqual([[], 0]));
 
 it('keeps a seal as a small transparent PNG', async () => {
   photoLibrary.picture = { width: 2000, height: 1000, format: 'png', transparent: true };
-  const name = await images.pick('seal');
+  const name = await pick('seal');
   expect(name).toMatch(/^[\da-f-]{36}\.png$/);
   expect(stored(name)).toEqual({ width: 480, height: 240, format: 'png', transparent: true });
 });
 
 it('keeps a camera photo as a JPEG without its location', async () => {
-  expect(stored(await images.pick('photo'))).toEqual({
+  expect(stored(await pick('photo'))).toEqual({
     width: 1050,
     height: 1400,
     format: 'jpeg',
@@ -32,18 +33,18 @@ it.each([
   ['50-megapixel', [8160, 6120], [1400, 1050]],
 ])('sizes a %s image', async (_, [width, height], expected) => {
   photoLibrary.picture = { width, height, format: 'jpeg' };
-  const result = stored(await images.pick('photo'));
+  const result = stored(await pick('photo'));
   expect([result.width, result.height]).toEqual(expected);
 });
 
 it('opens the picker in the way that needs no permission and keeps transparency', async () => {
-  await images.pick('seal');
+  await pick('seal');
   expect(photoPicker.opened).toEqual([{ mediaTypes: ['images'], quality: 1 }]);
 });
 
 it('changes nothing on a cancel', async () => {
   photoPicker.answer = 'cancel';
-  expect(await images.pick('seal')).toBeNull();
+  expect(await pick('seal')).toBeNull();
   expect(await images.list()).toEqual([]);
 });
 
@@ -70,7 +71,7 @@ it('reports a full disk', async () => {
 });
 
 it('gives each pick a name of its own, to read, list and remove', async () => {
-  const [first, second] = [await images.pick('seal'), await images.pick('photo')];
+  const [first, second] = [await pick('seal'), await pick('photo')];
   const base64 = (name) => disk.bytes(`/document/images/${name}`).toString('base64');
   expect(await images.read(first)).toBe(`data:image/png;base64,${base64(first)}`);
   expect(await images.read(second)).toBe(`data:image/jpeg;base64,${base64(second)}`);

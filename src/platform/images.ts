@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { isImageName } from '@/lib/document/imageNames';
 import { ImageError, StorageError } from '@/types/errors';
@@ -38,11 +38,7 @@ async function reencode(original: File, kind: PictureKind): Promise<File> {
   }
 }
 
-async function pickAndStore(kind: PictureKind): Promise<string | null> {
-  // At quality 1 and without editing, the picker copies the file as it is and needs no permission.
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 });
-  const picked = assets?.[0];
-  if (!picked) return null;
+async function shrinkAndStore(picked: ImagePickerAsset, kind: PictureKind): Promise<string> {
   const original = new File(picked.uri);
   try {
     refuseOversized(picked);
@@ -66,14 +62,17 @@ async function store(small: File, name: string): Promise<string> {
   }
 }
 
+function refuse(error: unknown): never {
+  if (error instanceof ImageError && error.fault === 'tooLarge') throw error;
+  throw failedOnFullDisk(error) ? new StorageError('diskFull') : new ImageError('unreadable');
+}
+
 export const images: ImageStore = {
-  async pick(kind) {
-    try {
-      return await pickAndStore(kind);
-    } catch (error) {
-      if (error instanceof ImageError && error.fault === 'tooLarge') throw error;
-      throw failedOnFullDisk(error) ? new StorageError('diskFull') : new ImageError('unreadable');
-    }
+  async choose(kind) {
+    // At quality 1 and without editing, the picker copies the file as it is and needs no permission.
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 }).catch(refuse);
+    const picked = assets?.[0];
+    return picked ? { store: () => shrinkAndStore(picked, kind).catch(refuse) } : null;
   },
 
   async read(name) {

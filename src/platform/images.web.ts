@@ -87,18 +87,21 @@ function readBase64(file: File): Promise<string | undefined> {
   });
 }
 
+async function shrinkAndStore(file: File, kind: PictureKind): Promise<string> {
+  try {
+    return await store(await reencode(file, kind), newImageName(kind));
+  } catch (error) {
+    if (error instanceof ImageError) throw error;
+    throw isDomError(error, 'QuotaExceededError')
+      ? new StorageError('diskFull')
+      : new ImageError('unreadable');
+  }
+}
+
 export const images: ImageStore = {
-  async pick(kind) {
+  async choose(kind) {
     const file = await chooseFile();
-    if (!file) return null;
-    try {
-      return await store(await reencode(file, kind), newImageName(kind));
-    } catch (error) {
-      if (error instanceof ImageError) throw error;
-      throw isDomError(error, 'QuotaExceededError')
-        ? new StorageError('diskFull')
-        : new ImageError('unreadable');
-    }
+    return file && { store: () => shrinkAndStore(file, kind) };
   },
 
   async read(name) {

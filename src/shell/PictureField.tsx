@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Copy } from '@/components/Copy';
 import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
 import { Wrap } from '@/components/Wrap';
+import type { PictureTarget } from '@/lib/workspace/pickPicture';
 import { theme } from '@/theme/theme';
 import type { PictureKind } from '@/types/template';
 
@@ -16,18 +17,18 @@ type Props = FrameProps & {
   name: string;
   kind: PictureKind;
   value: string;
-  onChange(value: string | null): void;
+  target?: PictureTarget;
+  onChange(value: null): void;
 };
 
 /** A seal or a photo from the system's picker. */
-export function PictureField({ name, kind, value, onChange, ...frame }: Props) {
-  const { images } = useWorkspace();
+export function PictureField({ name, kind, value, target = 'profile', onChange, ...frame }: Props) {
+  const { images, pickPicture } = useWorkspace();
   const { value: uri } = useLoaded(
     useCallback(async () => (value ? images.read(value) : null), [images, value]),
   );
 
-  const pick = () =>
-    images.pick(kind).then((picked) => picked && onChange(picked), reportFailure('사진을 넣지 못했습니다.'));
+  const pick = () => pickPicture(kind, target).catch(reportFailure('사진을 넣지 못했습니다.'));
 
   return (
     <FieldFrame {...frame}>

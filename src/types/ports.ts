@@ -41,10 +41,13 @@ export type Exporter = {
   sweep(): Promise<void>;
 };
 
+/** `store` makes it small, which can take seconds, and gives its name. Rejects with an `ImageError`. */
+export type ChosenPicture = { store(): Promise<string> };
+
 /** Images are small, immutable and known by a relative name. */
 export type ImageStore = {
   /** Null when cancelled. Rejects with an `ImageError`. */
-  pick(kind: PictureKind): Promise<string | null>;
+  choose(kind: PictureKind): Promise<ChosenPicture | null>;
   /** A `data:` URI, or null when the image is missing. */
   read(name: string): Promise<string | null>;
   list(): Promise<string[]>;
@@ -56,11 +59,20 @@ export type Installation = {
   secure(): Promise<{ worksOffline: boolean; keepsData: boolean }>;
 };
 
+/** Keeps what is not saved yet, should the app be closed before a save can finish. */
+export type RescueStore = {
+  /** What the last run left, unchecked. */
+  read(): unknown;
+  /** Replaces the copy before it returns. Null removes it. */
+  keep(copy: object | null): void;
+};
+
 export type Ports = {
   /** Rejects with a `StorageError`. */
   openRepository(): Promise<Repository>;
   exporter: Exporter;
   images: ImageStore;
+  rescueStore: RescueStore;
   now(): Date;
   newId(): string;
 };

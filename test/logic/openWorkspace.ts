@@ -1,18 +1,18 @@
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { createWorkspace } from '@/lib/workspace/createWorkspace';
-import type { Exporter, ImageStore } from '@/types/ports';
+import type { Exporter, ImageStore, RescueStore } from '@/types/ports';
 import type { Repository } from '@/types/repository';
 
 import { TODAY, type Typing, withTyping } from './forms';
 
 /** A workspace over a repository, with files in memory and a clock that moves on a second at each look. */
-export async function openWorkspace(repository: Repository) {
+export async function openWorkspace(repository: Repository, rescueCopy: unknown = null) {
   const clock = { time: TODAY.getTime() };
   const now = () => new Date((clock.time += 1000));
   const files = new Set<string>();
   const images: ImageStore = {
-    pick: async () => null,
+    choose: async () => null,
     read: async (name) => (files.has(name) ? `data:image/png;base64,${btoa(name)}` : null),
     list: async () => [...files],
     remove: async (name) => void files.delete(name),
@@ -24,12 +24,15 @@ export async function openWorkspace(repository: Repository) {
     forget: jest.fn(async () => undefined),
     sweep: jest.fn(async () => undefined),
   } satisfies Exporter;
+  let kept = JSON.stringify(rescueCopy);
+  const rescue: RescueStore = { read: () => JSON.parse(kept), keep: (copy) => (kept = JSON.stringify(copy)) };
   let ids = 0;
   const newId = () => `id-${++ids}`;
   const workspace = await createWorkspace({
     openRepository: async () => repository,
     exporter,
     images,
+    rescueStore: rescue,
     now,
     newId,
   });
@@ -53,5 +56,5 @@ export async function openWorkspace(repository: Repository) {
 
   const listed = (text = '') => workspace.list({ text, limit: 1000 });
 
-  return { workspace, clock, files, exporter, open, edited, write, listed };
+  return { workspace, clock, files, exporter, rescue, open, edited, write, listed };
 }

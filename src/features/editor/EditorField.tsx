@@ -28,7 +28,7 @@ function DerivedField({ place: { key, field }, value, frame }: DerivedProps) {
 
 /** The control that a field's type calls for. */
 export function EditorField({ place }: { place: Place }) {
-  const { template, setValue } = useEditor();
+  const { documentId, template, setValue } = useEditor();
   const state = useFieldState(place);
   const { key, field } = place;
   const { value, problem, hidden } = state;
@@ -47,7 +47,14 @@ export function EditorField({ place }: { place: Place }) {
     <Target id={key}>
       {control === 'checkbox' && <CheckField {...frame} name={name} checked={value !== ''} onChange={set} />}
       {control === 'image' && (
-        <PictureField {...frame} name={name} kind={field.picture ?? 'photo'} value={value} onChange={set} />
+        <PictureField
+          {...frame}
+          name={name}
+          kind={field.picture ?? 'photo'}
+          value={value}
+          target={{ documentId, key }}
+          onChange={set}
+        />
       )}
       {control === 'choice' && (
         <ChoiceField

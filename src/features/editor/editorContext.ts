@@ -8,6 +8,7 @@ import type { FocusOrder } from './focusOrder';
 import type { ReadableStore } from './rowStores';
 
 type OpenEditor = Editor & {
+  documentId: string;
   focusOrder: FocusOrder;
   detailLog: DetailLog;
   storeOfRow(table: string, row: number): ReadableStore;

@@ -19,6 +19,7 @@ export function useEditorSession(opened: FilledForm) {
     const created = createEditor(workspace, opened);
     return {
       ...created,
+      documentId: opened.draft.id,
       focusOrder: createFocusOrder(() => created.store.getState().form),
       detailLog: followDetails(created.store),
       storeOfRow: createRowStores(created.store),
@@ -28,6 +29,16 @@ export function useEditorSession(opened: FilledForm) {
 
   useSaveOnLeaving(flush);
   useNumberTwin(store);
+
+  useEffect(
+    () =>
+      workspace.onPicturePlaced(({ documentId, key, name }) => {
+        if (documentId !== editor.documentId) return;
+        editor.setValue(key, name);
+        editor.flush();
+      }),
+    [workspace, editor],
+  );
 
   useEffect(() => {
     // A document that opens unsaved is tried again at once, which also tells the user why.

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useState, useSyncExternalStore } from 'react';
 
 import { createAutosave } from '@/lib/workspace/autosave';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
@@ -21,13 +20,10 @@ const SECOND_QUESTION = {
 };
 
 function createSettings(workspace: Workspace) {
-  const store = createStore(() => workspace.profile());
-  const { touch, flush } = createAutosave(() =>
-    workspace.updateProfile(store.getState()).catch(reportUnsaved),
-  );
+  const { touch, flush } = createAutosave(() => workspace.saveProfile().catch(reportUnsaved));
 
   function change(changed: Partial<IssuerProfile>) {
-    store.setState(changed);
+    workspace.holdProfile(changed);
     touch();
   }
 
@@ -37,15 +33,18 @@ function createSettings(workspace: Workspace) {
     await workspace
       .wipe()
       .then(() => showToast('모든 데이터를 삭제했습니다.'), reportFailure('삭제하지 못했습니다.'));
-    store.setState(workspace.profile());
   }
 
-  return { store, flush, change, wipe };
+  return { flush, change, wipe };
 }
 
 export function useSettings() {
   const workspace = useWorkspace();
-  const [{ store, flush, change, wipe }] = useState(() => createSettings(workspace));
+  const [{ flush, change, wipe }] = useState(() => createSettings(workspace));
   useSaveOnLeaving(flush);
-  return { profile: useStore(store), change, wipe };
+  const profile = useSyncExternalStore(
+    (listener) => workspace.subscribe('profile', listener),
+    workspace.profile,
+  );
+  return { profile, change, wipe };
 }

@@ -1,6 +1,7 @@
 import { createTurns } from '@/lib/turns';
 import type { Repository } from '@/types/repository';
 
+import { deleteWhenFull, type SpareRoom } from './deleteWhenFull';
 import { listDocuments, listRecentTemplateIds } from './documentLists';
 import { deleteDocument, getDocument, upsertDocument } from './documents';
 import type { SqlDriver } from './driver';
@@ -18,8 +19,14 @@ import { wipe } from './wipe';
 
 type Operation<Args extends unknown[], Result> = (db: SqlDriver, ...args: Args) => Promise<Result>;
 
-/** Rejects with a `StorageError`, and then leaves the file closed and as it was. */
-export async function createSqlRepository(connect: () => Promise<SqlDriver>): Promise<Repository> {
+/**
+ * Rejects with a `StorageError`, and then leaves the file closed and as it was. `room` is for a browser,
+ * whose quota the user can free only by deleting here.
+ */
+export async function createSqlRepository(
+  connect: () => Promise<SqlDriver>,
+  room?: SpareRoom,
+): Promise<Repository> {
   const db = await openPrepared(connect);
   const inTurn = createTurns();
 
@@ -28,13 +35,17 @@ export async function createSqlRepository(connect: () => Promise<SqlDriver>): Pr
     inTurn((...args: Args) => operation(db, ...args).catch((error) => Promise.reject(toStorageError(error))));
   const atomic = <Args extends unknown[]>(operation: Operation<Args, void>) =>
     queued((_, ...args: Args) => inTransaction(db, () => operation(db, ...args)));
+  const deleting = (deletion: () => Promise<void>) =>
+    room ? deleteWhenFull(db, room, deletion) : deletion();
 
   return {
     getDocument: queued(getDocument),
     listDocuments: queued(listDocuments),
     listNumbered: queued(listNumbered),
     upsertDocument: atomic(upsertDocument),
-    deleteDocument: atomic(deleteDocument),
+    deleteDocument: queued((_, id: string) =>
+      deleting(() => inTransaction(db, () => deleteDocument(db, id))),
+    ),
     recordExport: atomic(recordExport),
     listExports: queued(listExports),
     listFavourites: queued(listFavourites),
@@ -46,7 +57,7 @@ export async function createSqlRepository(connect: () => Promise<SqlDriver>): Pr
     takeNumber: queued(takeNumber),
     listSuggestions: queued(listSuggestions),
     listImageNames: queued(listImageNames),
-    wipe: queued(wipe),
+    wipe: queued(() => deleting(() => wipe(db))),
   };
 }
 

@@ -4,7 +4,6 @@ import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { numberOf } from '@/lib/document/numberTwin';
-import { EMPTY_PROFILE } from '@/lib/document/profile';
 import type { RenewalSeed } from '@/lib/document/renewDraft';
 import { withTypedTitle } from '@/lib/document/title';
 import { createTurns } from '@/lib/turns';
@@ -16,16 +15,28 @@ import type { FormTemplate } from '@/types/template';
 
 import { createChanges } from './changes';
 import { createDraftKeeper, templateFor } from './draftKeeper';
+import { createPicturePicker } from './pickPicture';
+import { createProfileKeeper } from './profileKeeper';
+import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
 import { takeSerial } from './takeSerial';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 
 /** Everything that the app does with the user's data, with no screen in sight. */
-export async function createWorkspace({ openRepository, exporter, images, now, newId }: Ports) {
+export async function createWorkspace({ openRepository, exporter, images, rescueStore, now, newId }: Ports) {
   const repository = await openRepository();
   const changes = createChanges();
-  const drafts = createDraftKeeper(repository, () => changes.announce('documents'));
-  let profile = (await repository.getProfile()) ?? EMPTY_PROFILE;
+  const profile = await createProfileKeeper(repository, () => changes.announce('profile'));
+  const drafts = createDraftKeeper(repository, {
+    writeOthers: profile.write,
+    onChange: () => changes.announce('documents'),
+  });
+
+  const keepRescueCopy = () => rescueStore.keep(rescueCopyOf(drafts, profile));
+  await restoreRescueCopy(rescueStore.read(), drafts, profile);
+  changes.subscribe('documents', keepRescueCopy);
+  changes.subscribe('profile', keepRescueCopy);
+  await drafts.writeWaiting();
 
   // Most jobs read before they write. Side by side, a copy could outlive a wipe or a rename undo an edit.
   const inTurn = createTurns();
@@ -36,7 +47,7 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
       serial: await takeSerial(repository, drafts, template, moment),
       id: newId(),
       now: moment,
-      profile,
+      profile: profile.current(),
     };
   }
 
@@ -53,12 +64,14 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
     return form;
   }
 
-  /** Only for moments when no editor is open: a picture just picked there is not yet in any document. */
+  const saveProfile = inTurn(() => profile.write().then(drafts.writeWaiting));
+
+  /** Only for moments when no editor is open, since one may hold a picture that no saved document has. */
   async function removeUnusedImages() {
     const stored = await images.list();
     if (stored.length === 0) return;
     const written = await repository.listImageNames();
-    const used = new Set([...written, profile.sealImagePath, ...drafts.heldImageNames()]);
+    const used = new Set([...written, profile.current().sealImagePath, ...drafts.heldImageNames()]);
     await Promise.all(stored.filter((name) => !used.has(name)).map(images.remove));
   }
 
@@ -68,6 +81,7 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
     now,
     subscribe: changes.subscribe,
     removeUnusedImages: inTurn(removeUnusedImages),
+    ...createPicturePicker({ images, drafts, profile, inTurn, now }),
 
     open: inTurn(drafts.open),
     list: inTurn(drafts.list),
@@ -81,6 +95,7 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
 
     save(form: FilledForm) {
       drafts.hold(form);
+      keepRescueCopy();
       return inTurn(drafts.write)(form.draft.id);
     },
 
@@ -133,19 +148,21 @@ export async function createWorkspace({ openRepository, exporter, images, now, n
       await written.finally(() => changes.announce('favourites'));
     },
 
-    profile: () => profile,
+    profile: profile.current,
+    /** Takes effect at once, and is written with the next save. */
+    holdProfile: profile.hold,
+    saveProfile,
 
     /** Takes effect at once, even if the write fails. */
     updateProfile(change: Partial<IssuerProfile>) {
-      profile = { ...profile, ...change };
-      changes.announce('profile');
-      return inTurn(() => repository.upsertProfile(profile))();
+      profile.hold(change);
+      return saveProfile();
     },
 
     wipe: inTurn(async () => {
-      await drafts.wipe();
-      profile = EMPTY_PROFILE;
-      changes.announce('profile');
+      await repository.wipe();
+      profile.forget();
+      await drafts.forgetAll();
       changes.announce('favourites');
       await Promise.all([exporter.sweep(), removeUnusedImages()]);
     }),

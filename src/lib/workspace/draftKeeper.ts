@@ -30,13 +30,16 @@ type Position = NonNullable<DocumentQuery['after']>;
 const isOlder = (a: Position, b: Position) =>
   a.updatedAt === b.updatedAt ? a.id < b.id : a.updatedAt < b.updatedAt;
 
+/** `writeOthers` retries whatever else is waiting to be written. */
+type Hooks = { writeOthers(): Promise<void>; onChange(): void };
+
 export type DraftKeeper = ReturnType<typeof createDraftKeeper>;
 
 /**
  * Stands between the screens and the repository, so that an edit that could not be written stays in memory,
  * is what every reader sees, and is written with the next one. Apart from `hold`, calls must not overlap.
  */
-export function createDraftKeeper(repository: Repository, onChange: () => void) {
+export function createDraftKeeper(repository: Repository, { writeOthers, onChange }: Hooks) {
   const unsaved = new Map<string, FilledForm>();
   // Only a document that was opened or saved in this run can have a save still on its way.
   const seen = new Set<string>();
@@ -60,7 +63,12 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
   }
 
   async function retryAndAnnounce(except?: string) {
-    await Promise.allSettled([...unsaved.keys()].filter((id) => id !== except).map(writeHeld));
+    await Promise.allSettled(
+      [...unsaved.keys()]
+        .filter((id) => id !== except)
+        .map(writeHeld)
+        .concat(writeOthers()),
+    );
     onChange();
   }
 
@@ -129,13 +137,16 @@ export function createDraftKeeper(repository: Repository, onChange: () => void) 
     hold,
     /** Writes a held document, and any other that is still waiting. Rejects only for this one. */
     write: (id: string) => writeHeld(id).finally(() => retryAndAnnounce(id)),
+    writeWaiting: () => retryAndAnnounce(),
     open,
     list,
     findNumbered,
     isUnsaved: (id: string) => unsaved.has(id),
+    heldDrafts: () => [...unsaved.values()].map(({ draft }) => draft),
     heldImageNames: () => [...unsaved.values()].flatMap(({ draft }) => imageNamesHeldBy(draft)),
     remove: (id: string) => repository.deleteDocument(id).then(() => forget([id])),
-    wipe: () => repository.wipe().then(() => forget([...seen])),
+    /** After a wipe. */
+    forgetAll: () => forget([...seen]),
 
     async recordExport(record: ExportRecord) {
       await writeHeld(record.documentId);
