@@ -1,5 +1,5 @@
-import type { Layout } from '@/lib/page/marks';
-import type { Exporter, ExportJob, ExportOutcome } from '@/types/ports';
+import type { Fonts, Layout } from '@/lib/page/marks';
+import type { Exporter, ExportOutcome } from '@/types/ports';
 
 import { discardLastPrint, printInBrowser } from './printInBrowser';
 
@@ -7,17 +7,17 @@ const PDF = { type: 'application/pdf' };
 /** Safari reads a download's address only once the user has allowed it. */
 const DOWNLOAD_LIFE_MS = 60_000;
 /** The pages get on screen first. */
-const WARM_UP_DELAY_MS = 200;
+const PREPARE_DELAY_MS = 200;
 
-const loadWriter = () => import('./makePdf');
+/** Kept for as long as their pages are. */
+const pdfs = new WeakMap<Layout, Promise<Uint8Array<ArrayBuffer>>>();
 
-/** For as long as their pages are on show, so that a second tap is answered at once. */
-const made = new WeakMap<Layout, Uint8Array<ArrayBuffer>>();
-
-async function pdfOf({ layout, fonts, fileName }: ExportJob): Promise<File> {
-  const bytes = made.get(layout) ?? (await (await loadWriter()).makePdf(layout, fonts));
-  made.set(layout, bytes);
-  return new File([bytes], fileName, PDF);
+function pdfOf(layout: Layout, fonts: Fonts) {
+  const pdf = pdfs.get(layout) ?? import('./makePdf').then(({ makePdf }) => makePdf(layout, fonts));
+  pdfs.set(layout, pdf);
+  // One that failed is made anew at the next tap, which reports what happens then.
+  pdf.catch(() => pdfs.delete(layout));
+  return pdf;
 }
 
 function download(file: File): ExportOutcome {
@@ -45,12 +45,14 @@ export const exporter: Exporter = {
   actions: sharesFiles ? ['file', 'share', 'print'] : ['file', 'print'],
   saveHint: null,
 
-  // A writer that fails to load is asked for again at the tap, which reports it.
-  warmUp: () => void setTimeout(() => loadWriter().catch(() => undefined), WARM_UP_DELAY_MS),
+  prepare(layout, fonts) {
+    const timer = setTimeout(() => pdfOf(layout, fonts), PREPARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  },
 
   async run(action, job, onPresented) {
     if (action === 'print') return printInBrowser(job, onPresented);
-    const file = await pdfOf(job);
+    const file = new File([await pdfOf(job.layout, job.fonts)], job.fileName, PDF);
     onPresented();
     return action === 'share' ? share(file) : download(file);
   },

@@ -4,8 +4,8 @@ import { paintPdf } from '@/lib/pdf/paintPdf';
 
 import { drawSystemText } from './drawSystemText';
 
-/** Below the 50 ms from which a task is felt. */
-const STRETCH_MS = 25;
+/** Less than a frame. */
+const STRETCH_MS = 12;
 
 /** A message, because a hidden tab's timers fire only once a second. */
 function nextTask(): Promise<void> {

@@ -12,8 +12,13 @@ declare namespace PDFKit {
   interface EmbeddedFont {
     id: string;
     ref(): PDFKitReference;
-    /** Adds the text's glyphs to the subset, and gives their codes in hex. */
-    encode(text: string, features: Record<string, boolean>): [codes: string[], positions: unknown];
+    font: { glyphForCodePoint(codePoint: number): { id: number; advanceWidth: number } };
+    subset: { includeGlyph(id: number): number };
+    /** From the font's units to thousandths of an em. */
+    scale: number;
+    /** These two are by a glyph's code in the subset. */
+    widths: number[];
+    unicode: number[][];
     /** Writes the subset into the file. */
     finalize(): void;
   }

@@ -28,8 +28,8 @@ export type Exporter = {
   actions: readonly ExportAction[];
   /** One line to show before saving, where the system's dialog needs explaining. */
   saveHint: string | null;
-  /** Told that an export is likely, so that the tap finds its tools loaded. */
-  warmUp?(): void;
+  /** Starts on the PDF of pages that are on show, ahead of the tap. Gives a way to call that off. */
+  prepare?(layout: Layout, fonts: Fonts): () => void;
   /**
    * `onPresented` fires once the PDF is made and the system's dialog is about to open. From then on the
    * promise may never settle, so nothing may stay locked on it.

@@ -27,7 +27,7 @@ export function useExport({ template, draft }: FilledForm, { html, layout, fonts
   const [unconfirmed, setUnconfirmed] = useState<Attempt | null>(null);
   const holder = useRef<Attempt | null>(null);
 
-  useEffect(() => exporter.warmUp?.(), [exporter]);
+  useEffect(() => exporter.prepare?.(layout, fonts), [exporter, layout, fonts]);
 
   const complete = (attempt: Attempt) =>
     recordExport({ ...attempt, documentId: draft.id }).then(

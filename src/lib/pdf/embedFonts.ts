@@ -1,7 +1,5 @@
 import type { Fonts } from '@/lib/page/marks';
 
-const NO_SHAPING = { kern: false, liga: false, clig: false, calt: false, ccmp: false, locl: false };
-
 export type PdfFont = {
   /** Its name among the resources of the sheet being painted. */
   select(): string;
@@ -17,14 +15,24 @@ function bytesOf(base64: string): Uint8Array {
   return bytes;
 }
 
+/** Adds the character's own glyph to the subset, as the layout measured it, and gives its code in hex. */
+function includeGlyph(font: PDFKit.EmbeddedFont, character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const glyph = font.font.glyphForCodePoint(codePoint);
+  const code = font.subset.includeGlyph(glyph.id);
+  font.widths[code] ??= glyph.advanceWidth * font.scale;
+  font.unicode[code] ??= [codePoint];
+  return code.toString(16).padStart(4, '0');
+}
+
 /**
  * PDFKit's own `text()` would shape and measure every run again, and make each a text object of its own.
- * So only its subsetting is used, a character at a time.
+ * So only its subsetting is used.
  */
 function embedFont(pdf: PDFKit.PDFDocument, base64: string): PdfFont {
   const font = pdf.font(bytesOf(base64))._font;
   const codes: Record<string, string> = {};
-  const codeOf = (character: string) => (codes[character] ??= font.encode(character, NO_SHAPING)[0].join(''));
+  const codeOf = (character: string) => (codes[character] ??= includeGlyph(font, character));
   return {
     select() {
       pdf.page.fonts[font.id] ??= font.ref();
