@@ -1,6 +1,9 @@
 export const styleHints = {
   // Named, because reaching the system's Korean font by fallback shapes every word twice.
-  font: { fontFamily: '"Apple SD Gothic Neo", "Malgun Gothic", "Noto Sans CJK KR", sans-serif' },
+  // index.html declares the bundled one only where the system has none.
+  font: {
+    fontFamily: '"Apple SD Gothic Neo", "Malgun Gothic", "Noto Sans CJK KR", "Bundled Sans", sans-serif',
+  },
   prose: { wordBreak: 'keep-all', overflowWrap: 'anywhere' },
   // The field draws its own focus line, and comes into view with its label and message.
   input: { outlineStyle: 'none', scrollMarginBlock: '40px 112px' },

@@ -50,8 +50,8 @@ export function SettingsScreen() {
         <StorageNotice />
         <Button kind="danger" icon="trash-outline" label="모든 데이터 삭제" onPress={wipe} />
         <Copy look="note" tone="softInk">
-          상장 글꼴은 나눔명조(© NHN, SIL Open Font License 1.1), 아이콘은 Ionicons(© Ionic, MIT
-          License)입니다.
+          서류 글꼴은 Noto Sans KR(© Adobe)과 나눔명조(© NHN)로 SIL Open Font License 1.1을 따르며, 아이콘은
+          Ionicons(© Ionic, MIT License)입니다.
         </Copy>
       </Column>
     </Page>
