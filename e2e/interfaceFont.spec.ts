@@ -1,10 +1,12 @@
+import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium, expect, type Page, test } from '@playwright/test';
 import { chromiumLaunchOptions } from '@test/browser/chromium';
 
-import { fontsFolder } from '../scripts/fonts/fontsFolder';
+const fontFilesFor = (language: string) =>
+  execFileSync('fc-list', ['--format=%{file}\n', `:lang=${language}:fontformat=TrueType`], { encoding: 'utf8' }).split('\n');
 
 async function loadedFamilies(page: Page, url: string) {
   await page.goto(url);
@@ -21,10 +23,9 @@ test('the interface takes the bundled sans only where the system has no Korean f
 }, { outputDir }) => {
   test.skip(process.platform !== 'linux', 'Only fontconfig can hide the fonts of the system');
   mkdirSync(outputDir, { recursive: true });
-  copyFileSync(
-    path.join(fontsFolder, 'noto-sans-kr-latin-400-normal.woff'),
-    path.join(outputDir, 'latin.woff'),
-  );
+  const korean = fontFilesFor('ko');
+  const latin = fontFilesFor('en').find((file) => !korean.includes(file));
+  copyFileSync(latin, path.join(outputDir, path.basename(latin)));
   const config = path.join(outputDir, 'fonts.conf');
   writeFileSync(
     config,
