@@ -6,7 +6,9 @@ import { chromium, expect, type Page, test } from '@playwright/test';
 import { chromiumLaunchOptions } from '@test/browser/chromium';
 
 const fontFilesFor = (language: string) =>
-  execFileSync('fc-list', ['--format=%{file}\n', `:lang=${language}:fontformat=TrueType`], { encoding: 'utf8' }).split('\n');
+  execFileSync('fc-list', ['--format=%{file}\n', `:lang=${language}:fontformat=TrueType`], {
+    encoding: 'utf8',
+  }).split('\n');
 
 async function loadedFamilies(page: Page, url: string) {
   await page.goto(url);

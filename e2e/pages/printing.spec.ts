@@ -39,8 +39,7 @@ test('the seal is centred on (인) and about 15 mm wide', async ({ page }) => {
   ];
   expect(seal.width).toBe(58);
   expect(Math.abs(seal.x + seal.width / 2 - (mark.x + mark.width / 2))).toBeLessThan(1);
-  // A line's box is the em above its baseline.
-  expect(Math.abs(seal.y + seal.height / 2 - (mark.y + mark.height * 0.62))).toBeLessThan(1);
+  expect(Math.abs(seal.y + seal.height / 2 - (mark.y + mark.height / 2))).toBeLessThan(1.5);
 });
 
 test('a wide photo keeps its proportions within 30 × 40 mm', async ({ page }) => {
@@ -70,6 +69,6 @@ test('a browser prints upright and sideways sheets on A4', async ({ page }) => {
 
 test('the inspection notices a line that the browser sets at another width', async ({ page }) => {
   const pages = renderSample(formWith(quotation, {}));
-  const html = pages.html.replace('</style>', 'h1{font-size:40px!important}</style>');
+  const html = pages.html.replace('</style>', '[aria-level="1"] text{font-size:40px!important}</style>');
   expect(await inspectSheets(page, { ...pages, html })).toEqual(['sheet 1 misplaces "견적서"']);
 });

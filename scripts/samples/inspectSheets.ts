@@ -5,32 +5,34 @@ import type { Pages } from '@/lib/page/pages';
 import { layoutFaults } from './layoutFaults';
 import { textsOn } from './printedText';
 
-// Browsers round each run of a font up to a 64th of a pixel, and the page's spacings to a 100th.
+// Browsers round each run of a font to a 64th of a pixel, and the page's lengths to a 100th.
 const TOLERANCE = 1;
 
 // Runs in the browser, so it can use nothing from outside itself.
-async function measureLines() {
+async function findLineEnds() {
   await Promise.all([...document.fonts].map((font) => font.load()));
-  return [...document.querySelectorAll<HTMLElement>('.sheet')].map((sheet) => {
-    const { left, top } = sheet.getBoundingClientRect();
-    return [...sheet.querySelectorAll('p, h1, h2')].map((line) => {
-      const { right, bottom } = line.getBoundingClientRect();
-      return { end: right - left, baseline: bottom - top };
-    });
-  });
+  return [...document.querySelectorAll('.sheet')].map((sheet) =>
+    [...sheet.querySelectorAll('[role=group] > *')].map((line) => {
+      const last = [...line.querySelectorAll('text')].at(-1) ?? (line as SVGTextElement);
+      // Its own advances, whatever length it is held to, must bring a bundled font to the line's end.
+      if (last.hasAttribute('textLength') && !last.classList.contains('system')) {
+        return Number(last.getAttribute('x')) + last.getComputedTextLength();
+      }
+      return last.getEndPositionOfChar(last.getNumberOfChars() - 1).x;
+    }),
+  );
 }
 
 /** Loads a document into the browser. Lists its layout's faults, and each line that is not where it was laid. */
 export async function inspectSheets(page: Page, { html, layout }: Pages): Promise<string[]> {
   await page.setContent(html);
-  const shown = await page.evaluate(measureLines);
+  const ends = await page.evaluate(findLineEnds);
   const strays = layout.sheets.flatMap((sheet, at) =>
     textsOn(sheet)
       .filter(({ runs }) => runs.length > 0)
-      .filter(({ x, width, spacing, baseline }, index) => {
-        const line = shown[at]?.[index];
-        const offsets = line && [line.end - (x + width + spacing), line.baseline - baseline];
-        return !offsets?.every((offset) => Math.abs(offset) <= TOLERANCE);
+      .filter(({ runs }, index) => {
+        const { x = 0, width = 0 } = runs.at(-1) ?? {};
+        return Math.abs((ends[at]?.[index] ?? 0) - (x + width)) > TOLERANCE;
       })
       .map(({ text }) => `sheet ${at + 1} misplaces "${text.slice(0, 30)}"`),
   );

@@ -1,25 +1,7 @@
-import type { BoxMark, Mark, PathMark, PictureMark, Run, TextMark } from '@/lib/page/marks';
+import type { BoxMark, Mark, PathMark, PictureMark } from '@/lib/page/marks';
 
 import { type Markup, markup } from './markup';
-
-const pixels = (length: number) => Math.round(length * 100) / 100;
-
-const paintRun = ({ text, file, width }: Run, spacing: number): Markup =>
-  file
-    ? markup`${text}`
-    : markup`<svg role="none" width="${pixels(width)}" height="1" style="margin-right:${pixels(spacing)}px"><text y="1" textLength="${pixels(width)}" lengthAdjust="spacingAndGlyphs">${text}</text></svg>`;
-
-function paintText(mark: TextMark): Markup {
-  const { runs, x, baseline, face, size, spacing, wordSpacing, color, role } = mark;
-  if (runs.length === 0) return markup``;
-  const tag = role === 'title' ? 'h1' : role === 'heading' ? 'h2' : 'p';
-  const content = runs.every(({ file }) => file)
-    ? runs.map(({ text }) => text).join('')
-    : runs.map((run) => paintRun(run, spacing));
-  const letters = spacing ? `;letter-spacing:${pixels(spacing)}px` : '';
-  const words = wordSpacing ? `;word-spacing:${pixels(wordSpacing)}px` : '';
-  return markup`<${tag} class="${face}" style="left:${pixels(x)}px;top:${baseline - size}px;font-size:${size}px;color:${color}${letters}${words}">${content}</${tag}>\n`;
-}
+import { paintText } from './paintText';
 
 const paintPicture = ({ uri, name, blends, x, y, width, height }: PictureMark): Markup =>
   markup`<img alt="${name}" src="${uri}" style="left:${x}px;top:${y}px;width:${width}px;height:${height}px${blends ? ';mix-blend-mode:multiply' : ''}">`;
@@ -37,13 +19,15 @@ function paintPath({ d, transform, fill = 'none', stroke }: PathMark): Markup {
 
 const isShape = (mark?: Mark) => mark?.kind === 'box' || mark?.kind === 'path';
 
-/** What goes inside a sheet's element. Shapes that follow one another share a drawing. */
-export function paintSheet(marks: Mark[]): Markup[] {
-  return marks.map((mark, at) => {
-    if (mark.kind === 'text') return paintText(mark);
+/** What goes inside a sheet's element. Shapes that follow one another share a drawing, and so do the texts. */
+export function paintSheet(marks: Mark[]): Markup {
+  const figures = marks.filter((mark) => mark.kind !== 'text');
+  const drawn = figures.map((mark, at) => {
     if (mark.kind === 'picture') return paintPicture(mark);
-    const opening = isShape(marks[at - 1]) ? '' : markup`<svg aria-hidden="true">`;
-    const closing = isShape(marks[at + 1]) ? '' : markup`</svg>`;
+    const opening = isShape(figures[at - 1]) ? '' : markup`<svg aria-hidden="true">`;
+    const closing = isShape(figures[at + 1]) ? '' : markup`</svg>`;
     return markup`${opening}${mark.kind === 'box' ? paintBox(mark) : paintPath(mark)}${closing}`;
   });
+  const lines = marks.filter((mark) => mark.kind === 'text').map(paintText);
+  return markup`${drawn}<svg role="group">${lines}</svg>`;
 }
