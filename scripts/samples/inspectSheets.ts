@@ -5,8 +5,8 @@ import type { Pages } from '@/lib/page/pages';
 import { layoutFaults } from './layoutFaults';
 import { textsOn } from './printedText';
 
-// Browsers round each run of a font to a 64th of a pixel, and the page's lengths to a 100th.
-const TOLERANCE = 1;
+// Chromium reports each character's advance rounded up to a 64th of a pixel.
+const toleranceFor = (text: string) => 0.5 + text.length / 64;
 
 // Runs in the browser, so it can use nothing from outside itself.
 async function findLineEnds() {
@@ -30,9 +30,9 @@ export async function inspectSheets(page: Page, { html, layout }: Pages): Promis
   const strays = layout.sheets.flatMap((sheet, at) =>
     textsOn(sheet)
       .filter(({ runs }) => runs.length > 0)
-      .filter(({ runs }, index) => {
+      .filter(({ runs, text }, index) => {
         const { x = 0, width = 0 } = runs.at(-1) ?? {};
-        return Math.abs((ends[at]?.[index] ?? 0) - (x + width)) > TOLERANCE;
+        return Math.abs((ends[at]?.[index] ?? 0) - (x + width)) > toleranceFor(text);
       })
       .map(({ text }) => `sheet ${at + 1} misplaces "${text.slice(0, 30)}"`),
   );
