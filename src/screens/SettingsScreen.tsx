@@ -37,7 +37,8 @@ export function SettingsScreen() {
               kind="seal"
               hint="흰 종이에 찍어 가까이에서 촬영한 사진이나 배경이 투명한 PNG를 고르십시오."
               value={profile.sealImagePath ?? ''}
-              onChange={(sealImagePath) => change({ sealImagePath })}
+              target="profile"
+              onClear={() => change({ sealImagePath: null })}
             />
             <VatModeField
               label="기본 부가세 방식"

@@ -17,12 +17,12 @@ type Props = FrameProps & {
   name: string;
   kind: PictureKind;
   value: string;
-  target?: PictureTarget;
-  onChange(value: null): void;
+  target: PictureTarget;
+  onClear(): void;
 };
 
 /** A seal or a photo from the system's picker. */
-export function PictureField({ name, kind, value, target = 'profile', onChange, ...frame }: Props) {
+export function PictureField({ name, kind, value, target, onClear, ...frame }: Props) {
   const { images, pickPicture } = useWorkspace();
   const { value: uri } = useLoaded(
     useCallback(async () => (value ? images.read(value) : null), [images, value]),
@@ -53,7 +53,7 @@ export function PictureField({ name, kind, value, target = 'profile', onChange, 
           onPress={pick}
         />
         {value !== '' && (
-          <Button kind="quiet" label="지우기" aria-label={`${name} 지우기`} onPress={() => onChange(null)} />
+          <Button kind="quiet" label="지우기" aria-label={`${name} 지우기`} onPress={onClear} />
         )}
       </Wrap>
     </FieldFrame>

@@ -53,7 +53,7 @@ export function EditorField({ place }: { place: Place }) {
           kind={field.picture ?? 'photo'}
           value={value}
           target={{ documentId, key }}
-          onChange={set}
+          onClear={() => set(null)}
         />
       )}
       {control === 'choice' && (
