@@ -145,7 +145,7 @@ test('7. a duplicate is a new draft with the same items, and the original is unc
     '품명 3': '배송비',
     '단가 3': '3,000',
   };
-  for (const [name, value] of Object.entries(cells)) await expect(user.field(name)).toHaveValue(value);
+  for (const [name, value] of Object.entries(cells)) await expect(await user.reach(name)).toHaveValue(value);
   await user.fill({ '수량 1': '4' });
   await user.back();
 

@@ -45,7 +45,7 @@ test('only 완료 marks a document exported, and only an edit after that marks i
   await user.savePdf();
   await expect(user.text('PDF를 저장했습니다.')).toBeVisible();
   await user.back();
-  await user.field('단가 1').focus();
+  await user.field('단가 2').focus();
   await user.back();
   await expect(user.documentCard('다라물산')).toContainText('내보냄52,250원');
 

@@ -4,8 +4,7 @@ import { expect, test } from '@test/browser/fixtures';
 
 const GAP_MS = 300;
 
-const names = (user: AppUser) =>
-  user.field(/^품명 \d+$/).evaluateAll((inputs: HTMLInputElement[]) => inputs.map(({ value }) => value));
+const names = (user: AppUser) => user.rowTitles('품목');
 
 for (const pointer of ['finger', 'mouse']) {
   test.describe(`with a ${pointer}`, () => {
@@ -50,13 +49,16 @@ for (const pointer of ['finger', 'mouse']) {
       await expect(user.field('품명 4')).toBeFocused();
       expect(await names(user)).toEqual(['가', '나', '다', '']);
 
+      await user.fill({ '품명 4': '라' });
+      await tapQuickly(user.row('품목 1'));
       await tapQuickly(user.button('품목 1 삭제'));
-      await expect.poll(() => names(user)).toEqual(['나', '다', '']);
+      await expect.poll(() => names(user)).toEqual(['나', '다', '라']);
+      await user.openRow('품목 2');
       await user.tap('품목 2 삭제');
       await tapQuickly(user.button('되돌리기'));
-      await expect.poll(() => names(user)).toEqual(['나', '다', '']);
+      await expect.poll(() => names(user)).toEqual(['나', '다', '라']);
       await user.tap('삭제한 품목 되돌리기 (1)');
-      await expect.poll(() => names(user)).toEqual(['가', '나', '다', '']);
+      await expect.poll(() => names(user)).toEqual(['가', '나', '다', '라']);
 
       await user.showDocuments();
       const copies = page.getByRole('group', { name: / 사본$/ });

@@ -145,7 +145,7 @@ test('rows are reordered, deleted and brought back, with the total in sight', as
   await expect(user.text('합계 52,250원')).toBeInViewport();
   await user.tap('품목 2 위로');
   await expect(user.field('품명 1')).toHaveValue('볼펜');
-  await expect(user.field('단가 2')).toHaveValue('15,000');
+  await expect(user.button('품목 2, A4 복사용지, 3 × 15,000, 45,000원')).toBeVisible();
 
   await user.tap('품목 1 삭제');
   await expect(user.text('합계 49,500원')).toBeVisible();
@@ -177,14 +177,15 @@ test('a deletion moves every row of a long table up, and undoing it moves them b
   await editDatabase(page, (db) => seedDocuments(db, [quotationOf(40)]));
   await user.showDocuments();
   await user.openDocument('40줄 견적');
-  const names = () =>
-    user.field(/^품명 \d+$/).evaluateAll((inputs: HTMLInputElement[]) => inputs.map(({ value }) => value));
+  const names = () => user.rowTitles('품목');
   const all = Array.from({ length: 40 }, (_, row) => `부품 ${row + 1}`);
   await expect.poll(names).toEqual(all);
 
+  await user.openRow('품목 2');
   await user.tap('품목 2 삭제');
   await expect.poll(names).toEqual(all.toSpliced(1, 1));
   await user.tap('되돌리기');
+  await user.tap('품목 2 접기');
   await expect.poll(names).toEqual(all);
 });
 
@@ -226,7 +227,8 @@ test("a ledger's balances follow an edit above them, and end on the last one", a
   await user.fill({ 전기이월: '1000', '수입 1': '500' });
   await user.tap('내역 추가');
   await user.fill({ '지출 2': '200', '수입 1': '700' });
-  // Row 2, the figure under the table and 차기이월.
-  await expect(user.text('1,500원')).toHaveCount(3);
+  await expect(user.row('내역 2')).toContainText('잔액 1,500원');
+  // The figure under the table, and 차기이월.
+  await expect(user.text('1,500원')).toHaveCount(2);
   await expect(page.getByRole('main')).toContainText('수입 합계700원지출 합계200원잔액1,500원');
 });

@@ -38,7 +38,9 @@ export const theme = {
     icon: 22,
     bar: 56,
     raisedButton: 64,
-    typicalRow: 280,
+    /** A closed row of a table, and the part of it by which it is dragged. */
+    row: 58,
+    grip: 44,
     column: 680,
     dialog: 420,
     wideScreen: 720,

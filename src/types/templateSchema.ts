@@ -115,6 +115,10 @@ const field = z.strictObject({
     .union([z.string(), z.boolean()])
     .optional()
     .describe('Fixed text, or @today, @thisMonth or @thisYear'),
+  fromAbove: z
+    .boolean()
+    .optional()
+    .describe("A new row starts with the value of the row above: a ledger's date"),
   options: z.array(z.string()).optional().describe("A choice's options, or stock wording for a text"),
   folded: z.boolean().optional().describe('Rarely used, so behind 더 보기 in the editor'),
   showWhen: key.optional().describe('Shown in the editor only once that field has a value'),

@@ -28,6 +28,7 @@ export class AppUser {
   radio = (name: string) => this.page.getByRole('radio', { name, exact: true });
   text = (text: string | RegExp) => this.page.getByText(text, { exact: true }).filter({ visible: true });
   formCard = (name: string) => this.button(new RegExp(`^${name}, `));
+  row = (name: string) => this.button(new RegExp(`^${name}, `));
   documentCard = (title: string) => this.page.getByRole('group', { name: title, exact: true });
   totals = () => this.page.getByRole('group', { name: '합계', exact: true });
   savedMark = () => this.text(/^저장됨 \d\d:\d\d$/);
@@ -43,8 +44,31 @@ export class AppUser {
   openDocument = (title: string) => this.documentCard(title).getByRole('button').first().click();
   saved = () => expect(this.savedMark()).toBeVisible();
 
+  /** `품목 3`, which must be closed. */
+  openRow = (name: string) => this.row(name).click();
+
+  /** What each row of a table is called, in order: a closed one's title, or the open one's first field. */
+  rowTitles = (rowName: string) =>
+    this.button(new RegExp(`^${rowName} \\d+(, | 접기)`)).evaluateAll((headings) =>
+      headings.map(
+        (heading) =>
+          heading.parentElement?.parentElement?.querySelector<HTMLInputElement>('input, textarea')?.value ??
+          heading.ariaLabel?.split(', ')[1],
+      ),
+    );
+
+  /** Opens the closed row that holds a field such as `단가 3`, in whichever table that is. */
+  async reach(name: string) {
+    const [field, number] = [this.field(name), / \d+$/.exec(name)?.[0]];
+    if (!number) return field;
+    const rows = this.button(new RegExp(`^[^,]+${number}, `)).and(this.page.locator('[aria-expanded]'));
+    await field.or(rows).first().waitFor();
+    while (!(await field.isVisible())) await rows.first().click();
+    return field;
+  }
+
   async fill(values: Record<string, string>) {
-    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+    for (const [name, value] of Object.entries(values)) await (await this.reach(name)).fill(value);
   }
 
   async start(formName: string) {

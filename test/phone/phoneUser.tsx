@@ -19,8 +19,19 @@ export async function tap(name: string | RegExp) {
   await act(async () => void fireEvent.press(target));
 }
 
+/** `품목 3`, closed. */
+export const row = (name: string) => button(new RegExp(`^${name}, `));
+
+/** Opens the closed row that holds a field such as `단가 3`. */
+export async function reach(name: string) {
+  const number = / \d+$/.exec(name)?.[0];
+  const closed = screen.queryAllByRole('button', { name: new RegExp(`^[^,]+${number}, `), expanded: false });
+  for (const heading of closed) if (!screen.queryByLabelText(name)) fireEvent.press(heading);
+  return field(name);
+}
+
 export async function type(values: Record<string, string>) {
-  for (const [name, text] of Object.entries(values)) fireEvent.changeText(await field(name), text);
+  for (const [name, text] of Object.entries(values)) fireEvent.changeText(await reach(name), text);
 }
 
 export function resize(change: Partial<ScaledSize> = {}) {

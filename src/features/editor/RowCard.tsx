@@ -1,70 +1,80 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useRef } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
-import { IconButton } from '@/components/IconButton';
-import { Wrap } from '@/components/Wrap';
-import type { FilledForm } from '@/lib/document/fillForm';
-import { cellKey, ITEMS } from '@/lib/document/values';
-import { styleHints } from '@/platform/styleHints';
+import { Icon } from '@/components/Icon';
+import { Touch } from '@/components/Touch';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
-import { RowStoreContext, useEditor } from './editorContext';
-import { FieldGroup } from './FieldGroup';
-import { Figure } from './Figure';
+import { useEditor } from './editorContext';
+import { OpenRow } from './OpenRow';
+import { RowNumber } from './RowNumber';
+import { RowTools } from './RowTools';
+import { RowWords } from './RowWords';
+import { useRowFace } from './useRowFace';
 
-type Props = { section: Section; repeat: Repeat; row: number; last: boolean; onRemove(row: number): void };
+type Props = {
+  section: Section;
+  repeat: Repeat;
+  row: number;
+  last: boolean;
+  open: boolean;
+  onRemove(row: number): void;
+};
 
-function amountText(form: FilledForm, row: number): string {
-  const { text } = form.read(cellKey(ITEMS, row, 'amount'));
-  return text && `${text}원`;
-}
-
-export function RowCard({ section, repeat, row, last, onRemove }: Props) {
-  const { moveRow, storeOfRow } = useEditor();
-  const [rowStore] = useState(() => storeOfRow(repeat.key, row));
+/** One row of a table. Its heading is the same button open or closed, so that it keeps the focus. */
+export const RowCard = memo(function RowCard({ section, repeat, row, last, open, onRemove }: Props) {
+  const { rows } = useEditor();
+  const view = useRef<ViewInstance>(null);
+  const face = useRowFace(section, row);
   const name = `${repeat.rowName} ${row + 1}`;
+  const summary = [face.title, face.detail, face.figure, face.flag].filter(Boolean).join(', ');
   return (
-    <RowStoreContext value={rowStore}>
-      <Card style={styles.card}>
-        <Wrap style={styles.heading}>
-          <Copy look="control">{name}</Copy>
-          {repeat.key === ITEMS && <Figure of={(form) => amountText(form, row)} look="title" tone="brand" />}
-          <View style={styles.tools}>
-            <IconButton
-              icon="arrow-up-outline"
-              tone="softInk"
-              label={`${name} 위로`}
-              disabled={row === 0}
-              repeatable
-              onPress={() => moveRow(repeat, row, row - 1)}
-            />
-            <IconButton
-              icon="arrow-down-outline"
-              tone="softInk"
-              label={`${name} 아래로`}
-              disabled={last}
-              repeatable
-              onPress={() => moveRow(repeat, row, row + 1)}
-            />
-            <IconButton
-              icon="trash-outline"
-              tone="softInk"
-              label={`${name} 삭제`}
-              onPress={() => onRemove(row)}
-            />
-          </View>
-        </Wrap>
-        <FieldGroup section={section} row={row} />
-      </Card>
-    </RowStoreContext>
+    <View ref={view} collapsable={false} style={!last && styles.ruled}>
+      <View style={open && styles.heading}>
+        <Touch
+          aria-label={open ? `${name} 접기` : `${name}, ${summary || '비어 있음'}`}
+          aria-expanded={open}
+          style={open ? styles.opened : styles.closed}
+          onPress={() => rows.toggle(section, row)}
+        >
+          {open ? (
+            <>
+              <View style={styles.name}>
+                <Copy look="control">{name}</Copy>
+                <Icon name="chevron-up" tone="softInk" size={14} />
+              </View>
+              {face.figure !== '' && (
+                <Copy look="control" tone="brand">
+                  {face.figure}
+                </Copy>
+              )}
+            </>
+          ) : (
+            <>
+              <RowNumber row={row} />
+              <RowWords {...face} blank={`${repeat.rowName} 입력`} />
+            </>
+          )}
+        </Touch>
+        {open && <RowTools section={section} name={name} row={row} last={last} onRemove={onRemove} />}
+      </View>
+      {open && <OpenRow section={section} row={row} card={view} />}
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: styleHints.isolated(theme.size.typicalRow),
-  heading: { columnGap: theme.gap.snug, rowGap: 0, marginBottom: -theme.gap.tight },
-  tools: { flexDirection: 'row', marginLeft: 'auto', marginRight: -theme.gap.snug },
+  ruled: { borderBottomWidth: 1, borderColor: theme.color.hairline },
+  closed: {
+    minHeight: theme.size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: theme.gap.tight,
+    paddingRight: theme.gap.card,
+  },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: 2, paddingRight: 2 },
+  opened: { flexGrow: 1, maxWidth: '100%', paddingLeft: theme.gap.card },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

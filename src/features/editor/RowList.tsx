@@ -1,72 +1,73 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { rowCountOf, rowOfKey } from '@/lib/document/values';
-import { styleHints } from '@/platform/styleHints';
+import { rowOfKey } from '@/lib/document/values';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
 import { ColumnSums } from './ColumnSums';
 import { useEditor, useEditorState } from './editorContext';
+import type { RowId } from './editorState';
 import { createRemovedRows } from './removedRows';
 import { RowCard } from './RowCard';
+import { TableTools } from './TableTools';
 
-// A long table opens with its first rows, and the rest follow in batches that typing can interrupt.
-const BATCH = 5;
+type Props = { section: Section; repeat: Repeat };
+
+const NO_ROWS: RowId[] = [];
 
 /** The one row editor, for line items and every other repeating section. */
-export function RowList({ section, repeat }: { section: Section; repeat: Repeat }) {
-  const { addRow, removeRow, insertRow } = useEditor();
+export function RowList({ section, repeat }: Props) {
+  const { rows, focusOrder } = useEditor();
   const [removed] = useState(() =>
     createRemovedRows(repeat, {
-      remove: (row) => removeRow(repeat, row),
-      insert: (row, cells) => insertRow(repeat, row, cells),
+      remove: (row) => rows.remove(section, row),
+      insert: (row, cells) => rows.restore(section, row, cells),
     }),
   );
-  const removedCount = useStore(removed.store, ({ rows }) => rows.length);
-  const count = useEditorState(({ form }) => rowCountOf(form.draft.values, repeat.key));
-  const wantedBatch = useEditorState(({ wanted }) => {
+  const removedCount = useStore(removed.store, (state) => state.rows.length);
+  const ids = useEditorState(({ rowIds }) => rowIds[repeat.key] ?? NO_ROWS);
+  const openId = useEditorState(({ openRows }) => openRows[repeat.key]);
+  const undo = useEditorState(({ rowsUndo }) => (rowsUndo?.table === repeat.key ? rowsUndo.undo : null));
+  const wantedId = useEditorState(({ wanted }) => {
     const cell = rowOfKey(wanted ?? '');
-    return cell?.table === repeat.key ? Math.floor(cell.row / BATCH) : 0;
+    return cell?.table === repeat.key ? ids[cell.row] : undefined;
   });
-  const [mounted, setMounted] = useState(1);
-  const [early, setEarly] = useState<number[]>([]);
-  const isMounted = (batch: number) => batch < mounted || early.includes(batch);
-  if (!isMounted(wantedBatch)) setEarly([...early, wantedBatch]);
 
+  useEffect(() => focusOrder.registerTable(section), [focusOrder, section]);
+  // The row that was open closes only once the wanted field has the focus, so the keyboard stays up.
   useEffect(() => {
-    if (mounted * BATCH >= count) return;
-    const timer = setTimeout(() => startTransition(() => setMounted(mounted + 1)));
-    return () => clearTimeout(timer);
-  }, [mounted, count]);
+    if (wantedId) rows.open(section, wantedId);
+  }, [rows, section, wantedId]);
 
   return (
     <>
-      {Array.from({ length: Math.ceil(count / BATCH) }, (_, batch) => {
-        const rows = Array.from(
-          { length: Math.min(BATCH, count - batch * BATCH) },
-          (_, at) => batch * BATCH + at,
-        );
-        const height = rows.length * (theme.size.typicalRow + theme.gap.snug);
-        if (!isMounted(batch)) return <View key={batch} style={{ height }} />;
-        return (
-          <View key={batch} style={[styles.batch, styleHints.isolated(height)]}>
-            {rows.map((row) => (
-              <RowCard
-                key={row}
-                section={section}
-                repeat={repeat}
-                row={row}
-                last={row === count - 1}
-                onRemove={removed.remove}
-              />
-            ))}
-          </View>
-        );
-      })}
-      <Button icon="add" label={`${repeat.rowName} 추가`} onPress={() => addRow(section, repeat)} />
+      {ids.length > 0 && (
+        <View style={styles.table}>
+          {ids.map((id, row) => (
+            <RowCard
+              key={id}
+              section={section}
+              repeat={repeat}
+              row={row}
+              last={row === ids.length - 1}
+              open={id === openId || id === wantedId}
+              onRemove={removed.remove}
+            />
+          ))}
+        </View>
+      )}
+      <TableTools section={section} repeat={repeat} />
+      {undo && (
+        <Button
+          kind="quiet"
+          icon="arrow-undo-outline"
+          label={`방금 넣은 ${repeat.rowName} 되돌리기`}
+          onPress={undo}
+        />
+      )}
       {removedCount > 0 && (
         <Button
           kind="quiet"
@@ -83,6 +84,5 @@ export function RowList({ section, repeat }: { section: Section; repeat: Repeat 
 }
 
 const styles = StyleSheet.create({
-  // Reaches past the cards, so that isolating the batch does not clip their shadows.
-  batch: { gap: theme.gap.snug, marginHorizontal: -theme.gap.side, paddingHorizontal: theme.gap.side },
+  table: { borderRadius: theme.corner.field, backgroundColor: theme.color.card, boxShadow: theme.lift.card },
 });

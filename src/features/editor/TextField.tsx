@@ -62,7 +62,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
         onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
         onFocus={() => store.setState({ active: key })}
         onBlur={() => tidy(key)}
-        onNext={() => focusOrder.focusAfter(key)}
+        onNext={() => focusOrder.goOnFrom(key)}
       >
         {fieldTypes[field.type].control === 'calendar' && (
           <IconButton

@@ -3,20 +3,17 @@ import { useStore } from 'zustand';
 
 import type { DetailLog } from '@/lib/document/detailLog';
 
+import type { EditorState } from './editorState';
 import type { Editor } from './editorStore';
 import type { FocusOrder } from './focusOrder';
-import type { ReadableStore } from './rowStores';
 
 type OpenEditor = Editor & {
   documentId: string;
   focusOrder: FocusOrder;
   detailLog: DetailLog;
-  storeOfRow(table: string, row: number): ReadableStore;
 };
 
 export const EditorContext = createContext<OpenEditor | null>(null);
-
-export const RowStoreContext = createContext<ReadableStore | null>(null);
 
 export function useEditor() {
   const editor = useContext(EditorContext);
@@ -25,9 +22,7 @@ export function useEditor() {
 }
 
 /** Each control picks its own slice, so that a keystroke redraws only what it changed. */
-export function useEditorState<Slice>(
-  pick: (state: ReturnType<Editor['store']['getState']>) => Slice,
-): Slice {
+export function useEditorState<Slice>(pick: (state: EditorState) => Slice): Slice {
   const { store } = useEditor();
-  return useStore(useContext(RowStoreContext) ?? store, pick);
+  return useStore(store, pick);
 }

@@ -2,40 +2,25 @@ import { createStore } from 'zustand';
 
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm, isHidden } from '@/lib/document/fillForm';
-import { initialValues } from '@/lib/document/newDraft';
-import type { NumberTwin } from '@/lib/document/numberTwin';
 import { locate } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
-import { cellKey, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from '@/lib/document/values';
+import { typedAt } from '@/lib/document/values';
 import { createAutosave } from '@/lib/workspace/autosave';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
-import { reportUnsaved, showToast } from '@/shell/toast';
+import { hideActionToast, reportUnsaved } from '@/shell/toast';
 import type { Draft, StoredValue, Values } from '@/types/document';
-import type { Repeat, Section } from '@/types/template';
 
-/** The key at which an edit was made, if it has one, and whether it only typed into that field. */
-type Edit = { key: string | null; typed: boolean };
+import type { Edit, EditorState } from './editorState';
+import { createRowActions } from './rowActions';
+import { fitRowIds, rowsOpenAtFirst } from './rowIds';
 
 const ANYWHERE: Edit = { key: null, typed: false };
-
-type EditorState = {
-  form: FilledForm;
-  /** The time of the last save, when nothing newer is waiting. */
-  saved: Date | 'pending' | 'failed';
-  /** Empty required fields are pointed out only once the user has tried to export. */
-  checked: boolean;
-  /** The field that must come into view; cleared once it has. */
-  wanted: string | null;
-  /** The text field that was focused last. */
-  active: string | null;
-  lastEdit: Edit;
-  numberTwin: NumberTwin | null;
-};
 
 export type Editor = ReturnType<typeof createEditor>;
 
 export function createEditor(workspace: Workspace, opened: FilledForm) {
   const { template } = opened;
+  const rowIds = fitRowIds(opened);
   const store = createStore<EditorState>(() => ({
     form: opened,
     saved: workspace.isUnsaved(opened.draft.id) ? 'failed' : new Date(opened.draft.updatedAt),
@@ -44,6 +29,9 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     active: null,
     lastEdit: ANYWHERE,
     numberTwin: null,
+    rowIds,
+    openRows: rowsOpenAtFirst(opened, rowIds),
+    rowsUndo: null,
   }));
   const draft = () => store.getState().form.draft;
 
@@ -59,33 +47,44 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }
   const autosave = createAutosave(save);
 
-  function replace(next: Draft, lastEdit: Edit) {
-    store.setState(({ form, saved }) => ({
-      form: lastEdit.typed && lastEdit.key ? form.refill(next, lastEdit.key) : fillForm(template, next),
+  function replace(next: Draft, lastEdit: Edit, state: Partial<EditorState> = {}) {
+    const before = store.getState();
+    const form =
+      lastEdit.typed && lastEdit.key ? before.form.refill(next, lastEdit.key) : fillForm(template, next);
+    // Undoing after a later edit would take that edit with it.
+    if (before.rowsUndo) hideActionToast();
+    store.setState({
+      form,
       lastEdit,
-      saved: saved === 'failed' ? saved : 'pending',
-    }));
+      saved: before.saved === 'failed' ? 'failed' : 'pending',
+      rowIds: fitRowIds(form, before.rowIds),
+      rowsUndo: null,
+      ...state,
+    });
     autosave.touch();
   }
 
-  const edit = (change: Partial<Draft>, how = ANYWHERE) =>
-    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), how);
+  const edit = (change: Partial<Draft>, how = ANYWHERE, state?: Partial<EditorState>) =>
+    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), how, state);
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
   const setValue = (key: string, value: StoredValue) =>
     edit({ values: { ...draft().values, [key]: value } }, { key, typed: true });
 
-  function editRows({ key }: Repeat, at: number, change: (rows: Values[]) => void) {
-    const rows = rowsOf(draft().values, key);
-    change(rows);
-    edit({ values: withRows(draft().values, key, rows) }, { key: cellKey(key, at, ''), typed: false });
-    store.setState({ active: null });
+  /** Commas, hyphens and the like, once the field is left. */
+  function tidy(key: string) {
+    const { form } = store.getState();
+    const field = locate(template, key)?.field;
+    // A field that has since been hidden reads as empty, but keeps its text.
+    if (!field || isHidden(form, field)) return;
+    const { text, unreadable } = form.read(key);
+    if (!unreadable && text !== typedAt(draft().values, key)) setValue(key, text);
   }
 
-  function insertRow(repeat: Repeat, at: number, cells: Values): boolean {
-    const hasRoom = rowCountOf(draft().values, repeat.key) < maxRowsOf(repeat);
-    if (hasRoom) editRows(repeat, at, (rows) => rows.splice(at, 0, cells));
-    else showToast(`${repeat.rowName} 줄은 ${maxRowsOf(repeat)}개까지 넣을 수 있습니다.`);
-    return hasRoom;
+  function leaveField() {
+    const { active } = store.getState();
+    if (!active) return;
+    tidy(active);
+    store.setState({ active: null });
   }
 
   return {
@@ -96,40 +95,18 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     edit,
     setValue,
     setValues,
-    insertRow,
+    tidy,
+    rows: createRowActions({
+      store,
+      now: workspace.now,
+      commit: (values, state) => edit({ values }, ANYWHERE, state),
+      leaveField,
+    }),
 
     /** An emptied title stays empty while it is being typed in, and follows the customer again after. */
     setTitle(title: string) {
       const titled = editDraft(template, withTypedTitle(draft(), title), workspace.now());
       replace({ ...titled, title }, { key: 'title', typed: true });
-    },
-
-    /** Commas, hyphens and the like, once the field is left. */
-    tidy(key: string) {
-      const { form } = store.getState();
-      const field = locate(template, key)?.field;
-      // A field that has since been hidden reads as empty, but keeps its text.
-      if (!field || isHidden(form, field)) return;
-      const { text, unreadable } = form.read(key);
-      if (!unreadable && text !== typedAt(draft().values, key)) setValue(key, text);
-    },
-
-    addRow(section: Section, repeat: Repeat) {
-      const row = rowCountOf(draft().values, repeat.key);
-      const first = section.fields.find((field) => !field.derive && !field.folded);
-      if (insertRow(repeat, row, initialValues(section, workspace.now())) && first) {
-        store.setState({ wanted: cellKey(repeat.key, row, first.key) });
-      }
-    },
-
-    moveRow: (repeat: Repeat, from: number, to: number) =>
-      editRows(repeat, from, (rows) => rows.splice(to, 0, ...rows.splice(from, 1))),
-
-    /** Returns the row, for undoing. */
-    removeRow(repeat: Repeat, row: number): Values {
-      const removed = rowsOf(draft().values, repeat.key)[row] ?? {};
-      editRows(repeat, row, (rows) => rows.splice(row, 1));
-      return removed;
     },
   };
 }

@@ -10,7 +10,6 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { createEditor } from './editorStore';
 import { createFocusOrder } from './focusOrder';
 import { followDetails } from './followDetails';
-import { createRowStores } from './rowStores';
 import { useNumberTwin } from './useNumberTwin';
 
 export function useEditorSession(opened: FilledForm) {
@@ -20,9 +19,8 @@ export function useEditorSession(opened: FilledForm) {
     return {
       ...created,
       documentId: opened.draft.id,
-      focusOrder: createFocusOrder(() => created.store.getState().form),
+      focusOrder: createFocusOrder(created),
       detailLog: followDetails(created.store),
-      storeOfRow: createRowStores(created.store),
     };
   });
   const { store, flush, save, template } = editor;
@@ -49,6 +47,7 @@ export function useEditorSession(opened: FilledForm) {
   function handOver() {
     const { active } = store.getState();
     if (active) editor.tidy(active);
+    editor.rows.dropAbandoned();
     Keyboard.dismiss();
     flush();
   }
@@ -56,8 +55,7 @@ export function useEditorSession(opened: FilledForm) {
   function goToField(key: string) {
     const section = repeatingSection(template, key.split('.')[0] ?? '');
     const { values } = store.getState().form.draft;
-    if (section?.repeat && rowCountOf(values, section.repeat.key) === 0)
-      editor.addRow(section, section.repeat);
+    if (section?.repeat && rowCountOf(values, section.repeat.key) === 0) editor.rows.add(section);
     store.setState({ checked: true, wanted: key });
   }
 

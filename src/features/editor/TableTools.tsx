@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Wrap } from '@/components/Wrap';
+import type { Repeat, Section } from '@/types/template';
+
+import { useEditor } from './editorContext';
+
+/** The ways to add rows, under each table. */
+export function TableTools({ section, repeat }: { section: Section; repeat: Repeat }) {
+  const { rows } = useEditor();
+  return (
+    <Wrap>
+      <Button
+        icon="add"
+        label={`${repeat.rowName} 추가`}
+        style={styles.tool}
+        onPress={() => rows.add(section)}
+      />
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({ tool: { flexGrow: 1 } });

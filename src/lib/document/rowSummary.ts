@@ -1,0 +1,105 @@
+import { countCharacters, takeCharacters } from '@/lib/fields/characters';
+import { cleanLine, unitOf } from '@/lib/fields/fieldTypes';
+import { groupDigits } from '@/lib/money/digits';
+import type { FieldDef, Section } from '@/types/template';
+
+import type { FilledForm } from './fillForm';
+import { placeOf } from './places';
+import { ITEMS, typedAt } from './values';
+
+/** A row at a glance: `복사용지 · A4`, `3박스 × 15,000`, `45,000원`. Any of the three may be empty. */
+export type RowSummary = { title: string; detail: string; figure: string };
+
+type Cell = { field: FieldDef; text: string };
+
+const TITLE_LENGTH = 40;
+const DETAIL_LENGTH = 36;
+const DETAILS = 4;
+const MOMENTS = ['date', 'yearMonth', 'time'];
+
+function shorten(text: string, length: number): string {
+  if (text.length <= length && !text.includes('\n')) return text;
+  // Cut first, because an answer may run to 5,000 characters.
+  const line = cleanLine(takeCharacters(text, 2 * length));
+  const start = takeCharacters(line, length);
+  return start === line ? line : `${start}…`;
+}
+
+const isNumber = ({ type }: FieldDef) => type === 'won' || type === 'number';
+const isBalance = ({ derive }: FieldDef) => derive?.op === 'balance';
+
+/** The column that names a row: the first text that must be filled, or else the first text. */
+function leadOf({ fields }: Section): FieldDef | undefined {
+  const texts = fields.filter(({ type, derive }) => !derive && (type === 'text' || type === 'multiline'));
+  return texts.find(({ required }) => required) ?? texts[0];
+}
+
+/** What the row comes to. A running balance is not that, since it holds the rows above too. */
+function figureIn(cells: Cell[]): Cell | undefined {
+  const figures = cells.filter(({ field }) => isNumber(field) && !isBalance(field));
+  return (
+    figures.findLast(({ field }) => field.derive && (field.type === 'won' || field.sum)) ??
+    figures.find(({ field }) => field.type === 'won') ??
+    figures.findLast(({ field }) => field.sum)
+  );
+}
+
+/** A number means little without its column's name, and a tick is only that name. */
+function describe({ field, text }: Cell): string {
+  if (field.type === 'checkbox') return field.label;
+  return isNumber(field) ? `${field.label} ${text}${unitOf(field)}` : text;
+}
+
+/** Two neighbouring dates or times read as a period. */
+function describeAll(cells: Cell[], { fields }: Section): string[] {
+  return cells.reduce((parts: string[], cell, at) => {
+    const before = cells[at - 1]?.field;
+    const ends =
+      MOMENTS.includes(cell.field.type) &&
+      before?.type === cell.field.type &&
+      fields.indexOf(before) === fields.indexOf(cell.field) - 1;
+    return ends ? [...parts.slice(0, -1), `${parts.at(-1)} ~ ${cell.text}`] : [...parts, describe(cell)];
+  }, []);
+}
+
+export function summarizeRow(form: FilledForm, section: Section, row: number): RowSummary {
+  let cells = section.fields
+    .map((field) => ({ field, text: form.read(placeOf(section, field, row).key).text }))
+    .filter(({ field, text }) => text !== '' && field.type !== 'image');
+  const essay = cells.find(({ field }) => field.counter);
+  const priced = section.repeat?.key === ITEMS;
+
+  /** Each cell is said once. */
+  function take(key?: string): string {
+    const taken = cells.find(({ field }) => field.key === key);
+    cells = cells.filter((cell) => cell !== taken);
+    return taken?.text ?? '';
+  }
+
+  const name = [take(leadOf(section)?.key), take('spec')].filter(Boolean).join(' · ');
+  const counted = cells.some(({ field }) => field.key === 'quantity' && !field.unit);
+  const quantity = counted && (priced || cells.some(({ field }) => field.key === 'unit'));
+  const sum = [quantity && take('quantity') + take('unit'), priced && take('unitPrice')].filter(Boolean);
+
+  const result = figureIn(cells);
+  take(result?.field.key);
+  const alone = priced || section.fields.filter(({ type }) => type === 'won').length === 1;
+  let figure = '';
+  if (result) figure = alone && result.field.type === 'won' ? `${result.text}원` : describe(result);
+  if (essay) {
+    const typed = typedAt(form.draft.values, placeOf(section, essay.field, row).key);
+    figure = `${groupDigits(countCharacters(typed))}자`;
+  }
+
+  const parts = [sum.join(' × '), ...describeAll(cells, section)].filter(Boolean);
+  // A row with no column of text is named by its date.
+  const title = name || (leadOf(section) ? '' : (parts.shift() ?? ''));
+  return {
+    title: shorten(title, TITLE_LENGTH),
+    detail: parts
+      .slice(0, DETAILS)
+      .map((part) => shorten(part, DETAIL_LENGTH))
+      .join(' · '),
+    figure,
+  };
+}
