@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { FormTemplate, Section } from '@/types/template';
 import { sectionSchema, templateSchema, templateSourceSchema } from '@/types/templateSchema';
 
+import { checkPeople } from './checkPeople';
 import { checkReuse } from './checkReuse';
 import { checkTemplate } from './checkTemplate';
 
@@ -35,7 +36,7 @@ function readTemplate(file: string): FormTemplate {
   try {
     const source = templateSourceSchema.parse(readJson('forms', file));
     const template = templateSchema.parse({ ...source, sections: source.sections.map(expandSection) });
-    const faults = [...checkTemplate(template, file), ...checkReuse(template)];
+    const faults = [...checkTemplate(template, file), ...checkReuse(template), ...checkPeople(template)];
     if (faults.length > 0) throw new Error(faults.join('\n  '));
     return template;
   } catch (error) {

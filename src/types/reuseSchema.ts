@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { key, reference } from './paperSchema';
+import { formPeople } from './personSchema';
 
 const names = z.array(z.string().describe('A field, a repeating section, or "rows.column"'));
 
@@ -40,4 +41,5 @@ const deal = z.strictObject({
 export const formReuse = {
   renewal: renewal.optional().describe('What becomes of the values when a copy is made a new paper'),
   deal: deal.optional().describe('Its place in a deal. Forms on the same side carry over to each other'),
+  ...formPeople,
 };
