@@ -13,7 +13,6 @@ const tools = [
   { apt: 'chromium', brew: 'google-chrome', present: () => findChromium() !== undefined },
   { apt: 'fontconfig', brew: 'fontconfig', present: () => runs('fc-list', '--version') },
   { apt: 'fonts-noto-cjk', brew: 'font-noto-sans-cjk', present: () => hasFont('Noto Sans CJK KR') },
-  { apt: 'fonts-nanum', brew: 'font-nanum-gothic', present: () => hasFont('NanumGothic') },
   {
     apt: 'fonts-noto-color-emoji',
     brew: 'font-noto-color-emoji',

@@ -11,6 +11,7 @@ const toleranceFor = (text: string) => 0.5 + text.length / 64;
 // Runs in the browser, so it can use nothing from outside itself.
 async function findLineEnds() {
   await Promise.all([...document.fonts].map((font) => font.load()));
+  await Promise.all(document.getAnimations().map(({ finished }) => finished));
   return [...document.querySelectorAll('.sheet')].map((sheet) =>
     [...sheet.querySelectorAll('[role=group] > *')].map((line) => {
       const last = [...line.querySelectorAll('text')].at(-1) ?? (line as SVGTextElement);

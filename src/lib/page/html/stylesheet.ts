@@ -27,7 +27,10 @@ function fontFaces(fonts: Fonts): Markup[] {
   );
 }
 
-/** Whatever would change an advance of the bundled faces (kerning, ligatures, local forms) is off. */
+/**
+ * Whatever would change an advance of the bundled faces (kerning, ligatures, local forms) is off. On a screen
+ * the later sheets stay blank for a moment, so that the first is not kept waiting for their layout.
+ */
 export const stylesheet = ({ width, height, landscape }: Layout, fonts: Fonts): Markup => markup`
 @page{size:A4 ${landscape ? 'landscape' : 'portrait'};margin:0}
 html{-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
@@ -42,5 +45,6 @@ text{white-space:pre}
 .sansBold{font-family:"Page Sans",sans-serif;font-weight:700}
 .serif{font-family:"Page Serif","Page Sans",serif;font-weight:700}
 .system{font-family:sans-serif;font-kerning:auto;font-variant-ligatures:normal;font-feature-settings:normal}
-@media screen{html{background:#dcdde0}.sheet{content-visibility:auto}.sheet+.sheet{margin-top:16px}}
+@media screen{html{background:#dcdde0}.sheet{content-visibility:auto}.sheet+.sheet{margin-top:16px;animation:after-first 50ms}}
+@keyframes after-first{from,to{content-visibility:hidden}}
 ${fontFaces(fonts)}`;
