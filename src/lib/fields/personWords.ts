@@ -1,0 +1,9 @@
+const POSITION =
+  /^(부?(회장|사장|대표|원장|소장|팀장|위원장)|대표이사|(본부|센터|파트|그룹|공장|지점)장|[부차과계실국점반]장|전무|상무|이사|감사|고문|대리|주임|사원|인턴|수석|책임|선임|매니저|프로|(수석|책임|선임)?연구원|교수|교사|강사|위원|간사|총무|주무관|사무관)님?$/;
+
+/** 팀장 or 대리, as opposed to a name. */
+export const isPosition = (word: string): boolean => POSITION.test(word);
+
+/** 영업팀 or 총무부. A name of three syllables may end in 실, 과 or 국, so those endings need a longer word. */
+export const isDepartment = (word: string): boolean =>
+  /.(팀|본부|센터|연구소|지점|사업부)$|^..+부$|^...+[실과국]$|^(\(주\)|㈜)./.test(word);

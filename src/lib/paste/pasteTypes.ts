@@ -1,0 +1,26 @@
+import type { FieldDef } from '@/types/template';
+
+import type { Row } from './readRow';
+import type { SourceLine } from './splitLines';
+
+/** What is pasted into: a table's fields, and how many more rows it takes. */
+export type PasteTarget = { fields: FieldDef[]; room: number; today: Date };
+
+export type PastedColumn = { at: number; heading: string; sample: string; field?: FieldDef };
+
+export type Paste = {
+  /** Those that hold anything. A message has none. */
+  columns: PastedColumn[];
+  rows: (Row & { line: SourceLine })[];
+  refused: { line: SourceLine; problem: string }[];
+  /** Titles and sums. */
+  skipped: SourceLine[];
+  /** Past the table's room, and so not read. */
+  overflow: SourceLine[];
+  header?: SourceLine;
+  /** What to check about the whole. */
+  cautions: string[];
+};
+
+/** The user's own choices of field, by column. Null leaves a column out. */
+export type Reassigned = Record<number, FieldDef | null>;

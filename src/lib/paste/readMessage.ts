@@ -1,0 +1,111 @@
+// A line as people write it in a message: 복사용지 3박스 15,000원, or - 볼펜 500원 x 10.
+import { toPlainSymbols } from '@/lib/fields/reading';
+import { particleAfter } from '@/lib/page/wording/particles';
+import type { FieldDef } from '@/types/template';
+
+import { names, UNIT_WORDS } from './columnWords';
+import { LEAST_LIKELY_PRICE } from './guessColumns';
+import type { RowText } from './readRow';
+import { figureIn, isDateField, isFigureField, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
+
+type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
+
+const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] /;
+const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}(?:\)\s*|\.\s+(?!\d))|[①-⑳]\s*)/;
+const DATE = /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
+const PHONE = /(?:^|\s)(0\d{1,3}[-. ]?\d{3,4}[-. ]?\d{4})(?=\s|$)/;
+const ENDING = /\s*(?:씩|입니다|이요|요|주세요|부탁드립니다|부탁합니다)?[\s.,)]*$/;
+
+const BEFORE = String.raw`(?:[\s,/:(]+|^|(?<=[가-힣])(?<!\d[십백천만억])|(?=[×*@=])|(?<=\d)(?=x))`;
+const SIGN = String.raw`([x×*@=]|수량|단가|개당|각|총|합계|금액)?[\s:]*`;
+const NUMBER = String.raw`-?[₩\\]?\d(?:[\d.,]*\d)?(?:\s?[십백천만억]+(?:\s?\d+[십백천]+|\d+)?)*`;
+const LAST_FIGURE = new RegExp(`${BEFORE}${SIGN}(${NUMBER}(?:\\s?(?:원|${UNIT_WORDS}))?)$`, 'i');
+
+function kindOf(sign: string, text: string): Figure['kind'] {
+  if (/=|총|합계|금액/.test(sign)) return 'total';
+  if (splitCount(text)[1] || sign === '수량') return 'count';
+  return /[원₩\\천만억]/.test(text) || /@|단가|개당|각/.test(sign) ? 'money' : 'bare';
+}
+
+/** The figures that end a line, in their order. */
+function endingFigures(line: string): Figure[] {
+  const match = LAST_FIGURE.exec(line);
+  if (!match) return [];
+  const [, sign = '', text = ''] = match;
+  const before = line.slice(0, match.index).replace(/\)$/, '');
+  return [...endingFigures(before), { text, start: match.index, kind: kindOf(sign, text) }];
+}
+
+/** Which figure is the quantity and which the price. One that comes before both belongs to the name. */
+function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean) {
+  const of = (kind: Figure['kind']) => figures.filter((figure) => figure.kind === kind);
+  const bare = of('bare');
+  const isSmall = ({ text }: Figure) => (figureIn(text) ?? 0n) < LEAST_LIKELY_PRICE;
+  const hasMoney = of('money').length > 0 || (of('total').length > 0 && bare.length === 1);
+  const likelyCount = hasMoney
+    ? bare.at(-1)
+    : (bare.slice(-3).find(isSmall) ?? (bare.length > 1 || !takesMoney ? bare.slice(-3)[0] : undefined));
+  const count = takesCount ? (of('count').at(-1) ?? likelyCount) : undefined;
+  const inName = (figure: Figure) =>
+    figure.kind === 'count' ||
+    (figure.kind === 'bare' &&
+      (count ? figure.start < count.start && (isSmall(figure) || figure !== figures.at(-2) || hasMoney) : figure !== figures.at(-1)));
+  return { count, prices: takesMoney ? figures.filter((figure) => figure !== count && !inName(figure)) : [] };
+}
+
+/** Of several columns for money, the one that the line names: 문구 구입 지출 12,000원. */
+function moneyFieldIn(words: string[], choices: FieldDef[]): FieldDef | undefined {
+  if (choices.length === 1) return choices[0];
+  const [named, other] = choices.filter((field) => words.some((word) => names(word, field)));
+  return other ? undefined : named;
+}
+
+/** A line's text by field, with what had to be guessed; or why it is no row. */
+export function readMessage(source: string, fields: FieldDef[]): RowText | { problem: string } {
+  const texts: RowText['texts'] = new Map();
+  const notes: string[] = [];
+  const typed = fields.filter(({ derive }) => !derive);
+  let line = source.trim().replace(SENDER, '').replace(BULLET, '');
+
+  function take(field: FieldDef | undefined, pattern: RegExp) {
+    const found = field && pattern.exec(line);
+    if (!field || !found) return;
+    texts.set(field, found[0].trim());
+    line = line.replace(found[0], ' ').trim();
+  }
+  take(typed.find(isDateField), new RegExp(`^${DATE.source}(?=\\s)`));
+  take(typed.find(({ type }) => type === 'phone'), PHONE);
+
+  const priced = pricedFieldsOf(fields);
+  const countField = typed.find(({ type }) => type === 'number');
+  const moneyFields = typed.filter(({ type }) => type === 'won');
+  // Character for character, so that a place in it is a place in the line.
+  const plain = line.replace(/[！-～￦]/g, toPlainSymbols).replace(ENDING, '');
+  const figures = typed.some(isFigureField) ? endingFigures(plain) : [];
+  const { count, prices } = castFigures(figures, Boolean(countField), moneyFields.length > 0);
+  const starts = [...prices, ...(count ? [count] : [])].map(({ start }) => start);
+  let name = starts.length > 0 ? line.slice(0, Math.min(...starts)).replace(/[\s:–-]+$/, '') : line;
+
+  const [price, amount, extra] = prices;
+  if (extra || (amount && !priced) || (moneyFields.length > 0 && /\d[천만]?\s?원/.test(name))) {
+    return { problem: '어느 숫자가 금액인지 알 수 없습니다. 한 줄에 하나씩, 금액을 끝에 적어 주십시오.' };
+  }
+  if (count && countField) texts.set(countField, count.text);
+  // 3 x 15,000 and 500원 x 10 are clear, but a number on its own may belong to the name.
+  const isProduct = /[\d원\s][x×*]\s*\d/i.test(plain) && (price?.kind === 'money' || count === figures[0]);
+  if (count?.kind === 'bare' && !isProduct) notes.push(`${countField?.label} 칸에 ${count.text}${particleAfter(count.text, '을/를')} 넣습니다.`);
+  if (price && priced) {
+    texts.set(price.kind === 'total' && !amount ? priced.amount : priced.price, price.text);
+    if (amount) texts.set(priced.amount, amount.text);
+    if (!count) notes.push('수량이 없어 1로 넣습니다.');
+  } else if (price) {
+    const field = moneyFieldIn(name.split(/\s+/), moneyFields);
+    const labels = moneyFields.map(({ label }) => label).join(', ');
+    if (!field) return { problem: `${labels} 중 어느 것인지 금액 앞에 적어 주십시오.` };
+    texts.set(field, price.text);
+    if (moneyFields.length > 1) name = name.replace(new RegExp(`^${field.label}\\s+|\\s+${field.label}$`), '');
+  }
+  const main = mainFieldOf(fields);
+  if (main) texts.set(main, name);
+  return { texts, notes };
+}

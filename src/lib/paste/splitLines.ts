@@ -1,0 +1,52 @@
+import Papa from 'papaparse';
+
+import { withoutInvisibles } from '@/lib/fields/reading';
+
+/** One record of the pasted text. A quoted cell can make it longer than one line. */
+export type SourceLine = { number: number; source: string; cells: string[] };
+
+const THOUSANDS_COMMA = /(?<=\d),(?=\d{3}(?!\d))/g;
+
+/** The sign that most lines hold. The comma of 15,000 parts no cells. */
+function delimiterOf(text: string): string | undefined {
+  if (/\S *\t/.test(text)) return '\t';
+  const lines = text
+    .replace(/"[^"]*"/g, '""')
+    .replace(THOUSANDS_COMMA, '')
+    .split('\n')
+    .filter((line) => line.trim() !== '');
+  const isCommon = (sign: RegExp) => lines.filter((line) => sign.test(line)).length * 2 >= lines.length;
+  if (isCommon(/\|/)) return '|';
+  if (isCommon(/;/)) return ';';
+  if (isCommon(/,(?! )./)) return ',';
+  return isCommon(/, /) ? ', ' : undefined;
+}
+
+function parse(text: string, delimiter: string, ignoresQuotes = false): SourceLine[] {
+  const lines: SourceLine[] = [];
+  let [start, number, hasStrayQuote] = [0, 1, false];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: ignoresQuotes,
+    step({ data, errors, meta }) {
+      const source = text.slice(start, meta.cursor).replace(/\n$/, '');
+      hasStrayQuote ||= errors.length > 0;
+      lines.push({ number, source, cells: data.map((cell) => cell.trim()) });
+      start = meta.cursor;
+      number += source.split('\n').length;
+    },
+  });
+  // Google Sheets does not escape a cell such as "특가" 용지, which would swallow the lines after it.
+  return hasStrayQuote && !ignoresQuotes ? parse(text, delimiter, true) : lines;
+}
+
+/** The lines that hold anything. With no delimiter, each is one cell. */
+export function splitLines(pasted: string): { lines: SourceLine[]; delimiter?: string } {
+  const text = withoutInvisibles(pasted)
+    .normalize('NFC')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const delimiter = delimiterOf(text);
+  const lines = parse(text, delimiter ?? '\t').filter(({ cells }) => /[^\s:=_-]/.test(cells.join('')));
+  return { lines, delimiter };
+}

@@ -1,0 +1,50 @@
+import { readField } from '@/lib/fields/fieldTypes';
+import { toPlainSymbols } from '@/lib/fields/reading';
+import { readNumber } from '@/lib/fields/readNumber';
+import type { FieldDef } from '@/types/template';
+
+import { UNIT_WORDS } from './columnWords';
+
+export const isFigureField = ({ type }: FieldDef) => type === 'won' || type === 'number';
+export const isWordsField = ({ type, derive }: FieldDef) => (type === 'text' || type === 'multiline') && !derive;
+export const isDateField = ({ type }: FieldDef) => ['date', 'birthDate', 'yearMonth'].includes(type);
+
+/** The field that says what a row is. */
+export const mainFieldOf = (fields: FieldDef[]) =>
+  fields.find((field) => isWordsField(field) && field.required) ?? fields.find(isWordsField);
+
+export const unitFieldOf = (fields: FieldDef[]) => fields.find(({ key }) => key === 'unit');
+
+export type PricedFields = { quantity: FieldDef; price: FieldDef; amount: FieldDef };
+
+/** The three figures of a table whose amount is a quantity times a price. */
+export function pricedFieldsOf(fields: FieldDef[]): PricedFields | undefined {
+  const amount = fields.find(({ derive }) => derive?.op === 'product');
+  const rule = amount?.derive?.op === 'product' ? amount.derive : undefined;
+  const [quantity, price] = [rule?.of, rule?.by].map((key) => fields.find((field) => field.key === key));
+  return amount && quantity && price && { quantity, price, amount };
+}
+
+const COUNTED = new RegExp(`^(.*\\d) ?(${UNIT_WORDS})$`, 'i');
+
+/** 3박스 as 3 and 박스. */
+export function splitCount(cell: string): [figure: string, unit: string] {
+  const [, figure = cell, unit = ''] = COUNTED.exec(cell) ?? [];
+  return [figure, unit];
+}
+
+/** In hundredths, whatever its field turns out to be. */
+export const figureIn = (cell: string): bigint | undefined =>
+  /\d/.test(cell)
+    ? (readNumber(splitCount(cell)[0], { type: 'number', signed: true }).hundredths ??
+      readNumber(cell, { type: 'won', signed: true }).hundredths)
+    : undefined;
+
+/** An accountant's format shows nothing as a dash. */
+export const isBlank = (cell = '') => /^[₩\\]?\s*-?$/.test(toPlainSymbols(cell));
+
+/** A value that the field takes, or would ask about. */
+export function suits(field: FieldDef, cell: string, today: Date): boolean {
+  const { unreadable, problem } = readField(field, cell, today);
+  return (!unreadable && !problem) || problem?.answers !== undefined;
+}
