@@ -5,10 +5,12 @@ import { Wrap } from '@/components/Wrap';
 import type { Repeat, Section } from '@/types/template';
 
 import { useEditor } from './editorContext';
+import { PASTE_TABLE, usePasteRows } from './usePasteRows';
 
 /** The ways to add rows, under each table. */
 export function TableTools({ section, repeat }: { section: Section; repeat: Repeat }) {
   const { rows } = useEditor();
+  const pasteRows = usePasteRows(section);
   return (
     <Wrap>
       <Button
@@ -17,6 +19,15 @@ export function TableTools({ section, repeat }: { section: Section; repeat: Repe
         style={styles.tool}
         onPress={() => rows.add(section)}
       />
+      {section.print !== 'approval' && (
+        <Button
+          icon="clipboard-outline"
+          label={PASTE_TABLE}
+          accessibilityHint={section.title}
+          style={styles.tool}
+          onPress={() => pasteRows()}
+        />
+      )}
     </Wrap>
   );
 }

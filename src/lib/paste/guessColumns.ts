@@ -28,7 +28,8 @@ const mostly = <Item>(items: Item[], holds: (item: Item) => boolean) =>
   items.length > 0 && items.filter(holds).length * 2 >= items.length;
 
 // Also those that no field would take, such as 15.000: their lines must be refused, not read as words.
-const looksLikeFigure = (cell: string) => figureIn(cell) !== undefined || /^[-(₩\\$]*\d[\d.,\s]*[원)]?$/.test(cell);
+const looksLikeFigure = (cell: string) =>
+  figureIn(cell) !== undefined || /^[-(₩\\$]*\d[\d.,\s]*[원)]?$/.test(cell);
 
 const isSerial = ({ figures }: Column, next?: Column) =>
   next !== undefined &&
@@ -38,7 +39,12 @@ const isSerial = ({ figures }: Column, next?: Column) =>
 
 /** Whether a cell can be told to be this field's by its looks alone. */
 function isTypicalOf(field: FieldDef, fields: FieldDef[], cell: string, today: Date): boolean {
-  if (isDateField(field)) return /\d\s*[./년월-]\s*\d|^(19|20)\d\d[01]\d([0-3]\d)?$/.test(cell) && suits(field, cell, today) && (field.required || !/^\d+(\.\d\d?)?$/.test(cell));
+  if (isDateField(field))
+    return (
+      /\d\s*[./년월-]\s*\d|^(19|20)\d\d[01]\d([0-3]\d)?$/.test(cell) &&
+      suits(field, cell, today) &&
+      (field.required || !/^\d+(\.\d\d?)?$/.test(cell))
+    );
   if (field.type === 'time') return /[:시]/.test(cell) && suits(field, cell, today);
   if (field.type === 'phone') return /^[0+]|-/.test(cell) && suits(field, cell, today);
   if (field.type === 'choice') return field.options?.includes(cell) ?? false;
@@ -57,7 +63,10 @@ function multiplyOut(a: Column, b: Column, product: Column): boolean {
 const isMoney = ({ filled }: Column) => mostly(filled, (cell) => /[원₩\\]/.test(cell));
 const isSmall = ({ figures }: Column) => figures.every((figure = 0n) => figure < LEAST_LIKELY_PRICE);
 
-function pairPriced(columns: Column[], { quantity, price, amount }: PricedFields): [Column | undefined, FieldDef][] {
+function pairPriced(
+  columns: Column[],
+  { quantity, price, amount }: PricedFields,
+): [Column | undefined, FieldDef][] {
   const start = columns.findIndex((a, at) => {
     const [b, product] = columns.slice(at + 1);
     return b && product && multiplyOut(a, b, product);
@@ -78,8 +87,10 @@ function pairFigures(columns: Column[], fields: FieldDef[]): [Column | undefined
   const typed = fields.filter(({ derive }) => !derive);
   // A ledger's line has money in or money out, so a second figure on every line is the balance.
   const isFull = columns.every(({ cells, filled }) => filled.length === cells.length);
-  const holdsBalance = columns.length === 2 && isFull && fields.some(({ derive }) => derive?.op === 'balance');
-  const chosen = columns.length < typed.length || holdsBalance ? typed.filter(({ required }) => required) : fields;
+  const holdsBalance =
+    columns.length === 2 && isFull && fields.some(({ derive }) => derive?.op === 'balance');
+  const chosen =
+    columns.length < typed.length || holdsBalance ? typed.filter(({ required }) => required) : fields;
   return chosen.map((field, at) => [columns[at], field]);
 }
 
@@ -99,7 +110,8 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
   const assign = (column: Column | undefined, field?: FieldDef) => column && (assigned[column.at] = field);
 
   for (const column of freeColumns()) {
-    const isTypical = (field: FieldDef) => mostly(column.filled, (cell) => isTypicalOf(field, fields, cell, today));
+    const isTypical = (field: FieldDef) =>
+      mostly(column.filled, (cell) => isTypicalOf(field, fields, cell, today));
     assign(column, freeFields().find(isTypical));
   }
 
@@ -113,7 +125,9 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
       (column.filled.length === 0 && figures.some(({ at }) => Math.abs(at - column.at) === 1)),
   );
   const lacksColumns = figures.length < figureFields.length && !figureFields.some(({ required }) => required);
-  const pairs = priced ? pairPriced(figures, priced) : pairFigures(lacksColumns ? withGaps : figures, figureFields);
+  const pairs = priced
+    ? pairPriced(figures, priced)
+    : pairFigures(lacksColumns ? withGaps : figures, figureFields);
   for (const [column, field] of pairs) assign(column, field);
 
   const words = freeColumns().filter((column) => figureFields.length === 0 || !figures.includes(column));

@@ -12,7 +12,9 @@ export function isSum(line: SourceLine, fields: FieldDef[]): boolean {
   const cells = filledCells(line);
   const [word = '', ...rest] = cells.length > 1 ? cells : (cells[0] ?? '').split(/[\s:]+(?=[₩\\]?\d)/);
   const mayBeRow = !pricedFieldsOf(fields) && /세/.test(word);
-  return !mayBeRow && isSumWord(word) && rest.every((cell) => figureIn(cell) !== undefined || isSumWord(cell));
+  return (
+    !mayBeRow && isSumWord(word) && rest.every((cell) => figureIn(cell) !== undefined || isSumWord(cell))
+  );
 }
 
 /** An unused line of a ruled sheet: its number, and the zeros of its formulas. */

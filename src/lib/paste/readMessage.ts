@@ -12,7 +12,8 @@ type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' |
 
 const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] /;
 const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}(?:\)\s*|\.\s+(?!\d))|[①-⑳]\s*)/;
-const DATE = /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
+const DATE =
+  /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
 const PHONE = /(?:^|\s)(0\d{1,3}[-. ]?\d{3,4}[-. ]?\d{4})(?=\s|$)/;
 const ENDING = /\s*(?:씩|입니다|이요|요|주세요|부탁드립니다|부탁합니다)?[\s.,)]*$/;
 
@@ -49,7 +50,9 @@ function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean
   const inName = (figure: Figure) =>
     figure.kind === 'count' ||
     (figure.kind === 'bare' &&
-      (count ? figure.start < count.start && (isSmall(figure) || figure !== figures.at(-2) || hasMoney) : figure !== figures.at(-1)));
+      (count
+        ? figure.start < count.start && (isSmall(figure) || figure !== figures.at(-2) || hasMoney)
+        : figure !== figures.at(-1)));
   return { count, prices: takesMoney ? figures.filter((figure) => figure !== count && !inName(figure)) : [] };
 }
 
@@ -74,7 +77,10 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | { pro
     line = line.replace(found[0], ' ').trim();
   }
   take(typed.find(isDateField), new RegExp(`^${DATE.source}(?=\\s)`));
-  take(typed.find(({ type }) => type === 'phone'), PHONE);
+  take(
+    typed.find(({ type }) => type === 'phone'),
+    PHONE,
+  );
 
   const priced = pricedFieldsOf(fields);
   const countField = typed.find(({ type }) => type === 'number');
@@ -93,7 +99,8 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | { pro
   if (count && countField) texts.set(countField, count.text);
   // 3 x 15,000 and 500원 x 10 are clear, but a number on its own may belong to the name.
   const isProduct = /[\d원\s][x×*]\s*\d/i.test(plain) && (price?.kind === 'money' || count === figures[0]);
-  if (count?.kind === 'bare' && !isProduct) notes.push(`${countField?.label} 칸에 ${count.text}${particleAfter(count.text, '을/를')} 넣습니다.`);
+  if (count?.kind === 'bare' && !isProduct)
+    notes.push(`${countField?.label} 칸에 ${count.text}${particleAfter(count.text, '을/를')} 넣습니다.`);
   if (price && priced) {
     texts.set(price.kind === 'total' && !amount ? priced.amount : priced.price, price.text);
     if (amount) texts.set(priced.amount, amount.text);
@@ -103,7 +110,8 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | { pro
     const labels = moneyFields.map(({ label }) => label).join(', ');
     if (!field) return { problem: `${labels} 중 어느 것인지 금액 앞에 적어 주십시오.` };
     texts.set(field, price.text);
-    if (moneyFields.length > 1) name = name.replace(new RegExp(`^${field.label}\\s+|\\s+${field.label}$`), '');
+    if (moneyFields.length > 1)
+      name = name.replace(new RegExp(`^${field.label}\\s+|\\s+${field.label}$`), '');
   }
   const main = mainFieldOf(fields);
   if (main) texts.set(main, name);

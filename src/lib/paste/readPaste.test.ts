@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import { TODAY } from '@test/logic/forms';
+import { holds } from '@test/logic/holds';
+import * as fc from 'fast-check';
 
 import { groupDigits } from '@/lib/money/digits';
 import { templateFor } from '@/lib/workspace/draftKeeper';
-import { TODAY } from '@test/logic/forms';
-import { holds } from '@test/logic/holds';
 
 import type { Reassigned } from './pasteTypes';
 import { leftoverOf, readPaste } from './readPaste';
@@ -156,5 +156,7 @@ describe('a cash book', () => {
 
 it('tells people from their posts in any order', () => {
   for (const text of ['영업팀→팀장→홍길동', '홍길동, 영업팀, 팀장', '이름→직급→부서\n홍길동→팀장→영업팀'])
-    expect(cellsOf(text, 'meeting-minutes')).toEqual([{ name: '홍길동', department: '영업팀', position: '팀장' }]);
+    expect(cellsOf(text, 'meeting-minutes')).toEqual([
+      { name: '홍길동', department: '영업팀', position: '팀장' },
+    ]);
 });

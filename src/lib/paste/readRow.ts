@@ -29,7 +29,11 @@ const TICKED = /^(o|y|yes|true|1|v|예|네|[○●◯✓✔☑])$/i;
 const UNTICKED = /^(x|n|no|false|0|아니[오요]|과세|정상|[×☐-])?$/i;
 const NO_YEAR = /^\d{1,2}\s*[월./-]\s*\d{1,2}\s*[일.]?\s*(\(.\))?$/;
 
-function readCell(field: FieldDef, cell: string, today: Date): { value: string | boolean; note?: string } | Refusal {
+function readCell(
+  field: FieldDef,
+  cell: string,
+  today: Date,
+): { value: string | boolean; note?: string } | Refusal {
   const refuse = (why: string) => ({ problem: `${field.label} ‘${cell.slice(0, 20)}’: ${why}` });
   if (field.type === 'checkbox') {
     const value = cell === field.label || TICKED.test(cell);
@@ -68,7 +72,8 @@ function settleAmount(row: Row, stated: string, fields: FieldDef[], priced: Pric
   const figureOf = ({ key, initial }: FieldDef) => figureIn(String(cells[key] ?? initial ?? ''));
   const sign = fields.some(({ key, label }) => label === '반품' && cells[key]) ? -1n : 1n;
   const [quantity, price, given] = [figureOf(priced.quantity), figureOf(priced.price), figureIn(stated)];
-  if (stated && given === undefined) return { problem: `금액 ‘${stated.slice(0, 20)}’: 숫자로 읽을 수 없습니다.` };
+  if (stated && given === undefined)
+    return { problem: `금액 ‘${stated.slice(0, 20)}’: 숫자로 읽을 수 없습니다.` };
   // A returned row's amount is written with or without its minus.
   const amount = given !== undefined && given < 0n ? given * sign : given;
 
@@ -89,7 +94,9 @@ function settleAmount(row: Row, stated: string, fields: FieldDef[], priced: Pric
 
 /** A row as its fields would hold it had it been typed, or why it cannot be added. */
 export function readRow(line: RowText, fields: FieldDef[], today: Date): Row | Refusal {
-  const texts = new Map([...line.texts].map(([field, cell]) => [field, isFigureField(field) && isBlank(cell) ? '' : cell]));
+  const texts = new Map(
+    [...line.texts].map(([field, cell]) => [field, isFigureField(field) && isBlank(cell) ? '' : cell]),
+  );
   spreadQuantity(texts, fields);
 
   const row: Row = { cells: {}, notes: [...line.notes] };

@@ -6,7 +6,8 @@ import type { FieldDef } from '@/types/template';
 import { UNIT_WORDS } from './columnWords';
 
 export const isFigureField = ({ type }: FieldDef) => type === 'won' || type === 'number';
-export const isWordsField = ({ type, derive }: FieldDef) => (type === 'text' || type === 'multiline') && !derive;
+export const isWordsField = ({ type, derive }: FieldDef) =>
+  (type === 'text' || type === 'multiline') && !derive;
 export const isDateField = ({ type }: FieldDef) => ['date', 'birthDate', 'yearMonth'].includes(type);
 
 /** The field that says what a row is. */

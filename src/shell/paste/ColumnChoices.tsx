@@ -11,7 +11,11 @@ import type { PastedColumn } from '@/lib/paste/pasteTypes';
 import { theme } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
 
-type Props = { columns: PastedColumn[]; fields: FieldDef[]; onChoose(at: number, field: FieldDef | null): void };
+type Props = {
+  columns: PastedColumn[];
+  fields: FieldDef[];
+  onChoose(at: number, field: FieldDef | null): void;
+};
 
 const LEFT_OUT = '넣지 않음';
 const SAMPLE_CHARACTERS = 8;

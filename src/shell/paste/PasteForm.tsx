@@ -34,8 +34,9 @@ const LEAST_PASTE = 10;
 
 export function PasteForm({ request, onDone }: { request: PasteRequest; onDone(): void }) {
   const { fields, today, onKeepInField } = request;
-  const [text, setText] = useState(request.tooLong ? '' : (request.text ?? ''));
-  const [tooLong, setTooLong] = useState(request.tooLong ?? false);
+  const startsCut = request.tooLong || (request.text ?? '').length >= LONGEST_TEXT;
+  const [text, setText] = useState(startsCut ? '' : (request.text ?? ''));
+  const [tooLong, setTooLong] = useState(startsCut);
   const [room, setRoom] = useState(request.room);
   const [reassigned, setReassigned] = useState<Reassigned>({});
   const input = useFocusInSheet();
@@ -59,7 +60,10 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
   }
 
   function add() {
-    request.onAdd(rows.map(({ cells }) => cells), refused.length + overflow.length);
+    request.onAdd(
+      rows.map(({ cells }) => cells),
+      refused.length + overflow.length,
+    );
     if (overflow.length === 0) {
       request.onText?.(leftoverOf(paste));
       return onDone();
@@ -69,13 +73,16 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
   }
 
   const full = room === rows.length ? '표가 가득 차서' : '읽지 못한 줄이 많아';
-  const warnings = overflow.length > 0 ? [...cautions, `${full} ${overflow.length}줄은 넣지 않고 위 칸에 남겨 둡니다.`] : cautions;
+  const warnings =
+    overflow.length > 0
+      ? [...cautions, `${full} ${overflow.length}줄은 넣지 않고 위 칸에 남겨 둡니다.`]
+      : cautions;
 
   return (
     <>
       <View style={styles.box}>
         <Input
-          ref={onKeepInField ? undefined : input}
+          ref={request.text ? undefined : input}
           aria-label="붙여넣을 내용"
           placeholder={exampleFor(fields)}
           multiline
@@ -87,7 +94,13 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
           onChangeText={change}
         />
       </View>
-      {tooLong && <Announced look="detail" tone="error" text="내용이 너무 깁니다. 넣을 줄만 복사해 붙여넣어 주십시오." />}
+      {tooLong && (
+        <Announced
+          look="detail"
+          tone="error"
+          text="내용이 너무 깁니다. 넣을 줄만 복사해 붙여넣어 주십시오."
+        />
+      )}
       {text.trim() === '' ? (
         <Copy look="note" tone="softInk">
           엑셀, 한셀, 구글 시트에서 복사한 칸이나 메시지의 줄을 붙여넣습니다. 머리글은 있어도 됩니다.
@@ -97,7 +110,9 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
           {columns.length > 0 && fields.length > 1 && (
             <ColumnChoices
               columns={columns}
-              fields={fields.filter(({ derive, type }) => type !== 'image' && (!derive || derive.op === 'product'))}
+              fields={fields.filter(
+                ({ derive, type }) => type !== 'image' && (!derive || derive.op === 'product'),
+              )}
               onChoose={(at, field) => {
                 const others = Object.entries(reassigned).filter(([, taken]) => !field || taken !== field);
                 setReassigned({ ...Object.fromEntries(others), [at]: field });
@@ -108,11 +123,15 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
             <Announced key={warning} look="detail" tone="caution" text={warning} />
           ))}
           <PastedRows paste={paste} fields={fields} />
-          <Announced look="detail" tone={refused.length > 0 ? 'error' : 'softInk'} text={describePaste(paste)} />
+          <Announced
+            look="detail"
+            tone={refused.length > 0 ? 'error' : 'softInk'}
+            text={describePaste(paste)}
+          />
         </>
       )}
       <Button kind="solid" label={`${rows.length}줄 넣기`} disabled={rows.length === 0} onPress={add} />
-      {onKeepInField && text === request.text && (
+      {onKeepInField && (text === request.text || tooLong) && (
         <Button
           kind="plain"
           label="한 칸에 그대로 넣기"
@@ -129,6 +148,11 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
 const BOX_HEIGHT = 96;
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', paddingHorizontal: theme.gap.card, borderRadius: theme.corner.field, backgroundColor: theme.color.page },
+  box: {
+    flexDirection: 'row',
+    paddingHorizontal: theme.gap.card,
+    borderRadius: theme.corner.field,
+    backgroundColor: theme.color.page,
+  },
   input: { height: BOX_HEIGHT },
 });

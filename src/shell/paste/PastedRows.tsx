@@ -44,7 +44,13 @@ function ReadRow({ row: { cells, notes, amount }, fields }: { row: Row; fields: 
 }
 
 /** The lines that will not be added, and then the rows as they were read. */
-export function PastedRows({ paste: { rows, refused, skipped }, fields }: { paste: Paste; fields: FieldDef[] }) {
+export function PastedRows({
+  paste: { rows, refused, skipped },
+  fields,
+}: {
+  paste: Paste;
+  fields: FieldDef[];
+}) {
   return (
     <ShortList label="읽은 내용" share={0.34}>
       {refused.map(({ line, problem }) => (
@@ -69,7 +75,12 @@ export function PastedRows({ paste: { rows, refused, skipped }, fields }: { past
 
 const styles = StyleSheet.create({
   row: { paddingVertical: theme.gap.tight },
-  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: theme.gap.snug },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: theme.gap.snug,
+  },
   refused: {
     marginTop: theme.gap.tight,
     paddingHorizontal: theme.gap.snug,
