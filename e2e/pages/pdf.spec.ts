@@ -69,7 +69,7 @@ test('Hanja, rare syllables and Vietnamese are text; emoji and Thai show as in t
   page,
 }) => {
   const bundled = ['株式會社 大韓', '똠방각하 뷁 햏', 'Nguyễn Đức Thắng'];
-  const others = ['축하 🎉 끝', 'สมชาย ใจดี', '☑ 확인'];
+  const others = ['축하 🎉👨‍👩‍👧🇰🇷 끝', 'สมชาย ใจดี', '☑ 확인'];
   const pagesWith = (names: string[]) =>
     renderSample(formWith(quotation, { items: names.map((name) => ({ name, unitPrice: '1' })) }), {});
   expect(await pdfImages(await samplePdf(page, pagesWith(bundled)))).not.toMatch(/ image /);

@@ -13,7 +13,6 @@ export async function drawSystemText({ text, size, bold, color, width, above, be
   if (!pen) throw new Error('There is no canvas');
   // Set large, not scaled up, so that emoji, which are bitmaps, stay sharp.
   pen.font = `${bold ? 700 : 400} ${size * scale}px sans-serif`;
-  pen.fontKerning = 'none';
   pen.fillStyle = color;
   pen.translate(beside * scale, above * scale);
   pen.scale((width * scale) / (pen.measureText(text).width || 1), 1);
