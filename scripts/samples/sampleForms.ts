@@ -4,6 +4,7 @@ import path from 'node:path';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { initialValues, newDraft } from '@/lib/document/newDraft';
 import { locate, repeatingSection } from '@/lib/document/places';
+import { isAdjustment } from '@/lib/document/priceItems';
 import { cellKey, maxRowsOf, withRows } from '@/lib/document/values';
 import { limitOf } from '@/lib/fields/fieldTypes';
 import type { IssuerProfile, StoredValue, Values } from '@/types/document';
@@ -101,6 +102,10 @@ export function valueFor(field: FieldDef, atCap: boolean, serial: number): Store
   }
 }
 
+/** These exclude the discount in won or each other, or turn the sum negative. The money tests combine them. */
+const isAlternative = (field: FieldDef) =>
+  field.key === 'returned' || (isAdjustment(field) && field.meaning !== 'discount');
+
 /** A value in every field, and so many rows in every repeating section. */
 export function everyField(
   template: FormTemplate,
@@ -110,7 +115,7 @@ export function everyField(
   const entries = template.sections.flatMap(({ repeat, fields }): [string, Typed[string]][] => {
     const cells = (row: number) =>
       fields
-        .filter(({ derive }) => !derive)
+        .filter((field) => !field.derive && !isAlternative(field))
         .map((field): [string, StoredValue] => [field.key, valueOf(field, row)]);
     if (!repeat) return cells(0);
     const length = rowCount(maxRowsOf(repeat));

@@ -57,14 +57,14 @@ export type Suggestion =
   | {
       kind: 'item';
       name: string;
-      details: { spec: string; unit: string; unitPrice: string; vatMode: VatMode };
+      details: { spec: string; unit: string; unitPrice: string; vatMode: VatMode; taxFree?: true };
     };
 
 /** Derived at each save, so that lists and look-ups never read a whole document. */
 export type DocumentIndex = {
   /** Title, form name, field text and item names, one per line, each through `foldForSearch`. */
   searchText: string;
-  /** Whole won in decimal digits; null for a form without prices. */
+  /** The amount at the head of the page, as whole won in decimal digits; null for a form without prices. */
   total: string | null;
   imageNames: string[];
   suggestions: Suggestion[];

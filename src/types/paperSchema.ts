@@ -5,7 +5,7 @@ export const key = z.string().regex(/^[a-z][A-Za-z0-9]*$/);
 export const reference = z
   .string()
   .describe(
-    'A field key; inside a repeating section also a column of the same row; "rows.column" for a whole column; or totals.supply, totals.vat, totals.total',
+    'A field key; inside a repeating section also a column of the same row; "rows.column" for a whole column; or totals.supply, .vat, .total, .incomeTax, .localTax, .netPay or .due',
   );
 export const sentence = z
   .string()
@@ -75,6 +75,12 @@ export const sectionOnPaper = {
   printed: z.enum(['always', 'whenFilled']).optional(),
   printWhen: sentence.optional().describe('Printed only when a value in this sentence is filled'),
   printLast: z.boolean().optional().describe('After the other sections on paper'),
+  mayBePerson: z
+    .boolean()
+    .optional()
+    .describe(
+      'With a name and no 등록번호, 상호 is not needed and the empty cells of a business are left out',
+    ),
   prominent: z.boolean().optional().describe("A grid's values in larger, bold type"),
   paperRows: z
     .array(z.array(z.union([key, paperCell])).min(1))

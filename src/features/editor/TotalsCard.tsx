@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Announced } from '@/components/Announced';
 import { Card } from '@/components/Card';
 import { VatModeField } from '@/components/fields/VatModeField';
 import type { FilledForm } from '@/lib/document/fillForm';
+import { whyNoTotal } from '@/lib/document/pricingProblems';
 import { TOTAL_KEY, totalProblem } from '@/lib/document/problems';
+import { sumLinesOf } from '@/lib/document/sumLines';
 import { amountInWords } from '@/lib/money/amountInWords';
-import { formatWon } from '@/lib/money/digits';
-import type { Totals } from '@/lib/money/totals';
 import { theme } from '@/theme/theme';
 
 import { AmountLine } from './AmountLine';
@@ -15,33 +16,27 @@ import { useEditor, useEditorState } from './editorContext';
 import { Figure } from './Figure';
 import { Target } from './Target';
 
-const WHY_NO_TOTAL = {
-  unreadable: '읽을 수 없는 수량, 단가나 할인이 있어 합계를 계산하지 않았습니다.',
-  discountTooLarge: '할인이 품목 금액의 합보다 커서 합계를 계산하지 않았습니다.',
-  empty: '',
-  priced: '',
-} as const;
+const lineNamed = (form: FilledForm, name: string) => sumLinesOf(form).find(({ label }) => label === name);
 
-const amountOf = (part: keyof Totals) => (form: FilledForm) => {
-  const { totals } = form.pricing();
-  return totals ? formatWon(totals[part]) : '—';
-};
-
-function discountOf(form: FilledForm): string {
-  const pricing = form.pricing();
-  return pricing.state === 'priced' && pricing.discount > 0n ? formatWon(-pricing.discount) : '';
-}
-
-function wordsOf(form: FilledForm): string {
-  const { totals } = form.pricing();
-  return (totals && amountInWords(totals.total)) ?? '';
+function SumLine({ label }: { label: string }) {
+  const isResult = useEditorState(({ form }) => lineNamed(form, label)?.result !== undefined);
+  function wordsOf(form: FilledForm): string {
+    const won = lineNamed(form, label)?.result?.won;
+    return (won === undefined ? null : amountInWords(won)) ?? '';
+  }
+  return (
+    <>
+      <AmountLine label={label} grand={isResult} of={(form) => lineNamed(form, label)?.text ?? ''} />
+      {isResult && <Figure of={wordsOf} look="detail" tone="softInk" style={styles.words} />}
+    </>
+  );
 }
 
 export function TotalsCard() {
   const { template, edit } = useEditor();
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
-  const discounted = useEditorState(({ form }) => discountOf(form) !== '');
-  const overLimit = useEditorState(({ form }) => totalProblem(form));
+  const labels = useEditorState(useShallow(({ form }) => sumLinesOf(form).map(({ label }) => label)));
+  const problem = useEditorState(({ form }) => totalProblem(form)?.message);
 
   return (
     <Target id={TOTAL_KEY}>
@@ -54,13 +49,14 @@ export function TotalsCard() {
           />
         )}
         <View style={styles.figures}>
-          {discounted && <AmountLine label="할인" of={discountOf} />}
-          {vatMode !== 'none' && <AmountLine label="공급가액" of={amountOf('supply')} />}
-          {vatMode !== 'none' && <AmountLine label="부가세" of={amountOf('vat')} />}
-          <AmountLine grand label="합계금액" of={amountOf('total')} />
-          <Figure of={wordsOf} look="detail" tone="softInk" style={styles.words} />
-          <Figure of={(form) => WHY_NO_TOTAL[form.pricing().state]} look="detail" tone="error" />
-          {overLimit && <Announced text={overLimit.message} look="detail" tone="error" />}
+          {labels.map((label) => (
+            <SumLine key={label} label={label} />
+          ))}
+          {problem ? (
+            <Announced text={problem} look="detail" tone="error" />
+          ) : (
+            <Figure of={whyNoTotal} look="detail" tone="error" />
+          )}
         </View>
       </Card>
     </Target>

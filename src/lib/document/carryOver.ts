@@ -1,10 +1,13 @@
 import type { Draft, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Meaning } from '@/types/template';
 
+import { agreedReductionsOf } from './agreedReductions';
 import { type FilledForm, readMeaning } from './fillForm';
 import { type DraftSeed, newDraft } from './newDraft';
 import { ownDetailOf, withTodaysDetails } from './ownDetails';
+import { slipValuesFor } from './paymentSlip';
 import { fieldMeaning, repeatingSection, singleFieldsOf } from './places';
+import { REDUCTIONS } from './priceItems';
 import { withFollowingTitle } from './title';
 import { cellKey, ITEMS, maxRowsOf, rowCountOf, rowsOf, typedAt, withRows } from './values';
 
@@ -28,19 +31,32 @@ function sideOf(form: FilledForm): string {
   return side ? SIDE_NAMES[side] : readMeaning(form, 'ownSide').text;
 }
 
+/** Whether the other form has room for the rows, and a place for all else that makes the total. */
+function canPriceAlike(source: FilledForm, target: FormTemplate): boolean {
+  const { draft } = source;
+  const { repeat, fields = [] } = repeatingSection(target, ITEMS) ?? {};
+  if (!repeat) return slipValuesFor(source, target) !== undefined;
+  const reductions = REDUCTIONS.filter((meaning) => {
+    const { text, hundredths } = readMeaning(source, meaning);
+    return text !== '' && (hundredths !== 0n || meaning === 'fixedTotal');
+  });
+  const hasReturns = source.lookUp(`${ITEMS}.returned`).some(({ text }) => text);
+  return (
+    rowCountOf(draft.values, ITEMS) <= maxRowsOf(repeat) &&
+    (target.vatMode !== 'none' || draft.vatMode === 'none') &&
+    reductions.every((meaning) => fieldMeaning(target, meaning)) &&
+    (!hasReturns || fields.some(({ key }) => key === 'returned'))
+  );
+}
+
 /** Whether the other form has the user on the same side of the deal, and can show the same grand total. */
 export function canCarryOver(source: FilledForm, target: FormTemplate): boolean {
-  const { template, draft } = source;
-  const discount = readMeaning(source, 'discount');
-  const discounted = discount.text !== '' && discount.hundredths !== 0n;
-  const rows = repeatingSection(target, ITEMS)?.repeat;
-  if (!template.deal || !target.deal || !rows) return false;
+  const { template } = source;
+  if (!template.deal || !template.hasLineItems || !target.deal) return false;
   return (
     target.id !== template.id &&
     (!target.deal.side || sideOf(source) === '' || SIDE_NAMES[target.deal.side] === sideOf(source)) &&
-    rowCountOf(draft.values, ITEMS) <= maxRowsOf(rows) &&
-    (target.vatMode !== 'none' || draft.vatMode === 'none') &&
-    (!discounted || fieldMeaning(target, 'discount') !== undefined)
+    canPriceAlike(source, target)
   );
 }
 
@@ -105,17 +121,20 @@ export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftS
   // The issuer starts as the source has it, so that what today's profile changes can be told and restored.
   const prefilled = singleFieldsOf(target).flatMap((field) => (ownDetailOf(field) ? field.key : []));
   const blank = only(fresh.values, (key) => !prefilled.includes(key));
-  const values = withRows(blank, ITEMS, datedRowsOf(source));
+  const values = target.hasLineItems
+    ? { ...withRows(blank, ITEMS, datedRowsOf(source)), ...agreedReductionsOf(source) }
+    : blank;
   const handedOn = dealValuesOf(source);
   for (const { key, identity } of identifiedFieldsOf(target)) {
     if (handedOn[identity] !== undefined) values[key] = handedOn[identity];
     if (identity !== ISSUER && identity !== PARTNER) delete handedOn[identity];
   }
+  if (!target.hasLineItems) Object.assign(values, slipValuesFor(source, target));
   const side = fieldMeaning(target, 'ownSide');
   if (side) values[side.key] = sideOf(source);
 
-  const { id, vatMode } = source.draft;
-  const carried = { ...fresh, values, vatMode, sourceDocumentId: id, handedOn };
+  const { vatMode } = target.hasLineItems ? source.draft : fresh;
+  const carried = { ...fresh, values, vatMode, sourceDocumentId: source.draft.id, handedOn };
   const draft = target.deal?.ahead ? forNextDeal(target, carried) : carried;
   return withFollowingTitle(target, withTodaysDetails(target, draft, seed.profile));
 }

@@ -3,8 +3,9 @@ import { addDays } from 'date-fns/addDays';
 import { dateReading, isInCalendar } from '@/lib/fields/readDate';
 import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
+import { type Line, price, type Split } from '@/lib/money/price';
 import { divideHalfUp, productInWon } from '@/lib/money/rounding';
-import { addUp, totalsOf } from '@/lib/money/totals';
+import { addUp } from '@/lib/money/totals';
 import type { Derivation, FieldDef } from '@/types/template';
 
 import { headcountOf } from './headcount';
@@ -15,6 +16,8 @@ type Inputs = {
   lookUp(reference: string): Reading[];
   /** The same column in the used row above. */
   above(): Reading | undefined;
+  /** The figures of the paper that this one was made from. */
+  settled?(): Split | undefined;
 };
 
 const numbersIn = (readings: Reading[]) => readings.flatMap(({ hundredths }) => hundredths ?? []);
@@ -37,7 +40,7 @@ function net(added: Reading[], taken: Reading[]): Reading {
   return plus.length + minus.length === 0 ? EMPTY : numberReading(addUp(plus) - addUp(minus));
 }
 
-function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): Reading {
+function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: Inputs): Reading {
   const all = (references: string[]) => references.flatMap(lookUp);
   const one = (reference?: string) => (reference && lookUp(reference)[0]) || EMPTY;
   const number = (reference: string) => net(lookUp(reference), []).hundredths;
@@ -76,8 +79,13 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above }: Inputs): 
       if (sum === undefined) return EMPTY;
       if (exempt > sum) return UNKNOWN;
       const charged = one(rule.includedIf).text ? 'included' : 'separate';
-      const { supply, vat } = totalsOf((sum - exempt) / 100n, one(rule.unless).text ? 'none' : charged);
-      return numberReading(rule.op === 'vat' ? vat * 100n : supply * 100n + exempt);
+      const mode = one(rule.unless).text ? 'none' : charged;
+      const own = settled?.();
+      const isAsMade = own && mode === 'included' && own.total * 100n === sum && own.exempt * 100n === exempt;
+      const lines: Line[] = isAsMade
+        ? [{ settled: own }]
+        : [{ amount: (sum - exempt) / 100n }, { amount: exempt / 100n, taxFree: true }];
+      return numberReading(price(lines, mode).totals[rule.op] * 100n);
     }
     case 'addDays': {
       const [day, days] = [one(rule.date).day, number(rule.days)];
@@ -127,6 +135,7 @@ export function derive(rule: Derivation, field: FieldDef, inputs: Inputs): Readi
     return reading;
   };
   const result = compute(rule, field, {
+    ...inputs,
     lookUp: (reference) => inputs.lookUp(reference).map(watch),
     above: () => watch(inputs.above()),
   });

@@ -1,14 +1,16 @@
 import { readField } from '@/lib/fields/fieldTypes';
-import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
+import { EMPTY, type Reading } from '@/lib/fields/reading';
 import { numberReading } from '@/lib/fields/readNumber';
+import { amountOn } from '@/lib/money/price';
 import type { Draft } from '@/types/document';
 import type { Derivation, FieldDef, FormTemplate, Meaning, Repeat, Section } from '@/types/template';
 
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
-import { priceItems, type Pricing } from './priceItems';
+import { priceItems, type Pricing, readFigure } from './priceItems';
 import { afterEdit, knownRow, type RowMemory } from './rowMemory';
-import { ITEMS, rowCountOf, typedAt } from './values';
+import { isSettledCell, settledAt, settledIn } from './settled';
+import { cellKey, ITEMS, rowCountOf, typedAt } from './values';
 
 type Scope = Pick<Place, 'section' | 'row'>;
 
@@ -65,7 +67,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     (knownRow(memory, section, row).used ??= section.fields.some((field) => {
       const text = field.derive ? '' : readAt(section, field, row).text;
       return text !== '' && !isInitial(field, text, today);
-    }));
+    })) || settledAt(draft.values, { section, row }) !== undefined;
 
   const usedRows = remember((section: Section): number[] => {
     const count = section.repeat ? rowCountOf(draft.values, section.repeat.key) : 0;
@@ -76,7 +78,10 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     const { key, field } = place;
     const typed = typedAt(draft.values, key);
     // What was typed before its field was hidden is kept, but must not be printed or added in.
-    const reading = isHidden({ read }, field) ? EMPTY : readField(field, typed, today);
+    const reading =
+      isHidden({ read }, field) || isSettledCell(draft.values, place)
+        ? EMPTY
+        : readField(field, typed, today);
     if (!reading.unreadable || field.type !== 'number' || field.unit)
       return { reading, alone: field.showWhen === undefined };
     // 3포 is 3 where the row, or a ledger of one item, counts in 포.
@@ -102,8 +107,18 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
         const previous = usedRows(section)[usedRows(section).indexOf(row ?? 0) - 1];
         return previous === undefined ? undefined : readAt(section, field, previous);
       },
+      settled: () => settledIn(draft.values),
     });
-    return { reading, alone };
+    const isLine = section.repeat?.key === ITEMS && field.key === 'amount';
+    return { reading: isLine ? lineAmount(place, reading) : reading, alone };
+  }
+
+  /** A return counts negative, and a row made from another paper holds that paper's figure. */
+  function lineAmount(place: Place, product: Reading): Reading {
+    const settled = settledAt(draft.values, place);
+    if (settled) return numberReading(amountOn(settled, draft.vatMode) * 100n);
+    const returned = read(cellKey(ITEMS, place.row ?? 0, 'returned')).text !== '';
+    return returned && product.hundredths ? numberReading(-product.hundredths) : product;
   }
 
   function readAt(section: Section, field: FieldDef, row?: number): Reading {
@@ -126,25 +141,12 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
   }
 
   let priced: Pricing | undefined;
-  function pricing(): Pricing {
-    priced ??= priceItems(
-      lookUp(`${ITEMS}.amount`),
-      readMeaning({ template, read }, 'discount'),
-      draft.vatMode,
-    );
-    return priced;
-  }
-
-  function readTotal(name: string): Reading {
-    const { state, totals } = pricing();
-    if (!totals) return state === 'empty' ? EMPTY : UNKNOWN;
-    return numberReading((name === 'supply' || name === 'vat' ? totals[name] : totals.total) * 100n);
-  }
+  const pricing = () => (priced ??= priceItems({ template, draft, read, usedRows }));
 
   function lookUp(reference: string, scope?: Scope): Reading[] {
     const [head = '', column] = reference.split('.');
     if (column !== undefined) {
-      if (head === 'totals') return [readTotal(column)];
+      if (head === 'totals') return [readFigure(pricing(), column)];
       const section = repeatingSection(template, head);
       const field = section?.fields.find(({ key }) => key === column);
       return section ? usedRows(section).map((row) => (field ? readAt(section, field, row) : EMPTY)) : [];

@@ -4,25 +4,24 @@ import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { DocumentIndex } from '@/types/document';
 
 import { type FilledForm, placesIn } from './fillForm';
+import { headlineOf } from './headline';
 import { imageNamesHeldBy } from './imageNames';
 import { suggestionsFrom } from './suggestions';
 
-export function grandTotalOf(form: FilledForm): string | null {
-  const { totals } = form.pricing();
-  return totals ? String(totals.total) : null;
-}
+/** What the list shows of a paper's money. */
+export const listedAmountOf = (form: FilledForm): string | null => headlineOf(form).won?.toString() ?? null;
 
 export function indexDocument(form: FilledForm): DocumentIndex {
   const { draft, template } = form;
-  const total = grandTotalOf(form);
+  const { totals } = form.pricing();
   // With their units, because people search for an amount as they see it: 52,250원.
   const texts = placesIn(form)
     .filter(({ field }) => holdsWords(field))
     .map(({ key, field }) => form.read(key).text && form.read(key).text + unitOf(field));
-  const lines = new Set([draft.title, template.name, total ? formatWon(total) : '', ...texts]);
+  const lines = new Set([draft.title, template.name, totals ? formatWon(totals.total) : '', ...texts]);
   return {
     searchText: [...lines].map(foldForSearch).filter(Boolean).join('\n'),
-    total,
+    total: listedAmountOf(form),
     imageNames: imageNamesHeldBy(draft),
     suggestions: suggestionsFrom(form),
   };

@@ -6,14 +6,16 @@ import { addUp, MAX_TOTAL } from '@/lib/money/totals';
 import { cautionAt, UNANSWERED } from './cautions';
 import { type FilledForm, isHidden, placesIn } from './fillForm';
 import { type NumberTwin, sharedNumber } from './numberTwin';
+import { isOnlyForBusiness } from './ownName';
 import { nameOf, type Place } from './places';
+import { misplacedFigure, pricingProblemAt, whyNoTotal } from './pricingProblems';
+import { isSettledCell } from './settled';
 import { cellKey } from './values';
 
 const MISSING = errorOf('필수 항목입니다.');
 export const TOTAL_KEY = 'totals.total';
 
 const OVER_LIMIT = errorOf(`합계금액은 ${formatWon(MAX_TOTAL)}을 넘을 수 없습니다.`);
-const DISCOUNT_TOO_LARGE = errorOf('할인이 품목 금액의 합보다 큽니다.');
 
 function magnitudeOf(readings: Reading[]): bigint | undefined {
   if (readings.some(({ unreadable }) => unreadable)) return undefined;
@@ -50,6 +52,7 @@ function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
   const used = form.usedRows(section);
   if (row === (used[0] ?? 0) && field.key === section.repeat?.requires && lacksItsRow(form, section))
     return true;
+  if (isOnlyForBusiness(form, { section, field })) return false;
   return field.required && !field.derive && (row === undefined || used.includes(row));
 }
 
@@ -59,14 +62,15 @@ export function problemAt(
   twin: NumberTwin | null = null,
 ): Problem | undefined {
   // The editor has no way to mend a field that it does not show.
-  if (isHidden(form, place.field)) return undefined;
+  if (isHidden(form, place.field) || isSettledCell(form.draft.values, place)) return undefined;
   const reading = form.read(place.key);
-  if (reading.problem?.severity === 'error') return reading.problem;
+  if (reading.problem?.severity === 'error') return misplacedFigure(form, place) ?? reading.problem;
   if (reading.text === '')
-    return isNeeded(form, place) ? MISSING : (reading.problem ?? cautionAt(form, place));
-  if (place.field.meaning === 'discount' && form.pricing().state === 'discountTooLarge')
-    return DISCOUNT_TOO_LARGE;
+    return isNeeded(form, place)
+      ? MISSING
+      : (reading.problem ?? pricingProblemAt(form, place) ?? cautionAt(form, place));
   return (
+    pricingProblemAt(form, place) ??
     failedCheck(form, place) ??
     reading.problem ??
     overCount(form, place) ??
@@ -78,8 +82,12 @@ export function problemAt(
 /** True of every new paper, so the editor says nothing of it until the user has tried to export. */
 export const waitsForExport = (problem?: Problem) => problem === MISSING || problem === UNANSWERED;
 
-export const totalProblem = (form: FilledForm): Problem | undefined =>
-  (form.pricing().totals?.total ?? 0n) > MAX_TOTAL ? OVER_LIMIT : undefined;
+export function totalProblem(form: FilledForm): Problem | undefined {
+  const { state, totals: { total = 0n } = {} } = form.pricing();
+  // The other refusals are said beside the field that causes them.
+  if (state === 'settledWithVat') return errorOf(whyNoTotal(form));
+  return total > MAX_TOTAL || -total > MAX_TOTAL ? OVER_LIMIT : undefined;
+}
 
 export type ExportWarning = { key: string; name: string; message: string; caution?: true };
 
@@ -103,8 +111,6 @@ export function exportWarnings(form: FilledForm, twin: NumberTwin | null = null)
       return [problem.severity === 'caution' ? { ...warning, caution: true } : warning];
     });
   });
-  const overLimit = totalProblem(form);
-  return overLimit
-    ? [...warnings, { key: TOTAL_KEY, name: '합계금액', message: overLimit.message }]
-    : warnings;
+  const problem = totalProblem(form);
+  return problem ? [...warnings, { key: TOTAL_KEY, name: '합계금액', message: problem.message }] : warnings;
 }

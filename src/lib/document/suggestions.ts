@@ -5,6 +5,7 @@ import type { FormTemplate, VatMode } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
 import { fieldMeaning, type Place, repeatingSection, singleFieldsOf } from './places';
+import { settledIn } from './settled';
 import { cellKey, ITEMS } from './values';
 
 export type ItemSuggestion = Extract<Suggestion, { kind: 'item' }>;
@@ -12,7 +13,7 @@ export type ItemSuggestion = Extract<Suggestion, { kind: 'item' }>;
 /** What a detail in the form is to a name that is picked: just typed for it, its own from before, or neither. */
 export type Standing = 'typed' | 'own' | 'foreign';
 
-export const ITEM_DETAILS = ['spec', 'unit', 'unitPrice'] as const;
+export const ITEM_DETAILS = ['spec', 'unit', 'unitPrice', 'taxFree'] as const;
 
 export const partnerDetailsOf = (template: FormTemplate) =>
   singleFieldsOf(template).filter(
@@ -40,7 +41,9 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
   };
 
   const section = repeatingSection(template, ITEMS);
-  const items = (section ? form.usedRows(section) : []).map((row): Suggestion => {
+  // A row that stands for another paper is no item to sell again.
+  const rows = (section ? form.usedRows(section) : []).filter((row) => !settledIn(draft.values, row));
+  const items = rows.map((row): Suggestion => {
     const cell = (column: string) => clean(cellKey(ITEMS, row, column));
     return {
       kind: 'item',
@@ -50,6 +53,7 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
         unit: cell('unit'),
         unitPrice: cell('unitPrice'),
         vatMode: draft.vatMode,
+        ...(cell('taxFree') !== '' && { taxFree: true }),
       },
     };
   });
@@ -58,6 +62,7 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
 
 /** A remembered price on the paper's VAT basis, if that is another figure. */
 export function convertedPriceOf({ details }: ItemSuggestion, vatMode: VatMode): string | undefined {
+  if (details.taxFree) return undefined;
   const digits = details.unitPrice.replaceAll(',', '');
   const price = /^\d+$/.test(digits) ? convertPrice(BigInt(digits), details.vatMode, vatMode) : undefined;
   return price === undefined ? undefined : groupDigits(price);
@@ -76,7 +81,7 @@ export function valuesFromSuggestion(
 ): Values {
   const filling = (
     at: string,
-    known: string | undefined,
+    known: string | true | undefined,
     blank: StoredValue = null,
   ): [string, StoredValue][] => (known || standingOf(at) === 'foreign' ? [[at, known || blank]] : []);
 

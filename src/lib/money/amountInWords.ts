@@ -26,6 +26,6 @@ export function numberInWords(won: bigint): string | null {
 }
 
 export function amountInWords(won: bigint): string | null {
-  const words = numberInWords(won);
-  return words && `일금 ${words}원정`;
+  const words = numberInWords(won < 0n ? -won : won);
+  return words && `일금 ${won < 0n ? '마이너스 ' : ''}${words}원정`;
 }

@@ -15,20 +15,14 @@ export function totalsOf(sum: bigint, mode: VatMode): Totals {
   return { supply, vat: total - supply, total };
 }
 
-/**
- * Each row's part of the totals. VAT is due on the sum, so a row takes the step between two running
- * totals; taxing rows one by one would not add up.
- */
-export function sharesOf(amounts: readonly bigint[], mode: VatMode): Totals[] {
-  let sum = 0n;
-  return amounts.map((amount) => {
-    const before = totalsOf(sum, mode);
-    sum += amount;
-    const after = totalsOf(sum, mode);
-    return {
-      supply: after.supply - before.supply,
-      vat: after.vat - before.vat,
-      total: after.total - before.total,
-    };
-  });
-}
+export const addTotals = (all: readonly Totals[]): Totals => ({
+  supply: addUp(all.map(({ supply }) => supply)),
+  vat: addUp(all.map(({ vat }) => vat)),
+  total: addUp(all.map(({ total }) => total)),
+});
+
+export const stepBetween = (before: Totals, after: Totals): Totals => ({
+  supply: after.supply - before.supply,
+  vat: after.vat - before.vat,
+  total: after.total - before.total,
+});

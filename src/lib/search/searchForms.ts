@@ -6,7 +6,8 @@ import { initialsOf, keystrokesOf } from './hangulKeys';
 type Spelling = { folded: string; keystrokes: string; initials: string };
 
 function spell(typed: string): Spelling {
-  const text = typed.replace(/[()]/g, '');
+  // 3.3% is 3.3, although a bare % is no match for it.
+  const text = typed.replace(/[()]|(\.\d)%/g, '$1');
   return { folded: foldForSearch(text), keystrokes: keystrokesOf(text), initials: initialsOf(text) };
 }
 

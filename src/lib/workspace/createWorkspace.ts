@@ -118,7 +118,7 @@ export async function createWorkspace({ openRepository, exporter, images, rescue
 
     carryOverTargets: inTurn(async (id: string) => {
       const source = await existing(id);
-      return formSummaries.filter((form) => form.hasLineItems && canCarryOver(source, templateFor(form.id)));
+      return formSummaries.filter((form) => canCarryOver(source, templateFor(form.id)));
     }),
 
     carryOver: inTurn(async (id: string, templateId: string) => {

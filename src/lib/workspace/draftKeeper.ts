@@ -1,7 +1,7 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { withFirstReleaseMeanings } from '@/lib/document/firstReleaseMeanings';
 import { imageNamesHeldBy } from '@/lib/document/imageNames';
-import { grandTotalOf, indexDocument } from '@/lib/document/indexDocument';
+import { indexDocument, listedAmountOf } from '@/lib/document/indexDocument';
 import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
 import { fieldMeaning } from '@/lib/document/places';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
@@ -85,7 +85,7 @@ export function createDraftKeeper(repository: Repository, { writeOthers, onChang
     const { id, templateId, title, updatedAt } = form.draft;
     const lastExportedAt = exportedAt.get(id) ?? form.draft.lastExportedAt;
     const status = lastExportedAt ? 'exported' : 'draft';
-    return { id, templateId, title, status, updatedAt, lastExportedAt, total: grandTotalOf(form) };
+    return { id, templateId, title, status, updatedAt, lastExportedAt, total: listedAmountOf(form) };
   }
 
   async function list({ text, limit, after }: DocumentQuery): Promise<DocumentSummary[]> {

@@ -95,7 +95,9 @@ describe('청구서', () => {
     const typed = (received) => ({ partnerName: '다라물산', items, arrears: '10000', received });
     const warned = (received) => exportWarnings(formOf('invoice', typed(received))).map(({ key }) => key);
     expect([warned('62250'), warned('62251')]).toEqual([[], ['received']]);
-    expect(after(linesOf('invoice', typed('70000')), '(부가세 포함)')).toEqual(['-₩7,750']);
+    expect(after(linesOf('invoice', typed('70000')), '(부가세 포함)')).toEqual([
+      '일금 마이너스 칠천칠백오십원정 (-₩7,750)',
+    ]);
   });
 
   test('keeps the 경칭, terms and contact of a 견적서 by way of a 거래명세서', () => {

@@ -1,3 +1,4 @@
+import { isTaxFree } from '@/lib/money/price';
 import type { Block } from '@/lib/page/blocks/block';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
@@ -9,15 +10,18 @@ import type { Section } from '@/types/template';
 import { labelWidthOf } from './grid';
 
 /** The headline figure holds its VAT in either mode, so it never says 별도. */
-function vatRemark({ form }: Paper): string {
+function taxRemark({ form }: Paper, of: string): string {
+  if (form.pricing().withholding) return of === 'totals.total' ? '(원천징수 전)' : '(원천징수 후)';
   if (form.template.vatMode === 'none') return '';
-  return form.draft.vatMode === 'none' ? '(부가세 없음)' : '(부가세 포함)';
+  const { lines } = form.pricing();
+  const isAllTaxFree = lines.some(Boolean) && lines.every((line) => !line || isTaxFree(line.share));
+  return form.draft.vatMode === 'none' || isAllTaxFree ? '(부가세 없음)' : '(부가세 포함)';
 }
 
 /** A headline amount in words and digits. */
 export function printBand(paper: Paper, { label, of }: NonNullable<Section['band']>): Block {
   const { form, compact } = paper;
-  const name = [say(form, label), vatRemark(paper)].join(compact ? ' ' : '\n').trim();
+  const name = [say(form, label), taxRemark(paper, of)].join(compact ? ' ' : '\n').trim();
   const labelWidth = compact ? 150 : labelWidthOf(paper);
   const minHeight = compact ? 28 : roomy(paper, 42, 48);
   return framed([

@@ -1,3 +1,4 @@
+import { isOnlyForBusiness } from '@/lib/document/ownName';
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
@@ -38,7 +39,7 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
   const { key, type, printAs, half, lines, align, weight, strong } = field;
   const typed = form.lookUp(key, scope)[0]?.text ?? '';
   const label = labelOf(paper, field, scope);
-  const optional = field.printed === 'whenFilled';
+  const optional = field.printed === 'whenFilled' || isOnlyForBusiness(form, { ...scope, field });
   if (type === 'image') {
     const image = imageNamed(paper, typed);
     return optional && !image ? undefined : { label, text: '', half, lines, field, image };

@@ -1,8 +1,9 @@
-import { readMeaning } from '@/lib/document/fillForm';
+import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
-import { ITEMS } from '@/lib/document/values';
+import { cellKey, ITEMS } from '@/lib/document/values';
 import { groupDigits } from '@/lib/money/digits';
-import { sharesOf, type Totals } from '@/lib/money/totals';
+import { type Adjustment, isTaxFree, type Split } from '@/lib/money/price';
+import type { Totals } from '@/lib/money/totals';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
@@ -14,6 +15,7 @@ import { cellText, columnFields, columnOf } from './table';
 
 // The paper's order; the editor asks for the required ones first.
 const LEADING_COLUMNS = ['date', 'name', 'spec', 'quantity', 'unit', 'unitPrice'];
+const SUBTOTALS = ['과세 소계', '면세 소계'];
 const MONEY_WEIGHTS = { supply: 1.7, vat: 1.4, total: 1.8 };
 
 /** An amount with a `printLabel` is one column of the price paid, VAT and all, as on a receipt. */
@@ -26,8 +28,15 @@ function moneyColumns({ form }: Paper, section: Section): [keyof Totals, string]
   ];
 }
 
-/** How the unit prices treat VAT, said beside the table. */
-export function priceRemark(paper: Paper, section: Section): string {
+/** Whether the paper tells its taxed rows from its tax-free ones. */
+const hasTaxFree = ({ draft, pricing }: FilledForm) =>
+  draft.vatMode !== 'none' && pricing().lines.some((line) => line && line.share.exempt !== 0n);
+
+/** With no 세액 column to say 면세 in, a star before the name says it, as on a till's receipt. */
+const usesStar = (paper: Paper, section: Section) =>
+  hasTaxFree(paper.form) && moneyColumns(paper, section).length === 1;
+
+function basisRemark(paper: Paper, section: Section): string {
   const { draft, template } = paper.form;
   // A small copy has room only for what its reader would not assume.
   if (draft.vatMode === 'none' || (paper.compact && draft.vatMode === template.vatMode)) return '';
@@ -37,55 +46,87 @@ export function priceRemark(paper: Paper, section: Section): string {
   return `단가는 부가세 포함${isSplit ? ' (수량 × 단가 = 공급가액 + 세액)' : ''}`;
 }
 
-/** The priced rows, then any discount as a last, negative row, so that every column adds up. */
+/** How the unit prices treat VAT, said beside the table. */
+export const priceRemark = (paper: Paper, section: Section): string =>
+  [usesStar(paper, section) && '* 표시는 면세 품목', basisRemark(paper, section)].filter(Boolean).join(' · ');
+
+type AdjustmentRow = { name: string; unitPrice: string; share?: Split };
+
+function adjustmentRows(form: FilledForm): AdjustmentRow[] {
+  const [discount, rate] = [readMeaning(form, 'discount'), readMeaning(form, 'discountRate')];
+  const rowOf = ({ kind, amount, share }: Adjustment): AdjustmentRow => {
+    const discountName = discount.hundredths ? '할인' : `할인 (${rate.text}%)`;
+    return { name: kind === 'discount' ? discountName : '단수 조정', unitPrice: groupDigits(amount), share };
+  };
+  // What cannot be read still prints as typed.
+  const unread = [discount, rate].filter(({ unreadable }) => unreadable);
+  return [
+    ...unread.map(({ text }) => ({ name: '할인', unitPrice: text })),
+    ...form.pricing().adjustments.map(rowOf),
+  ];
+}
+
+/** The priced rows, then each adjustment as a negative row, so that every column adds up. */
 export function printItems(paper: Paper, section: Section): Block {
   const { form } = paper;
   const { numbered } = section;
-  const pricing = form.pricing();
+  const { lines, subtotals, totals } = form.pricing();
   const fields = columnFields(paper, section).filter(({ key }) => key !== 'amount');
   const before = LEADING_COLUMNS.flatMap((key) => fields.find((field) => field.key === key) ?? []);
   const after = fields.filter((field) => !before.includes(field));
   const money = moneyColumns(paper, section);
+  const starred = usesStar(paper, section);
 
-  const amounts = form.lookUp(`${ITEMS}.amount`).map(({ hundredths }) => hundredths);
-  const discount = readMeaning(paper.form, 'discount');
-  const signed = [...amounts, discount.hundredths && -discount.hundredths];
-  const shares = sharesOf(
-    signed.map((hundredths = 0n) => hundredths / 100n),
-    form.draft.vatMode,
-  );
-  const moneyAt = (at: number) =>
-    money.map(([part]) => (signed[at] === undefined ? '' : groupDigits(shares[at]?.[part] ?? '')));
+  const figureOf = (part: keyof Totals, share?: Split) => {
+    if (!share) return '';
+    return part === 'vat' && isTaxFree(share) ? '면세' : groupDigits(share[part]);
+  };
+  const moneyCells = (share?: Split) => money.map(([part]) => figureOf(part, share));
 
   const dateKey = fieldMeaning(form.template, 'documentDate')?.key;
-  const cellsOf = (some: FieldDef[], row: number) =>
-    some.map((field) =>
-      field.key === 'date'
-        ? sayIfFilled(form, '{date:monthDay}', { section, row }) || sayIfFilled(form, `{${dateKey}:monthDay}`)
-        : cellText(paper, field, { section, row }),
-    );
-  const rows = form.usedRows(section).map((row, at) => {
-    const cells = [...cellsOf(before, row), ...moneyAt(at), ...cellsOf(after, row)];
-    return numbered ? numberedRow(at + 1, cells) : cells;
-  });
-  if (discount.text !== '' && discount.hundredths !== 0n) {
-    const typed = discount.unreadable ? discount.text : `-${discount.text}`;
-    const cells = before.map(({ key }) => (key === 'name' ? '할인' : key === 'unitPrice' ? typed : ''));
-    rows.push([...(numbered ? [''] : []), ...cells, ...moneyAt(amounts.length)]);
+  function cellOf(field: FieldDef, row: number, share?: Split): string {
+    const scope = { section, row };
+    if (field.key === 'date')
+      return sayIfFilled(form, '{date:monthDay}', scope) || sayIfFilled(form, `{${dateKey}:monthDay}`);
+    if (field.key !== 'name') return cellText(paper, field, scope);
+    const star = starred && share && isTaxFree(share) ? '*' : '';
+    const returned = form.read(cellKey(ITEMS, row, 'returned')).text && '[반품] ';
+    return star + returned + cellText(paper, field, scope);
   }
 
+  const itemRows = form.usedRows(section).map((row, at) => {
+    const share = lines[at]?.share;
+    const cellsOf = (some: FieldDef[]) => some.map((field) => cellOf(field, row, share));
+    const cells = [...cellsOf(before), ...moneyCells(share), ...cellsOf(after)];
+    return numbered ? numberedRow(at + 1, cells) : cells;
+  });
+  const adjusting = adjustmentRows(form).map(({ name, unitPrice, share }) => [
+    ...(numbered ? [''] : []),
+    ...before.map(({ key }) => (key === 'name' ? name : key === 'unitPrice' ? unitPrice : '')),
+    ...moneyCells(share),
+  ]);
+
+  const parts = hasTaxFree(form) ? subtotals : undefined;
   return ruledTable(paper, {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
       ...before.map((field) => columnOf(paper, section, field)),
-      ...money.map(([part, label]): Column => {
-        const sum = pricing.totals ? groupDigits(pricing.totals[part]) : '';
-        return { label, weight: MONEY_WEIGHTS[part], align: 'right', unbroken: true, sum };
-      }),
+      ...money.map(([part, label]): Column => ({
+        label,
+        weight: MONEY_WEIGHTS[part],
+        align: 'right',
+        unbroken: true,
+        subtotals: parts && [
+          groupDigits(parts.taxed[part]),
+          part === 'vat' ? '면세' : groupDigits(parts.exempt),
+        ],
+        sum: totals ? groupDigits(totals[part]) : '',
+      })),
       ...after.map((field) => columnOf(paper, section, field)),
     ],
-    rows,
-    ruledRows: section.repeat?.ruledRows ?? 0,
+    rows: [...itemRows, ...adjusting],
+    ruledRows: (section.repeat?.ruledRows ?? 0) - (parts ? SUBTOTALS.length : 0),
+    subtotalLabels: parts && SUBTOTALS,
     sumLabel: '합계',
     endMark: section.endMark ?? true,
   });

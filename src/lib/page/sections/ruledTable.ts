@@ -17,6 +17,8 @@ export type Column = {
   namesRow?: boolean;
   /** Its cell in the sum row. */
   sum?: string;
+  /** Its cells in the rows of subtotals. */
+  subtotals?: string[];
 };
 
 type Table = {
@@ -24,6 +26,8 @@ type Table = {
   rows: string[][];
   ruledRows: number;
   sumLabel: string;
+  /** Of the rows above the sum row. */
+  subtotalLabels?: string[];
   endMark?: boolean;
   /** Lines of room in each row, for a signature say. */
   lines?: number;
@@ -40,10 +44,11 @@ export const NUMBER_COLUMN: Column = { label: 'No.', weight: 0.01, align: 'cente
 
 function columnWidths({ columns, rows }: Table, width: number, style: TextStyle): number[] {
   const unitShare = width / totalOf(columns.map(({ weight }) => weight));
-  const needs = columns.map(({ unbroken, strong, sum = '', label, weight }, at) => {
+  const needs = columns.map(({ unbroken, strong, sum = '', subtotals = [], label, weight }, at) => {
     const bold: TextStyle = { ...style, face: 'sansBold' };
     const widest = Math.max(
       widthFor(sum, bold),
+      ...subtotals.map((subtotal) => widthFor(subtotal, style)),
       ...rows.map((cells) => widthFor(cells[at] ?? '', strong ? bold : style)),
     );
     const labelWidth = label.length <= 4 ? widthFor(label, style) : 0;
@@ -75,14 +80,21 @@ function columnWidths({ columns, rows }: Table, width: number, style: TextStyle)
   }
 }
 
-function sumRow({ columns, sumLabel }: Table, widths: number[], styles: TextStyle[], style: TextStyle) {
+function sumRows(table: Table, widths: number[], styles: TextStyle[], style: TextStyle): Block[] {
+  const { columns, sumLabel, subtotalLabels = [] } = table;
   const first = columns.findIndex(({ sum }) => sum !== undefined);
-  if (first < 0) return undefined;
-  const sums = columns.map(({ sum = '' }, at) =>
-    text(sum, widths[at] ?? 0, { ...styles[at], border: 'cell', face: 'sansBold' }),
-  );
-  const label = first > 0 ? [labelCell(sumLabel, totalOf(widths.slice(0, first)), style)] : [];
-  return tied(ruledRow([...label, ...sums.slice(first)]));
+  if (first < 0) return [];
+  const sumRow = (name: string, face: TextStyle['face'], cellOf: (column: Column) => string | undefined) => {
+    const sums = columns.map((column, at) =>
+      text(cellOf(column) ?? '', widths[at] ?? 0, { ...styles[at], border: 'cell', face }),
+    );
+    const label = first > 0 ? [labelCell(name, totalOf(widths.slice(0, first)), style)] : [];
+    return tied(ruledRow([...label, ...sums.slice(first)]));
+  };
+  return [
+    ...subtotalLabels.map((name, at) => sumRow(name, 'sans', ({ subtotals }) => subtotals?.[at])),
+    sumRow(sumLabel, 'sansBold', ({ sum }) => sum),
+  ];
 }
 
 /** A table whose header repeats on every sheet and whose sums come once, after the blank rows. */
@@ -127,7 +139,7 @@ export function ruledTable(paper: Paper, table: Table): Block {
     [
       ...rows.map((cells) => keptWhole(ruledRow(cellsOf(cells)), TALLEST_UNBROKEN_ROW)),
       ...blanks.map((cells) => tied(ruledRow(cells))),
-      sumRow(table, widths, styles, style),
+      ...sumRows(table, widths, styles, style),
     ],
     header,
   );

@@ -1,4 +1,5 @@
 import { locate, repeatingSection } from '@/lib/document/places';
+import { isFigureName } from '@/lib/document/priceItems';
 import { plainField } from '@/lib/fields/plainField';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 
@@ -16,7 +17,6 @@ export function parseSlot(source: string): Slot {
 export const slotsIn = (sentence: string): Slot[] =>
   [...sentence.matchAll(SLOT)].map(([, source = '']) => parseSlot(source));
 
-const TOTALS = ['totals.supply', 'totals.vat', 'totals.total'];
 const TOTAL = plainField({ key: 'total', label: '합계', type: 'won' });
 
 /** The field that a reference names, seen from a section's row or from outside. */
@@ -25,8 +25,8 @@ export function fieldReferredTo(
   reference: string,
   rows?: Section,
 ): FieldDef | undefined {
-  if (TOTALS.includes(reference)) return template.hasLineItems ? TOTAL : undefined;
   const [head = '', column] = reference.split('.');
+  if (head === 'totals') return template.hasLineItems && isFigureName(column ?? '') ? TOTAL : undefined;
   if (column !== undefined) return repeatingSection(template, head)?.fields.find(({ key }) => key === column);
   return rows?.fields.find(({ key }) => key === head) ?? locate(template, head)?.field;
 }

@@ -1,0 +1,10 @@
+import { cutBelowTenWon } from './rounding';
+
+export type Withholding = { incomeTax: bigint; localTax: bigint; netPay: bigint };
+
+/** 소득세 at a rate in hundredths of a percent, 지방소득세 at a tenth of that tax, and what is left to pay. */
+export function withholdingOn(total: bigint, rate: bigint): Withholding {
+  const incomeTax = cutBelowTenWon((total * rate) / 10_000n);
+  const localTax = cutBelowTenWon(incomeTax / 10n);
+  return { incomeTax, localTax, netPay: total - incomeTax - localTax };
+}
