@@ -38,7 +38,7 @@ test('on iOS only a box of several lines has a line height', async () => {
 
 test('a screen reader hears that a field is required, its unit and what is wrong', async () => {
   const hintOf = async (name) => (await field(name)).props.accessibilityHint;
-  expect(await hintOf('수신')).toBe('필수 항목');
+  expect(await hintOf('수신')).toBe('필수 항목, 예: 다라물산');
   expect(await hintOf('단가 1')).toMatch(/단위 원$/);
 
   await type({ '단가 1': '모름' });

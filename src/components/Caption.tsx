@@ -14,7 +14,7 @@ export function Caption({ children, place = 'column' }: { children: string; plac
 }
 
 const styles = StyleSheet.create({
-  column: { marginLeft: 4, marginTop: theme.gap.tight },
+  column: { marginLeft: 4, marginTop: 2, marginBottom: -4 },
   list: { marginLeft: 4, marginTop: theme.gap.tight, marginBottom: theme.gap.snug },
   sheet: { marginTop: theme.gap.tight },
 });

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     maxWidth: theme.size.column,
     marginHorizontal: 'auto',
     gap: theme.gap.snug,
-    padding: theme.gap.side,
+    paddingHorizontal: theme.gap.side,
+    paddingTop: theme.gap.tight,
   },
 });

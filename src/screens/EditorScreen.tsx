@@ -2,11 +2,14 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/Button';
+import { FootBar } from '@/components/FootBar';
 import { Page } from '@/components/Page';
 import { StackHeader } from '@/components/StackHeader';
+import { useShortScreen } from '@/components/useLayout';
+import { EditorActions } from '@/features/editor/EditorActions';
 import { EditorContext } from '@/features/editor/editorContext';
 import { EditorForm } from '@/features/editor/EditorForm';
-import { StatusStrip } from '@/features/editor/StatusStrip';
+import { EditorHeader } from '@/features/editor/EditorHeader';
 import { useEditorSession } from '@/features/editor/useEditorSession';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { DocumentGate } from '@/shell/DocumentGate';
@@ -21,6 +24,8 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
   const { editor, handOver, goToField } = useEditorSession(opened);
   const carryOver = useCarryOver((id) => stack.replace('Editor', { id }));
   const { id } = opened.draft;
+  // On its side, a phone has no room for a second bar above the keyboard.
+  const short = useShortScreen();
 
   useEffect(() => stack.addListener('beforeRemove', handOver), [stack, handOver]);
 
@@ -35,21 +40,17 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
     next();
   };
 
+  const actions = <EditorActions onPreview={afterSaving(() => stack.navigate('Preview', { id }))} />;
+
   return (
     <EditorContext value={editor}>
-      <StackHeader title={opened.template.name} onBack={stack.goBack}>
-        <Button
-          kind="solid"
-          label="미리보기"
-          onPress={afterSaving(() => stack.navigate('Preview', { id }))}
-        />
-      </StackHeader>
-      <StatusStrip />
+      <EditorHeader onBack={stack.goBack}>{short && actions}</EditorHeader>
       <EditorForm>
         {opened.template.hasLineItems && (
           <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
         )}
       </EditorForm>
+      {!short && <FootBar>{actions}</FootBar>}
     </EditorContext>
   );
 }

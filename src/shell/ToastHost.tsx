@@ -12,7 +12,7 @@ import { hideToast, useToast } from './toast';
 const BRIEF_MS = 2500;
 const MS_PER_CHARACTER = 60;
 const WITH_ACTION_MS = 8000;
-// Below the header and the editor's running total.
+// Below any header, also at large text.
 const CLEAR_OF_BARS = 2 * theme.size.bar;
 
 /** At the top, where the keyboard cannot hide it. Taps go through, except on its button. */

@@ -17,6 +17,8 @@ export const theme = {
     caution: '#7A4E00',
     cautionTint: '#FBF3E0',
     hairline: 'rgba(0,0,0,0.08)',
+    /** What a field is written on. An empty field shows nothing else. */
+    writingLine: 'rgba(0,0,0,0.2)',
     scrim: 'rgba(23,34,27,0.45)',
   },
   gap: { tight: 6, snug: 10, card: 14, side: 16, wide: 20 },

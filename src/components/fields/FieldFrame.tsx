@@ -67,16 +67,18 @@ export function FieldFrame({ label, required, half, focused, children, ...notes 
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', paddingTop: theme.gap.snug },
+  frame: { width: '100%', paddingTop: 8 },
   half: { width: 'auto', flexBasis: '40%', flexGrow: 1 },
   control: {
     minHeight: theme.size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
+    // The box's own padding is room enough under the label.
+    marginTop: -4,
     marginBottom: 2,
     borderBottomWidth: 1,
-    borderColor: theme.color.hairline,
+    borderColor: theme.color.writingLine,
   },
   answers: { paddingVertical: theme.gap.tight },
   wrong: { borderColor: theme.color.error },

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { Platform, StyleSheet, type TextInputProps, type TextInputInstance } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps, type TextInputInstance, View } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { Input, PASTE_CEILING } from '@/components/Input';
@@ -9,9 +9,9 @@ import { keyboardOf } from '@/lib/fields/keyboards';
 import { warningOf } from '@/lib/fields/reading';
 import { groupDigits } from '@/lib/money/digits';
 import { styleHints } from '@/platform/styleHints';
-import type { TypeStyle } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
 
+import { Example } from './Example';
 import { FieldFrame, type FrameProps } from './FieldFrame';
 import { isFigure, placeholderOf, useFigureSize, useSharesLine } from './fieldRoom';
 import { spokenState } from './spokenState';
@@ -25,7 +25,6 @@ type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
   /** The accessible name, where the label alone is not enough. */
   name?: string;
   value: string;
-  look?: TypeStyle;
   /** The value is the app's proposal, so typing replaces it. */
   proposed?: boolean;
   /** Gives a date that is typed without a year its year. */
@@ -57,7 +56,7 @@ function keyboardProps(field: FieldDef): TextInputProps {
 const systemClock = () => new Date();
 
 /** Echoes the text exactly as typed, because any change mid-syllable breaks the Korean keyboard. */
-export function TypedField({ field, name, value, look, proposed, problem, children, ref, ...props }: Props) {
+export function TypedField({ field, name, value, proposed, problem, children, ref, ...props }: Props) {
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   const [leftOut, setLeftOut] = useState<string>();
@@ -87,6 +86,7 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${leftOut}는 넣지 않았습니다.`;
   const shown = leftOut ? warningOf(overflow) : typing ? undefined : problem;
   const unit = unitOf(field);
+  const example = placeholderOf(field);
 
   return (
     <FieldFrame
@@ -98,40 +98,47 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
       onAnswer={props.onAnswer ?? (({ text }) => props.onChange(text))}
       focused={focused}
     >
-      <Input
-        ref={ref}
-        aria-label={name ?? field.label}
-        aria-required={field.required || undefined}
-        aria-invalid={shown?.severity === 'error' || undefined}
-        accessibilityHint={spokenState({ required: field.required, unit, problem: shown })}
-        look={look}
-        value={box.shown}
-        placeholder={placeholderOf(field)}
-        multiline={multiline || wraps}
-        // A browser that cannot grow the box would start it at two lines; a phone would end it at one.
-        numberOfLines={wraps && Platform.OS === 'web' ? 1 : undefined}
-        lineBreakStrategyIOS="hangul-word"
-        style={[multiline && styles.tall, wraps && styles.wrapping, fitted]}
-        {...keyboardProps(field)}
-        enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
-        inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
-        submitBehavior={multiline ? 'newline' : 'submit'}
-        // The browser knows only this older prop, and needs it to tell Enter from a new line.
-        blurOnSubmit={wraps}
-        selectTextOnFocus={proposed}
-        onChangeText={change}
-        onSelectionChange={box.select}
-        onSubmitEditing={multiline ? undefined : props.onNext}
-        onFocus={() => {
-          setFocused(true);
-          props.onFocus?.();
-        }}
-        onBlur={() => {
-          setFocused(false);
-          box.stop();
-          props.onBlur?.();
-        }}
-      />
+      <View style={styles.box}>
+        <Input
+          ref={ref}
+          aria-label={name ?? field.label}
+          aria-required={field.required || undefined}
+          aria-invalid={shown?.severity === 'error' || undefined}
+          accessibilityHint={spokenState({
+            example: value ? undefined : example,
+            required: field.required,
+            unit,
+            problem: shown,
+          })}
+          value={box.shown}
+          aria-placeholder={example}
+          multiline={multiline || wraps}
+          // A browser that cannot grow the box would start it at two lines; a phone would end it at one.
+          numberOfLines={wraps && Platform.OS === 'web' ? 1 : undefined}
+          lineBreakStrategyIOS="hangul-word"
+          style={[multiline && styles.tall, wraps && styles.wrapping, fitted]}
+          {...keyboardProps(field)}
+          enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
+          inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
+          submitBehavior={multiline ? 'newline' : 'submit'}
+          // The browser knows only this older prop, and needs it to tell Enter from a new line.
+          blurOnSubmit={wraps}
+          selectTextOnFocus={proposed}
+          onChangeText={change}
+          onSelectionChange={box.select}
+          onSubmitEditing={multiline ? undefined : props.onNext}
+          onFocus={() => {
+            setFocused(true);
+            props.onFocus?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            box.stop();
+            props.onBlur?.();
+          }}
+        />
+        {example && box.shown === '' && <Example text={example} shown={focused} atTop={multiline} />}
+      </View>
       {unit !== '' && (
         <Copy aria-hidden tone="softInk" style={fitted}>
           {unit}
@@ -142,4 +149,8 @@ export function TypedField({ field, name, value, look, proposed, problem, childr
   );
 }
 
-const styles = StyleSheet.create({ tall: { minHeight: 88 }, wrapping: styleHints.prose });
+const styles = StyleSheet.create({
+  box: { flex: 1, flexDirection: 'row' },
+  tall: { minHeight: 88 },
+  wrapping: styleHints.prose,
+});

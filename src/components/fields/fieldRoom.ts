@@ -28,7 +28,6 @@ const reservedIn = (field: FieldDef) =>
 
 export const isFigure = (field: FieldDef) => field.type in LONG_FIGURES;
 
-/** Grey that passes the contrast rule is dark enough to be taken for a value, so it says what it is. */
 export function placeholderOf(field: FieldDef): string | undefined {
   const example = exampleOf(field);
   return example && `예: ${example}`;

@@ -18,7 +18,7 @@ function DerivedField({ place: { key, field }, value, frame }: DerivedProps) {
   return (
     <Target id={key} half={useSharesLine(field, value)}>
       <FieldFrame {...frame}>
-        <Copy look="title" tone={value ? 'brand' : 'hint'}>
+        <Copy look={value ? 'title' : 'note'} tone={value ? 'brand' : 'hint'}>
           {value ? value + unitOf(field) : '자동 계산'}
         </Copy>
       </FieldFrame>

@@ -1,16 +1,17 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/Column';
-import { Notice } from '@/components/Notice';
+import { Copy } from '@/components/Copy';
+import { isPriced } from '@/lib/document/keyAtFault';
 import { ownDetailOf } from '@/lib/document/ownDetails';
-import { ITEMS } from '@/lib/document/values';
+import { theme } from '@/theme/theme';
 
 import { useEditor } from './editorContext';
 import { OfferInEditor } from './OfferInEditor';
 import { RenewalOffer } from './RenewalOffer';
 import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
 import { SectionCard } from './SectionCard';
-import { TitleCard } from './TitleCard';
 import { TotalsCard } from './TotalsCard';
 
 const DISCLAIMERS = {
@@ -21,14 +22,15 @@ const DISCLAIMERS = {
 /** The template's sections, top to bottom; the children end the column. */
 export function EditorForm({ children }: { children?: ReactNode }) {
   const { sections, disclaimer } = useEditor().template;
-  const lastPriced = sections.findLastIndex(
-    ({ repeat, fields }) => repeat?.key === ITEMS || fields.some(({ meaning }) => meaning === 'discount'),
-  );
+  const lastPriced = sections.findLastIndex(isPriced);
   return (
     <Column>
+      {disclaimer && (
+        <Copy look="note" tone="softInk" style={styles.disclaimer}>
+          {DISCLAIMERS[disclaimer]}
+        </Copy>
+      )}
       <RenewalOffer />
-      {disclaimer && <Notice text={DISCLAIMERS[disclaimer]} />}
-      <TitleCard />
       <ReplacedDetailsNotice />
       {sections.map((section, index) => {
         const company = section.fields.find((field) => ownDetailOf(field) === 'companyName');
@@ -44,3 +46,14 @@ export function EditorForm({ children }: { children?: ReactNode }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  disclaimer: {
+    marginBottom: -4,
+    paddingHorizontal: theme.gap.snug,
+    paddingVertical: 2,
+    borderRadius: theme.corner.notice,
+    backgroundColor: theme.color.brandTint,
+    textAlign: 'center',
+  },
+});

@@ -80,4 +80,4 @@ export function FieldGroup({ section, row }: { section: Section; row?: number })
   );
 }
 
-const styles = StyleSheet.create({ more: { width: '100%', marginBottom: -6 } });
+const styles = StyleSheet.create({ more: { width: '100%', marginTop: -2, marginBottom: -12 } });

@@ -83,4 +83,4 @@ export function SectionCard({ section }: { section: Section }) {
   );
 }
 
-const styles = StyleSheet.create({ hint: { marginHorizontal: 4, marginTop: -4 } });
+const styles = StyleSheet.create({ hint: { marginHorizontal: 4, marginBottom: -4, marginTop: -4 } });

@@ -16,6 +16,8 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 
 import { useEditor } from './editorContext';
+import { NowButton } from './NowButton';
+import { PeriodChips } from './PeriodChips';
 import { Suggestions } from './Suggestions';
 import type { FieldState } from './useFieldState';
 import { useWhenWanted } from './useWanted';
@@ -29,7 +31,7 @@ function describeLength(text: string): string {
 
 /** A typed field, with its calendar, stock wording or suggestions. */
 export function TextField({ place, name, value, problem, wanted, active }: Props) {
-  const { store, focusOrder, setValue, setValues, tidy } = useEditor();
+  const { template, store, focusOrder, setValue, setValues, tidy } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
   const set = (text: string) => setValue(key, text);
@@ -43,6 +45,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
     if (day) set(dottedDate(day));
   }
 
+  const period = template.renewal?.period;
   const suggested = active && suggestionKindAt(place);
   // Stock wording replaces the text, so it is offered only while none of that is the user's own.
   const stock = field.options && ['', field.initial, ...field.options].includes(value) ? field.options : [];
@@ -64,6 +67,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
         onBlur={() => tidy(key)}
         onNext={() => focusOrder.goOnFrom(key)}
       >
+        {value === '' && <NowButton type={field.type} name={name} onChoose={set} />}
         {fieldTypes[field.type].control === 'calendar' && (
           <IconButton
             icon="calendar-outline"
@@ -74,6 +78,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
           />
         )}
       </TypedField>
+      {period?.to === key && <PeriodChips from={period.from} to={key} />}
       {suggested && <Suggestions place={place} kind={suggested} text={value} />}
       {stock.length > 0 && (
         <Wrap role="group" aria-label={`${name} 자주 쓰는 문구`} style={styles.stock}>

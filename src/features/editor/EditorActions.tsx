@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Wrap } from '@/components/Wrap';
+import type { FilledForm } from '@/lib/document/fillForm';
+import { keyAtFault } from '@/lib/document/keyAtFault';
+import { formatWon } from '@/lib/money/digits';
+import { theme } from '@/theme/theme';
+
+import { useEditor, useEditorState } from './editorContext';
+import { Figure } from './Figure';
+
+const totalOf = (form: FilledForm) => `합계 ${formatWon(form.pricing().totals?.total ?? 0n)}`;
+
+function RunningTotal() {
+  const { store } = useEditor();
+  const inDoubt = useEditorState(({ form }) => !form.pricing().totals && form.pricing().state !== 'empty');
+  if (!inDoubt) return <Figure of={totalOf} look="heading" tone="brand" />;
+  return (
+    <Button
+      kind="danger"
+      icon="alert-circle-outline"
+      label="합계 확인 필요"
+      onPress={() => store.setState(({ form }) => ({ wanted: keyAtFault(form) }))}
+    />
+  );
+}
+
+/** The total so far, and 미리보기. */
+export function EditorActions({ onPreview }: { onPreview(): void }) {
+  const { hasLineItems } = useEditor().template;
+  return (
+    <Wrap style={styles.actions}>
+      {hasLineItems && <RunningTotal />}
+      <Button
+        kind="solid"
+        label="미리보기"
+        style={hasLineItems ? styles.end : styles.alone}
+        onPress={onPreview}
+      />
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { columnGap: theme.gap.snug },
+  end: { marginLeft: 'auto', paddingHorizontal: theme.gap.wide },
+  alone: { flexGrow: 1 },
+});
