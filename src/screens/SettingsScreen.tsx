@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { StackHeader } from '@/components/StackHeader';
 import { ProfileCard } from '@/features/settings/ProfileCard';
-import { ACCOUNT_FIELDS, COMPANY_FIELDS } from '@/features/settings/profileFields';
+import { ACCOUNT_FIELDS, COMPANY_FIELDS, PERSON_FIELDS } from '@/features/settings/profileFields';
 import { StorageNotice } from '@/features/settings/StorageNotice';
 import { useSettings } from '@/features/settings/useSettings';
 import { PictureField } from '@/shell/PictureField';
@@ -18,16 +18,22 @@ import { useStack } from './useStack';
 
 export function SettingsScreen() {
   const stack = useStack();
-  const { profile, change, wipe } = useSettings();
+  const { profile, change, changePerson, wipe } = useSettings();
   return (
     <Page>
       <StackHeader title="설정" onBack={stack.goBack} />
       <Column>
         <Notice text="여기에 적은 내용은 자동으로 저장되고, 새로 만드는 서류에 미리 채워집니다. 이미 만든 서류는 바뀌지 않습니다." />
-        <Caption>내 정보</Caption>
+        <Caption>회사 정보</Caption>
         <ProfileCard fields={COMPANY_FIELDS} profile={profile} onChange={change} />
         <Caption>입금계좌</Caption>
         <ProfileCard fields={ACCOUNT_FIELDS} profile={profile} onChange={change} />
+        <Caption>내 인적사항</Caption>
+        <Copy look="note" tone="softInk">
+          휴가신청서, 보고서, 이력서처럼 내 이름으로 쓰는 서류에 채웁니다. 입사 지원 서류에는 소속, 직위와
+          회사 정보를 넣지 않습니다.
+        </Copy>
+        <ProfileCard fields={PERSON_FIELDS} profile={profile.person ?? {}} onChange={changePerson} />
         <Caption>도장과 부가세</Caption>
         <Card>
           <FieldGrid>

@@ -1,3 +1,4 @@
+import type { Person } from './person';
 import type { Meaning, ProfileKey, VatMode } from './template';
 
 export type StoredValue = string | number | boolean | null;
@@ -84,6 +85,9 @@ export type IssuerProfile = Record<Exclude<ProfileKey, 'sealImagePath'>, string>
   defaultVatMode: VatMode;
   /** The editor offers only once to keep a typed company as the profile. */
   keepOfferAnswered: boolean;
+  /** The user's own details, for the forms that have a `writer`. Version 1.1.0 stored neither of these. */
+  person?: Person;
+  personOfferAnswered?: boolean;
 };
 
 export type ExportAction = 'file' | 'share' | 'print';

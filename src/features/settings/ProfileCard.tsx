@@ -6,17 +6,15 @@ import { FieldGrid } from '@/components/fields/FieldGrid';
 import { TypedField } from '@/components/fields/TypedField';
 import { readField } from '@/lib/fields/fieldTypes';
 import { useWorkspace } from '@/shell/workspaceContext';
-import type { IssuerProfile } from '@/types/document';
+import type { FieldDef } from '@/types/template';
 
-import type { ProfileField } from './profileFields';
-
-type Props = {
-  fields: ProfileField[];
-  profile: IssuerProfile;
-  onChange(change: Partial<IssuerProfile>): void;
+type Props<Key extends string> = {
+  fields: (FieldDef & { key: Key })[];
+  profile: Partial<Record<NoInfer<Key>, string>>;
+  onChange(change: Record<string, string>): void;
 };
 
-export function ProfileCard({ fields, profile, onChange }: Props) {
+export function ProfileCard<Key extends string>({ fields, profile, onChange }: Props<Key>) {
   const { now } = useWorkspace();
   const inputs = useRef<(TextInputInstance | null)[]>([]);
 
@@ -24,7 +22,7 @@ export function ProfileCard({ fields, profile, onChange }: Props) {
     <Card>
       <FieldGrid>
         {fields.map((field, index) => {
-          const value = profile[field.key];
+          const value = profile[field.key as Key] ?? '';
           const { text, problem } = readField(field, value, now());
           const last = index === fields.length - 1;
           return (
@@ -37,6 +35,7 @@ export function ProfileCard({ fields, profile, onChange }: Props) {
               value={value}
               problem={problem}
               last={last}
+              now={now}
               onChange={(typed) => onChange({ [field.key]: typed })}
               onBlur={() => text !== value && onChange({ [field.key]: text })}
               onNext={() => (last ? Keyboard.dismiss() : inputs.current[index + 1]?.focus())}

@@ -1,7 +1,8 @@
+import type { OWN_DETAILS } from '@/lib/document/profileOffer';
 import { plainField } from '@/lib/fields/plainField';
 import type { FieldDef, ProfileKey } from '@/types/template';
 
-export type ProfileField = FieldDef & { key: Exclude<ProfileKey, 'sealImagePath'> };
+type ProfileField = FieldDef & { key: Exclude<ProfileKey, 'sealImagePath'> };
 
 export const COMPANY_FIELDS: ProfileField[] = [
   plainField({ key: 'companyName', label: '상호', placeholder: '가나상사' }),
@@ -19,4 +20,15 @@ export const ACCOUNT_FIELDS: ProfileField[] = [
   plainField({ key: 'bankName', label: '은행', placeholder: '가나은행', half: true }),
   plainField({ key: 'accountHolder', label: '예금주', placeholder: '가나상사', half: true }),
   plainField({ key: 'accountNumber', label: '계좌번호', placeholder: '000-1234-567890' }),
+];
+
+/** The contact details are private ones, since a job application takes them. */
+export const PERSON_FIELDS: (FieldDef & { key: (typeof OWN_DETAILS)[number] })[] = [
+  plainField({ key: 'name', label: '내 이름', placeholder: '성춘향', half: true }),
+  plainField({ key: 'birth', label: '생년월일', type: 'birthDate', half: true }),
+  plainField({ key: 'department', label: '소속', placeholder: '영업팀', half: true }),
+  plainField({ key: 'position', label: '직위', placeholder: '대리', half: true }),
+  plainField({ key: 'phone', label: '휴대전화', type: 'phone', placeholder: '010-0000-5678' }),
+  plainField({ key: 'email', label: '개인 이메일', type: 'email' }),
+  plainField({ key: 'address', label: '집 주소', placeholder: '경기도 마바시 사아로 34' }),
 ];

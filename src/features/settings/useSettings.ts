@@ -7,6 +7,7 @@ import { reportFailure, reportUnsaved, showToast } from '@/shell/toast';
 import { useSaveOnLeaving } from '@/shell/useSaveOnLeaving';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { IssuerProfile } from '@/types/document';
+import type { Person } from '@/types/person';
 
 const FIRST_QUESTION = {
   title: '모든 데이터를 삭제하시겠습니까?',
@@ -27,6 +28,8 @@ function createSettings(workspace: Workspace) {
     touch();
   }
 
+  const changePerson = (changed: Person) => change({ person: { ...workspace.profile().person, ...changed } });
+
   async function wipe() {
     if (!(await confirmLoss(FIRST_QUESTION)) || !(await confirmLoss(SECOND_QUESTION))) return;
     flush();
@@ -35,16 +38,16 @@ function createSettings(workspace: Workspace) {
       .then(() => showToast('모든 데이터를 삭제했습니다.'), reportFailure('삭제하지 못했습니다.'));
   }
 
-  return { flush, change, wipe };
+  return { flush, change, changePerson, wipe };
 }
 
 export function useSettings() {
   const workspace = useWorkspace();
-  const [{ flush, change, wipe }] = useState(() => createSettings(workspace));
+  const [{ flush, change, changePerson, wipe }] = useState(() => createSettings(workspace));
   useSaveOnLeaving(flush);
   const profile = useSyncExternalStore(
     (listener) => workspace.subscribe('profile', listener),
     workspace.profile,
   );
-  return { profile, change, wipe };
+  return { profile, change, changePerson, wipe };
 }

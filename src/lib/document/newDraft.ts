@@ -2,6 +2,7 @@ import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
 import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Repeat, Section, VatMode } from '@/types/template';
 
+import { knownTexts } from './people';
 import { fieldMeaning } from './places';
 import { withFollowingTitle } from './title';
 import { withRows } from './values';
@@ -63,6 +64,7 @@ export function newDraft(template: FormTemplate, { id, now, profile, serial }: D
     if (!repeat) return { ...filled, ...initialValues(section, now, profile) };
     return withRows(filled, repeat.key, initialRows(section, repeat, now, profile));
   }, {});
+  const writer = template.writer && knownTexts(template.writer, profile?.person);
 
   return withFollowingTitle(template, {
     ...freshRecord(id, now),
@@ -70,7 +72,7 @@ export function newDraft(template: FormTemplate, { id, now, profile, serial }: D
     templateVersion: template.version,
     title: '',
     titleTyped: false,
-    values: { ...values, ...numberValues(template, now, serial) },
+    values: { ...values, ...writer, ...numberValues(template, now, serial) },
     vatMode: startingVatMode(template, profile?.defaultVatMode),
     sourceDocumentId: null,
     offersRenewal: false,

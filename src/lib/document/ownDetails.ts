@@ -2,6 +2,8 @@ import { readField } from '@/lib/fields/fieldTypes';
 import type { Draft, IssuerProfile, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, ProfileKey } from '@/types/template';
 
+import { fillForm } from './fillForm';
+import { knownTexts, readPerson } from './people';
 import { singleFieldsOf } from './places';
 import { typedAt } from './values';
 
@@ -10,6 +12,18 @@ export const ownDetailOf = ({ prefillFrom, prefillOnly }: FieldDef): ProfileKey 
   prefillFrom && !prefillOnly ? prefillFrom : undefined;
 
 const ACCOUNT: ProfileKey[] = ['bankName', 'accountNumber', 'accountHolder'];
+
+/** What has changed about the user since. A paper in another's name, and a field left blank, stay as they are. */
+function writersChanges(template: FormTemplate, draft: Draft, profile: IssuerProfile | null) {
+  const [{ writer }, person] = [template, profile?.person];
+  const form = fillForm(template, draft);
+  if (!writer || !person?.name || readPerson(form, writer).name !== person.name.trim()) return [];
+  const known = Object.fromEntries(Object.entries(person).filter(([, text]) => text));
+  const texts = knownTexts(writer, { ...readPerson(form, writer), ...known });
+  return Object.entries(texts).flatMap(([key, todays]) =>
+    ['', todays].includes(form.read(key).text) ? [] : [{ key, todays }],
+  );
+}
 
 /**
  * The draft with today's profile in place of the issuer's details that it took from an older paper, which are
@@ -32,13 +46,14 @@ export function withTodaysDetails(
 
   const isReplaced = (details: ProfileKey[]) =>
     differing.some(({ detail, todays, former }) => details.includes(detail) && todays && former);
-  const changes = differing.filter(
+  const issuersChanges = differing.filter(
     ({ detail, todays }) =>
       todays !== '' ||
       isReplaced(['companyName']) ||
       (ACCOUNT.includes(detail) && isReplaced(ACCOUNT)) ||
       (detail === 'sealImagePath' && profile?.companyName),
   );
+  const changes = [...issuersChanges, ...writersChanges(template, draft, profile)];
 
   const todaysValues: Values = Object.fromEntries(changes.map(({ key, todays }) => [key, todays || null]));
   const formerValues: Values = Object.fromEntries(changes.map(({ key }) => [key, draft.values[key] ?? null]));

@@ -1,0 +1,59 @@
+// What of a paper is offered for keeping as the profile: the company, and the user's own details.
+import type { IssuerProfile } from '@/types/document';
+import type { Person, PersonDetail } from '@/types/person';
+import type { FieldDef } from '@/types/template';
+
+import type { FilledForm } from './fillForm';
+import { ownDetailOf } from './ownDetails';
+import { readPerson } from './people';
+import { profileTypedIn } from './profile';
+
+export type ProfilePart = 'company' | 'person';
+
+/** The details that 설정 has a field for. */
+export const OWN_DETAILS = [
+  'name',
+  'birth',
+  'department',
+  'position',
+  'phone',
+  'email',
+  'address',
+] as const satisfies PersonDetail[];
+
+function writerOf(form: FilledForm): Person {
+  const person = form.template.writer ? readPerson(form, form.template.writer) : {};
+  return Object.fromEntries(
+    OWN_DETAILS.flatMap((detail) => (person[detail] ? [[detail, person[detail]]] : [])),
+  );
+}
+
+/** The parts that these sections name. Each is offered once, to a user who has not filled it in. */
+export function partsToOffer(
+  { template, read }: FilledForm,
+  profile: IssuerProfile,
+  sections = template.sections,
+): ProfilePart[] {
+  const names = (isName: (field: FieldDef) => boolean) =>
+    sections.some(({ repeat, fields }) => !repeat && fields.some((it) => isName(it) && read(it.key).text));
+  const parts: ProfilePart[] = [];
+  if (!profile.companyName && !profile.keepOfferAnswered && names((it) => ownDetailOf(it) === 'companyName'))
+    parts.push('company');
+  if (
+    !profile.person?.name &&
+    !profile.personOfferAnswered &&
+    names((it) => it.key === template.writer?.name)
+  )
+    parts.push('person');
+  return parts;
+}
+
+export const answered = (parts: ProfilePart[]): Partial<IssuerProfile> => ({
+  ...(parts.includes('company') && { keepOfferAnswered: true }),
+  ...(parts.includes('person') && { personOfferAnswered: true }),
+});
+
+export const keptFrom = (form: FilledForm, parts: ProfilePart[], profile: IssuerProfile) => ({
+  ...(parts.includes('company') && profileTypedIn(form)),
+  ...(parts.includes('person') && { person: { ...profile.person, ...writerOf(form) } }),
+});
