@@ -3,14 +3,21 @@ const scripts = '\\.[jt]sx?$';
 // Jest runs CommonJS, where `import()` has to become `require`.
 const plugins = ['@babel/plugin-transform-dynamic-import'];
 
+// These are published only as ES modules.
+const esModules = 'fast-png|iobuffer';
+
 function phone(platform) {
-  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[scripts];
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = transform[scripts];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     moduleNameMapper,
     transform: { [scripts]: [transformer, { ...options, plugins }] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${esModules}|`),
+    ),
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
   };
 }
@@ -26,6 +33,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/platform/'],
       moduleNameMapper,
       transform: { [scripts]: ['babel-jest', { plugins }] },
+      transformIgnorePatterns: [`/node_modules/(?!${esModules})`],
     },
     phone('ios'),
     phone('android'),

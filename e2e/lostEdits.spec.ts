@@ -98,24 +98,24 @@ test('far over the quota, a deletion and the wipe still work, and leave no rescu
   expect(Object.values(await searchStoredFiles(page, 'marker7391'))).not.toContain(true);
 });
 
-test('a seal that is still being processed when 설정 is left is on the next paper', async ({
-  user,
-  page,
-}) => {
+test('a seal that is still being stored when 설정 is left is on the next paper', async ({ user, page }) => {
   await user.setProfile();
   await user.tap('설정');
   const seal = await drawSeal(page);
-  const decoding = await page.evaluateHandle(() => {
-    const decode = createImageBitmap;
+  const writing = await page.evaluateHandle(() => {
+    const { createWritable } = FileSystemFileHandle.prototype;
     const gate = { open: () => {} };
     const opened = new Promise<void>((resolve) => (gate.open = resolve));
-    window.createImageBitmap = (image: ImageBitmapSource) => opened.then(() => decode(image));
+    FileSystemFileHandle.prototype.createWritable = function () {
+      return opened.then(() => createWritable.call(this));
+    };
     return gate;
   });
   await user.pickPicture('도장 사진에서 고르기', seal);
+  await user.answer('이대로 쓰기');
   await user.back();
   await user.formCard('견적서').click();
-  await decoding.evaluate((gate) => gate.open());
+  await writing.evaluate((gate) => gate.open());
   await user.preview();
   await expect(user.paper().locator('img')).toHaveCount(1);
 });

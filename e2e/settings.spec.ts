@@ -64,6 +64,7 @@ test('a seal is stored small and transparent, printed unless switched off, and g
   await user.setProfile();
   await user.tap('설정');
   await user.pickPicture(PICK_SEAL, await drawSeal(page, 2000));
+  await user.answer('이대로 쓰기');
   await user.button('도장 바꾸기').waitFor();
   await user.back();
   await user.writeQuotation();
@@ -99,6 +100,7 @@ test('a broken picture is refused, and one of 50 megapixels is taken', async ({ 
   await user.pickPicture(PICK_SEAL, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toContainText('읽을 수 없는 사진입니다');
   await user.pickPicture(PICK_SEAL, await drawSeal(page, 8660, 5774));
+  await user.answer('이대로 쓰기');
   await expect(user.button('도장 바꾸기')).toBeVisible();
 });
 
@@ -108,6 +110,7 @@ test('after 모든 데이터 삭제, asked twice, no stored byte holds what was 
   await user.tap('견적서 즐겨찾기');
   await user.writeQuotation(marker, [[marker, '1', '1']]);
   await user.pickPicture(PICK_SEAL, await drawSeal(page));
+  await user.answer('이대로 쓰기');
   await user.button('도장 바꾸기').waitFor();
   await user.saved();
   await closeApp(page);

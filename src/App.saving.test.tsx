@@ -60,6 +60,7 @@ test('모든 데이터 삭제 leaves no picture and no cached PDF', async () => 
   await launch();
   await writeQuotation('표식7391');
   await tap('도장 사진에서 고르기');
+  await tap('이대로 쓰기');
   await button('도장 바꾸기');
   await preview();
   await tap('공유');

@@ -108,6 +108,7 @@ describe('a kill in the background', () => {
     await reopen('다라물산');
     photoPicker.answer = 'complete';
     await tap('도장 사진에서 고르기');
+    await tap('이대로 쓰기');
     await button('도장 바꾸기');
     await preview();
     expect(screen.getByLabelText('PDF 미리보기').props.source.html).toContain('data:image/png;base64,');

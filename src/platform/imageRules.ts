@@ -1,16 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 
+import { SEAL_SIDE } from '@/lib/seal/cutOutSeal';
+import { type PixelSize, shrunkTo } from '@/lib/seal/pixels';
 import { ImageError } from '@/types/errors';
 import type { PictureKind } from '@/types/template';
-
-export type PixelSize = { width: number; height: number };
 
 export const imagesFolder = 'images';
 export const jpegQuality = 0.8;
 
-/** A seal is 20 mm at 600 dpi and keeps its transparency; a photo spans the page at about 200 dpi. */
+/** A seal keeps its transparency; a photo spans the page at about 200 dpi. */
 export const imageEncodings = {
-  seal: { longestSide: 480, format: 'png' },
+  seal: { longestSide: SEAL_SIDE, format: 'png' },
   photo: { longestSide: 1400, format: 'jpeg' },
 } as const satisfies Record<PictureKind, unknown>;
 
@@ -24,9 +24,7 @@ export function refuseOversized({ width, height }: PixelSize): void {
 
 export function storedSize({ width, height }: PixelSize, kind: PictureKind): PixelSize {
   if (!(width > 0 && height > 0)) throw new ImageError('unreadable');
-  const scale = Math.min(1, imageEncodings[kind].longestSide / Math.max(width, height));
-  const scaled = (side: number) => Math.max(1, Math.round(side * scale));
-  return { width: scaled(width), height: scaled(height) };
+  return shrunkTo(imageEncodings[kind].longestSide, { width, height });
 }
 
 export function newImageName(kind: PictureKind): string {

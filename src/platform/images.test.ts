@@ -1,21 +1,56 @@
 import { disk, photoLibrary, photoPicker } from '@test/phone';
 
+import { fromPng } from '@/lib/seal/png';
 import { ImageError, StorageError } from '@/types/errors';
 
 import { images } from './images';
 
 const stored = (name) => JSON.parse(disk.text(`/document/images/${name}`));
-const pick = async (kind) => (await images.choose(kind))?.store() ?? null;
+async function pick(kind) {
+  const chosen = await images.choose(kind);
+  await chosen?.preview;
+  return chosen?.store() ?? null;
+}
+const storedPixels = (name) => fromPng(disk.bytes(`/document/images/${name}`));
 const failure = (kind) => pick(kind).catch((error) => [error.constructor, error.fault]);
 
 // However a pick ends, it leaves no copy and no bitmap behind.
 afterEach(() => expect([disk.paths('/cache'), photoLibrary.unreleased]).toEqual([[], 0]));
 
 it('keeps a seal as a small transparent PNG', async () => {
-  photoLibrary.picture = { width: 2000, height: 1000, format: 'png', transparent: true };
+  photoLibrary.picture = { width: 2000, height: 1000, format: 'png', scene: { cutOut: true } };
   const name = await pick('seal');
   expect(name).toMatch(/^[\da-f-]{36}\.png$/);
-  expect(stored(name)).toEqual({ width: 480, height: 240, format: 'png', transparent: true });
+  const { width, height, data } = storedPixels(name);
+  expect([width, height, data[3]]).toEqual([480, 240, 0]);
+});
+
+it('cuts a small seal out of a camera photo, decoding it once, and stores what was previewed', async () => {
+  photoLibrary.picture = {
+    width: 3024,
+    height: 4032,
+    format: 'heic',
+    scene: { diameter: 0.2, centre: [0.8, 0.2] },
+  };
+  const chosen = await images.choose('seal');
+  const preview = await chosen.preview;
+  expect(disk.paths()).toEqual([]);
+  const name = await chosen.store();
+  const { width, height, data } = storedPixels(name);
+  expect([Math.round(width / 20), Math.round(height / 20), data[3]]).toEqual([24, 24, 0]);
+  expect([await images.read(name), photoLibrary.decoded]).toEqual([preview, 1]);
+});
+
+it('refuses a seal with no mark', async () => {
+  photoLibrary.picture = { width: 640, height: 480, format: 'jpeg', scene: { ink: null } };
+  expect(await failure('seal')).toEqual([ImageError, 'noMark']);
+});
+
+it('reports a disk that fills while the seal is looked at', async () => {
+  const chosen = await images.choose('seal');
+  await chosen.preview;
+  disk.full = true;
+  await expect(chosen.store()).rejects.toMatchObject({ fault: 'diskFull' });
 });
 
 it('keeps a camera photo as a JPEG without its location', async () => {
@@ -23,7 +58,6 @@ it('keeps a camera photo as a JPEG without its location', async () => {
     width: 1050,
     height: 1400,
     format: 'jpeg',
-    transparent: false,
   });
 });
 

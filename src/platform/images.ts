@@ -1,10 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { isImageName } from '@/lib/document/imageNames';
+import { cutOutSeal } from '@/lib/seal/cutOutSeal';
+import type { Photo } from '@/lib/seal/pixels';
 import { ImageError, StorageError } from '@/types/errors';
-import type { ImageStore } from '@/types/ports';
+import type { ChosenPicture, ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
 
 import { failedOnFullDisk } from './diskFull';
@@ -21,32 +28,74 @@ import { removeIfPresent } from './removeIfPresent';
 
 const folder = () => new Directory(Paths.document, imagesFolder);
 
-/** The manipulator turns the image upright as it loads, and writes none of the original's metadata. */
-async function reencode(original: File, kind: PictureKind): Promise<File> {
-  const context = ImageManipulator.manipulate(original.uri);
-  // Bitmaps are native memory, which the garbage collector is slow to give back.
-  const held: { release(): void }[] = [context];
+/** Bitmaps are native memory, which the garbage collector is slow to give back. */
+async function rendered<Result>(
+  context: ImageManipulatorContext,
+  work: (bitmap: ImageRef) => Promise<Result>,
+) {
+  let bitmap: ImageRef | undefined;
   try {
-    const upright = await context.renderAsync();
-    held.push(upright);
-    const small = await context.resize(storedSize(upright, kind)).renderAsync();
-    held.push(small);
-    const format = imageEncodings[kind].format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
-    return new File((await small.saveAsync({ format, compress: jpegQuality })).uri);
+    bitmap = await context.renderAsync();
+    return await work(bitmap);
   } finally {
-    held.forEach((bitmap) => bitmap.release());
+    bitmap?.release();
+    context.release();
   }
 }
 
-async function shrinkAndStore(picked: ImagePickerAsset, kind: PictureKind): Promise<string> {
-  const original = new File(picked.uri);
+/** The manipulator turns the image upright as it loads, and writes none of the original's metadata. */
+async function withBitmap<Result>(picked: ImagePickerAsset, work: (upright: ImageRef) => Promise<Result>) {
   try {
     refuseOversized(picked);
-    const small = await reencode(original, kind);
-    return await store(small, newImageName(kind));
+    return await rendered(ImageManipulator.manipulate(picked.uri), work);
+  } catch (error) {
+    return refuse(error);
   } finally {
-    removeIfPresent(original);
+    removeIfPresent(new File(picked.uri));
   }
+}
+
+const saved = (context: ImageManipulatorContext, format: SaveFormat) =>
+  rendered(
+    context,
+    async (bitmap) => new File((await bitmap.saveAsync({ format, compress: jpegQuality })).uri),
+  );
+
+async function shrinkAndStore(upright: ImageRef, kind: PictureKind): Promise<string> {
+  const format = imageEncodings[kind].format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const size = storedSize(upright, kind);
+  return store(await saved(ImageManipulator.manipulate(upright).resize(size), format), newImageName(kind));
+}
+
+/** A phone gives JavaScript no pixels, so they go through a PNG file. */
+async function sealPngOf(upright: ImageRef): Promise<Uint8Array> {
+  const { fromPng, toPng } = await import('@/lib/seal/png');
+  const read: Photo['read'] = async ({ x: originX, y: originY, width, height }, size) => {
+    const part = ImageManipulator.manipulate(upright).crop({ originX, originY, width, height });
+    const file = await saved(part.resize(size), SaveFormat.PNG);
+    return fromPng(await file.bytes().finally(() => removeIfPresent(file)));
+  };
+  return toPng(await cutOutSeal({ width: upright.width, height: upright.height, read }));
+}
+
+function chosenSeal(picked: ImagePickerAsset): ChosenPicture {
+  const name = newImageName('seal');
+  const png = withBitmap(picked, sealPngOf);
+  const base64Of = (bytes: Uint8Array) =>
+    btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  return {
+    preview: png.then((bytes) => imageDataUri(name, base64Of(bytes))),
+    async store() {
+      const [bytes, file] = [await png, new File(Paths.cache, name)];
+      try {
+        await file.write(bytes);
+        return await store(file, name);
+      } catch (error) {
+        removeIfPresent(file);
+        return refuse(error);
+      }
+    },
+  };
 }
 
 async function store(small: File, name: string): Promise<string> {
@@ -63,7 +112,7 @@ async function store(small: File, name: string): Promise<string> {
 }
 
 function refuse(error: unknown): never {
-  if (error instanceof ImageError && error.fault === 'tooLarge') throw error;
+  if (error instanceof ImageError && error.fault !== 'unreadable') throw error;
   throw failedOnFullDisk(error) ? new StorageError('diskFull') : new ImageError('unreadable');
 }
 
@@ -72,7 +121,9 @@ export const images: ImageStore = {
     // At quality 1 and without editing, the picker copies the file as it is and needs no permission.
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 }).catch(refuse);
     const picked = assets?.[0];
-    return picked ? { store: () => shrinkAndStore(picked, kind).catch(refuse) } : null;
+    if (!picked) return null;
+    if (kind === 'seal') return chosenSeal(picked);
+    return { store: () => withBitmap(picked, (upright) => shrinkAndStore(upright, kind)) };
   },
 
   async read(name) {

@@ -1,6 +1,8 @@
 import { isImageName } from '@/lib/document/imageNames';
+import { cutOutSeal } from '@/lib/seal/cutOutSeal';
+import type { Photo, PixelSize } from '@/lib/seal/pixels';
 import { ImageError, StorageError } from '@/types/errors';
-import type { ImageStore } from '@/types/ports';
+import type { ChosenPicture, ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
 
 import {
@@ -11,7 +13,6 @@ import {
   newImageName,
   refuseOversized,
   storedSize,
-  type PixelSize,
 } from './imageRules';
 
 async function folder(): Promise<FileSystemDirectoryHandle> {
@@ -46,25 +47,50 @@ function measure(file: File): Promise<PixelSize> {
   }).finally(() => URL.revokeObjectURL(url));
 }
 
-async function reencode(file: File, kind: PictureKind): Promise<Blob> {
-  const original = await measure(file);
-  refuseOversized(original);
-  const { width, height } = storedSize(original, kind);
-  const { format } = imageEncodings[kind];
-  const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d');
+function refuse(error: unknown): never {
+  if (error instanceof ImageError) throw error;
+  throw isDomError(error, 'QuotaExceededError') ? new StorageError('diskFull') : new ImageError('unreadable');
+}
+
+async function withBitmap(file: File, work: (bitmap: ImageBitmap) => Promise<Blob>): Promise<Blob> {
+  refuseOversized(await measure(file));
+  // A bitmap is decoded off the main thread, and a file that is cut short is refused.
+  const bitmap = await createImageBitmap(file).catch(refuse);
+  return work(bitmap)
+    .catch(refuse)
+    .finally(() => bitmap.close());
+}
+
+function blankCanvas({ width, height }: PixelSize): OffscreenCanvasRenderingContext2D {
+  const pen = new OffscreenCanvas(width, height).getContext('2d');
   if (!pen) throw new ImageError('unreadable');
+  pen.imageSmoothingQuality = 'high';
+  return pen;
+}
+
+async function shrink(bitmap: ImageBitmap, kind: PictureKind): Promise<Blob> {
+  const { width, height } = storedSize(bitmap, kind);
+  const { format } = imageEncodings[kind];
+  const pen = blankCanvas({ width, height });
   if (format === 'jpeg') {
     // JPEG would turn transparent pixels black; on paper they are blank.
     pen.fillStyle = 'white';
     pen.fillRect(0, 0, width, height);
   }
-  pen.imageSmoothingQuality = 'high';
-  // A bitmap is decoded off the main thread, and a file that is cut short is refused.
-  const bitmap = await createImageBitmap(file);
   pen.drawImage(bitmap, 0, 0, width, height);
-  bitmap.close();
-  return canvas.convertToBlob({ type: `image/${format}`, quality: jpegQuality });
+  return pen.canvas.convertToBlob({ type: `image/${format}`, quality: jpegQuality });
+}
+
+async function sealPngOf(bitmap: ImageBitmap): Promise<Blob> {
+  const read: Photo['read'] = async (part, { width, height }) => {
+    const pen = blankCanvas({ width, height });
+    pen.drawImage(bitmap, part.x, part.y, part.width, part.height, 0, 0, width, height);
+    return pen.getImageData(0, 0, width, height);
+  };
+  const seal = await cutOutSeal({ width: bitmap.width, height: bitmap.height, read });
+  const pen = blankCanvas(seal);
+  pen.putImageData(new ImageData(new Uint8ClampedArray(seal.data), seal.width), 0, 0);
+  return pen.canvas.convertToBlob({ type: 'image/png' });
 }
 
 async function store(small: Blob, name: string): Promise<string> {
@@ -78,7 +104,7 @@ async function store(small: Blob, name: string): Promise<string> {
   }
 }
 
-function readBase64(file: File): Promise<string | undefined> {
+function readBase64(file: Blob): Promise<string | undefined> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(String(reader.result).split(',')[1]);
@@ -87,21 +113,22 @@ function readBase64(file: File): Promise<string | undefined> {
   });
 }
 
-async function shrinkAndStore(file: File, kind: PictureKind): Promise<string> {
-  try {
-    return await store(await reencode(file, kind), newImageName(kind));
-  } catch (error) {
-    if (error instanceof ImageError) throw error;
-    throw isDomError(error, 'QuotaExceededError')
-      ? new StorageError('diskFull')
-      : new ImageError('unreadable');
-  }
+function chosenSeal(file: File): ChosenPicture {
+  const name = newImageName('seal');
+  const png = withBitmap(file, sealPngOf);
+  return {
+    preview: png.then(async (blob) => imageDataUri(name, (await readBase64(blob)) ?? '')),
+    store: async () => store(await png, name).catch(refuse),
+  };
 }
 
 export const images: ImageStore = {
   async choose(kind) {
     const file = await chooseFile();
-    return file && { store: () => shrinkAndStore(file, kind) };
+    if (!file) return null;
+    if (kind === 'seal') return chosenSeal(file);
+    const shrunk = () => withBitmap(file, (bitmap) => shrink(bitmap, kind));
+    return { store: async () => store(await shrunk(), newImageName(kind)).catch(refuse) };
   },
 
   async read(name) {

@@ -9,6 +9,7 @@ import type { PictureTarget } from '@/lib/workspace/pickPicture';
 import { theme } from '@/theme/theme';
 import type { PictureKind } from '@/types/template';
 
+import { approveSeal } from './approveSeal';
 import { reportFailure } from './toast';
 import { useLoaded } from './useLoaded';
 import { useWorkspace } from './workspaceContext';
@@ -28,7 +29,7 @@ export function PictureField({ name, kind, value, target, onClear, ...frame }: P
     useCallback(async () => (value ? images.read(value) : null), [images, value]),
   );
 
-  const pick = () => pickPicture(kind, target).catch(reportFailure('사진을 넣지 못했습니다.'));
+  const pick = () => pickPicture(kind, target, approveSeal).catch(reportFailure('사진을 넣지 못했습니다.'));
 
   return (
     <FieldFrame {...frame}>

@@ -21,12 +21,15 @@ export const DISK_FULL = '기기의 저장 공간이 부족합니다.';
 
 export const isDiskFull = (error: unknown) => error instanceof StorageError && error.fault === 'diskFull';
 
+const IMAGE_FAULTS: Record<ImageError['fault'], string> = {
+  tooLarge: '사진이 너무 큽니다. 더 작은 사진을 골라 주십시오.',
+  unreadable: '읽을 수 없는 사진입니다. JPEG나 PNG 사진을 골라 주십시오.',
+  noMark: '도장 자국을 찾지 못했습니다. 흰 종이에 진하게 찍고 가까이에서 촬영해 주십시오.',
+};
+
 function causeOf(error: unknown): string {
   if (isDiskFull(error)) return `${DISK_FULL} 공간을 비운 뒤 다시 시도해 주십시오.`;
-  if (!(error instanceof ImageError)) return '다시 시도해 주십시오.';
-  return error.fault === 'tooLarge'
-    ? '사진이 너무 큽니다. 더 작은 사진을 골라 주십시오.'
-    : '읽을 수 없는 사진입니다. JPEG나 PNG 사진을 골라 주십시오.';
+  return error instanceof ImageError ? IMAGE_FAULTS[error.fault] : '다시 시도해 주십시오.';
 }
 
 /** For a `catch`: says what did not happen, and why. */

@@ -8,7 +8,7 @@ export class StorageError extends Error {
   }
 }
 
-type ImageFault = 'unreadable' | 'tooLarge';
+type ImageFault = 'unreadable' | 'tooLarge' | 'noMark';
 
 export class ImageError extends Error {
   constructor(readonly fault: ImageFault) {

@@ -41,8 +41,13 @@ export type Exporter = {
   sweep(): Promise<void>;
 };
 
-/** `store` makes it small, which can take seconds, and gives its name. Rejects with an `ImageError`. */
-export type ChosenPicture = { store(): Promise<string> };
+/** Each can take seconds, and rejects with an `ImageError`. */
+export type ChosenPicture = {
+  /** A seal's `data:` URI with the paper removed, for the user to see before anything is stored. */
+  preview?: Promise<string>;
+  /** Makes it small, and gives its name. */
+  store(): Promise<string>;
+};
 
 /** Images are small, immutable and known by a relative name. */
 export type ImageStore = {

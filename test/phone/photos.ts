@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { drawScene, type Scene } from '@test/pictures/sealPhoto';
 import type { ImagePickerOptions } from 'expo-image-picker';
+
+import type { PixelBox } from '@/lib/seal/pixels';
+import { toPng } from '@/lib/seal/png';
 
 import { codedError } from './codedError';
 import { disk, pathOf, uriOf } from './disk';
 import { SystemDialog } from './systemDialog';
 
 type Size = { width: number; height: number };
-/** An image file here is this, as JSON. The size is the upright one. */
-type Picture = Size & { format: string; transparent?: boolean; broken?: boolean; location?: string };
+/** An image file here is this, as JSON, but for a PNG that the manipulator wrote. The size is the upright one. */
+type Picture = Size & { format: string; scene?: Scene; broken?: boolean; location?: string };
 
 const cameraPhoto: Picture = { width: 3024, height: 4032, format: 'heic', location: '37.5665,126.9780' };
 
@@ -24,9 +28,13 @@ export const photoLibrary = {
   reset: () => Object.assign(photoLibrary, { picture: cameraPhoto, decoded: 0, unreleased: 0 }),
 };
 
-function writePicture(folder: string, picture: Picture) {
+function writePicture(
+  folder: string,
+  picture: Picture,
+  content: string | Uint8Array = JSON.stringify(picture),
+) {
   const path = `/cache/${folder}/${randomUUID()}.${picture.format}`;
-  disk.write(path, JSON.stringify(picture));
+  disk.write(path, content);
   return { uri: uriOf(path), width: picture.width, height: picture.height };
 }
 
@@ -51,28 +59,34 @@ function decode(uri: string): Picture {
   return picture;
 }
 
-function manipulate(uri: string) {
-  let source: Picture | undefined;
+type Bitmap = { picture: Picture };
+
+function manipulate(source: string | Bitmap) {
+  let part: PixelBox | undefined;
   let resized: Size | undefined;
   const context = nativeObject({
+    crop({ originX: x, originY: y, ...size }: Size & { originX: number; originY: number }): unknown {
+      part = { x, y, ...size };
+      return context;
+    },
     resize(size: Size): unknown {
       resized = size;
       return context;
     },
     async renderAsync() {
-      source ??= decode(uri);
-      const { width, height } = resized ?? source;
-      const hadAlpha = source.transparent === true;
+      const picture = typeof source === 'string' ? decode(source) : source.picture;
+      const box = part ?? { ...picture, x: 0, y: 0 };
+      if (box.x + box.width > picture.width || box.y + box.height > picture.height) {
+        throw codedError('ERR_IMAGE_INVALID_CROP', 'Invalid crop options has been passed');
+      }
+      const { width, height } = resized ?? box;
+      const png = () => toPng(drawScene(picture.scene ?? {}, picture, box, { width, height }));
       return nativeObject({
+        picture,
         width,
         height,
         saveAsync: async ({ format = 'jpeg' } = {}) =>
-          writePicture('ImageManipulator', {
-            width,
-            height,
-            format,
-            transparent: hadAlpha && format === 'png',
-          }),
+          writePicture('ImageManipulator', { width, height, format }, format === 'png' ? png() : undefined),
       });
     },
   });

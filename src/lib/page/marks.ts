@@ -32,7 +32,7 @@ export type TextMark = {
 /** A filled rectangle: a cell's shade or, when thin, a rule. */
 export type BoxMark = Rect & { kind: 'box'; color: string; opacity: number };
 
-/** Fitted whole into its rectangle, in its own proportions and centred. */
+/** In its own proportions: whole and centred in its rectangle, unless `fit` says otherwise. */
 export type PictureMark = Rect & {
   kind: 'picture';
   /** A PNG or JPEG `data:` URI. */
@@ -40,6 +40,8 @@ export type PictureMark = Rect & {
   name: string;
   /** Multiplied with what lies under it, as ink is. */
   blends?: boolean;
+  /** `left`: whole, at the left edge. `cover`: cropped about its centre to fill the rectangle. */
+  fit?: 'left' | 'cover';
 };
 
 export type PathMark = {

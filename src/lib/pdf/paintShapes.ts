@@ -33,8 +33,11 @@ function multiply(pdf: Pdf): void {
 }
 
 /** PDFKit keeps pictures by their URI, so one that recurs is embedded once. */
-export function paintPicture(pdf: Pdf, { uri, blends, x, y, width, height }: PictureMark): void {
+export function paintPicture(pdf: Pdf, { uri, blends, fit, x, y, width, height }: PictureMark): void {
   pdf.save();
   if (blends) multiply(pdf);
-  pdf.image(uri, x, y, { fit: [width, height], align: 'center', valign: 'center' }).restore();
+  if (fit === 'cover') pdf.rect(x, y, width, height).clip();
+  const align = fit === 'left' ? undefined : 'center';
+  pdf.image(uri, x, y, { [fit === 'cover' ? 'cover' : 'fit']: [width, height], align, valign: 'center' });
+  pdf.restore();
 }

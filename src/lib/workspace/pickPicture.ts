@@ -11,6 +11,9 @@ type DocumentField = { documentId: string; key: string };
 
 export type PictureTarget = DocumentField | 'profile';
 
+/** Shows the user a picture that the app has altered, and says whether to keep it. */
+type Approve = (preview: Promise<string>) => Promise<boolean>;
+
 type Listener = (placed: DocumentField & { name: string }) => void;
 
 type Parts = {
@@ -38,9 +41,9 @@ export function createPicturePicker({ images, drafts, profile, inTurn, now }: Pa
 
   return {
     /** Once placed, a picture that cannot be written waits for the next save, like any edit. */
-    async pickPicture(kind: PictureKind, target: PictureTarget) {
+    async pickPicture(kind: PictureKind, target: PictureTarget, approve?: Approve) {
       const chosen = await images.choose(kind);
-      if (!chosen) return;
+      if (!chosen || (chosen.preview && !(await approve?.(chosen.preview)))) return;
       await inTurn(async () => {
         const name = await chosen.store();
         if (target === 'profile') profile.hold({ sealImagePath: name });

@@ -15,3 +15,17 @@ export function picture(uri: string, name: string, width: number, height: number
     },
   };
 }
+
+/** A ruled cell with a photo cropped to 3 × 4, which fills it unless its neighbours make it taller. */
+export function portrait(uri: string, width: number): Block {
+  const size = { width: width - RULE, height: Math.round(((width - RULE) * 4) / 3) };
+  return {
+    width,
+    height: size.height + RULE,
+    draw(canvas, x, y, filled) {
+      drawBox(canvas, { x, y, width, height: filled }, { border: 'cell' });
+      const top = y + Math.floor((filled - RULE - size.height) / 2);
+      canvas.layers.fills.push({ kind: 'picture', uri, name: '사진', fit: 'cover', x, y: top, ...size });
+    },
+  };
+}

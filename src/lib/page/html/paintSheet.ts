@@ -3,8 +3,10 @@ import type { BoxMark, Mark, PathMark, PictureMark } from '@/lib/page/marks';
 import { type Markup, markup } from './markup';
 import { paintText } from './paintText';
 
-const paintPicture = ({ uri, name, blends, x, y, width, height }: PictureMark): Markup =>
-  markup`<img alt="${name}" src="${uri}" style="left:${x}px;top:${y}px;width:${width}px;height:${height}px${blends ? ';mix-blend-mode:multiply' : ''}">`;
+const FITS = { left: ';object-position:left', cover: ';object-fit:cover' };
+
+const paintPicture = ({ uri, name, blends, fit, x, y, width, height }: PictureMark): Markup =>
+  markup`<img alt="${name}" src="${uri}" style="left:${x}px;top:${y}px;width:${width}px;height:${height}px${blends ? ';mix-blend-mode:multiply' : ''}${fit ? FITS[fit] : ''}">`;
 
 const paintBox = ({ x, y, width, height, color, opacity }: BoxMark): Markup =>
   markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}" fill-opacity="${opacity}"/>`;

@@ -1,5 +1,5 @@
 import { below, type Block, shareEqually, shareOut, totalOf } from '@/lib/page/blocks/block';
-import { picture } from '@/lib/page/blocks/picture';
+import { portrait } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import type { TextStyle } from '@/lib/page/blocks/text';
@@ -10,8 +10,8 @@ import type { Section } from '@/types/template';
 import { gridStyle, labelCell, sideLabel, SMALLEST_SIZE, valueCell } from './cells';
 import { type Entry, entryRowsOf, scopesOf } from './entries';
 
-// 30 × 40 mm inside the cell's padding.
-const PORTRAIT = { width: 120, height: 158 };
+// 30 mm and the rule.
+const PORTRAIT_WIDTH = 115;
 const NARROW = 420;
 
 export const labelWidthOf = (paper: Paper) => (paper.compact ? 68 : 108);
@@ -49,9 +49,10 @@ export function printGrid(paper: Paper, section: Section): Block | undefined {
     const rows = entryRowsOf(paper, scope);
     if (rows.length === 0) return [];
     if (!photo) return below(10, framed(gridRows(paper, rows, style)));
-    const beside = gridRows({ ...paper, width: paper.width - PORTRAIT.width }, rows, style, 84);
-    const portrait = picture(photo, '사진', PORTRAIT.width, PORTRAIT.height);
-    return framed([ruledRow([portrait, stack(beside, { stretches: true })])]);
+    // Tight rows, which the photo then stretches to its own height.
+    const tight = { ...style, padY: 3, minHeight: 0 };
+    const beside = gridRows({ ...paper, width: paper.width - PORTRAIT_WIDTH }, rows, tight, 84);
+    return framed([ruledRow([portrait(photo, PORTRAIT_WIDTH), stack(beside, { stretches: true })])]);
   });
   return grids.length > 0 ? stack(grids) : undefined;
 }
