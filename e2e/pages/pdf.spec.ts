@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { drawSeal } from '@test/browser/drawSeal';
 import { expect, test } from '@test/browser/fixtures';
 
-import type { Mark } from '@/lib/page/marks';
 import { pagesOf } from '@/lib/page/pages';
 import { paintPdf } from '@/lib/pdf/paintPdf';
+import type { Mark } from '@/types/marks';
 
 import { pictureFaults, samplePdf, textFaults } from '../../scripts/samples/inspectPdf';
 import { inspectSheets } from '../../scripts/samples/inspectSheets';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { type Font, openSync } from 'fontkit';
 
 import { fontFaceRule } from '@/lib/page/html/fontFaceRule';
-import type { Face } from '@/lib/page/marks';
 import type { FaceMetrics } from '@/types/fontMetrics';
+import type { Face } from '@/types/marks';
 
 import { fontsFolder } from './fontsFolder';
 

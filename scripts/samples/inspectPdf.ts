@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { decode } from 'fast-png';
 
-import type { Layout } from '@/lib/page/marks';
 import type { Pages } from '@/lib/page/pages';
 import { paintPdf } from '@/lib/pdf/paintPdf';
 import { drawSystemText } from '@/platform/drawSystemText';
+import type { Layout } from '@/types/marks';
 
 import { largestDifference } from './comparePictures';
 import { pdfPageTexts, pdfPicture } from './poppler';

@@ -1,6 +1,6 @@
 import { inkOf } from '@/lib/page/blocks/clearOfText';
-import type { Layout, Mark, Rect, TextMark } from '@/lib/page/marks';
 import { CUT_SHEET_MARGIN, MARGINS } from '@/lib/page/sheets';
+import type { Layout, Mark, Rect, TextMark } from '@/types/marks';
 
 import { textsOn } from './printedText';
 

@@ -1,6 +1,6 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { layOutPages } from '@/lib/page/layOutPages';
-import type { Mark } from '@/lib/page/marks';
+import type { Mark } from '@/types/marks';
 
 export const textsOn = (sheet: Mark[]) => sheet.filter((mark) => mark.kind === 'text');
 

@@ -1,4 +1,4 @@
-import type { Fonts, Layout } from '@/lib/page/marks';
+import type { Fonts, Layout } from '@/types/marks';
 import type { Exporter, ExportOutcome } from '@/types/ports';
 
 import { discardLastPrint, printInBrowser } from './printInBrowser';

@@ -1,6 +1,6 @@
 // The browser's PDF writer, loaded as a chunk of its own. No phone bundle includes it.
-import type { Fonts, Layout } from '@/lib/page/marks';
 import { paintPdf } from '@/lib/pdf/paintPdf';
+import type { Fonts, Layout } from '@/types/marks';
 
 import { drawSystemText } from './drawSystemText';
 

@@ -1,7 +1,5 @@
-// eslint-disable-next-line no-restricted-imports
-import type { Fonts, Layout } from '@/lib/page/marks';
-
 import type { ExportAction } from './document';
+import type { Fonts, Layout } from './marks';
 import type { Repository } from './repository';
 import type { PictureKind } from './template';
 

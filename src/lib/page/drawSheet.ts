@@ -1,7 +1,8 @@
+import type { Mark } from '@/types/marks';
+
 import { blankCanvas, marksOn } from './blocks/canvas';
 import { row } from './blocks/row';
 import { text, type TextStyle } from './blocks/text';
-import type { Mark } from './marks';
 import type { Paper } from './paper';
 import { runningHeadOf } from './sections/runningHead';
 import { CUT_SHEET_MARGIN, disclaimerOf, MARGINS, type Sheet, sheetSizeOf } from './sheets';

@@ -1,4 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
+import type { Layout, Mark } from '@/types/marks';
 import type { FormTemplate } from '@/types/template';
 
 import { drawSheet } from './drawSheet';
@@ -7,7 +8,6 @@ import { halvesLayout, slipsLayout } from './layouts/copies';
 import { letterLayout } from './layouts/letter';
 import { certificateLayout, standardLayout } from './layouts/standard';
 import { tradeLayout } from './layouts/trade';
-import type { Layout, Mark } from './marks';
 import type { Paper } from './paper';
 import { printableAreaOf, type Sheet, sheetSizeOf } from './sheets';
 

@@ -1,5 +1,6 @@
+import type { Fonts, Layout } from '@/types/marks';
+
 import { paintHtml } from './html/paintHtml';
-import type { Fonts, Layout } from './marks';
 
 /** A document that is ready to be shown, printed or painted as a PDF. */
 export type Pages = { layout: Layout; fonts: Fonts; html: string; pageCount: number; landscape: boolean };

@@ -1,7 +1,7 @@
+import type { PathMark } from '@/types/marks';
 import type { FormTemplate } from '@/types/template';
 
 import type { Block } from './blocks/block';
-import type { PathMark } from './marks';
 import type { Paper } from './paper';
 
 export type Sheet = {

@@ -1,4 +1,4 @@
-import type { Fonts } from '@/lib/page/marks';
+import type { Fonts } from '@/types/marks';
 
 export type PdfFont = {
   /** Its name among the resources of the sheet being painted. */

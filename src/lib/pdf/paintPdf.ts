@@ -1,7 +1,7 @@
 import PDFDocument from 'pdfkit';
 import { toBytes } from 'pdfkit/output';
 
-import type { Fonts, Layout } from '@/lib/page/marks';
+import type { Fonts, Layout } from '@/types/marks';
 
 import { embedFonts } from './embedFonts';
 import { paintBox, paintPath, paintPicture } from './paintShapes';

@@ -1,4 +1,4 @@
-import type { BoxMark, PathMark, PictureMark } from '@/lib/page/marks';
+import type { BoxMark, PathMark, PictureMark } from '@/types/marks';
 
 type Pdf = PDFKit.PDFDocument;
 

@@ -1,4 +1,4 @@
-import type { Rect } from '@/lib/page/marks';
+import type { Rect } from '@/types/marks';
 
 import { type Canvas, drawBorder, drawRule } from './canvas';
 

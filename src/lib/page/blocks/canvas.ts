@@ -1,4 +1,4 @@
-import type { BoxMark, Mark, PictureMark, Rect, TextMark } from '@/lib/page/marks';
+import type { BoxMark, Mark, PictureMark, Rect, TextMark } from '@/types/marks';
 
 import { clearOfText } from './clearOfText';
 

@@ -1,4 +1,4 @@
-import type { PictureMark, Rect, TextMark } from '@/lib/page/marks';
+import type { PictureMark, Rect, TextMark } from '@/types/marks';
 
 /** Where a line's letters are inked: nearly their em squares. */
 export const inkOf = ({ x, width, baseline, size }: TextMark): Rect => ({

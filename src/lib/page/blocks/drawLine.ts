@@ -1,6 +1,6 @@
 import { charactersOf } from '@/lib/fields/characters';
 import { emsOf, runsOf, SPACES, type Type } from '@/lib/page/fonts/measureText';
-import type { Face, Rect, TextMark } from '@/lib/page/marks';
+import type { Face, Rect, TextMark } from '@/types/marks';
 
 import type { Canvas } from './canvas';
 import type { Line } from './wrapText';

@@ -1,8 +1,8 @@
-import type { Face } from '@/lib/page/marks';
 import { sansJson } from '@/templates/generated/sans';
 import { sansBoldJson } from '@/templates/generated/sansBold';
 import { serifJson } from '@/templates/generated/serif';
 import type { FaceMetrics } from '@/types/fontMetrics';
+import type { Face } from '@/types/marks';
 
 /** By character code: its advance in ems, and its file's place in `names`, where 0 is none. */
 type Glyphs = { advances: Float32Array; files: Uint16Array; names: (string | undefined)[] };

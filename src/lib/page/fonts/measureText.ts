@@ -1,5 +1,5 @@
 import { charactersOf } from '@/lib/fields/characters';
-import type { Face, Run } from '@/lib/page/marks';
+import type { Face, Run } from '@/types/marks';
 
 import { glyphsOf } from './faces';
 import { reservedEms } from './reservedEms';

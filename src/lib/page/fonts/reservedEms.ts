@@ -1,4 +1,4 @@
-import type { Face } from '@/lib/page/marks';
+import type { Face } from '@/types/marks';
 
 import { glyphsOf } from './faces';
 

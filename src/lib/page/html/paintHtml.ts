@@ -1,4 +1,4 @@
-import type { Fonts, Layout } from '@/lib/page/marks';
+import type { Fonts, Layout } from '@/types/marks';
 
 import { markup } from './markup';
 import { paintSheet } from './paintSheet';

@@ -1,4 +1,4 @@
-import type { BoxMark, Mark, PathMark, PictureMark } from '@/lib/page/marks';
+import type { BoxMark, Mark, PathMark, PictureMark } from '@/types/marks';
 
 import { type Markup, markup } from './markup';
 import { paintText } from './paintText';

@@ -1,4 +1,4 @@
-import type { Run, TextMark } from '@/lib/page/marks';
+import type { Run, TextMark } from '@/types/marks';
 
 import { type Markup, markup } from './markup';
 

@@ -1,5 +1,5 @@
 import { metricsOf } from '@/lib/page/fonts/faces';
-import type { Face, Fonts, Layout } from '@/lib/page/marks';
+import type { Face, Fonts, Layout } from '@/types/marks';
 
 import { fontFaceRule } from './fontFaceRule';
 import { type Markup, markup } from './markup';

@@ -1,4 +1,4 @@
-import type { PathMark } from '@/lib/page/marks';
+import type { PathMark } from '@/types/marks';
 
 const GOLD = '#a9842f';
 // 11 mm, so that no printer's own margin cuts the frame.

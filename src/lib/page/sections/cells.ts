@@ -3,8 +3,8 @@ import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
-import type { Face } from '@/lib/page/marks';
 import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import type { Face } from '@/types/marks';
 
 import type { Entry } from './entries';
 

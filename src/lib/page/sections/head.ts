@@ -3,10 +3,10 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import type { Face } from '@/lib/page/marks';
 import { type Paper, roomy, sectionsOf } from '@/lib/page/paper';
 import { isWordedNumber } from '@/lib/page/wording/numbering';
 import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
+import type { Face } from '@/types/marks';
 
 import { labelCell, sideLabel } from './cells';
 

@@ -3,9 +3,9 @@ import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
-import type { Face } from '@/lib/page/marks';
 import { SEAL_SIZES } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
+import type { Face } from '@/types/marks';
 
 import { spreadTo } from './cells';
 import type { Entry } from './entries';

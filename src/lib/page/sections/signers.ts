@@ -2,11 +2,11 @@ import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import type { Face } from '@/lib/page/marks';
 import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
+import type { Face } from '@/types/marks';
 
 import { entriesOf, type Entry, scopesOf } from './entries';
 import { alignedList, listWidthFor } from './list';
