@@ -1,35 +1,38 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { profileTypedIn } from '@/lib/document/profile';
-import { awaitsOffer, ProfileOffer } from '@/shell/ProfileOffer';
+import { keptFrom, partsToOffer, type ProfilePart } from '@/lib/document/profileOffer';
+import { ProfileOffer } from '@/shell/ProfileOffer';
 import { reportFailure } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
+import type { Section } from '@/types/template';
 
 import { useEditor, useEditorState } from './editorContext';
 
-/** The profile offer, under the section that holds the company. */
-export function OfferInEditor({ companyKey }: { companyKey: string }) {
+/** The profile offer, under the section that names the company or the writer. */
+export function OfferInEditor({ section }: { section: Section }) {
   const { profile, updateProfile, subscribe } = useWorkspace();
   const { store } = useEditor();
-  const open = useSyncExternalStore(
-    (listener) => subscribe('profile', listener),
-    () => awaitsOffer(profile()),
-  );
-  const hasCompany = useEditorState(({ form }) => form.read(companyKey).text !== '');
-  const [kept, setKept] = useState(false);
+  const current = useSyncExternalStore((listener) => subscribe('profile', listener), profile);
+  const parts = useEditorState(useShallow(({ form }) => partsToOffer(form, current, [section])));
+  const [kept, setKept] = useState<ProfilePart[]>([]);
 
   // The address or account that is typed after saying yes is kept too.
   useEffect(() => {
-    if (!kept) return;
+    if (kept.length === 0) return;
     return () => {
-      updateProfile(profileTypedIn(store.getState().form)).catch(
+      updateProfile(keptFrom(store.getState().form, kept, profile())).catch(
         reportFailure('내 정보를 저장하지 못했습니다.'),
       );
     };
-  }, [kept, store, updateProfile]);
+  }, [kept, store, profile, updateProfile]);
 
+  if (parts.length === 0) return null;
   return (
-    open &&
-    hasCompany && <ProfileOffer typed={() => profileTypedIn(store.getState().form)} onAnswer={setKept} />
+    <ProfileOffer
+      parts={parts}
+      form={() => store.getState().form}
+      onAnswer={(yes) => yes && setKept([...kept, ...parts])}
+    />
   );
 }

@@ -3,24 +3,25 @@ import { StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { profileTypedIn } from '@/lib/document/profile';
-import { awaitsOffer, ProfileOffer } from '@/shell/ProfileOffer';
+import { answered, partsToOffer } from '@/lib/document/profileOffer';
+import { ProfileOffer } from '@/shell/ProfileOffer';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 
 /** In the editor the offer may never have been scrolled to. Here it is seen, so it is not made again. */
 export function OfferInPreview({ form }: { form: FilledForm }) {
   const { profile, updateProfile } = useWorkspace();
-  const [open, setOpen] = useState(() => awaitsOffer(profile()) && Boolean(profileTypedIn(form).companyName));
+  const [parts, setParts] = useState(() => partsToOffer(form, profile()));
 
   useEffect(() => {
-    if (open) updateProfile({ keepOfferAnswered: true }).catch(() => undefined);
-  }, [open, updateProfile]);
+    // The profile is held in memory, and the next save tries again.
+    if (parts.length > 0) updateProfile(answered(parts)).catch(() => undefined);
+  }, [parts, updateProfile]);
 
-  if (!open) return null;
+  if (parts.length === 0) return null;
   return (
     <Bar style={styles.offer}>
-      <ProfileOffer typed={() => profileTypedIn(form)} onAnswer={() => setOpen(false)} />
+      <ProfileOffer parts={parts} form={() => form} onAnswer={() => setParts([])} />
     </Bar>
   );
 }
