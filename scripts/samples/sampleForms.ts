@@ -118,6 +118,8 @@ export function everyField(
         .filter((field) => !field.derive && !isAlternative(field))
         .map((field): [string, StoredValue] => [field.key, valueOf(field, row)]);
     if (!repeat) return cells(0);
+    // A list of recipients would stand in for the fields that are being tried.
+    if (repeat.key === template.sheetEach) return [];
     const length = rowCount(maxRowsOf(repeat));
     return [[repeat.key, Array.from({ length }, (_, row) => Object.fromEntries(cells(row)))]];
   });

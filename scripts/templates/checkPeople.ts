@@ -1,8 +1,19 @@
 import { peopleOf, tableOf } from '@/lib/document/personFields';
+import { locate } from '@/lib/document/places';
+import { recipientsSection } from '@/lib/document/recipients';
 import { fieldReferredTo } from '@/lib/page/wording/slots';
 import type { FormTemplate } from '@/types/template';
 
-/** What the schema cannot see of a form's `writer`, `people` and `startsFrom`. */
+function sheetEachFaults(template: FormTemplate): string[] {
+  if (!template.sheetEach) return [];
+  const columns = recipientsSection(template)?.fields.map(({ key }) => key) ?? [];
+  const fits = template.layoutId === 'ceremonial' && columns.includes('name');
+  return fits && columns.every((key) => locate(template, key))
+    ? []
+    : ['"sheetEach" needs the ceremonial layout, and a table of "name" and other fields of the form'];
+}
+
+/** What the schema cannot see of a form's `writer`, `people`, `sheetEach` and `startsFrom`. */
 export function checkPeople(template: FormTemplate): string[] {
   const { writer, startsFrom } = template;
   const named = [...peopleOf(template).flatMap(Object.values), ...Object.keys(startsFrom?.fields ?? {})];
@@ -17,6 +28,7 @@ export function checkPeople(template: FormTemplate): string[] {
     ...unknown.map((reference) => `people: ${reference} names no typed field of a person`),
     ...scattered.map(({ name }) => `people: the details of ${name} must be in the same row as it`),
     ...(writer && tableOf(writer) ? ['the writer cannot be a row'] : []),
+    ...sheetEachFaults(template),
     ...(startsFrom && !writer ? ['"startsFrom" needs a writer'] : []),
   ];
 }

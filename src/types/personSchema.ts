@@ -19,6 +19,12 @@ const personFields = z.strictObject({
 export const formPeople = {
   writer: personFields.optional().describe('The user, on a form that one writes for oneself'),
   people: z.array(personFields).optional().describe('Each other person that the form names'),
+  sheetEach: z
+    .string()
+    .optional()
+    .describe(
+      'A table with a ceremonial sheet for each row. Its columns stand in for the fields of the same keys',
+    ),
   startsFrom: z
     .strictObject({ form: z.string(), fields: z.record(z.string(), z.string()) })
     .optional()

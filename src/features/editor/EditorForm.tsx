@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/Column';
 import { Copy } from '@/components/Copy';
 import { isPriced } from '@/lib/document/keyAtFault';
-import { ownDetailOf } from '@/lib/document/ownDetails';
+import { recipientsSection } from '@/lib/document/recipients';
 import { theme } from '@/theme/theme';
 
 import { useEditor } from './editorContext';
 import { OfferInEditor } from './OfferInEditor';
+import { RecipientList } from './RecipientList';
 import { RenewalOffer } from './RenewalOffer';
 import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
 import { SectionCard } from './SectionCard';
@@ -21,7 +22,9 @@ const DISCLAIMERS = {
 
 /** The template's sections, top to bottom; the children end the column. */
 export function EditorForm({ children }: { children?: ReactNode }) {
-  const { sections, disclaimer } = useEditor().template;
+  const { template } = useEditor();
+  const { sections, disclaimer } = template;
+  const recipients = recipientsSection(template);
   const lastPriced = sections.findLastIndex(isPriced);
   return (
     <Column>
@@ -32,16 +35,13 @@ export function EditorForm({ children }: { children?: ReactNode }) {
       )}
       <RenewalOffer />
       <ReplacedDetailsNotice />
-      {sections.map((section, index) => {
-        const company = section.fields.find((field) => ownDetailOf(field) === 'companyName');
-        return (
-          <Fragment key={index}>
-            <SectionCard section={section} />
-            {company && <OfferInEditor companyKey={company.key} />}
-            {index === lastPriced && <TotalsCard />}
-          </Fragment>
-        );
-      })}
+      {sections.map((section, index) => (
+        <Fragment key={index}>
+          {section === recipients ? <RecipientList section={section} /> : <SectionCard section={section} />}
+          {!section.repeat && <OfferInEditor section={section} />}
+          {index === lastPriced && <TotalsCard />}
+        </Fragment>
+      ))}
       {children}
     </Column>
   );

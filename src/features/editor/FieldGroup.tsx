@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FieldGrid } from '@/components/fields/FieldGrid';
-import type { FilledForm } from '@/lib/document/fillForm';
+import { type FilledForm, isHidden } from '@/lib/document/fillForm';
 import { type Place, placeOf } from '@/lib/document/places';
 import { problemAt } from '@/lib/document/problems';
 import { ITEMS, typedAt } from '@/lib/document/values';
@@ -36,6 +36,7 @@ function FoldedFields({ places }: { places: Place[] }) {
       (place) => holdsOwnText(form, place) || problemAt(form, place, numberTwin)?.severity === 'caution',
     ),
   );
+  const isEmpty = useEditorState(({ form }) => places.every(({ field }) => isHidden(form, field)));
   const [open, setOpen] = useFold(
     () => hasNews,
     (key) => places.some((place) => place.key === key),
@@ -43,6 +44,7 @@ function FoldedFields({ places }: { places: Place[] }) {
   // What a suggestion or a moved row brings in is shown, never filled in unseen, and so is a caution.
   if (hasNews && !open) setOpen(true);
   if (open) return controlsFor(places);
+  if (isEmpty) return null;
 
   const labels = places
     .filter(({ field }) => !field.derive && !field.showWhen)

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
 import { MenuRow } from '@/components/MenuRow';
 import { isSettlement } from '@/lib/document/carryOver';
-import { type FilledForm, placesIn } from '@/lib/document/fillForm';
+import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { problemAt } from '@/lib/document/problems';
 import { takeCharacters } from '@/lib/fields/characters';
@@ -61,7 +61,10 @@ export function SectionCard({ section }: { section: Section }) {
     () => startsOpen(store.getState().form, section),
     (key) => locate(template, key)?.section === section,
   );
-  if (section.fields.every(({ derive }) => derive?.op === 'lookup')) return null;
+  const isEmpty = useEditorState(({ form }) =>
+    section.fields.every((field) => field.derive?.op === 'lookup' || isHidden(form, field)),
+  );
+  if (isEmpty) return null;
   if (!open) return <ClosedSection section={section} onOpen={() => setOpen(true)} />;
 
   return (

@@ -10,6 +10,7 @@ import { onPasteInto } from '@/platform/pasteEvents';
 import { askForRows } from '@/shell/paste/askForRows';
 import type { PasteRequest } from '@/shell/paste/PasteForm';
 import { useWorkspace } from '@/shell/workspaceContext';
+import type { Values } from '@/types/document';
 import type { Section } from '@/types/template';
 
 import { useEditor } from './editorContext';
@@ -20,8 +21,10 @@ export const PASTE_TABLE = '표 붙여넣기';
 /** What was left in each table's box, for as long as its editor is open. */
 const leftInBox = new WeakMap<EditorStore, Map<Section, string>>();
 
-/** Returns how to open 표 붙여넣기 for a table. */
-export function usePasteRows(section: Section) {
+const asPasted = (rows: Values[]) => rows;
+
+/** Returns how to open 표 붙여넣기 for a table. `complete` adds rows that go in with the pasted ones. */
+export function usePasteRows(section: Section, title = PASTE_TABLE, complete = asPasted) {
   const { store, rows } = useEditor();
   const { now } = useWorkspace();
 
@@ -29,16 +32,18 @@ export function usePasteRows(section: Section) {
     const { form } = store.getState();
     const boxes = leftInBox.get(store) ?? new Map<Section, string>();
     leftInBox.set(store, boxes);
-    void askForRows(PASTE_TABLE, {
+    void askForRows(title, {
       fields: section.fields.filter((field) => !isHidden(form, field)),
-      room: roomIn(form, section),
+      room: roomIn(form, section) - complete([]).length,
       today: now(),
       text: boxes.get(section),
       ...start,
       onText: (text) => boxes.set(section, text),
       onAdd(cells, left) {
         const rest = left > 0 ? ` 넣지 않은 ${left}줄은 ${PASTE_TABLE}에 남아 있습니다.` : '';
-        rows.addMany(section, cells, `${cells.length}줄을 넣었습니다.${rest}`);
+        const all = complete(cells);
+        const kept = all.length > cells.length ? '먼저 적은 내용과 함께 ' : '';
+        rows.addMany(section, all, `${kept}${all.length}줄을 넣었습니다.${rest}`);
       },
     });
   };

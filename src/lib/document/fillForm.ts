@@ -8,6 +8,7 @@ import type { Derivation, FieldDef, FormTemplate, Meaning, Repeat, Section } fro
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
 import { priceItems, type Pricing, readFigure } from './priceItems';
+import { isReplacedByList } from './recipients';
 import { afterEdit, knownRow, type RowMemory } from './rowMemory';
 import { isSettledCell, settledAt, settledIn } from './settled';
 import { cellKey, ITEMS, rowCountOf, typedAt } from './values';
@@ -51,8 +52,12 @@ function isInitial(field: FieldDef, text: string, today: Date): boolean {
   return initial.startsWith('@') || text === initial || text === readField(field, initial, today).text;
 }
 
-export const isHidden = ({ read }: Pick<FilledForm, 'read'>, { showWhen }: FieldDef): boolean =>
-  showWhen !== undefined && read(showWhen).text === '';
+export const isHidden = (
+  { template, draft, read }: Pick<FilledForm, 'template' | 'draft' | 'read'>,
+  field: FieldDef,
+): boolean =>
+  (field.showWhen !== undefined && read(field.showWhen).text === '') ||
+  isReplacedByList(template, draft.values, field);
 
 /** Empty in a form that has no field of that meaning. */
 export const readMeaning = ({ template, read }: Pick<FilledForm, 'template' | 'read'>, meaning: Meaning) =>
@@ -79,7 +84,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     const typed = typedAt(draft.values, key);
     // What was typed before its field was hidden is kept, but must not be printed or added in.
     const reading =
-      isHidden({ read }, field) || isSettledCell(draft.values, place)
+      isHidden({ template, draft, read }, field) || isSettledCell(draft.values, place)
         ? EMPTY
         : readField(field, typed, today);
     if (!reading.unreadable || field.type !== 'number' || field.unit)

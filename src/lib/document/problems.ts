@@ -10,6 +10,7 @@ import { isOnlyForBusiness } from './ownName';
 import { nameOf, type Place } from './places';
 import { misplacedFigure, pricingProblemAt, whyNoTotal } from './pricingProblems';
 import { isSettledCell } from './settled';
+import { isGivenByList } from './sheetForms';
 import { cellKey } from './values';
 
 const MISSING = errorOf('필수 항목입니다.');
@@ -53,7 +54,9 @@ function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
   if (row === (used[0] ?? 0) && field.key === section.repeat?.requires && lacksItsRow(form, section))
     return true;
   if (isOnlyForBusiness(form, { section, field })) return false;
-  return field.required && !field.derive && (row === undefined || used.includes(row));
+  return (
+    field.required && !field.derive && (row === undefined ? !isGivenByList(form, field) : used.includes(row))
+  );
 }
 
 export function problemAt(

@@ -2,6 +2,7 @@ import type { Reading } from '@/lib/fields/reading';
 import type { FormTemplate, Section } from '@/types/template';
 
 import { locate } from './places';
+import { recipientsSection } from './recipients';
 
 /** What is known of a row from its own cells alone, and so holds until one of them is edited. */
 type KnownRow = { readings: Map<string, Reading>; used?: boolean };
@@ -21,6 +22,8 @@ export function afterEdit(memory: RowMemory, template: FormTemplate, key: string
   const next: RowMemory = new Map();
   for (const [section, rows] of memory) {
     if (section.fields.some(({ showWhen }) => showWhen === key)) continue;
+    // A list of recipients hides the single one's fields.
+    if (edited && edited.section === recipientsSection(template) && !section.repeat) continue;
     const kept = [...rows];
     if (section === edited?.section) kept[edited.row ?? 0] = undefined;
     next.set(section, kept);

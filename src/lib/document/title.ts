@@ -4,12 +4,15 @@ import type { Draft } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
 
 import { singleFieldsOf } from './places';
+import { recipientNames } from './recipients';
 import { typedAt } from './values';
 
 export const COPY_MARK = ' 사본';
 
-/** The customer and the subject, or else the form's name. */
+/** The recipients, or the customer and the subject, or else the form's name. */
 function followedTitle(template: FormTemplate, { values }: Draft): string {
+  const [first, ...others] = recipientNames(template, values);
+  if (first) return others.length > 0 ? `${first} 외 ${others.length}명` : first;
   const parts = singleFieldsOf(template)
     .filter(({ meaning }) => meaning === 'partner.name' || meaning === 'subject')
     .map(({ key }) => cleanLine(typedAt(values, key)));
