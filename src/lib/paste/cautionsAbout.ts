@@ -2,32 +2,45 @@ import { formatWon } from '@/lib/money/digits';
 import type { FieldDef } from '@/types/template';
 
 import { isSerialHeading } from './columnWords';
+import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { isSum } from './otherLines';
-import type { Paste } from './pasteTypes';
+import type { Paste, PastedColumn } from './pasteTypes';
 import type { Row } from './readRow';
 import { figureIn, isFigureField, type PricedFields, pricedFieldsOf } from './tableFields';
 
 const figureOf = ({ cells }: Row, { key }: FieldDef) => figureIn(String(cells[key] ?? ''));
 
+/** A column of figures that goes nowhere, while a field for figures gets nothing. */
 function leavesFiguresOut({ columns, rows }: Paste, fields: FieldDef[]): boolean {
-  const figureFields = fields.filter(isFigureField);
+  const isEmpty = (field: FieldDef) => rows.every(({ cells }) => cells[field.key] === undefined);
+  const isSerial = ({ at, heading, sample }: PastedColumn) =>
+    isSerialHeading(heading) || (at === 0 && sample === '1');
   return (
-    figureFields.length > 0 &&
-    rows.every((row) => figureFields.every((field) => figureOf(row, field) === undefined)) &&
-    columns.some(({ field, heading, sample }) => !field && !isSerialHeading(heading) && figureIn(sample))
+    fields.some((field) => isFigureField(field) && !field.derive && isEmpty(field)) &&
+    columns.some((column) => !column.field && !isSerial(column) && figureIn(column.sample))
   );
 }
 
-/** 1,000 screws at 50 won look like 50 at 1,000. */
-function mayBeSwapped({ columns, rows, header }: Paste, { quantity, price }: PricedFields): boolean {
-  const [quantityAt = -1, priceAt = -1] = [quantity, price].map((one) =>
-    columns.findIndex(({ field }) => field === one),
-  );
-  if (header || quantityAt < 0 || priceAt < 0) return false;
+/** 1,000 screws at 50 won look like 50 at 1,000, and a price and an amount look like a large order. */
+function mayBeOtherFigures({ columns, rows }: Paste, { quantity, price, amount }: PricedFields): boolean {
+  const placeOf = (one: FieldDef) => columns.findIndex(({ field }) => field === one);
+  const quantities = rows.map((row) => figureOf(row, quantity) ?? 0n);
   return (
-    priceAt < quantityAt ||
-    rows.some((row) => (figureOf(row, quantity) ?? 0n) > (figureOf(row, price) || Infinity))
+    placeOf(price) < placeOf(quantity) ||
+    rows.some((row, at) => (quantities[at] ?? 0n) > (figureOf(row, price) || Infinity)) ||
+    (placeOf(amount) < 0 && quantities.every((figure) => figure >= LEAST_LIKELY_PRICE))
   );
+}
+
+/** With no header, only their order tells 수입 from 지출. */
+function guessedOrder(paste: Paste, fields: FieldDef[]): string | undefined {
+  const priced = pricedFieldsOf(fields);
+  const guessed = paste.columns.flatMap(({ field }) =>
+    field && isFigureField(field) && !field.derive ? field.label : [],
+  );
+  const choices = fields.filter((field) => isFigureField(field) && !field.derive).length;
+  const isDoubtful = priced ? guessed.length > 1 && mayBeOtherFigures(paste, priced) : choices > 1;
+  return !paste.header && isDoubtful && guessed.length > 0 ? guessed.join(', ') : undefined;
 }
 
 /** The sum of the rows, if a 합계 came along that does not hold it. */
@@ -45,10 +58,11 @@ export function cautionsAbout(paste: Paste, fields: FieldDef[]): string[] {
   if (paste.rows.length === 0) return [];
   const priced = pricedFieldsOf(fields);
   const sum = priced && disputedSum(paste, fields);
+  const order = guessedOrder(paste, fields);
   return [
     leavesFiguresOut(paste, fields) &&
       '숫자가 든 열이 어느 칸인지 알 수 없습니다. 그 열을 눌러 골라 주십시오.',
-    priced && mayBeSwapped(paste, priced) && '수량과 단가가 서로 바뀌지 않았는지 확인해 주십시오.',
+    order !== undefined && `머리글이 없어 숫자 열을 ${order} 칸으로 짐작했습니다. 맞는지 확인해 주십시오.`,
     sum !== undefined && `읽은 줄의 합(${formatWon(sum)})이 붙여넣은 합계와 다릅니다.`,
   ].filter((caution) => typeof caution === 'string');
 }

@@ -5,11 +5,12 @@ import type { FieldDef } from '@/types/template';
 
 import { names, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
-import type { RowText } from './readRow';
+import type { Refusal, RowText } from './readRow';
 import { figureIn, isDateField, isFigureField, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
 
 type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
 
+const LONGEST_LINE = 300;
 const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] /;
 const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}(?:\)\s*|\.\s+(?!\d))|[①-⑳]\s*)/;
 const DATE =
@@ -64,7 +65,8 @@ function moneyFieldIn(words: string[], choices: FieldDef[]): FieldDef | undefine
 }
 
 /** A line's text by field, with what had to be guessed; or why it is no row. */
-export function readMessage(source: string, fields: FieldDef[]): RowText | { problem: string } {
+export function readMessage(source: string, fields: FieldDef[]): RowText | Refusal {
+  if (source.length > LONGEST_LINE && fields.some(isFigureField)) return { problem: '한 줄이 너무 깁니다.' };
   const texts: RowText['texts'] = new Map();
   const notes: string[] = [];
   const typed = fields.filter(({ derive }) => !derive);

@@ -73,8 +73,22 @@ describe('a quotation', () => {
   it('says what it guessed', () => {
     expect(paste('전화기 15 900,000원').rows[0]?.notes).toEqual(['수량 칸에 15를 넣습니다.']);
     expect(paste('복사용지 두 박스 15,000원').rows[0]?.notes).toEqual(['수량이 없어 1로 넣습니다.']);
-    expect(paste('나사→1000→50').cautions).toEqual([expect.stringContaining('바뀌지')]);
+    for (const text of ['나사→1000→50', '복사용지→세 박스→15000→45000'])
+      expect(paste(text).cautions).toEqual([expect.stringContaining('짐작')]);
+    expect(paste('품명→주문→단가\n복사용지→3→15000').cautions).toEqual([expect.stringContaining('골라')]);
+    expect(paste('1→복사용지→3→15000→45000→4500').cautions).toEqual([]);
     expect(paste('복사용지→3→45000\n합계→→45000').cautions).toEqual([expect.stringContaining('135,000원')]);
+  });
+
+  it('ticks 반품 for a negative quantity, and 면세 from its column', () => {
+    expect(paste('품명→수량→단가→금액→면세\n쌀→-2→50000→-100000→O\n봉투→1→500→500→').rows).toMatchObject([
+      { cells: { quantity: '2', returned: true, taxFree: true }, amount: -100_000n },
+      { cells: { taxFree: false }, amount: 500n },
+    ]);
+    expect(cellsOf('쌀→2→50000→면세\n봉투→1→500→과세')).toMatchObject([
+      { taxFree: true },
+      { taxFree: false },
+    ]);
   });
 
   it('leaves an empty quantity empty', () => {
@@ -152,6 +166,14 @@ describe('a cash book', () => {
     expect(read.rows).toMatchObject([{ notes: ['연도가 없어 2026년으로 읽었습니다.'] }]);
     expect(read.refused).toMatchObject([{ problem: expect.stringContaining('잔액') }]);
   });
+});
+
+it('reads names in one line as one row each', () => {
+  expect(cellsOf('홍길동, 성춘향, 심청', 'meeting-minutes').map(({ name }) => name)).toEqual([
+    '홍길동',
+    '성춘향',
+    '심청',
+  ]);
 });
 
 it('tells people from their posts in any order', () => {

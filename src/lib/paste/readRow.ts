@@ -23,7 +23,7 @@ export type RowText = { texts: Map<FieldDef, string>; notes: string[] };
 /** `amount` is a priced row's, in won. */
 export type Row = { cells: Values; notes: string[]; amount?: bigint };
 
-type Refusal = { problem: string };
+export type Refusal = { problem: string };
 
 const TICKED = /^(o|y|yes|true|1|v|예|네|[○●◯✓✔☑])$/i;
 const UNTICKED = /^(x|n|no|false|0|아니[오요]|과세|정상|[×☐-])?$/i;

@@ -9,17 +9,18 @@ const THOUSANDS_COMMA = /(?<=\d),(?=\d{3}(?!\d))/g;
 
 /** The sign that most lines hold. The comma of 15,000 parts no cells. */
 function delimiterOf(text: string): string | undefined {
-  if (/\S *\t/.test(text)) return '\t';
   const lines = text
     .replace(/"[^"]*"/g, '""')
     .replace(THOUSANDS_COMMA, '')
     .split('\n')
     .filter((line) => line.trim() !== '');
   const isCommon = (sign: RegExp) => lines.filter((line) => sign.test(line)).length * 2 >= lines.length;
+  if (isCommon(/\S *\t/)) return '\t';
   if (isCommon(/\|/)) return '|';
   if (isCommon(/;/)) return ';';
   if (isCommon(/,(?! )./)) return ',';
-  return isCommon(/, /) ? ', ' : undefined;
+  if (isCommon(/, /)) return ', ';
+  return /\S *\t/.test(text) ? '\t' : undefined;
 }
 
 function parse(text: string, delimiter: string, ignoresQuotes = false): SourceLine[] {
@@ -47,6 +48,9 @@ export function splitLines(pasted: string): { lines: SourceLine[]; delimiter?: s
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const delimiter = delimiterOf(text);
-  const lines = parse(text, delimiter ?? '\t').filter(({ cells }) => /[^\s:=_-]/.test(cells.join('')));
+  // In a message a tab is only an indent.
+  const lines = parse(delimiter ? text : text.replaceAll('\t', ' '), delimiter ?? '\t').filter(({ cells }) =>
+    /[^\s:=_-]/.test(cells.join('')),
+  );
   return { lines, delimiter };
 }

@@ -1,0 +1,76 @@
+import { isDepartment, isPosition } from '@/lib/fields/personWords';
+import type { FieldDef } from '@/types/template';
+
+import { names } from './columnWords';
+import { type Assignment, assignByHeadings, findHeader } from './findHeader';
+import { guessColumns } from './guessColumns';
+import { filledCells, isRuling, isSum } from './otherLines';
+import type { PastedColumn, Reassigned } from './pasteTypes';
+import { type SourceLine, splitLines } from './splitLines';
+import { isBlank, isFigureField, mainFieldOf } from './tableFields';
+
+/** A pasted text's lines, sorted by what they are. A message has no columns. */
+export type PastedTable = {
+  header?: SourceLine;
+  body: SourceLine[];
+  skipped: SourceLine[];
+  assigned?: Assignment;
+  columns: PastedColumn[];
+};
+
+const MOST_COLUMNS = 50;
+
+/** 홍길동, 성춘향, 이몽룡 is three people, unlike 홍길동, 영업팀, 팀장. */
+function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
+  const [line, second] = lines;
+  const main = mainFieldOf(fields);
+  if (!line || second || !main || !names('이름', main)) return lines;
+  const people = line.cells.filter(Boolean);
+  const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
+  const isList = people.length > 2 && people.filter(isName).length * 4 > people.length * 3;
+  return isList ? people.map((name, at) => ({ number: at + 1, source: name, cells: [name] })) : lines;
+}
+
+function withChoices(guessed: Assignment, reassigned: Reassigned): Assignment {
+  const taken = Object.values(reassigned);
+  return guessed.map((field, at) => {
+    if (at in reassigned) return reassigned[at] ?? undefined;
+    return field && taken.includes(field) ? undefined : field;
+  });
+}
+
+export function findTable(
+  text: string,
+  fields: FieldDef[],
+  today: Date,
+  reassigned: Reassigned,
+): PastedTable {
+  const { lines: whole, delimiter } = splitLines(text);
+  const lines = withOnePersonEach(whole, fields).map((line) => ({
+    ...line,
+    cells: line.cells.slice(0, MOST_COLUMNS),
+  }));
+  const header = findHeader(lines, fields);
+  // In 복사용지 3박스, 15,000원 the comma is punctuation.
+  const isMessage = !delimiter || (delimiter === ', ' && !header && fields.some(isFigureField));
+
+  const isAboveRows = (line: SourceLine) =>
+    header && (line.number <= header.number || line.source === header.source);
+  const others = new Set(
+    lines.filter((line) => isAboveRows(line) || isSum(line, fields) || (!isMessage && isRuling(line))),
+  );
+  const body = lines.filter((line) => !others.has(line));
+  const skipped = [...others].filter((line) => line !== header);
+  if (isMessage) return { header, body, skipped, columns: [] };
+
+  // A title among the rows says nothing about the columns.
+  const wide = body.filter((line) => filledCells(line).length > 1);
+  const typical = (wide.length > 0 ? wide : body).map(({ cells }) => cells);
+  const guessed = header ? assignByHeadings(header.cells, fields) : guessColumns(typical, fields, today);
+  const assigned = withChoices(guessed, reassigned);
+  const columns = assigned.flatMap((field, at) => {
+    const sample = typical.find((cells) => !isBlank(cells[at]))?.[at];
+    return sample ? { at, field, sample, heading: header?.cells[at] ?? '' } : [];
+  });
+  return { header, body, skipped, assigned, columns };
+}
