@@ -6,6 +6,7 @@ import { FootBar } from '@/components/FootBar';
 import { Page } from '@/components/Page';
 import { StackHeader } from '@/components/StackHeader';
 import { useShortScreen } from '@/components/useLayout';
+import { BesidePage } from '@/features/editor/BesidePage';
 import { EditorActions } from '@/features/editor/EditorActions';
 import { EditorContext } from '@/features/editor/editorContext';
 import { EditorForm } from '@/features/editor/EditorForm';
@@ -45,11 +46,13 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
   return (
     <EditorContext value={editor}>
       <EditorHeader onBack={stack.goBack}>{short && actions}</EditorHeader>
-      <EditorForm>
-        {opened.template.hasLineItems && (
-          <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
-        )}
-      </EditorForm>
+      <BesidePage>
+        <EditorForm>
+          {opened.template.hasLineItems && (
+            <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
+          )}
+        </EditorForm>
+      </BesidePage>
       {!short && <FootBar>{actions}</FootBar>}
     </EditorContext>
   );
