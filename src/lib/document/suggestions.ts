@@ -5,6 +5,7 @@ import type { FormTemplate, VatMode } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
 import { fieldMeaning, type Place, repeatingSection, singleFieldsOf } from './places';
+import { listedItemsOf } from './priceList';
 import { settledIn } from './settled';
 import { cellKey, ITEMS } from './values';
 
@@ -57,7 +58,7 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
       },
     };
   });
-  return [partner, ...items].filter(({ name }) => name !== '');
+  return [partner, ...items, ...listedItemsOf(form)].filter(({ name }) => name !== '');
 }
 
 /** A remembered price on the paper's VAT basis, if that is another figure. */

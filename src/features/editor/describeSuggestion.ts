@@ -1,0 +1,28 @@
+import { VAT_MODE_NAMES } from '@/components/fields/VatModeField';
+import { convertedPriceOf, type ItemSuggestion } from '@/lib/document/suggestions';
+import type { Suggestion } from '@/types/document';
+import type { VatMode } from '@/types/template';
+
+function describePrice(item: ItemSuggestion, vatMode: VatMode): string {
+  const { unitPrice, vatMode: basis } = item.details;
+  if (unitPrice === '') return '';
+  const converted = convertedPriceOf(item, vatMode);
+  if (converted) return `${converted}원 (${VAT_MODE_NAMES[basis]} ${unitPrice}원에서 환산)`;
+  return basis === vatMode ? `${unitPrice}원` : `${unitPrice}원 (${VAT_MODE_NAMES[basis]} 기준 단가)`;
+}
+
+export function describeSuggestion(suggestion: Suggestion, vatMode: VatMode): string {
+  const { kind, details } = suggestion;
+  if (kind === 'partner') {
+    return [
+      details['partner.bizNo'],
+      details['partner.contact'],
+      details['partner.phone'],
+      details['partner.address'],
+    ]
+      .filter(Boolean)
+      .slice(0, 2)
+      .join(' · ');
+  }
+  return [details.spec, details.unit, describePrice(suggestion, vatMode)].filter(Boolean).join(' · ');
+}
