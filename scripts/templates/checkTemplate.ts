@@ -33,17 +33,18 @@ function sentencesOf(section: Section): string[] {
 
 const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Section): string[] =>
   present([
-    ...[band?.of, portrait, repeat?.requires],
+    ...[band?.of, portrait, repeat?.requires, repeat?.inOneLine],
     ...paperRows.flat().filter((cell) => typeof cell === 'string'),
     ...(repeat?.initialRows ?? []).flatMap(Object.keys),
     ...fields.flatMap(inputsOf),
     ...fields.flatMap(({ caution }) => (caution ? referencesOfRule(caution) : [])),
-    ...fields.flatMap(({ check, counter, showWhen }) => [
+    ...fields.flatMap(({ check, counter, showWhen, pickFrom }) => [
       check?.atLeast,
       check?.atMost,
       counter?.limit,
       counter?.basis,
       showWhen,
+      pickFrom,
     ]),
   ]);
 

@@ -125,6 +125,7 @@ const field = z.strictObject({
     .optional()
     .describe("A new row starts with the value of the row above: a ledger's date"),
   options: z.array(z.string()).optional().describe("A choice's options, or stock wording for a text"),
+  pickFrom: reference.optional().describe('A column of names that the editor offers for this field'),
   folded: z.boolean().optional().describe('Rarely used, so behind 더 보기 in the editor'),
   showWhen: key.optional().describe('Shown in the editor only once that field has a value'),
   meaning: meaning
@@ -165,6 +166,7 @@ const sectionShape = {
       followsOn: key
         .optional()
         .describe("A copy offers to fill these rows from that section's, by column key"),
+      inOneLine: key.optional().describe('A column of names that the editor takes as one line'),
       maxRows: z.int().min(1).max(100).optional(),
       initialRows: z.array(z.record(key, z.string())).optional().describe('One empty row by default'),
       ruledRows: z.int().min(0).optional().describe('Blank rows pad the printed table to this many'),

@@ -30,6 +30,8 @@ type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
   /** Gives a date that is typed without a year its year. */
   now?(): Date;
   onChange(text: string): void;
+  /** True if it deals with an edit itself, such as a pasted table. It may still `keep` the edit later. */
+  takeOver?(before: string, after: string, keep: () => void): boolean;
   onFocus?(): void;
   onBlur?(): void;
   /** The keyboard's next key, which reads as done on the last field. */
@@ -124,7 +126,7 @@ export function TypedField({ field, name, value, proposed, problem, children, re
           // The browser knows only this older prop, and needs it to tell Enter from a new line.
           blurOnSubmit={wraps}
           selectTextOnFocus={proposed}
-          onChangeText={change}
+          onChangeText={(text) => props.takeOver?.(box.shown, text, () => change(text)) || change(text)}
           onSelectionChange={box.select}
           onSubmitEditing={multiline ? undefined : props.onNext}
           onFocus={() => {

@@ -16,10 +16,12 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 
 import { useEditor } from './editorContext';
+import { NameChips } from './NameChips';
 import { NowButton } from './NowButton';
 import { PeriodChips } from './PeriodChips';
 import { Suggestions } from './Suggestions';
 import type { FieldState } from './useFieldState';
+import { useTablePastedInto } from './usePasteRows';
 import { useWhenWanted } from './useWanted';
 
 type Props = FieldState & { place: Place; name: string };
@@ -35,6 +37,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
   const { now } = useWorkspace();
   const { key, field } = place;
   const set = (text: string) => setValue(key, text);
+  const takeOver = useTablePastedInto(place, name);
   useWhenWanted(key, wanted, () => focusOrder.focus(key));
 
   async function pickDay() {
@@ -62,6 +65,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
         proposed={field.type === 'number' && value === field.initial}
         now={now}
         onChange={set}
+        takeOver={takeOver}
         onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
         onFocus={() => store.setState({ active: key })}
         onBlur={() => tidy(key)}
@@ -80,6 +84,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
       </TypedField>
       {period?.to === key && <PeriodChips from={period.from} to={key} />}
       {suggested && <Suggestions place={place} kind={suggested} text={value} />}
+      {field.pickFrom && <NameChips from={field.pickFrom} name={name} value={value} onChange={set} />}
       {stock.length > 0 && (
         <Wrap role="group" aria-label={`${name} 자주 쓰는 문구`} style={styles.stock}>
           {stock.map(
