@@ -52,8 +52,8 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
             <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
           )}
         </EditorForm>
-      </BesidePage>
       {!short && <FootBar>{actions}</FootBar>}
+      </BesidePage>
     </EditorContext>
   );
 }

@@ -18,7 +18,7 @@ type Props = {
   quantity?: string;
   problem?: string;
   onChange(quantity?: string): void;
-  onStep(by: 1n | -1n): void;
+  onStep(by: 1 | -1): void;
 };
 
 export function KnownItemRow({ name, fullName, detail, quantity, problem, onChange, onStep }: Props) {
@@ -51,7 +51,7 @@ export function KnownItemRow({ name, fullName, detail, quantity, problem, onChan
               icon="remove"
               label={`${fullName} 수량 줄이기`}
               repeatable
-              onPress={() => onStep(-1n)}
+              onPress={() => onStep(-1)}
             />
             <Input
               aria-label={`${fullName} 수량`}
@@ -62,7 +62,7 @@ export function KnownItemRow({ name, fullName, detail, quantity, problem, onChan
               style={styles.quantity}
               onChangeText={onChange}
             />
-            <IconButton icon="add" label={`${fullName} 수량 늘리기`} repeatable onPress={() => onStep(1n)} />
+            <IconButton icon="add" label={`${fullName} 수량 늘리기`} repeatable onPress={() => onStep(1)} />
           </View>
         )}
       </View>

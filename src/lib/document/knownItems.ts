@@ -21,7 +21,7 @@ export function cellsOfPicked({ item, quantity }: PickedItem, vatMode: VatMode):
 }
 
 /** One more or one fewer. Undefined once nothing is left. */
-export function stepQuantity(field: FieldDef, typed: string, by: 1n | -1n, today: Date): string | undefined {
-  const next = (readField(field, typed, today).hundredths ?? 0n) + by * 100n;
+export function stepQuantity(field: FieldDef, typed: string, by: 1 | -1, today: Date): string | undefined {
+  const next = (readField(field, typed, today).hundredths ?? 0n) + BigInt(by * 100);
   return next > 0n ? formatHundredths(next) : undefined;
 }
