@@ -52,7 +52,7 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
             <Button icon="arrow-redo-outline" label={CARRY_OVER} onPress={afterSaving(() => carryOver(id))} />
           )}
         </EditorForm>
-      {!short && <FootBar>{actions}</FootBar>}
+        {!short && <FootBar>{actions}</FootBar>}
       </BesidePage>
     </EditorContext>
   );

@@ -14,6 +14,7 @@ import type { Section } from '@/types/template';
 
 import { useEditor, useEditorState } from './editorContext';
 import { FieldGroup } from './FieldGroup';
+import { PeopleList } from './PeopleList';
 import { RowList } from './RowList';
 import { useFold } from './useWanted';
 
@@ -66,6 +67,7 @@ export function SectionCard({ section }: { section: Section }) {
   );
   if (isEmpty) return null;
   if (!open) return <ClosedSection section={section} onOpen={() => setOpen(true)} />;
+  const nameField = section.fields.find(({ key }) => key === section.repeat?.inOneLine);
 
   return (
     <>
@@ -75,7 +77,9 @@ export function SectionCard({ section }: { section: Section }) {
           {section.hint}
         </Copy>
       )}
-      {section.repeat ? (
+      {section.repeat && nameField ? (
+        <PeopleList section={section} repeat={section.repeat} nameField={nameField} />
+      ) : section.repeat ? (
         <RowList section={section} repeat={section.repeat} />
       ) : (
         <Card>
