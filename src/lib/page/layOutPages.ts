@@ -1,4 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
+import { sheetForms } from '@/lib/document/sheetForms';
 import type { Layout, Mark } from '@/types/marks';
 import type { FormTemplate } from '@/types/template';
 
@@ -29,16 +30,35 @@ function fontFilesOf(sheets: Mark[][]): string[] {
   return [...files];
 }
 
+function drawSheets(form: FilledForm, images: Paper['images']): Mark[][] {
+  const paper = { form, images, width: printableAreaOf(form.template).width, spare: 0 };
+  return layouts[form.template.layoutId](paper).map((sheet) => drawSheet(paper, sheet));
+}
+
+const layoutOf = (template: FormTemplate, sheets: Mark[][]): Layout => ({
+  title: template.name,
+  landscape: template.landscape ?? false,
+  ...sheetSizeOf(template),
+  sheets,
+  fontFiles: fontFilesOf(sheets),
+});
+
 /** A document as sheets of marks, for either painter. `images` maps a stored image's name to its data: URI. */
-export function layOutPages(form: FilledForm, images: Record<string, string> = {}): Layout {
-  const { template } = form;
-  const paper = { form, images, width: printableAreaOf(template).width, spare: 0 };
-  const sheets = layouts[template.layoutId](paper).map((sheet) => drawSheet(paper, sheet));
-  return {
-    title: template.name,
-    landscape: template.landscape ?? false,
-    ...sheetSizeOf(template),
-    sheets,
-    fontFiles: fontFilesOf(sheets),
-  };
+export const layOutPages = (form: FilledForm, images: Paper['images'] = {}): Layout =>
+  layoutOf(
+    form.template,
+    sheetForms(form).flatMap((each) => drawSheets(each, images)),
+  );
+
+/** About a frame's work. */
+const RECIPIENTS_AT_A_TIME = 8;
+
+/** The same, with pauses in a long list of recipients so that the screen stays alive. */
+export async function layOutPagesWithPauses(form: FilledForm, images: Paper['images']): Promise<Layout> {
+  const sheets: Mark[][] = [];
+  for (const [at, each] of sheetForms(form).entries()) {
+    if (at > 0 && at % RECIPIENTS_AT_A_TIME === 0) await new Promise((resume) => setTimeout(resume));
+    sheets.push(...drawSheets(each, images));
+  }
+  return layoutOf(form.template, sheets);
 }

@@ -1,7 +1,7 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { imageNamesIn } from '@/lib/document/imageNames';
 import type { FontLoader } from '@/lib/page/fonts/createFontLoader';
-import { layOutPages } from '@/lib/page/layOutPages';
+import { layOutPagesWithPauses } from '@/lib/page/layOutPages';
 import { type Pages, pagesOf } from '@/lib/page/pages';
 import type { ImageStore } from '@/types/ports';
 
@@ -13,6 +13,6 @@ export async function loadPages(form: FilledForm, store: ImageStore, loadFonts: 
     const uri = await store.read(name);
     return uri ? [[name, uri] as const] : [];
   });
-  const layout = layOutPages(form, Object.fromEntries((await Promise.all(pictures)).flat()));
+  const layout = await layOutPagesWithPauses(form, Object.fromEntries((await Promise.all(pictures)).flat()));
   return pagesOf(layout, await loadFonts(layout.fontFiles));
 }

@@ -2,11 +2,19 @@ import type { BoxMark, Mark, PathMark, PictureMark } from '@/types/marks';
 
 import { type Markup, markup } from './markup';
 import { paintText } from './paintText';
+import { sharedClass } from './sharedPictures';
 
 const FITS = { left: ';object-position:left', cover: ';object-fit:cover' };
 
-const paintPicture = ({ uri, name, blends, fit, x, y, width, height }: PictureMark): Markup =>
-  markup`<img alt="${name}" src="${uri}" style="left:${x}px;top:${y}px;width:${width}px;height:${height}px${blends ? ';mix-blend-mode:multiply' : ''}${fit ? FITS[fit] : ''}">`;
+function paintPicture(
+  { uri, name, blends, fit, x, y, width, height }: PictureMark,
+  shared: string[],
+): Markup {
+  const source = shared.includes(uri)
+    ? markup`class="${sharedClass(shared.indexOf(uri))}"`
+    : markup`src="${uri}"`;
+  return markup`<img alt="${name}" ${source} style="left:${x}px;top:${y}px;width:${width}px;height:${height}px${blends ? ';mix-blend-mode:multiply' : ''}${fit ? FITS[fit] : ''}">`;
+}
 
 const paintBox = ({ x, y, width, height, color, opacity }: BoxMark): Markup =>
   markup`<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}" fill-opacity="${opacity}"/>`;
@@ -22,10 +30,10 @@ function paintPath({ d, transform, fill = 'none', stroke }: PathMark): Markup {
 const isShape = (mark?: Mark) => mark?.kind === 'box' || mark?.kind === 'path';
 
 /** What goes inside a sheet's element. Shapes that follow one another share a drawing, and so do the texts. */
-export function paintSheet(marks: Mark[]): Markup {
+export function paintSheet(marks: Mark[], sharedPictures: string[] = []): Markup {
   const figures = marks.filter((mark) => mark.kind !== 'text');
   const drawn = figures.map((mark, at) => {
-    if (mark.kind === 'picture') return paintPicture(mark);
+    if (mark.kind === 'picture') return paintPicture(mark, sharedPictures);
     const opening = isShape(figures[at - 1]) ? '' : markup`<svg aria-hidden="true">`;
     const closing = isShape(figures[at + 1]) ? '' : markup`</svg>`;
     return markup`${opening}${mark.kind === 'box' ? paintBox(mark) : paintPath(mark)}${closing}`;

@@ -1,5 +1,4 @@
 import { locate } from '@/lib/document/places';
-import { sheetForms } from '@/lib/document/sheetForms';
 import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
@@ -86,7 +85,7 @@ function arrange(paper: Paper, height: number, scale: number): Block {
 }
 
 /** One framed sheet in serif type, which shrinks as far as it must: there is never a second. */
-function ceremonialSheet(blankPaper: Paper): Sheet {
+export function ceremonialLayout(blankPaper: Paper): Sheet[] {
   const { form } = blankPaper;
   const paper = { ...blankPaper, width: blankPaper.width - 2 * INSET.side };
   const height = printableAreaOf(form.template).height - INSET.top - INSET.bottom;
@@ -95,11 +94,10 @@ function ceremonialSheet(blankPaper: Paper): Sheet {
     body = arrange(paper, height, scale);
   }
   const isFramed = !locate(form.template, 'showFrame') || form.read('showFrame').text !== '';
-  return {
-    body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
-    ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : [],
-  };
+  return [
+    {
+      body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),
+      ornament: isFramed ? ornamentalFrame(sheetSizeOf(form.template)) : [],
+    },
+  ];
 }
-
-export const ceremonialLayout = (paper: Paper): Sheet[] =>
-  sheetForms(paper.form).map((form) => ceremonialSheet({ ...paper, form }));
