@@ -3,7 +3,7 @@ import { expect, test } from '@test/browser/fixtures';
 import { quotationOf, seedDocuments } from '@test/browser/seedDocuments';
 import { editDatabase } from '@test/browser/storedFiles';
 
-const cards = (user: AppUser) => user.page.getByRole('group').filter({ has: user.button('복제') });
+const cards = (user: AppUser) => user.page.getByRole('group').filter({ has: user.button(/ 메뉴$/) });
 
 test('the list is newest first, searched over every text, and renamed in place', async ({ user }) => {
   await user.writeQuotation('다라물산');
@@ -13,7 +13,7 @@ test('the list is newest first, searched over every text, and renamed in place',
   await user.fill({ '문서 제목': '내 편지' });
   await user.showDocuments();
   await expect(cards(user)).toHaveText([
-    /^내 편지사직서 · 오늘 \d\d:\d\d작성 중복제/,
+    /^내 편지사직서 · 오늘 \d\d:\d\d작성 중/,
     /^다라물산견적서.*52,250원/,
   ]);
 
@@ -31,6 +31,52 @@ test('the list is newest first, searched over every text, and renamed in place',
   await expect(cards(user)).toHaveText([/^봄 납품/, /^내 편지/]);
 });
 
+test('filters count and add up, and several are deleted together', async ({ user, page }) => {
+  await user.showDocuments();
+  await user.text('아직 작성한 서류가 없습니다').waitFor();
+  const seedFor = (title: string, partnerName: string, templateId = 'quotation') => ({
+    ...quotationOf(1, title),
+    templateId,
+    values: { partnerName },
+  });
+  await editDatabase(page, (db) =>
+    seedDocuments(db, [
+      seedFor('봄', '다라물산'),
+      seedFor('여름', '마바유통'),
+      seedFor('가을', '다라물산'),
+      seedFor('겨울', '다라물산', 'invoice'),
+    ]),
+  );
+  await user.showDocuments();
+  await user.filterBy('거래처', '다라물산');
+  await expect(user.text('3건')).toBeVisible();
+  await user.filterBy('서식', '견적서');
+  await expect(user.text('2건 · 합계 4,400원')).toBeVisible();
+  await user.filterBy('상태', '내보냄');
+  await user.tap('조건 지우기');
+
+  await user.tap('선택');
+  await user.tick('봄');
+  await user.fill({ '서류 검색': 'ㄷㄹ' });
+  await expect(user.text('0건 선택')).toBeVisible();
+  await user.tap('모두 선택');
+  await user.tick('가을');
+  await user.tap('삭제');
+  await expect(page.getByRole('dialog')).toContainText('‘겨울’ 외 1건을 삭제합니다.');
+  await user.answer('삭제');
+  await user.tap('입력 비우기');
+  await expect(cards(user)).toHaveText([/^가을/, /^여름/]);
+
+  await user.fill({ '서류 검색': '가을' });
+  await user.tap('설정');
+  await user.tap('모든 데이터 삭제');
+  await user.answer('계속');
+  await user.answer('모두 삭제');
+  await user.back();
+  await expect(user.field('서류 검색')).toHaveValue('');
+  await expect(user.text('아직 작성한 서류가 없습니다')).toBeVisible();
+});
+
 test('only 완료 marks a document exported, and only an edit after that marks it 수정됨', async ({ user }) => {
   await user.writeQuotation();
   await user.preview();
@@ -45,7 +91,7 @@ test('only 완료 marks a document exported, and only an edit after that marks i
   await user.savePdf();
   await expect(user.text('PDF를 저장했습니다.')).toBeVisible();
   await user.back();
-  await user.field('단가 2').focus();
+  await user.field('수신').focus();
   await user.back();
   await expect(user.documentCard('다라물산')).toContainText('내보냄52,250원');
 
@@ -55,7 +101,10 @@ test('only 완료 marks a document exported, and only an edit after that marks i
   await expect(user.documentCard('다라물산')).toContainText('내보냄수정됨55,000원');
 });
 
-test('a long list is read a page at a time', async ({ user, page }) => {
+test('a long list is read by the page, and a cleared search keeps what the split view shows', async ({
+  user,
+  page,
+}) => {
   await user.showDocuments();
   await user.text('아직 작성한 서류가 없습니다').waitFor();
   await editDatabase(page, (db) =>
@@ -71,6 +120,17 @@ test('a long list is read a page at a time', async ({ user, page }) => {
     await page.mouse.wheel(0, 3000);
     await expect(user.documentCard('서류 1')).toBeInViewport({ timeout: 200 });
   }).toPass();
+
+  await user.fill({ '서류 검색': '견적' });
+  await expect(user.documentCard('서류 75')).toBeInViewport();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await user.fill({ '서류 검색': `${new Date().getFullYear()}-002` });
+  await expect(cards(user)).toHaveText([/^서류 2견적서/]);
+  await user.tap('입력 비우기');
+  await expect(user.documentCard('서류 75')).toBeVisible();
+  await user.tap('열기');
+  await expect(user.field('문서 제목')).toHaveValue('서류 2');
 });
 
 test("the browser's back button goes back one screen and saves the edit", async ({ user, page }) => {

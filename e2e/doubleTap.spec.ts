@@ -62,9 +62,8 @@ for (const pointer of ['finger', 'mouse']) {
 
       await user.showDocuments();
       const copies = page.getByRole('group', { name: / 사본$/ });
-      await tapQuickly(user.documentCard('다라물산').getByRole('button', { name: '복제' }), 2, () =>
-        copies.first().waitFor(),
-      );
+      await user.openMenu('다라물산');
+      await tapQuickly(user.button('복제'), 2, () => copies.first().waitFor());
       await user.openDocument('마바유통');
       await user.back();
       await expect(copies).toHaveCount(1);

@@ -125,8 +125,9 @@ test('a quotation becomes a statement in 3 taps, and keeps its total down to the
   await user
     .documentCard('다라물산')
     .filter({ hasText: '청구서' })
-    .getByRole('button', { name: CARRY_OVER })
+    .getByRole('button', { name: '메뉴' })
     .click();
+  await user.answer(CARRY_OVER);
   await user.answer('간이영수증');
   await page.getByRole('heading', { name: '간이영수증' }).waitFor();
   await user.back();

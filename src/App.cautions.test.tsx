@@ -1,4 +1,14 @@
-import { button, field, launch, sees, showDocuments, tap, type, writeQuotation } from '@test/phone/phoneUser';
+import {
+  actOn,
+  button,
+  field,
+  launch,
+  sees,
+  showDocuments,
+  tap,
+  type,
+  writeQuotation,
+} from '@test/phone/phoneUser';
 
 beforeEach(launch);
 
@@ -14,7 +24,7 @@ test("a copy's number is pointed out beside the field, and before export as some
   const caution = '‘다라물산’ 서류에도 같은 번호가 있습니다.';
   await writeQuotation();
   await showDocuments();
-  await tap('복제');
+  await actOn('다라물산', '복제');
   await tap(/^다라물산 사본, /);
   await tap('그대로 두기');
   expect(await sees(caution)).toBeOnTheScreen();

@@ -1,4 +1,14 @@
-import { field, launch, pause, sees, showDocuments, tap, type, writeQuotation } from '@test/phone/phoneUser';
+import {
+  actOn,
+  field,
+  launch,
+  pause,
+  sees,
+  showDocuments,
+  tap,
+  type,
+  writeQuotation,
+} from '@test/phone/phoneUser';
 import { finishShowingSheet, finishTransition } from '@test/phone/system';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
@@ -23,7 +33,7 @@ test('수정하기 focuses the field when the preview has slid away, and no soon
 
 test("a sheet's field takes the focus once the sheet's window is up", async () => {
   await showDocuments();
-  await tap('이름 바꾸기');
+  await actOn('다라물산', '이름 바꾸기');
   await field('문서 제목');
   expect(focused()).toEqual([]);
   await finishShowingSheet();

@@ -1,5 +1,6 @@
 import { disk, folderPicker, photoPicker, printDialog, shareSheet } from '@test/phone';
 import {
+  actOn,
   button,
   field,
   killAndRelaunch,
@@ -58,7 +59,7 @@ describe('going back', () => {
     it('closes a sheet first, and leaves the app only from the catalogue', async () => {
       const exit = jest.spyOn(BackHandler, 'exitApp');
       await showDocuments();
-      await tap('이름 바꾸기');
+      await actOn('다라물산', '이름 바꾸기');
       await button('저장');
       await goBack();
       await pause(10);

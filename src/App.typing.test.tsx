@@ -33,7 +33,7 @@ test('a date with no year and a corrected price, left in their fields at a kill,
 
   await killAndRelaunch();
   await showDocuments();
-  await tap(/^다라물산/);
+  await tap(/^다라물산, /);
   expect(await field('견적일')).toHaveDisplayValue(dottedDate(today));
   expect(await field('단가 1')).toHaveDisplayValue('110000');
 });

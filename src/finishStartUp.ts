@@ -1,8 +1,10 @@
 // Everything but the catalogue, as one lazy chunk: Metro would move what several shared into start-up.
+import type { QueryClient } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import { commonFontFiles } from '@/lib/page/fonts/faces';
 import { createWorkspace } from '@/lib/workspace/createWorkspace';
+import type { Progress } from '@/lib/workspace/reindexDocuments';
 import type { LateScreens } from '@/navigation/lateScreens';
 import { installation } from '@/platform/installation';
 import { loadFonts } from '@/platform/loadFonts';
@@ -11,6 +13,7 @@ import { DocumentsScreen } from '@/screens/DocumentsScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { refetchOnChanges } from '@/shell/queryClient';
 import { SheetHost } from '@/shell/SheetHost';
 import { ToastHost } from '@/shell/ToastHost';
 
@@ -21,9 +24,10 @@ const screens: LateScreens = {
   Settings: SettingsScreen,
 };
 
-export async function finishStartUp() {
+export async function finishStartUp(queryClient: QueryClient, onProgress: (progress: Progress) => void) {
   // Also after a failure, which a newer version may mend.
-  const workspace = await createWorkspace(ports).finally(() => void installation.secure());
+  const workspace = await createWorkspace(ports, onProgress).finally(() => void installation.secure());
+  refetchOnChanges(queryClient, workspace);
   // No dialog of the last run can still be reading a file. What cannot be cleared now is at the next start.
   void Promise.allSettled([workspace.exporter.sweep(), workspace.removeUnusedImages()]);
   // The first preview then waits for no download. A phone has the fonts in its bundle.

@@ -3,16 +3,22 @@ import { StyleSheet } from 'react-native';
 import { theme } from '@/theme/theme';
 
 import { Copy } from './Copy';
+import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
 
-type Props = TouchProps & { label: string; selected?: boolean };
+type Props = TouchProps & { label: string; selected?: boolean; /** After the label. */ icon?: IconName };
 
-export function Chip({ label, selected = false, style, ...props }: Props) {
+export function Chip({ label, selected = false, icon, style, ...props }: Props) {
   return (
-    <Touch aria-label={label} style={[styles.chip, selected && styles.selected, style]} {...props}>
+    <Touch
+      aria-label={label}
+      style={[styles.chip, icon && styles.withIcon, selected && styles.selected, style]}
+      {...props}
+    >
       <Copy look="control" tone={selected ? 'onFill' : 'ink'}>
         {label}
       </Copy>
+      {icon && <Icon name={icon} tone={selected ? 'onFill' : 'softInk'} size={14} />}
     </Touch>
   );
 }
@@ -28,5 +34,6 @@ const styles = StyleSheet.create({
     borderColor: theme.color.hairline,
     backgroundColor: theme.color.chip,
   },
+  withIcon: { flexDirection: 'row', gap: 2, paddingLeft: 12, paddingRight: theme.gap.snug },
   selected: { backgroundColor: theme.color.sage, borderColor: theme.color.sage },
 });

@@ -1,11 +1,11 @@
-import { type ReactNode, useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useId } from 'react';
 
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
 import { Waiting } from '@/components/Waiting';
 import type { FilledForm } from '@/lib/document/fillForm';
 
-import { useLoaded } from './useLoaded';
 import { useWorkspace } from './workspaceContext';
 
 type Props = {
@@ -17,7 +17,11 @@ type Props = {
 /** Opens a document for its children, or says why it cannot. */
 export function DocumentGate({ id, header, children }: Props) {
   const workspace = useWorkspace();
-  const { value: form, failed } = useLoaded(useCallback(() => workspace.open(id), [workspace, id]));
+  // Each screen reads for itself: the editor under a preview still has the document as it was opened.
+  const { data: form, isError: failed } = useQuery({
+    queryKey: ['opened', id, useId()],
+    queryFn: () => workspace.open(id),
+  });
   if (form) return children(form);
   return (
     <>

@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -9,7 +10,7 @@ import { loadFonts } from '@/platform/loadFonts';
 import { PageView } from '@/platform/PageView';
 import { theme } from '@/theme/theme';
 
-import { useLoaded } from './useLoaded';
+import { keyOf } from './queryClient';
 import { useWorkspace } from './workspaceContext';
 
 export const PDF_FAILED = 'PDF 생성에 실패했습니다';
@@ -19,13 +20,19 @@ type Props = {
   /** What goes under the pages once they are there. */ children?(pages: Pages): ReactNode;
 };
 
-function Attempt({ form, children, onRetry }: Props & { onRetry(): void }) {
+/** A document's A4 sheets, as they will print. */
+export function PagesPane({ form, children }: Props) {
   const { images } = useWorkspace();
-  const { value: pages, failed } = useLoaded(
-    useCallback(() => loadPages(form, images, loadFonts), [form, images]),
-  );
-  if (failed) {
-    const action = { label: '다시 시도', onPress: onRetry };
+  const {
+    data: pages,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['pages', keyOf(form)],
+    queryFn: () => loadPages(form, images, loadFonts),
+  });
+  if (isError) {
+    const action = { label: '다시 시도', onPress: () => void refetch() };
     return (
       <EmptyState
         icon="alert-circle-outline"
@@ -44,12 +51,6 @@ function Attempt({ form, children, onRetry }: Props & { onRetry(): void }) {
       {children?.(pages)}
     </>
   );
-}
-
-/** A document's A4 sheets, as they will print. */
-export function PagesPane(props: Props) {
-  const [attempt, setAttempt] = useState(0);
-  return <Attempt key={attempt} {...props} onRetry={() => setAttempt(attempt + 1)} />;
 }
 
 const styles = StyleSheet.create({ desk: { flex: 1, backgroundColor: theme.color.desk } });

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { Image, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -11,7 +11,6 @@ import type { PictureKind } from '@/types/template';
 
 import { approveSeal } from './approveSeal';
 import { reportFailure } from './toast';
-import { useLoaded } from './useLoaded';
 import { useWorkspace } from './workspaceContext';
 
 type Props = FrameProps & {
@@ -25,9 +24,10 @@ type Props = FrameProps & {
 /** A seal or a photo from the system's picker. */
 export function PictureField({ name, kind, value, target, onClear, ...frame }: Props) {
   const { images, pickPicture } = useWorkspace();
-  const { value: uri } = useLoaded(
-    useCallback(async () => (value ? images.read(value) : null), [images, value]),
-  );
+  const { data: uri } = useQuery({
+    queryKey: ['picture', value],
+    queryFn: () => (value ? images.read(value) : null),
+  });
 
   const pick = () => pickPicture(kind, target, approveSeal).catch(reportFailure('사진을 넣지 못했습니다.'));
 

@@ -63,19 +63,31 @@ export type Suggestion =
 
 /** Derived at each save, so that lists and look-ups never read a whole document. */
 export type DocumentIndex = {
-  /** Title, form name, field text and item names, one per line, each through `foldForSearch`. */
+  /** One text to a line, each through `foldForSearch`: the names, `END_OF_NAMES`, and the rest. */
   searchText: string;
   /** The amount at the head of the page, as whole won in decimal digits; null for a form without prices. */
   total: string | null;
+  /** The paper's own 합계, whatever was owed before or has been paid. */
+  ownTotal: string | null;
+  /** Both are empty where the paper has none. */
+  customer: string;
+  number: string;
+  /** 2027-01-06 */
+  documentDate: string | null;
   imageNames: string[];
   suggestions: Suggestion[];
 };
+
+export type IndexedDocument = { document: DocumentRecord; index: DocumentIndex };
 
 export type DocumentSummary = Pick<
   DocumentRecord,
   'id' | 'templateId' | 'title' | 'status' | 'updatedAt' | 'lastExportedAt'
 > &
-  Pick<DocumentIndex, 'total'>;
+  Pick<DocumentIndex, 'total' | 'customer' | 'number' | 'documentDate'> & {
+    /** 0 if a search found it outside its title, form, customer and items; otherwise 1. */
+    rank: number;
+  };
 
 export type Favourite = { templateId: string; createdAt: string };
 

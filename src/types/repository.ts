@@ -3,37 +3,65 @@ import type {
   DocumentSummary,
   ExportRecord,
   Favourite,
+  IndexedDocument,
   IssuerProfile,
   StoredDocument,
   Suggestion,
 } from './document';
 
-export type DocumentQuery = {
+export type StatusFilter = 'draft' | 'exported';
+
+export type DocumentFilter = {
   /** As typed. Every word must occur; empty matches all. */
   text: string;
-  limit: number;
-  /** The last row of the previous page. */
-  after?: Pick<DocumentSummary, 'updatedAt' | 'id'>;
+  id?: string;
+  templateId?: string;
+  customer?: string;
+  status?: StatusFilter;
 };
 
-export type NumberQuery = {
-  templateId: string;
-  /** The key of the form's number field. */
-  key: string;
-  number: string;
+export type DocumentQuery = DocumentFilter & {
   limit: number;
+  /** The last row of the previous page. */
+  after?: Pick<DocumentSummary, 'rank' | 'updatedAt' | 'id'>;
 };
+
+export type Tally = {
+  count: number;
+  /** Of the papers' own totals, in won. Null unless the filter names one form, and that has prices. */
+  sum: string | null;
+  /** Some row shows another amount than its own total, as when a balance was brought forward. */
+  differsFromListed: boolean;
+};
+
+/** Those that some document has, the most recently used first. */
+export type FilterChoices = { templateIds: string[]; customers: string[] };
+
+export type NumberQuery = { templateId: string; number: string; exceptId: string };
+
+/** Throws `unreadableDocument` for a document that it cannot index. */
+export type Indexer = (stored: StoredDocument) => DocumentIndex;
+
+/** Edits that could not be written. A call that takes them answers as if they had been. */
+type Unsaved = IndexedDocument[];
 
 /** Calls run in the order they were made, each whole or not at all. They reject with a `StorageError`. */
 export type Repository = {
   getDocument(id: string): Promise<StoredDocument | null>;
-  /** Newest first. */
-  listDocuments(query: DocumentQuery): Promise<DocumentSummary[]>;
-  /** The form's documents that have exactly this number, newest first. */
-  listNumbered(query: NumberQuery): Promise<Pick<DocumentSummary, 'id' | 'title'>[]>;
+  /** By rank, and then newest first. */
+  listDocuments(query: DocumentQuery, unsaved?: Unsaved): Promise<DocumentSummary[]>;
+  tallyDocuments(filter: DocumentFilter, unsaved?: Unsaved): Promise<Tally>;
+  listFilterChoices(unsaved?: Unsaved): Promise<FilterChoices>;
+  /** The newest other document of the form that has exactly this number. */
+  findNumbered(query: NumberQuery, unsaved?: Unsaved): Promise<{ title: string } | null>;
   /** An existing document keeps its `status` and `lastExportedAt`: only `recordExport` moves those. */
   upsertDocument(stored: StoredDocument, index: DocumentIndex): Promise<void>;
-  deleteDocument(id: string): Promise<void>;
+  deleteDocument(...ids: string[]): Promise<void>;
+
+  /** How many documents still have the index that an earlier format gave them. */
+  countStale(): Promise<number>;
+  /** Indexes the oldest of those again. One that is unreadable stays as it is, and is stale no longer. */
+  reindexStale(limit: number, indexOf: Indexer): Promise<void>;
 
   /** Marks the document exported at the record's time. Does nothing if the document is gone. */
   recordExport(record: ExportRecord): Promise<void>;
@@ -50,8 +78,8 @@ export type Repository = {
   getProfile(): Promise<IssuerProfile | null>;
   upsertProfile(profile: IssuerProfile): Promise<void>;
 
-  /** 1, 2, 3… per form and year; never the same twice. */
-  takeNumber(templateId: string, year: number): Promise<number>;
+  /** 1, 2, 3… per form and year; never the same twice, and past any that a document has. */
+  takeNumber(templateId: string, year: number, unsaved?: Unsaved): Promise<number>;
   /**
    * Names from other documents that start with the typed letters or 초성, most recent first; an item once for each
    * 규격, with its latest price. A partner's details are merged from their documents, the newest value winning.

@@ -39,8 +39,12 @@ export class AppUser {
   tap = (name: string | RegExp) => this.button(name).click();
   back = () => this.tap('뒤로');
   answer = (name: string) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-  actOn = (title: string, name: string) =>
-    this.documentCard(title).getByRole('button', { name, exact: true }).click();
+  openMenu = (title: string) => this.tap(`${title} 메뉴`);
+  actOn = (title: string, name: string) => this.openMenu(title).then(() => this.answer(name));
+  /** `name` is 서식, 상태 or 거래처. */
+  filterBy = (name: string, choice: string) =>
+    this.tap(new RegExp(`^${name} 필터, `)).then(() => this.answer(choice));
+  tick = (title: string) => this.documentCard(title).getByRole('checkbox').click();
   openDocument = (title: string) => this.documentCard(title).getByRole('button').first().click();
   saved = () => expect(this.savedMark()).toBeVisible();
 

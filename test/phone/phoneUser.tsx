@@ -19,6 +19,11 @@ export async function tap(name: string | RegExp) {
   await act(async () => void fireEvent.press(target));
 }
 
+export async function actOn(title: string, name: string) {
+  await tap(`${title} 메뉴`);
+  await tap(name);
+}
+
 /** `품목 3`, closed. */
 export const row = (name: string) => button(new RegExp(`^${name}, `));
 

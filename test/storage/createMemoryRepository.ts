@@ -1,5 +1,4 @@
-import { queryWordsOf } from '@/lib/search/foldForSearch';
-import { toJson, toMatchable } from '@/lib/storage/storedText';
+import { toJson } from '@/lib/storage/storedText';
 import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
 import {
   eachOnce,
@@ -14,21 +13,20 @@ import type {
   DocumentRecord,
   ExportRecord,
   Favourite,
+  IndexedDocument,
   IssuerProfile,
   StoredDocument,
   Suggestion,
 } from '@/types/document';
 import type { Repository } from '@/types/repository';
 
+import { ascending, descending, listInMemory, tallyInMemory } from './listInMemory';
+
 type Use = { suggestion: Suggestion; usedAt: string; documentId: string };
 type Entry = { stored: StoredDocument; index: DocumentIndex; uses: Use[] };
 
 const copy = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 const unique = <Value>(values: Value[]) => [...new Set(values)];
-
-/** Text compares by code unit here, as it does by byte in SQLite. */
-const ascending = (a: string, b: string) => Number(a > b) - Number(a < b);
-const descending = (a: string, b: string) => ascending(b, a);
 
 const identityOfUse = ({ suggestion }: Pick<Use, 'suggestion'>) =>
   identityOf(suggestion.kind, suggestion.name, specOf(suggestion));
@@ -66,31 +64,40 @@ export function createMemoryRepository(): Repository {
   const exportsOf = (documentId: string) =>
     [...exportRecords.values()].filter((record) => record.documentId === documentId);
 
+  function listed(unsaved: IndexedDocument[] = []): IndexedDocument[] {
+    const all = new Map(
+      [...entries].map(([id, { stored, index }]) => [id, { document: stored.document, index }]),
+    );
+    for (const { document, index } of unsaved) {
+      const { status = 'draft', lastExportedAt = null } = all.get(document.id)?.document ?? {};
+      all.set(document.id, { document: { ...document, status, lastExportedAt }, index });
+    }
+    return [...all.values()];
+  }
+
+  const summaries = (unsaved?: IndexedDocument[], templateId?: string) =>
+    listInMemory(listed(unsaved), { text: '', templateId, limit: Infinity });
+
   return {
     getDocument: async (id) => copy(entries.get(id)?.stored ?? null),
 
-    async listDocuments({ text, limit, after }) {
-      const words = queryWordsOf(text).map(toMatchable);
-      const newestFirst = (a: NonNullable<typeof after>, b: NonNullable<typeof after>) =>
-        descending(a.updatedAt, b.updatedAt) || descending(a.id, b.id);
-      return [...entries.values()]
-        .filter(({ index }) => words.every((word) => toMatchable(index.searchText).includes(word)))
-        .map(({ stored, index }) => {
-          const { id, templateId, title, status, updatedAt, lastExportedAt } = stored.document;
-          return { id, templateId, title, status, updatedAt, lastExportedAt, total: index.total };
-        })
-        .filter((summary) => !after || newestFirst(after, summary) < 0)
-        .sort(newestFirst)
-        .slice(0, limit);
+    listDocuments: async (query, unsaved) => listInMemory(listed(unsaved), query),
+    tallyDocuments: async (filter, unsaved) => tallyInMemory(listed(unsaved), filter),
+    listFilterChoices: async (unsaved) => ({
+      templateIds: unique(summaries(unsaved).map(({ templateId }) => templateId)),
+      customers: unique(summaries(unsaved).map(({ customer }) => customer)).filter(Boolean),
+    }),
+
+    async findNumbered({ templateId, number, exceptId }, unsaved) {
+      const found = summaries(unsaved, templateId).find(
+        (each) => each.number === number && each.id !== exceptId,
+      );
+      return found ? { title: found.title } : null;
     },
 
-    listNumbered: async ({ templateId, key, number, limit }) =>
-      [...entries.values()]
-        .map(({ stored }) => stored.document)
-        .filter((each) => each.templateId === templateId && String(each.values[key] ?? '').trim() === number)
-        .sort((a, b) => descending(a.updatedAt, b.updatedAt))
-        .slice(0, limit)
-        .map(({ id, title }) => ({ id, title })),
+    // Only a migration makes a document stale.
+    countStale: async () => 0,
+    reindexStale: async () => undefined,
 
     async upsertDocument(...saved) {
       const [stored, index] = copy(saved);
@@ -106,9 +113,9 @@ export function createMemoryRepository(): Repository {
       });
     },
 
-    async deleteDocument(id) {
-      entries.delete(id);
-      for (const record of exportsOf(id)) exportRecords.delete(record.id);
+    async deleteDocument(...ids) {
+      for (const id of ids) entries.delete(id);
+      for (const record of ids.flatMap(exportsOf)) exportRecords.delete(record.id);
     },
 
     async recordExport(record) {
@@ -141,9 +148,13 @@ export function createMemoryRepository(): Repository {
       profile = copy(next);
     },
 
-    async takeNumber(templateId, year) {
+    async takeNumber(templateId, year, unsaved) {
       const series = `${templateId} ${year}`;
-      const taken = (numbers.get(series) ?? 0) + 1;
+      const inSeries = new RegExp(`^${year}-(\\d{3}|[1-9]\\d{3,4})$`);
+      const typed = summaries(unsaved, templateId).map(({ number }) =>
+        Number(inSeries.exec(number)?.[1] ?? 0),
+      );
+      const taken = Math.max(numbers.get(series) ?? 0, ...typed) + 1;
       numbers.set(series, taken);
       return taken;
     },

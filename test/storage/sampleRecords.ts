@@ -1,4 +1,5 @@
 import { foldForSearch } from '@/lib/search/foldForSearch';
+import { END_OF_NAMES } from '@/lib/search/searchTerms';
 import type {
   DocumentIndex,
   DocumentRecord,
@@ -15,7 +16,8 @@ type DocumentSketch = Partial<DocumentRecord> & Partial<DocumentIndex> & { items
 
 /** The arguments of `upsertDocument`. */
 export function sampleDocument(id: string, sketch: DocumentSketch = {}): [StoredDocument, DocumentIndex] {
-  const { items = [], searchText, total = null, imageNames = [], suggestions = [], ...record } = sketch;
+  const { items = [], searchText, imageNames = [], suggestions = [], ...rest } = sketch;
+  const { total = null, ownTotal = total, customer = '', number = '', documentDate = null, ...record } = rest;
   const document: DocumentRecord = {
     id,
     templateId: 'quotation',
@@ -47,12 +49,17 @@ export function sampleDocument(id: string, sketch: DocumentSketch = {}): [Stored
     amount: '45000',
     ...item,
   }));
-  const texts = [document.title, ...Object.values(document.values), ...lineItems.map(({ name }) => name)];
+  const linesOf = (values: unknown[]) => values.map((text) => `\n${foldForSearch(String(text))}`).join('');
+  const names = [document.title, ...lineItems.map(({ name }) => name)];
   return [
     { document, lineItems },
     {
-      searchText: searchText ?? texts.map((text) => foldForSearch(String(text))).join('\n'),
+      searchText: searchText ?? linesOf(names) + END_OF_NAMES + linesOf(Object.values(document.values)),
       total,
+      ownTotal,
+      customer,
+      number,
+      documentDate,
       imageNames,
       suggestions,
     },

@@ -9,7 +9,9 @@ export const BADGES = {
   edited: { label: '수정됨', tone: 'caution' },
 } as const;
 
-export function Badge({ kind }: { kind: keyof typeof BADGES }) {
+export type BadgeKind = keyof typeof BADGES;
+
+export function Badge({ kind }: { kind: BadgeKind }) {
   return (
     <View style={[styles.badge, styles[kind]]}>
       <Copy look="caption" tone={BADGES[kind].tone}>
@@ -20,7 +22,7 @@ export function Badge({ kind }: { kind: keyof typeof BADGES }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: theme.corner.round },
+  badge: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: theme.corner.round },
   draft: { backgroundColor: theme.color.chip },
   exported: { backgroundColor: theme.color.brandTint },
   edited: { backgroundColor: theme.color.cautionTint },

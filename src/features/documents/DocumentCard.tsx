@@ -1,55 +1,59 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Narrower } from '@/components/lineWidth';
 import { toggleState } from '@/components/toggleState';
 import { Touch } from '@/components/Touch';
 import { Wrap } from '@/components/Wrap';
 import { formatWon } from '@/lib/money/digits';
-import { CARRY_OVER } from '@/shell/useCarryOver';
 import { useWorkspace } from '@/shell/workspaceContext';
-import { findSummary } from '@/templates/catalogue';
 import { theme } from '@/theme/theme';
 import type { DocumentSummary } from '@/types/document';
 
 import { Badge, BADGES } from './Badge';
-import { editedSinceExport, formNameOf, titleOf, updatedText } from './describeDocument';
-import type { DocumentActions } from './useDocumentActions';
+import { badgesOf, detailsOf, titleOf } from './describeDocument';
 
 type Props = {
   document: DocumentSummary;
-  /** Only in the split view. */
-  selected?: boolean;
-  actions: DocumentActions;
-  onPress(id: string): void;
+  /** Only in the split view: whether its pages are on show. */
+  shown?: boolean;
+  /** Only while selecting, when the whole card is a checkbox. */
+  ticked?: boolean;
+  onPress(document: DocumentSummary): void;
+  onMenu(document: DocumentSummary): void;
 };
 
 // The list re-renders every cell whenever it scrolls or its data changes.
-export const DocumentCard = memo(function DocumentCard({ document, selected, actions, onPress }: Props) {
+export const DocumentCard = memo(function DocumentCard({ document, shown, ticked, onPress, onMenu }: Props) {
   const { now } = useWorkspace();
-  const title = titleOf(document);
-  const details = `${formNameOf(document)} · ${updatedText(document, now())}`;
+  const [title, details, badges] = [titleOf(document), detailsOf(document, now()), badgesOf(document)];
   const total = document.total && formatWon(document.total);
-  const badges = editedSinceExport(document) ? ([document.status, 'edited'] as const) : [document.status];
-  const spoken = [title, details, ...badges.map((kind) => BADGES[kind].label), total]
-    .filter(Boolean)
-    .join(', ');
-  const action = { kind: 'quiet', accessibilityHint: title } as const;
+  const spoken = [title, details, ...badges.map((kind) => BADGES[kind].label), total].filter(Boolean);
+  const selecting = ticked !== undefined;
+  const state = selecting
+    ? ({ role: 'checkbox', 'aria-checked': ticked } as const)
+    : shown !== undefined && toggleState(shown);
 
   return (
-    <Card kind="listed" role="group" aria-label={title} style={[styles.card, selected && styles.selected]}>
-      <Touch
-        aria-label={spoken}
-        {...(selected !== undefined && toggleState(selected))}
-        style={styles.body}
-        onPress={() => onPress(document.id)}
-      >
-        <Copy look="heading">{title}</Copy>
-        <Copy look="detail" tone="softInk">
-          {details}
-        </Copy>
+    <Card
+      kind="listed"
+      role="group"
+      aria-label={title}
+      style={[styles.card, (ticked ?? shown) && styles.chosen]}
+    >
+      <Touch aria-label={spoken.join(', ')} {...state} style={styles.body} onPress={() => onPress(document)}>
+        <View style={styles.words}>
+          <Narrower by={theme.size.target}>
+            <Copy look="title">{title}</Copy>
+            <Copy look="detail" tone="softInk">
+              {details}
+            </Copy>
+          </Narrower>
+        </View>
         <Wrap>
           {badges.map((kind) => (
             <Badge key={kind} kind={kind} />
@@ -60,37 +64,38 @@ export const DocumentCard = memo(function DocumentCard({ document, selected, act
             </Copy>
           )}
         </Wrap>
-      </Touch>
-      <Wrap style={styles.actions}>
-        {findSummary(document.templateId)?.hasLineItems && (
-          <Button
-            {...action}
-            kind="plain"
-            label="다른 서식으로"
-            aria-label={CARRY_OVER}
-            style={styles.first}
-            onPress={() => actions.carryOver(document)}
-          />
+        {selecting && (
+          <View style={[styles.corner, styles.tick]}>
+            <Icon name={ticked ? 'checkbox' : 'square-outline'} tone={ticked ? 'brand' : 'softInk'} />
+          </View>
         )}
-        <Button {...action} label="복제" onPress={() => actions.duplicate(document)} />
-        <Button {...action} label="이름 바꾸기" onPress={() => actions.rename(document)} />
-        <Button {...action} label="삭제" onPress={() => actions.remove(document)} />
-      </Wrap>
+      </Touch>
+      {!selecting && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="softInk"
+          label={`${title} 메뉴`}
+          style={styles.corner}
+          onPress={() => onMenu(document)}
+        />
+      )}
     </Card>
   );
 });
 
+const { gap, size } = theme;
+
 const styles = StyleSheet.create({
-  card: { borderWidth: 2, borderColor: theme.color.card },
-  selected: { borderColor: theme.color.sage },
-  body: { gap: theme.gap.tight, padding: theme.gap.side, paddingBottom: theme.gap.snug },
-  total: { marginLeft: 'auto' },
-  actions: {
-    gap: 0,
-    justifyContent: 'flex-end',
-    paddingHorizontal: theme.gap.tight,
-    borderTopWidth: 1,
-    borderColor: theme.color.hairline,
+  card: {
+    marginBottom: gap.tight,
+    borderRadius: theme.corner.field,
+    borderWidth: 2,
+    borderColor: theme.color.card,
   },
-  first: { marginRight: 'auto' },
+  chosen: { borderColor: theme.color.sage },
+  body: { gap: 3, paddingHorizontal: 12, paddingVertical: 7 },
+  words: { marginRight: size.target - gap.snug },
+  total: { marginLeft: 'auto' },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  tick: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { VAT_MODE_NAMES } from '@/components/fields/VatModeField';
@@ -47,17 +47,13 @@ export function Suggestions({ place, kind, text }: Props) {
   const { store, setValues, focusOrder, detailLog } = useEditor();
   const documentId = useEditorState(({ form }) => form.draft.id);
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
-  const [found, setFound] = useState<Suggestion[]>([]);
-
-  useEffect(() => {
-    let wanted = true;
-    listSuggestions({ kind, text, exceptDocumentId: documentId, limit: SHOWN })
-      .catch(() => [])
-      .then((list) => wanted && setFound(list));
-    return () => {
-      wanted = false;
-    };
-  }, [listSuggestions, kind, text, documentId]);
+  const query = { kind, text, exceptDocumentId: documentId, limit: SHOWN };
+  // Without suggestions the field works as ever, so a failure is not worth a toast at every key.
+  const { data: found = [] } = useQuery({
+    queryKey: ['suggestions', query],
+    queryFn: () => listSuggestions(query),
+    placeholderData: keepPreviousData,
+  });
 
   function accept(suggestion: Suggestion) {
     // Leaving the field first ends a syllable in the making, which would otherwise be typed again.

@@ -1,8 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { installation } from '@/platform/installation';
-import { useLoaded } from '@/shell/useLoaded';
 
 const ON_THIS_DEVICE =
   '서류와 내 정보는 이 기기에만 저장되고 어디로도 전송되지 않습니다. 앱을 삭제하면 함께 지워지니, 보관할 서류는 PDF로 내보내 두십시오.';
@@ -20,7 +20,7 @@ const NEEDS_NETWORK = '이 브라우저에는 앱을 저장해 두지 못했습�
 
 export function StorageNotice() {
   // Asked anew each time: a browser may grant today what it refused before the app was installed.
-  const { value: granted } = useLoaded(installation.secure);
+  const { data: granted } = useQuery({ queryKey: ['installation'], queryFn: () => installation.secure() });
   return (
     <>
       <Notice text={ON_THIS_DEVICE + CAVEAT} />

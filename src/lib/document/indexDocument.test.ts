@@ -1,6 +1,5 @@
 import { filled, TWO_ITEMS } from '@test/logic/forms';
-
-import { queryWordsOf } from '@/lib/search/foldForSearch';
+import { isFoundBy } from '@test/storage/listInMemory';
 
 import { indexDocument } from './indexDocument';
 
@@ -15,7 +14,7 @@ const index = indexDocument(
     droppedPhoto: 'old.jpeg',
   }),
 );
-const isFound = (text: string) => queryWordsOf(text).every((word) => index.searchText.includes(word));
+const isFound = (text: string) => isFoundBy(text, index.searchText);
 
 test.each([
   '견적서',

@@ -1,28 +1,26 @@
-import { holdsWords, unitOf } from '@/lib/fields/fieldTypes';
-import { formatWon } from '@/lib/money/digits';
-import { foldForSearch } from '@/lib/search/foldForSearch';
+import { formatISO } from 'date-fns/formatISO';
+
 import type { DocumentIndex } from '@/types/document';
 
-import { type FilledForm, placesIn } from './fillForm';
+import { type FilledForm, readMeaning } from './fillForm';
 import { headlineOf } from './headline';
 import { imageNamesHeldBy } from './imageNames';
+import { numberOf } from './numberTwin';
+import { searchTextOf } from './searchText';
 import { suggestionsFrom } from './suggestions';
 
-/** What the list shows of a paper's money. */
-export const listedAmountOf = (form: FilledForm): string | null => headlineOf(form).won?.toString() ?? null;
-
+/** What is added here reaches older documents through a migration that marks them stale (docs/storage.md). */
 export function indexDocument(form: FilledForm): DocumentIndex {
-  const { draft, template } = form;
-  const { totals } = form.pricing();
-  // With their units, because people search for an amount as they see it: 52,250원.
-  const texts = placesIn(form)
-    .filter(({ field }) => holdsWords(field))
-    .map(({ key, field }) => form.read(key).text && form.read(key).text + unitOf(field));
-  const lines = new Set([draft.title, template.name, totals ? formatWon(totals.total) : '', ...texts]);
+  const [total, ownTotal] = [headlineOf(form).won, form.pricing().totals?.total];
+  const { day } = readMeaning(form, 'documentDate');
   return {
-    searchText: [...lines].map(foldForSearch).filter(Boolean).join('\n'),
-    total: listedAmountOf(form),
-    imageNames: imageNamesHeldBy(draft),
+    searchText: searchTextOf(form, [total, ownTotal]),
+    total: total?.toString() ?? null,
+    ownTotal: ownTotal?.toString() ?? null,
+    customer: readMeaning(form, 'partner.name').text,
+    number: numberOf(form),
+    documentDate: day ? formatISO(day, { representation: 'date' }) : null,
+    imageNames: imageNamesHeldBy(form.draft),
     suggestions: suggestionsFrom(form),
   };
 }

@@ -11,6 +11,3 @@ export function foldForSearch(text: string): string {
     .replace(DOTS, '')
     .toLowerCase();
 }
-
-/** The words that a document must all contain. */
-export const queryWordsOf = (text: string): string[] => text.split(/\s+/).map(foldForSearch).filter(Boolean);

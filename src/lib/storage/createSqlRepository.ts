@@ -2,18 +2,18 @@ import { createTurns } from '@/lib/turns';
 import type { Repository } from '@/types/repository';
 
 import { deleteWhenFull, type SpareRoom } from './deleteWhenFull';
-import { listDocuments, listRecentTemplateIds } from './documentLists';
-import { deleteDocument, getDocument, upsertDocument } from './documents';
+import { listDocuments, listFilterChoices, listRecentTemplateIds, tallyDocuments } from './documentLists';
+import { findNumbered, takeNumber } from './documentNumbers';
+import { deleteDocuments, getDocument, upsertDocument } from './documents';
 import type { SqlDriver } from './driver';
 import { listExports, recordExport } from './exportRecords';
 import { deleteFavourite, listFavourites, upsertFavourite } from './favourites';
 import { listImageNames } from './imageNames';
 import { inTransaction } from './inTransaction';
 import { getProfile, upsertProfile } from './issuerProfile';
-import { listNumbered } from './listNumbered';
 import { listSuggestions } from './listSuggestions';
 import { prepareDatabase } from './prepareDatabase';
-import { takeNumber } from './takeNumber';
+import { countStale, reindexStale } from './staleDocuments';
 import { toStorageError } from './toStorageError';
 import { wipe } from './wipe';
 
@@ -41,10 +41,14 @@ export async function createSqlRepository(
   return {
     getDocument: queued(getDocument),
     listDocuments: queued(listDocuments),
-    listNumbered: queued(listNumbered),
+    tallyDocuments: queued(tallyDocuments),
+    listFilterChoices: queued(listFilterChoices),
+    findNumbered: queued(findNumbered),
+    countStale: queued(countStale),
+    reindexStale: atomic(reindexStale),
     upsertDocument: atomic(upsertDocument),
-    deleteDocument: queued((_, id: string) =>
-      deleting(() => inTransaction(db, () => deleteDocument(db, id))),
+    deleteDocument: queued((_, ...ids: string[]) =>
+      deleting(() => inTransaction(db, () => deleteDocuments(db, ids))),
     ),
     recordExport: atomic(recordExport),
     listExports: queued(listExports),

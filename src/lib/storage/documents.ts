@@ -1,10 +1,11 @@
-import type { DocumentIndex, DocumentRecord, StoredDocument } from '@/types/document';
+import type { DocumentIndex, DocumentRecord, IndexedDocument, StoredDocument } from '@/types/document';
 import { StorageError } from '@/types/errors';
 
+import { savedColumns, savedValuesOf } from './documentRow';
 import type { SqlDriver } from './driver';
 import { writeDocumentImages } from './imageNames';
 import { readLineItems, writeLineItems } from './lineItems';
-import { fromJson, isRecord, textFromJson, toJson, toMatchable } from './storedText';
+import { fromJson, isRecord, textFromJson, toJson } from './storedText';
 import { inheritsFrom } from './suggestionUses';
 import { writeSuggestions } from './writeSuggestions';
 
@@ -36,42 +37,48 @@ export async function getDocument(db: SqlDriver, id: string): Promise<StoredDocu
   };
 }
 
+const UPSERT = `
+  INSERT INTO documents (status, last_exported_at, ${savedColumns}) VALUES (?, ?, ${savedColumns.map(() => '?')})
+  ON CONFLICT (id) DO UPDATE
+  SET ${savedColumns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`)}`;
+
+/** The part of a document's index that has tables of its own. */
+export async function writeIndexTables(db: SqlDriver, { document, index }: IndexedDocument): Promise<void> {
+  const when = { savedAt: document.updatedAt, sourceId: inheritsFrom(document) };
+  await writeDocumentImages(db, document.id, index.imageNames);
+  await writeSuggestions(db, document.id, index.suggestions, when);
+}
+
 export async function upsertDocument(
   db: SqlDriver,
   { document, lineItems }: StoredDocument,
   index: DocumentIndex,
 ): Promise<void> {
   const { id, templateId, title, status, updatedAt, lastExportedAt, ...content } = document;
-  await db.query(
-    `INSERT INTO documents (id, template_id, title, status, updated_at, last_exported_at, total, search_text)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
-     ON CONFLICT (id) DO UPDATE SET template_id = ?2, title = ?3, updated_at = ?5, total = ?7, search_text = ?8`,
-    [
-      id,
-      templateId,
-      toJson(title),
-      status,
-      updatedAt,
-      lastExportedAt,
-      index.total,
-      toMatchable(index.searchText),
-    ],
-  );
+  await db.query(UPSERT, [status, lastExportedAt, ...savedValuesOf({ document, index })]);
   await db.query(
     `INSERT INTO document_contents (document_id, content) VALUES (?1, ?2)
      ON CONFLICT DO UPDATE SET content = ?2`,
     [id, toJson(content)],
   );
   await writeLineItems(db, id, lineItems);
-  await writeDocumentImages(db, id, index.imageNames);
-  await writeSuggestions(db, id, index.suggestions, { savedAt: updatedAt, sourceId: inheritsFrom(document) });
+  await writeIndexTables(db, { document, index });
 }
 
-export async function deleteDocument(db: SqlDriver, id: string): Promise<void> {
-  await writeSuggestions(db, id, [], { savedAt: '', sourceId: null });
+const TABLES_OF_A_DOCUMENT = [
+  'document_contents',
+  'line_items',
+  'document_images',
+  'export_records',
+  'stale_documents',
+];
+
+export async function deleteDocuments(db: SqlDriver, ids: string[]): Promise<void> {
+  for (const id of ids) await writeSuggestions(db, id, [], { savedAt: '', sourceId: null });
+  const among = 'IN (SELECT value FROM json_each(?1))';
   // Foreign keys are a setting of the connection, so the cascade is only the second line of defence.
-  for (const table of ['document_contents', 'line_items', 'document_images', 'export_records']) {
-    await db.query(`DELETE FROM ${table} WHERE document_id = ?1`, [id]);
+  for (const table of TABLES_OF_A_DOCUMENT) {
+    await db.query(`DELETE FROM ${table} WHERE document_id ${among}`, [toJson(ids)]);
   }
-  await db.query('DELETE FROM documents WHERE id = ?1', [id]);
+  await db.query(`DELETE FROM documents WHERE id ${among}`, [toJson(ids)]);
 }

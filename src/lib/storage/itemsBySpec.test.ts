@@ -16,13 +16,18 @@ async function migrated(furtherUse: string) {
   const file = path.join(mkdtempSync(path.join(folder, 'copy-')), 'documents.db');
   copyFileSync(require.resolve('@test/storage/fixtures/format-1.db'), file);
   const db = connectNodeSqlite(file);
-  await db.exec(furtherUse);
+  await db.exec(`${furtherUse};`);
   const uses = () =>
     db.query(
       'SELECT kind, name, document_id, details FROM suggestion_uses JOIN suggestion_names ON id = name_id',
     );
   const before = await uses();
-  const opened = await openWorkspace(await createSqlRepository(async () => db));
+  const repository = await createSqlRepository(async () => db);
+  // The further use is made up in the remembered rows alone, which indexing the documents again would undo.
+  if (furtherUse) await db.exec('DELETE FROM stale_documents');
+  const times = () => db.query('SELECT * FROM suggestion_uses');
+  const beforeIndexing = await times();
+  const opened = await openWorkspace(repository);
   const paper = async () => {
     const found = await opened.workspace.listSuggestions({
       kind: 'item',
@@ -32,10 +37,16 @@ async function migrated(furtherUse: string) {
     });
     return found.map(({ details }) => Object.values(details).join(' '));
   };
-  return { ...opened, db, before, uses, paper };
+  return { ...opened, db, before, beforeIndexing, times, uses, paper };
 }
 
 const PAPER = `(SELECT id FROM suggestion_names WHERE name = '"복사용지"')`;
+
+test('indexing the documents again makes nothing that is remembered newer', async () => {
+  const { db, beforeIndexing, times } = await migrated('');
+  expect(await times()).toEqual(expect.arrayContaining(beforeIndexing));
+  await db.close();
+});
 
 test('everything remembered comes through, an unreadable row too', async () => {
   const { db, before, uses } = await migrated(`

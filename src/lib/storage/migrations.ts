@@ -1,4 +1,5 @@
 import { itemsBySpec } from './itemsBySpec';
+import { listColumns } from './listColumns';
 
 /** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
 export const migrations: readonly string[] = [
@@ -79,5 +80,5 @@ export const migrations: readonly string[] = [
     PRIMARY KEY (template_id, year)
   ) STRICT, WITHOUT ROWID;
   `,
-  itemsBySpec,
+  [itemsBySpec, listColumns].join(';'),
 ];

@@ -58,6 +58,10 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
           updatedAt: atMinute(3),
           lastExportedAt: atMinute(2),
           total: '52250',
+          customer: '',
+          number: '',
+          documentDate: null,
+          rank: 1,
         },
       ]);
       expect(await repository.listExports('a')).toEqual([sampleExport('a', 2), sampleExport('a', 1)]);
@@ -104,7 +108,7 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
         await save(id, { updatedAt: atMinute(minute) });
       }
       expect(await find('', { limit: 3 })).toEqual(['e', 'a', 'd']);
-      expect(await find('', { after: { updatedAt: atMinute(1), id: 'd' } })).toEqual(['c', 'b']);
+      expect(await find('', { after: { rank: 1, updatedAt: atMinute(1), id: 'd' } })).toEqual(['c', 'b']);
     });
 
     it.each([

@@ -1,4 +1,4 @@
-type Topic = 'documents' | 'favourites' | 'profile';
+type Topic = 'documents' | 'favourites' | 'profile' | 'wipe';
 
 /** Tells the screens when what they show has changed. */
 export function createChanges() {
@@ -6,6 +6,7 @@ export function createChanges() {
     documents: new Set(),
     favourites: new Set(),
     profile: new Set(),
+    wipe: new Set(),
   };
   return {
     announce: (topic: Topic) => listeners[topic].forEach((listener) => listener()),

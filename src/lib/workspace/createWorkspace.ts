@@ -3,7 +3,7 @@ import { copyDraft } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
-import { numberOf } from '@/lib/document/numberTwin';
+import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
 import type { RenewalSeed } from '@/lib/document/renewDraft';
 import { withTypedTitle } from '@/lib/document/title';
 import { createTurns } from '@/lib/turns';
@@ -11,20 +11,27 @@ import { formSummaries } from '@/templates/catalogue';
 import type { Draft, ExportRecord, IssuerProfile } from '@/types/document';
 import { StorageError } from '@/types/errors';
 import type { Ports } from '@/types/ports';
+import type { DocumentFilter, DocumentQuery } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
 
 import { createChanges } from './changes';
 import { createDraftKeeper, templateFor } from './draftKeeper';
 import { createPicturePicker } from './pickPicture';
 import { createProfileKeeper } from './profileKeeper';
+import { type Progress, reindexDocuments } from './reindexDocuments';
 import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
 import { takeSerial } from './takeSerial';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 
 /** Everything that the app does with the user's data, with no screen in sight. */
-export async function createWorkspace({ openRepository, exporter, images, rescueStore, now, newId }: Ports) {
+export async function createWorkspace(
+  { openRepository, exporter, images, rescueStore, now, newId }: Ports,
+  onProgress?: (progress: Progress) => void,
+) {
   const repository = await openRepository();
+  // If this fails the app still opens, so that room can be made. 내 서류 says how many are left, and offers to go on.
+  await Promise.allSettled([reindexDocuments(repository, onProgress)]);
   const changes = createChanges();
   const profile = await createProfileKeeper(repository, () => changes.announce('profile'));
   const drafts = createDraftKeeper(repository, {
@@ -84,10 +91,19 @@ export async function createWorkspace({ openRepository, exporter, images, rescue
     ...createPicturePicker({ images, drafts, profile, inTurn, now }),
 
     open: inTurn(drafts.open),
-    list: inTurn(drafts.list),
-    findNumberTwin: inTurn((form: FilledForm) =>
-      drafts.findNumbered(form.template, numberOf(form), form.draft.id),
+    /** A search that the typing has outrun by the time of its turn is not made. */
+    list: inTurn(async (query: DocumentQuery, outrun?: { aborted: boolean }) =>
+      outrun?.aborted ? [] : repository.listDocuments(query, drafts.unsavedDocuments()),
     ),
+    tally: inTurn((filter: DocumentFilter) => repository.tallyDocuments(filter, drafts.unsavedDocuments())),
+    listFilterChoices: inTurn(() => repository.listFilterChoices(drafts.unsavedDocuments())),
+    findNumberTwin: inTurn(async (form: FilledForm): Promise<NumberTwin | null> => {
+      const query = { templateId: form.template.id, number: numberOf(form), exceptId: form.draft.id };
+      const twin = query.number ? await repository.findNumbered(query, drafts.unsavedDocuments()) : null;
+      return twin && { number: query.number, title: twin.title };
+    }),
+    countStale: inTurn(repository.countStale),
+    reindex: inTurn(() => reindexDocuments(repository).finally(() => changes.announce('documents'))),
     isUnsaved: drafts.isUnsaved,
     listSuggestions: inTurn(repository.listSuggestions),
     listRecentTemplateIds: inTurn(repository.listRecentTemplateIds),
@@ -132,10 +148,10 @@ export async function createWorkspace({ openRepository, exporter, images, rescue
       await drafts.write(id);
     }),
 
-    remove: inTurn(async (id: string) => {
-      await drafts.remove(id);
-      // The document is gone whatever becomes of its files, which the next start sweeps.
-      await Promise.allSettled([exporter.forget(id), removeUnusedImages()]);
+    remove: inTurn(async (...ids: string[]) => {
+      await drafts.remove(...ids);
+      // The documents are gone whatever becomes of their files, which the next start sweeps.
+      await Promise.allSettled([...ids.map((id) => exporter.forget(id)), removeUnusedImages()]);
     }),
 
     recordExport: inTurn((record: Omit<ExportRecord, 'id' | 'createdAt'>) =>
@@ -164,6 +180,7 @@ export async function createWorkspace({ openRepository, exporter, images, rescue
       profile.forget();
       await drafts.forgetAll();
       changes.announce('favourites');
+      changes.announce('wipe');
       await Promise.all([exporter.sweep(), removeUnusedImages()]);
     }),
   };

@@ -1,13 +1,13 @@
-import { numberText } from '@/lib/document/newDraft';
 import { fieldMeaning } from '@/lib/document/places';
+import { StorageError } from '@/types/errors';
 import type { Repository } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
 
 import type { DraftKeeper } from './draftKeeper';
 
 /**
- * The form's next number this year, passing over any that the user has typed into a paper by hand. Null for
- * a form without one, and on a full disk, where the paper is still written with its number left to the user.
+ * The form's next number this year, after any that the user has typed into a paper by hand. Null for a form
+ * without one, and on a full disk, where the paper still opens with its number left to the user.
  */
 export async function takeSerial(
   repository: Repository,
@@ -18,11 +18,9 @@ export async function takeSerial(
   if (!fieldMeaning(template, 'documentNumber')) return null;
 
   try {
-    for (;;) {
-      const serial = await repository.takeNumber(template.id, now.getFullYear());
-      if (!(await drafts.findNumbered(template, numberText(now, serial)))) return serial;
-    }
-  } catch {
-    return null;
+    return await repository.takeNumber(template.id, now.getFullYear(), drafts.unsavedDocuments());
+  } catch (error) {
+    if (error instanceof StorageError && error.fault === 'diskFull') return null;
+    throw error;
   }
 }

@@ -1,0 +1,69 @@
+import { useEffect, useRef } from 'react';
+import { FlatList } from 'react-native';
+
+import { Caption } from '@/components/Caption';
+import { tabListProps } from '@/components/tabListProps';
+import type { DocumentSummary } from '@/types/document';
+
+import { headingOf } from './describeDocument';
+import { DocumentCard } from './DocumentCard';
+import { ListSummary } from './ListSummary';
+import { ListFailure, NoDocuments } from './NoDocuments';
+import { StaleNotice } from './StaleNotice';
+import { type DocumentList, isSearching } from './useDocumentList';
+import type { Selection } from './useSelection';
+
+type Props = {
+  list: DocumentList;
+  selection: Selection;
+  /** Only in the split view. */
+  shownId?: string;
+  onPress(document: DocumentSummary): void;
+  onMenu(document: DocumentSummary): void;
+  onBrowse(): void;
+};
+
+export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrowse }: Props) {
+  const { rows, answered, live } = list;
+  const scroller = useRef<FlatList<DocumentSummary>>(null);
+  // New results start at the best match.
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [answered]);
+
+  const searching = answered !== undefined && isSearching(answered);
+
+  function renderRow({ item, index }: { item: DocumentSummary; index: number }) {
+    const [heading, above] = [headingOf(item, searching), rows[index - 1]];
+    return (
+      <>
+        {(!above || headingOf(above, searching) !== heading) && <Caption place="list">{heading}</Caption>}
+        <DocumentCard
+          document={item}
+          shown={shownId === undefined ? undefined : item.id === shownId}
+          ticked={selection.active ? selection.ids.has(item.id) : undefined}
+          onPress={selection.active ? selection.toggle : onPress}
+          onMenu={onMenu}
+        />
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      {...tabListProps}
+      ref={scroller}
+      data={rows}
+      initialNumToRender={7}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={
+        <>
+          <StaleNotice live={live} />
+          {answered && rows.length > 0 && <ListSummary filter={answered} live={live} />}
+        </>
+      }
+      ListEmptyComponent={<NoDocuments list={list} onBrowse={onBrowse} />}
+      ListFooterComponent={list.failed ? <ListFailure onRetry={list.reload} /> : undefined}
+      renderItem={renderRow}
+    />
+  );
+}
