@@ -13,7 +13,7 @@ test('the list is newest first, searched over every text, and renamed in place',
   await user.fill({ '문서 제목': '내 편지' });
   await user.showDocuments();
   await expect(cards(user)).toHaveText([
-    /^내 편지사직서 · 오늘 \d\d:\d\d작성 중/,
+    /^내 편지사직서 · 오늘\s\d\d:\d\d작성 중/,
     /^다라물산견적서.*52,250원/,
   ]);
 

@@ -35,11 +35,13 @@ export function DocumentsScreen() {
   const pagesWidth = largeText ? width / 2 : width - SIDEBAR;
   const { rows, answered } = list;
   const hasDocuments = rows.length > 0 || (answered && (isSearching(answered) || hasChoices(answered)));
+  // A search that finds nothing must not move the box that is being typed in.
+  const split = wide && hasDocuments;
 
   return (
     <Page>
       <View style={styles.split}>
-        <View style={shown && !largeText ? styles.sidebar : styles.whole}>
+        <View style={split && !largeText ? styles.sidebar : styles.whole}>
           <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')}>
             <SearchBox
               label="서류 검색"
@@ -48,7 +50,7 @@ export function DocumentsScreen() {
               onChange={search}
             />
           </TabHeader>
-          <Narrower by={shown ? pagesWidth : 0}>
+          <Narrower by={split ? pagesWidth : 0}>
             {(hasDocuments || hasChoices(list.filter)) && <FilterBar list={list} selection={selection} />}
             {selection.active && <SelectionBar selection={selection} />}
             <DocumentRows
@@ -61,6 +63,7 @@ export function DocumentsScreen() {
             />
           </Narrower>
         </View>
+        {split && !shown && <View style={styles.whole} />}
         {shown && visible && (
           <SelectedDocument
             document={shown}

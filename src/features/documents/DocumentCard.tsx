@@ -19,6 +19,7 @@ import { badgesOf, detailsOf, titleOf } from './describeDocument';
 
 type Props = {
   document: DocumentSummary;
+  underItsMonth: boolean;
   /** Only in the split view: whether its pages are on show. */
   shown?: boolean;
   /** Only while selecting, when the whole card is a checkbox. */
@@ -28,9 +29,20 @@ type Props = {
 };
 
 // The list re-renders every cell whenever it scrolls or its data changes.
-export const DocumentCard = memo(function DocumentCard({ document, shown, ticked, onPress, onMenu }: Props) {
+export const DocumentCard = memo(function DocumentCard({
+  document,
+  underItsMonth,
+  shown,
+  ticked,
+  onPress,
+  onMenu,
+}: Props) {
   const { now } = useWorkspace();
-  const [title, details, badges] = [titleOf(document), detailsOf(document, now()), badgesOf(document)];
+  const [title, details, badges] = [
+    titleOf(document),
+    detailsOf(document, now(), underItsMonth),
+    badgesOf(document),
+  ];
   const total = document.total && formatWon(document.total);
   const spoken = [title, details, ...badges.map((kind) => BADGES[kind].label), total].filter(Boolean);
   const selecting = ticked !== undefined;
@@ -46,13 +58,15 @@ export const DocumentCard = memo(function DocumentCard({ document, shown, ticked
       style={[styles.card, (ticked ?? shown) && styles.chosen]}
     >
       <Touch aria-label={spoken.join(', ')} {...state} style={styles.body} onPress={() => onPress(document)}>
-        <View style={styles.words}>
+        <View>
           <Narrower by={theme.size.target}>
-            <Copy look="title">{title}</Copy>
-            <Copy look="detail" tone="softInk">
-              {details}
+            <Copy look="title" style={styles.title}>
+              {title}
             </Copy>
           </Narrower>
+          <Copy look="detail" tone="softInk">
+            {details}
+          </Copy>
         </View>
         <Wrap>
           {badges.map((kind) => (
@@ -94,8 +108,8 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: theme.color.sage },
   body: { gap: 3, paddingHorizontal: 12, paddingVertical: 7 },
-  words: { marginRight: size.target - gap.snug },
+  title: { marginRight: size.target - gap.snug },
   total: { marginLeft: 'auto' },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  corner: { position: 'absolute', top: -4, right: 0 },
   tick: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
 });

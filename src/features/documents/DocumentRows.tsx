@@ -38,6 +38,7 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
         {(!above || headingOf(above, searching) !== heading) && <Caption place="list">{heading}</Caption>}
         <DocumentCard
           document={item}
+          underItsMonth={!searching}
           shown={shownId === undefined ? undefined : item.id === shownId}
           ticked={selection.active ? selection.ids.has(item.id) : undefined}
           onPress={selection.active ? selection.toggle : onPress}

@@ -16,11 +16,17 @@ export function badgesOf({ status, updatedAt, lastExportedAt }: DocumentSummary)
   return lastExportedAt !== null && updatedAt > lastExportedAt ? [status, 'edited'] : [status];
 }
 
-/** 견적서 2027-001 · 오늘 14:05 */
-export function detailsOf(document: DocumentSummary, now: Date): string {
+function dayOf(moment: Date, now: Date, underItsMonth: boolean): string {
+  if (dottedDate(moment) === dottedDate(now)) return '오늘';
+  const isYearKnown = underItsMonth || moment.getFullYear() === now.getFullYear();
+  return isYearKnown ? `${moment.getMonth() + 1}월 ${moment.getDate()}일` : dottedDate(moment);
+}
+
+/** 견적서 2027-001 · 오늘 14:05. The day and the time stay on one line. */
+export function detailsOf(document: DocumentSummary, now: Date, underItsMonth: boolean): string {
   const moment = new Date(document.updatedAt);
-  const day = dottedDate(moment) === dottedDate(now) ? '오늘' : dottedDate(moment);
-  return `${`${formNameOf(document)} ${document.number}`.trim()} · ${day} ${timeOfDay(moment)}`;
+  const when = `${dayOf(moment, now, underItsMonth)} ${timeOfDay(moment)}`.replaceAll(' ', '\u00a0');
+  return `${`${formNameOf(document)} ${document.number}`.trim()} · ${when}`;
 }
 
 /** What a row stands under: its month, or in a search where the match is. */
