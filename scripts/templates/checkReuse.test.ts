@@ -48,7 +48,7 @@ test('only a field that is the company’s own is saved to the profile', () => {
   const own = forms.flatMap(singleFieldsOf).filter(ownDetailOf);
   // A new label here needs a decision: is it the company's own, or does it only start so (`prefillOnly`)?
   const OWN_LABEL =
-    /^(상호( 또는 성명)?|회사명|회사·단체명|(수여|교육|수집)기관|기관명|발주처|(발신인|대표자) 성명|성명|대표자|(사업자)?등록번호|((회사|사업장|발신인|영수인) )?(주소|전화|연락처)|팩스|이메일|업태|종목|은행|예금주|계좌번호|도장)$/;
+    /^(상호( 또는 성명)?|회사명|회사·단체명|(수여|교육|수집)기관|기관명|발주처|(발신인|대표자) 성명|성명|대표자|(사업자)?등록번호|((회사|사업장|발신인|영수인) )?(주소|전화|연락처)|팩스|이메일|업태|종목|은행|예금주|계좌번호|도장|로고)$/;
   expect(own.map(({ label }) => label).filter((label) => !OWN_LABEL.test(label))).toEqual([]);
 
   const typedIn = (id: string, typed: Record<string, string>) =>

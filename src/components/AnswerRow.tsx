@@ -5,7 +5,7 @@ import { theme } from '@/theme/theme';
 import { Button, type ButtonKind } from './Button';
 import { Wrap } from './Wrap';
 
-type Answer = { label: string; kind?: ButtonKind; onPress(): void };
+type Answer = { label: string; kind?: ButtonKind; disabled?: boolean; onPress(): void };
 
 /** The two buttons under a question. */
 export function AnswerRow({ no, yes }: { no: Answer; yes: Answer }) {

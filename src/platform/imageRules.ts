@@ -8,9 +8,10 @@ import type { PictureKind } from '@/types/template';
 export const imagesFolder = 'images';
 export const jpegQuality = 0.8;
 
-/** A seal keeps its transparency; a photo spans the page at about 200 dpi. */
+/** A seal and a logo keep their transparency; a photo spans the page at about 200 dpi. */
 export const imageEncodings = {
   seal: { longestSide: SEAL_SIDE, format: 'png' },
+  logo: { longestSide: 600, format: 'png' },
   photo: { longestSide: 1400, format: 'jpeg' },
 } as const satisfies Record<PictureKind, unknown>;
 

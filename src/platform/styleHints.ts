@@ -9,6 +9,7 @@ export const styleHints: {
   flow: ViewStyle;
   screen: ViewStyle;
   covered: ViewStyle;
+  drawingSurface: ViewStyle;
   isolated(height: number): ViewStyle;
 } = {
   font: {},
@@ -18,5 +19,6 @@ export const styleHints: {
   flow: {},
   screen: {},
   covered: {},
+  drawingSurface: {},
   isolated: () => ({}),
 };

@@ -15,6 +15,8 @@ export const styleHints = {
   screen: { position: 'absolute', inset: 0, contain: 'strict' },
   // Unlike `display: none`, this keeps a screen's layout for when it is uncovered.
   covered: { contentVisibility: 'hidden' },
+  // A finger or a mouse then draws, and neither scrolls the page nor selects its text.
+  drawingSurface: { touchAction: 'none', userSelect: 'none', cursor: 'crosshair' },
   // What is out of sight is then neither laid out nor painted.
   isolated: (height: number) => ({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` }),
 };

@@ -8,6 +8,7 @@ import { VatModeField } from '@/components/fields/VatModeField';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { StackHeader } from '@/components/StackHeader';
+import { KeptSignatureField } from '@/features/settings/KeptSignatureField';
 import { ProfileCard } from '@/features/settings/ProfileCard';
 import { ACCOUNT_FIELDS, COMPANY_FIELDS, PERSON_FIELDS } from '@/features/settings/profileFields';
 import { StorageNotice } from '@/features/settings/StorageNotice';
@@ -34,18 +35,33 @@ export function SettingsScreen() {
           회사 정보를 넣지 않습니다.
         </Copy>
         <ProfileCard fields={PERSON_FIELDS} profile={profile.person ?? {}} onChange={changePerson} />
-        <Caption>도장과 부가세</Caption>
+        <Caption>도장 · 서명 · 로고</Caption>
         <Card>
           <FieldGrid>
             <PictureField
               label="도장"
               name="도장"
               kind="seal"
-              hint="흰 종이에 찍어 가까이에서 촬영한 사진이나 배경이 투명한 PNG를 고르십시오."
+              hint="흰 종이에 찍어 촬영한 사진을 고르면 종이를 지우고 도장만 남깁니다."
               value={profile.sealImagePath ?? ''}
               target="profile"
               onClear={() => change({ sealImagePath: null })}
             />
+            <KeptSignatureField strokes={profile.signature} onChange={(signature) => change({ signature })} />
+            <PictureField
+              label="로고"
+              name="로고"
+              kind="logo"
+              hint="거래 서류와 공문의 제목 왼쪽에 들어갑니다."
+              value={profile.logoImagePath ?? ''}
+              target="profile"
+              onClear={() => change({ logoImagePath: null })}
+            />
+          </FieldGrid>
+        </Card>
+        <Caption>부가세</Caption>
+        <Card>
+          <FieldGrid>
             <VatModeField
               label="기본 부가세 방식"
               value={profile.defaultVatMode}

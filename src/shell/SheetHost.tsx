@@ -14,7 +14,7 @@ import { dismissSheet, useSheet } from './sheet';
 
 /** A bottom sheet on a phone, a centred dialog on a wide screen. */
 export function SheetHost() {
-  const { sheet, visible } = useSheet();
+  const { sheet, visible, still } = useSheet();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
   if (!sheet) return null;
@@ -49,6 +49,8 @@ export function SheetHost() {
           </Bar>
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            // A browser has `touch-action` for that, and would take its scroll bar away.
+            scrollEnabled={!still || Platform.OS === 'web'}
             contentContainerStyle={[styles.content, { paddingBottom: theme.gap.wide + (wide ? 0 : bottom) }]}
           >
             {sheet.content}

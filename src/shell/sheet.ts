@@ -9,6 +9,8 @@ type SheetState = {
   visible: boolean;
   /** The system has put the sheet's window up. */
   shown: boolean;
+  /** A finger is drawing in it, so it must not scroll. */
+  still: boolean;
 };
 
 /** The last sheet stays in the store, so that it is still there to be drawn while it fades. */
@@ -16,7 +18,10 @@ export const useSheet = create<SheetState>(() => ({
   sheet: null,
   visible: false,
   shown: false,
+  still: false,
 }));
+
+export const holdSheetStill = (still: boolean) => useSheet.setState({ still });
 
 let sheetCount = 0;
 
@@ -34,6 +39,7 @@ export function ask<Answer>(title: string, render: (answer: (value?: Answer) => 
     useSheet.setState({
       sheet: { id, title, content: render(answer), dismiss: () => answer() },
       visible: true,
+      still: false,
     });
   });
 }

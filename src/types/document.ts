@@ -1,4 +1,5 @@
 import type { Person } from './person';
+import type { Signature, Strokes } from './signature';
 import type { Meaning, ProfileKey, VatMode } from './template';
 
 export type StoredValue = string | number | boolean | null;
@@ -26,6 +27,8 @@ export type DocumentRecord = {
   replacedDetails?: Values;
   /** By meaning, what a carry-over brought that this form has no field for, and the two parties' names. */
   handedOn?: Values;
+  /** By signing line. Apart from `values`, so that nothing searches, suggests or carries them over. */
+  signatures?: Record<string, Signature>;
   /** Absent from what version 1.1.0 stored, which read some texts that are now asked about. */
   asksWhenInDoubt?: true;
 };
@@ -91,9 +94,14 @@ export type DocumentSummary = Pick<
 
 export type Favourite = { templateId: string; createdAt: string };
 
-export type IssuerProfile = Record<Exclude<ProfileKey, 'sealImagePath'>, string> & {
+export type ProfileTextKey = Exclude<ProfileKey, 'sealImagePath' | 'logoImagePath'>;
+
+export type IssuerProfile = Record<ProfileTextKey, string> & {
   /** A name in the image store, never an absolute path. */
   sealImagePath: string | null;
+  logoImagePath?: string | null;
+  /** The user's own. It goes on a paper only when asked for there. */
+  signature?: Strokes;
   defaultVatMode: VatMode;
   /** The editor offers only once to keep a typed company as the profile. */
   keepOfferAnswered: boolean;

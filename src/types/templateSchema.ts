@@ -37,6 +37,7 @@ const profileKey = z.enum([
   'accountNumber',
   'accountHolder',
   'sealImagePath',
+  'logoImagePath',
 ]);
 
 const meaning = z.enum([
@@ -134,7 +135,10 @@ const field = z.strictObject({
   unit: z.string().optional().describe('Follows a number: 일, 명, %, km'),
   max: z.number().optional(),
   signed: z.boolean().optional().describe('May be negative'),
-  picture: z.enum(['seal', 'photo']).optional().describe('What an image field holds; photo by default'),
+  picture: z
+    .enum(['seal', 'logo', 'photo'])
+    .optional()
+    .describe('What an image field holds; photo by default'),
   derive: derivation.optional().describe('Computed, never typed'),
   check: z
     .strictObject({ atLeast: reference.optional(), atMost: reference.optional(), message: z.string() })

@@ -185,7 +185,7 @@ export function createMemoryRepository(): Repository {
 
     async listImageNames() {
       const inDocuments = [...entries.values()].flatMap(({ index }) => index.imageNames);
-      return unique(inDocuments.concat(profile?.sealImagePath ?? [])).sort();
+      return unique(inDocuments.concat(profile?.sealImagePath ?? [], profile?.logoImagePath ?? [])).sort();
     },
 
     async wipe() {

@@ -4,7 +4,12 @@ import type { FilledForm } from '@/lib/document/fillForm';
 import type { NumberTwin } from '@/lib/document/numberTwin';
 
 /** The key at which an edit was made, if it has one, and whether it only typed into that field. */
-export type Edit = { key: string | null; typed: boolean };
+export type Edit = {
+  key: string | null;
+  typed: boolean;
+  /** It took back a change to a signed paper. */
+  reverted?: true;
+};
 
 /** Follows a row wherever it is moved. Ids last as long as the editor is open, and are never stored. */
 export type RowId = number;

@@ -13,6 +13,7 @@ import type { Draft, StoredValue, Values } from '@/types/document';
 import type { Edit, EditorState } from './editorState';
 import { createRowActions } from './rowActions';
 import { fitRowIds, rowsOpenAtFirst } from './rowIds';
+import { createSignatureGuard } from './signatureGuard';
 
 const ANYWHERE: Edit = { key: null, typed: false };
 
@@ -35,8 +36,15 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }));
   const draft = () => store.getState().form.draft;
 
+  const signatureGuard = createSignatureGuard({
+    store,
+    edit: (change) => edit(change),
+    revert: ({ form, rowIds, openRows }) =>
+      replace(form.draft, { ...ANYWHERE, reverted: true }, { rowIds, openRows, wanted: null }),
+  });
+
   async function save() {
-    const { form } = store.getState();
+    const form = signatureGuard.formToSave();
     try {
       await workspace.save(form);
       if (store.getState().form === form) store.setState({ saved: workspace.now() });
@@ -62,6 +70,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
       ...state,
     });
     autosave.touch();
+    if (!lastEdit.reverted) void signatureGuard.afterEdit(before);
   }
 
   const edit = (change: Partial<Draft>, how = ANYWHERE, state?: Partial<EditorState>) =>

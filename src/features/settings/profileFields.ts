@@ -1,8 +1,9 @@
 import type { OWN_DETAILS } from '@/lib/document/profileOffer';
 import { plainField } from '@/lib/fields/plainField';
-import type { FieldDef, ProfileKey } from '@/types/template';
+import type { ProfileTextKey } from '@/types/document';
+import type { FieldDef } from '@/types/template';
 
-type ProfileField = FieldDef & { key: Exclude<ProfileKey, 'sealImagePath'> };
+type ProfileField = FieldDef & { key: ProfileTextKey };
 
 export const COMPANY_FIELDS: ProfileField[] = [
   plainField({ key: 'companyName', label: '상호', placeholder: '가나상사' }),

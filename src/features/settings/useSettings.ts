@@ -11,7 +11,7 @@ import type { Person } from '@/types/person';
 
 const FIRST_QUESTION = {
   title: '모든 데이터를 삭제하시겠습니까?',
-  text: '작성한 서류, 즐겨찾기, 내 정보와 도장을 이 기기에서 모두 지웁니다. 이미 내보낸 PDF는 지우지 않습니다.',
+  text: '작성한 서류, 즐겨찾기, 내 정보, 도장, 서명과 로고를 이 기기에서 모두 지웁니다. 이미 내보낸 PDF는 지우지 않습니다.',
   yes: '계속',
 };
 const SECOND_QUESTION = {

@@ -15,5 +15,6 @@ export function copyDraft(original: FilledForm, id: string, now: Date): Draft {
     sourceDocumentId: source.id,
     offersRenewal: true,
     replacedDetails: undefined,
+    signatures: undefined,
   };
 }

@@ -12,6 +12,7 @@ export const ownDetailOf = ({ prefillFrom, prefillOnly }: FieldDef): ProfileKey 
   prefillFrom && !prefillOnly ? prefillFrom : undefined;
 
 const ACCOUNT: ProfileKey[] = ['bankName', 'accountNumber', 'accountHolder'];
+const PICTURES: ProfileKey[] = ['sealImagePath', 'logoImagePath'];
 
 /** What has changed about the user since. A paper in another's name, and a field left blank, stay as they are. */
 function writersChanges(template: FormTemplate, draft: Draft, profile: IssuerProfile | null) {
@@ -28,7 +29,7 @@ function writersChanges(template: FormTemplate, draft: Draft, profile: IssuerPro
 /**
  * The draft with today's profile in place of the issuer's details that it took from an older paper, which are
  * kept in `replacedDetails`. Where the profile is blank the paper's own value stays, unless that would mix two
- * companies or two accounts, or bring back a seal.
+ * companies or two accounts, or bring back a seal or a logo.
  */
 export function withTodaysDetails(
   template: FormTemplate,
@@ -51,7 +52,7 @@ export function withTodaysDetails(
       todays !== '' ||
       isReplaced(['companyName']) ||
       (ACCOUNT.includes(detail) && isReplaced(ACCOUNT)) ||
-      (detail === 'sealImagePath' && profile?.companyName),
+      (PICTURES.includes(detail) && profile?.companyName),
   );
   const changes = [...issuersChanges, ...writersChanges(template, draft, profile)];
 

@@ -36,6 +36,12 @@ const sealFieldOf = ({ fields }: Section) => fields.find(({ picture }) => pictur
 
 export const holdsSeal = (section: Section) => sealFieldOf(section) !== undefined;
 
+/** A signing line's key, with the signature on it if there is one. */
+export const signingAt = ({ form }: Paper, signingKey: string) => ({
+  signingKey,
+  signature: form.draft.signatures?.[signingKey]?.strokes,
+});
+
 /** Only the section that holds the seal is ever stamped, which keeps it off the other party's line. */
 export function sealOf(paper: Paper, section: Section, size: number, characters: number): Seal | undefined {
   const field = sealFieldOf(section);

@@ -18,7 +18,9 @@ export async function writeDocumentImages(db: SqlDriver, documentId: string, nam
 export async function listImageNames(db: SqlDriver): Promise<string[]> {
   const rows = await db.query<{ name: string | null }>(
     `${withDistinctValues('document_images', 'name')}
-     SELECT value AS name FROM distinct_values UNION SELECT seal_image FROM issuer_profile ORDER BY name`,
+     SELECT value AS name FROM distinct_values UNION SELECT seal_image FROM issuer_profile
+     UNION SELECT json_extract(profile, '$.logoImagePath') FROM issuer_profile WHERE json_valid(profile)
+     ORDER BY name`,
   );
   return rows.flatMap(({ name }) => name ?? []);
 }

@@ -78,7 +78,8 @@ export async function createWorkspace(
     const stored = await images.list();
     if (stored.length === 0) return;
     const written = await repository.listImageNames();
-    const used = new Set([...written, profile.current().sealImagePath, ...drafts.heldImageNames()]);
+    const { sealImagePath, logoImagePath } = profile.current();
+    const used = new Set([...written, sealImagePath, logoImagePath, ...drafts.heldImageNames()]);
     await Promise.all(stored.filter((name) => !used.has(name)).map(images.remove));
   }
 

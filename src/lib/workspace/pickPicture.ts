@@ -1,5 +1,6 @@
 import { editDraft } from '@/lib/document/editDraft';
 import { fillForm } from '@/lib/document/fillForm';
+import { isSignedByOthers } from '@/lib/signature/signedPaper';
 import type { createTurns } from '@/lib/turns';
 import type { ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
@@ -35,7 +36,10 @@ export function createPicturePicker({ images, drafts, profile, inTurn, now }: Pa
     const form = await drafts.open(documentId);
     if (!form) return;
     const values = { ...form.draft.values, [key]: name };
-    drafts.hold(fillForm(form.template, editDraft(form.template, { ...form.draft, values }, now())));
+    // Only an editor can ask before a signed paper is changed.
+    if (!isSignedByOthers(form.draft)) {
+      drafts.hold(fillForm(form.template, editDraft(form.template, { ...form.draft, values }, now())));
+    }
     listeners.forEach((listener) => listener({ documentId, key, name }));
   }
 
@@ -46,7 +50,8 @@ export function createPicturePicker({ images, drafts, profile, inTurn, now }: Pa
       if (!chosen || (chosen.preview && !(await approve?.(chosen.preview)))) return;
       await inTurn(async () => {
         const name = await chosen.store();
-        if (target === 'profile') profile.hold({ sealImagePath: name });
+        if (target === 'profile')
+          profile.hold(kind === 'logo' ? { logoImagePath: name } : { sealImagePath: name });
         else await placeInDocument(target, name);
         await drafts.writeWaiting();
       })();

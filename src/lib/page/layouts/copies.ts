@@ -7,6 +7,7 @@ import { text } from '@/lib/page/blocks/text';
 import { holdsSeal, type Paper } from '@/lib/page/paper';
 import { printAddressee } from '@/lib/page/sections/addressee';
 import { dateLineOf, numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
+import { besideLogo, printLogo } from '@/lib/page/sections/logo';
 import { printSections } from '@/lib/page/sections/printSections';
 import {
   CUT_SHEET_MARGIN,
@@ -39,12 +40,16 @@ function printCopyHead(paper: Paper, label: string): Block {
   if (fieldMeaning(form.template, 'partner.name')?.printed === 'elsewhere') {
     const left = Math.round(width * 0.38);
     const line = row([text(numberOf(paper), left, { size }), printAddressee(paper, width - left, size + 4)]);
-    return stack([titled(width), below(8, line), blank(0, 2)]);
+    return stack([besideLogo(paper, width, titled), below(8, line), blank(0, 2)]);
   }
   const side = Math.round(width * 0.29);
-  const beside = (content: string, align: 'left' | 'right') =>
-    stack([blank(0, compact ? 26 : 40), text(content, side, { size, align })]);
-  return row([beside(dateLineOf(paper), 'left'), titled(width - 2 * side), beside(numberOf(paper), 'right')]);
+  const logo = printLogo(paper, Math.round(side * 0.7));
+  const space = blank(0, logo?.height ?? (compact ? 26 : 40));
+  return row([
+    stack([logo ?? space, text(dateLineOf(paper), side, { size })]),
+    titled(width - 2 * side),
+    stack([space, text(numberOf(paper), side, { size, align: 'right' })]),
+  ]);
 }
 
 /** The parties come first, the issuer's at the left, wherever the editor has them. */

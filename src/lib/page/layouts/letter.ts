@@ -4,6 +4,7 @@ import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { entriesOf } from '@/lib/page/sections/entries';
+import { besideLogo } from '@/lib/page/sections/logo';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 import { numbered } from '@/lib/page/wording/numbering';
@@ -30,15 +31,17 @@ function printHead(paper: Paper, section: Section): Block {
     return labelled(label, text(content, width - LABEL_WIDTH, style), style);
   });
   return stack([
-    text(company, width, {
-      size: 30,
-      spacing: 0.2,
-      align: 'center',
-      face: 'sansBold',
-      tone: 'label',
-      role: 'title',
-      fit: { lines: 1, smallest: 18 },
-    }),
+    besideLogo(paper, width, (room) =>
+      text(company, room, {
+        size: 30,
+        spacing: 0.2,
+        align: 'center',
+        face: 'sansBold',
+        tone: 'label',
+        role: 'title',
+        fit: { lines: 1, smallest: 18 },
+      }),
+    ),
     below(roomy(paper, 20, 40), stack(lines)),
     tied(blank(width, 8, 'underline')),
   ]);

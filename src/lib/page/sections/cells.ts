@@ -1,6 +1,7 @@
 import type { Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
+import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
 import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
@@ -84,6 +85,20 @@ export function valueCell(
     face: entry.strong ? 'sansBold' : style.face,
   };
   if (!entry.mark) return text(entry.text, width, cellStyle);
+
+  if (entry.signature) {
+    const markWidth = Math.min(SIGNATURE.width, Math.floor(width * 0.55));
+    const minHeight = paper.compact ? roomy(paper, 22, 32) : roomy(paper, 32, SIGNATURE.height);
+    const place = text(entry.mark, markWidth, {
+      size: size - 1.5,
+      align: 'center',
+      tone: 'faint',
+      border: 'cell',
+      minHeight,
+    });
+    const name = text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' });
+    return ruledRow([name, signed(place, entry.signature)]);
+  }
 
   const markStyle: TextStyle = {
     size: size - 1.5,

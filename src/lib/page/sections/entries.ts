@@ -1,9 +1,10 @@
 import { isOnlyForBusiness } from '@/lib/document/ownName';
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/drawLine';
-import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf } from '@/lib/page/paper';
+import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
+import type { Strokes } from '@/types/signature';
 import type { FieldDef, Section } from '@/types/template';
 
 type PaperCell = NonNullable<Section['pen']>[number];
@@ -16,6 +17,9 @@ export type Entry = Omit<PaperCell, 'text' | 'printed'> & {
   seal?: Seal;
   /** Its mark is the place for the user's seal, whether or not there is one. */
   takesSeal?: boolean;
+  /** Set where its mark can be signed with a finger. A signature takes the seal's place. */
+  signingKey?: string;
+  signature?: Strokes;
 };
 
 /** Stands for a row of a repeating section that has none, so that an empty form can be filled by pen. */
@@ -50,14 +54,20 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
   const { text, mark } = splitSigningMark(said, field.mark);
   const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.boxed, mark.length) : undefined;
   const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
-  const style = { half, lines, align, mark, weight, strong };
+  const style = { half, lines, align, mark, weight, strong, ...(mark && signingAt(paper, key)) };
   return { ...style, label: ownLabel ? '' : label, text, field, seal, takesSeal: holdsSeal(scope.section) };
 }
 
-function paperEntry({ form }: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
+function paperEntry(paper: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
+  const { form } = paper;
   const text = sayIfFilled(form, cell.text, scope);
   if (cell.printed === 'whenFilled' && text === '') return undefined;
-  return { ...cell, label: say(form, cell.label, scope), text };
+  return {
+    ...cell,
+    label: say(form, cell.label, scope),
+    text,
+    ...(cell.mark && signingAt(paper, cell.label)),
+  };
 }
 
 function inPairs(entries: Entry[]): Entry[][] {

@@ -9,6 +9,7 @@ import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Face } from '@/types/marks';
 
 import { labelCell, sideLabel } from './cells';
+import { besideLogo } from './logo';
 
 // About 18 × 15 mm for a stamp.
 const STAMP = { width: 66, height: 56 };
@@ -63,7 +64,7 @@ export function printHead(paper: Paper, size = 30, gap = 4): Block {
   // The title keeps to the middle of the page wherever the box leaves it room.
   const inset = approval && paper.width - 2 * approval.width > 420 ? approval.width : 0;
   const width = paper.width - inset - (approval?.width ?? 0);
-  const title = titleBlock(titleOf(paper), width, size);
+  const title = besideLogo(paper, width, (room) => titleBlock(titleOf(paper), room, size));
   const under = subtitle ? below(4, text(subtitle, width, { size: 15, align: 'center' })) : undefined;
   const titles = stack([title, under], { stretches: true });
   return stack([

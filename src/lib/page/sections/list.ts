@@ -1,5 +1,6 @@
 import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
+import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
 import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
@@ -12,6 +13,7 @@ import type { Entry } from './entries';
 
 // Keeps a seal off the address or telephone number above it.
 const SEAL_HEADROOM = 15;
+const SIGNED_PADDING = 10;
 
 const labelEmsOf = (entries: Entry[], face?: Face) =>
   Math.min(9, Math.max(2, ...entries.map(({ label }) => emsOf(label, { face }))));
@@ -20,8 +22,13 @@ const labelWidthOf = (entries: Entry[], size: number, face?: Face) =>
   Math.ceil(labelEmsOf(entries, face) * size) + 3;
 
 /** A place to sign holds a whole seal, which would otherwise reach into the margin or the next party. */
-const markWidthOf = ({ mark, seal }: Entry, size: number) =>
-  mark ? Math.max(widthFor(mark, { size, padX: 6 }), seal?.size ?? SEAL_SIZES.plain) : 0;
+const markWidthOf = ({ mark, seal, signature }: Entry, size: number) =>
+  mark
+    ? Math.max(
+        widthFor(mark, { size, padX: 6 }),
+        signature ? SIGNATURE.width : (seal?.size ?? SEAL_SIZES.plain),
+      )
+    : 0;
 
 /** The marks line up just after the longest name, or after room to write one. */
 const nameWidthOf = (entries: Entry[], size: number) =>
@@ -36,15 +43,20 @@ export function listWidthFor(entries: Entry[], size: number): number {
   return labelWidthOf(entries, size) + colonWidthOf(size) + Math.max(0, ...values);
 }
 
+function placeToSign({ mark = '', seal, signature }: Entry, width: number, style: TextStyle): Block {
+  const ink: TextStyle = signature ? { tone: 'faint' } : { seal };
+  return signed(text(mark, width, { ...style, ...ink, align: 'center' }), signature);
+}
+
 /** Unruled lines with their colons aligned. */
 export function alignedList(entries: Entry[], width: number, style: TextStyle): Block {
   const { size = BODY_SIZE, face } = style;
   const [labelWidth, colonWidth] = [labelWidthOf(entries, size, face), colonWidthOf(size)];
   const nameWidth = nameWidthOf(entries, size);
-  const line = { ...style, top: true };
   return stack(
     entries.map((entry, at) => {
-      const { label, text: value, mark, seal } = entry;
+      const { label, text: value, mark, signature } = entry;
+      const line = { ...style, top: true, ...(signature && { padY: SIGNED_PADDING }) };
       const markWidth = markWidthOf(entry, size);
       const room = width - labelWidth - colonWidth - markWidth;
       const valueWidth = mark ? Math.min(room, nameWidth) : room;
@@ -52,9 +64,7 @@ export function alignedList(entries: Entry[], width: number, style: TextStyle): 
         text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries, face), face) }),
         text(label && ':', colonWidth, { ...line, padX: 2 }),
         text(value, valueWidth, { ...line, hanging: true }),
-        ...(mark
-          ? [text(mark, markWidth, { ...line, align: 'center', seal }), blank(room - valueWidth)]
-          : []),
+        ...(mark ? [placeToSign(entry, markWidth, line), blank(room - valueWidth)] : []),
       ]);
       return mark && !entries[at - 1]?.mark ? below(SEAL_HEADROOM, cells) : cells;
     }),

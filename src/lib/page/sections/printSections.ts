@@ -80,9 +80,12 @@ function printSection(paper: Paper, section: Section): Block | undefined {
   return stack(parts.map((part) => part && tied(part)));
 }
 
+export const printedSectionsOf = (paper: Paper, sections: readonly Section[]): Section[] =>
+  sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+
 /** The body of a paper, in the template's order. Two parties in a row stand side by side. */
 export function printSections(paper: Paper, sections: readonly Section[]): Block[] {
-  const printed = sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+  const printed = printedSectionsOf(paper, sections);
   const waiting = [
     ...printed.filter(({ printLast }) => !printLast),
     ...printed.filter(({ printLast }) => printLast),

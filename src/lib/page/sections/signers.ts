@@ -1,11 +1,13 @@
 import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
+import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES, sealOf } from '@/lib/page/paper';
+import { holdsSeal, type Paper, roomy, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
+import { slotsIn } from '@/lib/page/wording/slots';
 import type { Face } from '@/types/marks';
 
 import { entriesOf, type Entry, scopesOf } from './entries';
@@ -18,18 +20,29 @@ type Signer = { role: string; company: string; line: Entry; details: Entry[] };
 const BETWEEN_PARTIES = 30;
 const TALLEST_UNBROKEN_PARTY = 400;
 
+/** Only a registered seal will do there. */
+const SEAL_ONLY = /인감/;
+
+/** The field that names the signer. In a table, a signature also goes by the name, so that it follows no moved row. */
+function signingKeyOf(sentence: string, name: string, place?: number): string {
+  const field = slotsIn(sentence).at(-1)?.references[0] ?? sentence;
+  return place === undefined ? field : `${field}.${place}.${name}`;
+}
+
 export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
   const { form } = paper;
   return form.template.sections.flatMap((section) =>
-    scopesOf(paper, section).flatMap((scope) =>
-      (section.signers ?? []).map(({ role, name, label = '성명', mark: own = '(인)' }, at): Signer => {
-        const { text: signed, mark = '' } = splitSigningMark(sayIfFilled(form, name, scope), own);
+    scopesOf(paper, section).flatMap((scope, place) =>
+      (section.signers ?? []).map(({ role, name = '', label = '성명', mark: own = '(인)' }, at): Signer => {
+        const { text: named, mark = '' } = splitSigningMark(sayIfFilled(form, name, scope), own);
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
         const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
+        const key = signingKeyOf(name, named, section.repeat && place);
+        const signing = mark && !SEAL_ONLY.test(mark) && signingAt(paper, key);
         return {
           company: company ? form.read(company.key).text : '',
           role: sayIfFilled(form, role, scope) || say(form, role?.replace(/\{[^}]*\}/g, '')),
-          line: { label, text: signed, mark, seal },
+          line: { label, text: named, mark, seal, takesSeal: at === 0 && holdsSeal(section), ...signing },
           details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
         };
       }),
@@ -66,13 +79,29 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
   return stack(pairs);
 }
 
+function printSignedName({ role, line }: Signer, width: number, size: number): Block {
+  const name = [role, line.text].filter(Boolean).join(' ');
+  const style: TextStyle = { size, padX: 6, spacing: 0.08, align: 'right', face: 'sansBold' };
+  const markStyle: TextStyle = {
+    size: 15,
+    padX: 6,
+    align: 'center',
+    tone: 'faint',
+    minHeight: SIGNATURE.height,
+  };
+  const markWidth = Math.max(SIGNATURE.width, widthFor(line.mark ?? '', markStyle));
+  const nameWidth = Math.min(width - markWidth, widthFor(name, style));
+  return row([
+    blank(Math.floor((width - nameWidth - markWidth) / 2)),
+    text(name, nameWidth, { ...style, fit: { lines: 1, smallest: Math.round(size * 0.6) } }),
+    signed(text(line.mark ?? '', markWidth, markStyle), line.signature),
+  ]);
+}
+
 /** An issuer's name, large and centred, with the seal on its mark or else on its last character. */
-export function printIssuerName(
-  { role, company, line }: Signer,
-  width: number,
-  size: number,
-  face: Face = 'sansBold',
-): Block {
+export function printIssuerName(signer: Signer, width: number, size: number, face: Face = 'sansBold'): Block {
+  const { role, company, line } = signer;
+  if (line.signature) return printSignedName(signer, width, size);
   const name = [role, line.text || penSpace(line.mark ? 8 : 0), line.mark].filter(Boolean).join(' ');
   const seal = name ? line.seal : undefined;
   const style: TextStyle = { size, seal, padX: 30, spacing: 0.08, align: 'center', face };

@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { SignatureThumbnail } from '@/components/SignaturePad';
+import { Wrap } from '@/components/Wrap';
+import { ask } from '@/shell/sheet';
+import { SignatureForm } from '@/shell/SignatureForm';
+import { showToast } from '@/shell/toast';
+import { theme } from '@/theme/theme';
+import type { Strokes } from '@/types/signature';
+
+type Props = { strokes?: Strokes; onChange(strokes?: Strokes): void };
+
+export function KeptSignatureField({ strokes, onChange }: Props) {
+  async function draw() {
+    const drawn = await ask<Strokes>('내 서명', (answer) => <SignatureForm onDone={answer} />);
+    if (drawn) onChange(drawn);
+  }
+
+  function clear() {
+    onChange(undefined);
+    showToast('내 서명을 지웠습니다.', { label: '되돌리기', onPress: () => onChange(strokes) });
+  }
+
+  return (
+    <FieldFrame label="내 서명" hint="서류의 서명하기에서 직접 고를 때만 들어갑니다.">
+      <Wrap style={styles.line}>
+        {strokes && <SignatureThumbnail label="보관한 내 서명" strokes={strokes} />}
+        <Button
+          icon="pencil-outline"
+          label={strokes ? '바꾸기' : '만들기'}
+          aria-label={`내 서명 ${strokes ? '바꾸기' : '만들기'}`}
+          onPress={draw}
+        />
+        {strokes && <Button kind="quiet" label="지우기" aria-label="내 서명 지우기" onPress={clear} />}
+      </Wrap>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flex: 1, gap: theme.gap.snug, paddingTop: theme.gap.tight, paddingBottom: theme.gap.snug },
+});

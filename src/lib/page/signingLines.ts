@@ -1,0 +1,32 @@
+import type { FilledForm } from '@/lib/document/fillForm';
+
+import type { Paper } from './paper';
+import { entriesOf, type Entry, scopesOf } from './sections/entries';
+import { printedSectionsOf } from './sections/printSections';
+import { signersOf } from './sections/signers';
+
+/** A place on the paper that can be signed. `key` is its key in a draft's `signatures`. */
+export type SigningLine = { key: string; role: string; name: string; isIssuers: boolean };
+
+const ISSUER = '대표자';
+
+/** Those who sign a paper that they write themselves. */
+const WRITERS = /^(작성|신청|제출|지원|보고|요청|출장|정산|지시)[자인]$/;
+
+/** Read off the same entries that the page prints, so no form declares anything for it. */
+export function signingLinesOf(form: FilledForm): SigningLine[] {
+  const paper: Paper = { form, images: {}, width: 0, spare: 0 };
+  const lineOf = ({ signingKey: key, text: name, takesSeal = false }: Entry, role: string) =>
+    key ? { key, role, name, isIssuers: takesSeal } : [];
+  const cells = printedSectionsOf(paper, form.template.sections)
+    .filter(({ repeat }) => !repeat)
+    .flatMap((section) => scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope)))
+    .flatMap((entry) => lineOf(entry, entry.takesSeal ? ISSUER : (entry.field?.label ?? entry.label)));
+  return [...cells, ...signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || ISSUER))];
+}
+
+/** Only a first guess, which the pad shows and lets the user change. */
+export const isLikelyOwn = (
+  { role, name, isIssuers }: SigningLine,
+  ownNames: (string | undefined)[],
+): boolean => isIssuers || WRITERS.test(role) || (name !== '' && ownNames.includes(name));
