@@ -1,43 +1,18 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
-import { VAT_MODE_NAMES } from '@/components/fields/VatModeField';
 import { MenuRow } from '@/components/MenuRow';
 import type { Place } from '@/lib/document/places';
-import { convertedPriceOf, type ItemSuggestion, valuesFromSuggestion } from '@/lib/document/suggestions';
+import { valuesFromSuggestion } from '@/lib/document/suggestions';
 import { specOf } from '@/lib/storage/suggestionKeys';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { Suggestion } from '@/types/document';
-import type { VatMode } from '@/types/template';
 
+import { describeSuggestion } from './describeSuggestion';
 import { useEditor, useEditorState } from './editorContext';
 
 const SHOWN = 3;
-
-function describePrice(item: ItemSuggestion, vatMode: VatMode): string {
-  const { unitPrice, vatMode: basis } = item.details;
-  if (unitPrice === '') return '';
-  const converted = convertedPriceOf(item, vatMode);
-  if (converted) return `${converted}원 (${VAT_MODE_NAMES[basis]} ${unitPrice}원에서 환산)`;
-  return basis === vatMode ? `${unitPrice}원` : `${unitPrice}원 (${VAT_MODE_NAMES[basis]} 기준 단가)`;
-}
-
-function describe(suggestion: Suggestion, vatMode: VatMode): string {
-  const { kind, details } = suggestion;
-  if (kind === 'partner') {
-    return [
-      details['partner.bizNo'],
-      details['partner.contact'],
-      details['partner.phone'],
-      details['partner.address'],
-    ]
-      .filter(Boolean)
-      .slice(0, 2)
-      .join(' · ');
-  }
-  return [details.spec, details.unit, describePrice(suggestion, vatMode)].filter(Boolean).join(' · ');
-}
 
 type Props = { place: Place; kind: Suggestion['kind']; text: string };
 
@@ -70,7 +45,7 @@ export function Suggestions({ place, kind, text }: Props) {
   return (
     <View role="group" aria-label="전에 쓴 내용" style={styles.list}>
       {found.map((suggestion) => {
-        const detail = describe(suggestion, vatMode);
+        const detail = describeSuggestion(suggestion, vatMode);
         return (
           <MenuRow
             key={`${suggestion.name}\n${specOf(suggestion)}`}

@@ -2,9 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Wrap } from '@/components/Wrap';
+import { ITEMS } from '@/lib/document/values';
 import type { Repeat, Section } from '@/types/template';
 
 import { useEditor } from './editorContext';
+import { PickItemsButton } from './PickItemsButton';
 import { PASTE_TABLE, usePasteRows } from './usePasteRows';
 
 /** The ways to add rows, under each table. */
@@ -28,6 +30,7 @@ export function TableTools({ section, repeat }: { section: Section; repeat: Repe
           onPress={() => pasteRows()}
         />
       )}
+      {repeat.key === ITEMS && <PickItemsButton section={section} style={styles.tool} />}
     </Wrap>
   );
 }

@@ -55,6 +55,11 @@ export function ColumnChoices({ columns, fields, onChoose }: Props) {
       </Wrap>
       {open && (
         <Wrap role="group" aria-label={`${open.at + 1}열을 넣을 칸`}>
+          <Copy
+            look="caption"
+            tone="softInk"
+            style={styles.question}
+          >{`‘${sampleOf(open)}’ 열을 넣을 칸`}</Copy>
           {[...fields, null].map((field) => (
             <Chip
               key={field?.key ?? ''}
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: theme.color.chip,
   },
+  question: { width: '100%', marginTop: theme.gap.tight },
   used: { backgroundColor: theme.color.brandTint },
   open: { borderColor: theme.color.brand },
   field: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -103,7 +103,7 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
       )}
       {text.trim() === '' ? (
         <Copy look="note" tone="softInk">
-          엑셀, 한셀, 구글 시트에서 복사한 칸이나 메시지의 줄을 붙여넣습니다. 머리글은 있어도 됩니다.
+          엑셀, 한셀, 구글 시트에서 복사한 칸이나 메시지의 줄을 붙여넣습니다. 머리글은 없어도 됩니다.
         </Copy>
       ) : (
         <>
