@@ -9,7 +9,7 @@ import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Face } from '@/types/marks';
 
 import { labelCell, sideLabel } from './cells';
-import { besideLogo } from './logo';
+import { besideLogo, logoOf } from './logo';
 
 // About 18 × 15 mm for a stamp.
 const STAMP = { width: 66, height: 56 };
@@ -57,7 +57,7 @@ function approvalBox(paper: Paper): Block | undefined {
   return framed([ruledRow([sideLabel('결재', 26, 12), cells])]);
 }
 
-/** The number at top left, the title, and the approval box level with it. */
+/** The number at top left, or opposite a logo, the title, and the approval box level with it. */
 export function printHead(paper: Paper, size = 30, gap = 4): Block {
   const approval = approvalBox(paper);
   const [number, subtitle] = [numberOf(paper), sayIfFilled(paper.form, paper.form.template.subtitle)];
@@ -68,7 +68,7 @@ export function printHead(paper: Paper, size = 30, gap = 4): Block {
   const under = subtitle ? below(4, text(subtitle, width, { size: 15, align: 'center' })) : undefined;
   const titles = stack([title, under], { stretches: true });
   return stack([
-    number ? text(number, paper.width, { size: 12.5 }) : undefined,
+    number ? text(number, paper.width, { size: 12.5, align: logoOf(paper) ? 'right' : 'left' }) : undefined,
     below(gap, approval ? row([blank(inset), titles, approval]) : titles),
     blank(paper.width, roomy(paper, 4, 12)),
   ]);

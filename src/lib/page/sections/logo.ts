@@ -8,7 +8,7 @@ const SHARE = 0.22;
 const HEIGHT = { plain: 48, compact: 30 };
 const CLEARANCE = 10;
 
-function logoOf(paper: Paper): string | undefined {
+export function logoOf(paper: Paper): string | undefined {
   const field = singleFieldsOf(paper.form.template).find(({ picture }) => picture === 'logo');
   return field && imageNamed(paper, paper.form.read(field.key).text);
 }
