@@ -11,9 +11,15 @@ import { Input } from './Input';
 // Nothing that can be found is longer, and a huge paste would stall the search.
 const LONGEST_QUERY = 200;
 
-type Props = { label: string; placeholder: string; value: string; onChange(text: string): void };
+type Props = {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange(text: string): void;
+  onFocus?(): void;
+};
 
-export function SearchBox({ label, placeholder, value, onChange }: Props) {
+export function SearchBox({ label, placeholder, value, onChange, onFocus }: Props) {
   const [focused, setFocused] = useState(false);
   return (
     <Bar style={[styles.box, focused && styles.focused]}>
@@ -24,7 +30,10 @@ export function SearchBox({ label, placeholder, value, onChange }: Props) {
         enterKeyHint="search"
         value={value}
         onChangeText={(text) => onChange(text.slice(0, LONGEST_QUERY))}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
       />
       {value !== '' && (

@@ -48,6 +48,7 @@ export function DocumentsScreen() {
               placeholder="제목, 거래처, 날짜, 초성"
               value={list.filter.text}
               onChange={search}
+              onFocus={list.prepareSearch}
             />
           </TabHeader>
           <Narrower by={split ? pagesWidth : 0}>

@@ -7,6 +7,9 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import type { DocumentFilter, Tally } from '@/types/repository';
 
 import { countText } from './describeDocument';
+import { isSearching } from './useDocumentList';
+
+const TYPING_PAUSE_MS = 250;
 
 function summaryOf({ count, sum, differsFromListed }: Tally): string {
   if (sum === null) return countText(count);
@@ -18,7 +21,11 @@ export function ListSummary({ filter, live }: { filter: DocumentFilter; live: bo
   const { tally } = useWorkspace();
   const { data } = useQuery({
     queryKey: ['documents', 'tally', filter],
-    queryFn: () => tally(filter),
+    async queryFn({ signal }) {
+      // Counting is a second search, which the next key must not have to wait behind.
+      if (isSearching(filter)) await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+      return signal.aborted ? null : tally(filter);
+    },
     placeholderData: keepPreviousData,
     enabled: live,
     meta: { failure: '건수와 합계를 불러오지 못했습니다.' },

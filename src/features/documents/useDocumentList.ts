@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useOnWipe } from '@/shell/useOnWipe';
@@ -19,6 +19,7 @@ export type DocumentList = ReturnType<typeof useDocumentList>;
 /** A page at a time, kept up to date while it is `live`. */
 export function useDocumentList(live: boolean) {
   const { list } = useWorkspace();
+  const client = useQueryClient();
   const [filter, setFilter] = useState(EVERYTHING);
   useOnWipe(() => setFilter(EVERYTHING));
 
@@ -38,6 +39,13 @@ export function useDocumentList(live: boolean) {
     filter,
     change: (changed: Partial<DocumentFilter>) => setFilter((current) => ({ ...current, ...changed })),
     clearChoices: () => setFilter(({ text }) => ({ text })),
+    /** Has SQLite read every document's text into its cache while the keyboard comes up, not at the first key. */
+    prepareSearch: () =>
+      void client.prefetchQuery({
+        queryKey: ['search cache'],
+        queryFn: () => list({ text: '없는 낱말', limit: 1 }),
+        gcTime: Infinity,
+      }),
     live,
     /** The filter that `rows` answer, which follows the user's by a moment. Undefined until there are any. */
     answered: data?.pages[0]?.filter,

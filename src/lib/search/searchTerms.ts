@@ -42,7 +42,9 @@ function halfTypedPatternsOf(word: string): string[] {
   const keys = disassemble(last);
   const grown = syllablesAfter(keys.charAt(0)).filter((each) => disassemble(each).startsWith(keys));
   const split = hasBatchim(last) ? [patternOf(stem + removeLastCharacter(last) + keys.slice(-1))] : [];
-  return [`${patternOf(stem)}[${rangeOf(grown)}]`, ...split];
+  // SQLite finds a pattern that starts with a plain character several times faster.
+  const endings = stem === '' && hasBatchim(last) ? grown : [`[${rangeOf(grown)}]`];
+  return [...endings.map((ending) => patternOf(stem) + ending), ...split];
 }
 
 /** The search text has each date as 2027년1월6일 too. */
@@ -51,15 +53,13 @@ function longDatePatternsOf(typed: string): string[] {
   return day ? [`${year}년${month}월${day}일`] : [];
 }
 
-function termOf(typed: string, isBeingTyped: boolean): SearchTerm {
+function termsOf(typed: string, isBeingTyped: boolean): SearchTerm[] {
   const word = [...foldForSearch(typed)].slice(0, LONGEST_WORD).join('');
   const patterns = isBeingTyped ? halfTypedPatternsOf(word) : [patternOf(word)];
-  // 1월 is not the end of 11월.
-  const start = /^\d월/.test(word) ? '[^0-9]' : '';
-  return {
-    patterns: [...patterns.map((pattern) => start + pattern), ...longDatePatternsOf(typed)],
-    namesOnly: /^[ㄱ-ㅎ]/.test(word),
-  };
+  const term = { patterns: [...patterns, ...longDatePatternsOf(typed)], namesOnly: /^[ㄱ-ㅎ]/.test(word) };
+  if (!/^\d월/.test(word)) return [term];
+  // 1월 is not the end of 11월. That test is ten times slower, so the plain one rules most documents out first.
+  return [term, { ...term, patterns: patterns.map((pattern) => `[^0-9]${pattern}`) }];
 }
 
 /** The same test as SQLite's, for text that is in memory. */
@@ -75,5 +75,5 @@ export function searchTermsOf(text: string): SearchTerm[] {
     .filter((word) => foldForSearch(word) !== '')
     .sort((a, b) => b.length - a.length)
     .slice(0, MOST_WORDS)
-    .map((word) => termOf(word, word === words.at(-1)));
+    .flatMap((word) => termsOf(word, word === words.at(-1)));
 }

@@ -7,7 +7,7 @@ import { writeDocumentImages } from './imageNames';
 import { readLineItems, writeLineItems } from './lineItems';
 import { fromJson, isRecord, textFromJson, toJson } from './storedText';
 import { inheritsFrom } from './suggestionUses';
-import { writeSuggestions } from './writeSuggestions';
+import { dropUnusedNames, writeSuggestions } from './writeSuggestions';
 
 type Columns = Pick<
   DocumentRecord,
@@ -74,8 +74,15 @@ const TABLES_OF_A_DOCUMENT = [
 ];
 
 export async function deleteDocuments(db: SqlDriver, ids: string[]): Promise<void> {
-  for (const id of ids) await writeSuggestions(db, id, [], { savedAt: '', sourceId: null });
   const among = 'IN (SELECT value FROM json_each(?1))';
+  const dropped = await db.query<{ id: number }>(
+    `DELETE FROM suggestion_uses WHERE document_id ${among} RETURNING name_id AS id`,
+    [toJson(ids)],
+  );
+  await dropUnusedNames(
+    db,
+    dropped.map(({ id }) => id),
+  );
   // Foreign keys are a setting of the connection, so the cascade is only the second line of defence.
   for (const table of TABLES_OF_A_DOCUMENT) {
     await db.query(`DELETE FROM ${table} WHERE document_id ${among}`, [toJson(ids)]);

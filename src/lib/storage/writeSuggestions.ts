@@ -45,6 +45,10 @@ async function dropUses(db: SqlDriver, documentId: string, nameIds: number[]) {
     'DELETE FROM suggestion_uses WHERE document_id = ?1 AND name_id IN (SELECT value FROM json_each(?2))',
     [documentId, toJson(nameIds)],
   );
+  await dropUnusedNames(db, nameIds);
+}
+
+export async function dropUnusedNames(db: SqlDriver, nameIds: number[]): Promise<void> {
   await db.query(
     `DELETE FROM suggestion_names WHERE id IN (SELECT value FROM json_each(?1))
        AND NOT EXISTS (SELECT 1 FROM suggestion_uses WHERE name_id = id)`,
