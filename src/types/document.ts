@@ -1,3 +1,4 @@
+import type { BillingFigures } from './billing';
 import type { Person } from './person';
 import type { Signature, Strokes } from './signature';
 import type { Meaning, ProfileKey, VatMode } from './template';
@@ -77,6 +78,7 @@ export type DocumentIndex = {
   number: string;
   /** 2027-01-06 */
   documentDate: string | null;
+  billing: BillingFigures | null;
   imageNames: string[];
   suggestions: Suggestion[];
 };

@@ -1,3 +1,4 @@
+import type { BillingPaper, Payment } from './billing';
 import type {
   DocumentIndex,
   DocumentSummary,
@@ -15,6 +16,8 @@ export type DocumentFilter = {
   /** As typed. Every word must occur; empty matches all. */
   text: string;
   id?: string;
+  /** Only these, whatever else matches. */
+  among?: string[];
   templateId?: string;
   customer?: string;
   status?: StatusFilter;
@@ -36,6 +39,9 @@ export type Tally = {
 
 /** Those that some document has, the most recently used first. */
 export type FilterChoices = { templateIds: string[]; customers: string[] };
+
+/** `customer` is as `BillingFigures` has it. */
+export type BillingQuery = { templateId: string; customer?: string };
 
 export type NumberQuery = { templateId: string; number: string; exceptId: string };
 
@@ -67,6 +73,11 @@ export type Repository = {
   recordExport(record: ExportRecord): Promise<void>;
   /** Newest first. No screen shows these; the contract tests check `recordExport` through it. */
   listExports(documentId: string): Promise<ExportRecord[]>;
+
+  /** In no order. A paper with no `billing` in its index is left out. */
+  listBillingPapers(query: BillingQuery, unsaved?: Unsaved): Promise<BillingPaper[]>;
+  /** No save changes it, and it changes nothing else. Does nothing if the document is gone. */
+  setPayment(id: string, payment: Payment | null): Promise<void>;
 
   /** Newest first. */
   listFavourites(): Promise<Favourite[]>;

@@ -8,6 +8,7 @@ import {
   lacksPrice,
   mergePartnerDetails,
 } from '@/lib/storage/suggestionUses';
+import type { Payment } from '@/types/billing';
 import type {
   DocumentIndex,
   DocumentRecord,
@@ -57,6 +58,7 @@ function merged(newestFirst: Suggestion[]): Suggestion[] {
 export function createMemoryRepository(): Repository {
   const entries = new Map<string, Entry>();
   const exportRecords = new Map<string, ExportRecord>();
+  const payments = new Map<string, Payment | null>();
   const favourites = new Map<string, Favourite>();
   const numbers = new Map<string, number>();
   let profile: IssuerProfile | null = null;
@@ -114,7 +116,7 @@ export function createMemoryRepository(): Repository {
     },
 
     async deleteDocument(...ids) {
-      for (const id of ids) entries.delete(id);
+      for (const table of [entries, payments]) for (const id of ids) table.delete(id);
       for (const record of ids.flatMap(exportsOf)) exportRecords.delete(record.id);
     },
 
@@ -128,6 +130,14 @@ export function createMemoryRepository(): Repository {
       copy(exportsOf(documentId)).sort(
         (a, b) => descending(a.createdAt, b.createdAt) || descending(a.id, b.id),
       ),
+
+    listBillingPapers: async ({ templateId, customer }, unsaved) =>
+      listed(unsaved).flatMap(({ document: { id, title, ...document }, index: { billing } }) =>
+        billing && document.templateId === templateId && billing.customer === (customer ?? billing.customer)
+          ? copy({ ...billing, id, title, payment: payments.get(id) ?? null })
+          : [],
+      ),
+    setPayment: async (id, payment) => void (entries.has(id) && payments.set(id, copy(payment))),
 
     listFavourites: async () =>
       copy([...favourites.values()]).sort(
@@ -189,7 +199,7 @@ export function createMemoryRepository(): Repository {
     },
 
     async wipe() {
-      for (const table of [entries, exportRecords, favourites, numbers]) table.clear();
+      for (const table of [entries, payments, exportRecords, favourites, numbers]) table.clear();
       profile = null;
     },
   };

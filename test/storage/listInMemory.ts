@@ -21,9 +21,13 @@ function occurs({ patterns, namesOnly }: SearchTerm, searchText: string) {
 export const isFoundBy = (text: string, searchText: string) =>
   searchTermsOf(text).every((term) => occurs(term, searchText));
 
-const matching = (all: IndexedDocument[], { text, id, templateId, customer, status }: DocumentFilter) =>
+const matching = (
+  all: IndexedDocument[],
+  { text, id, among, templateId, customer, status }: DocumentFilter,
+) =>
   all
     .filter(({ document }) => id === undefined || document.id === id)
+    .filter(({ document }) => among?.includes(document.id) ?? true)
     .filter(({ document }) => templateId === undefined || document.templateId === templateId)
     .filter(({ index }) => customer === undefined || index.customer === customer)
     .filter((each) => status === undefined || statusTests[status](each))

@@ -16,7 +16,7 @@ type DocumentSketch = Partial<DocumentRecord> & Partial<DocumentIndex> & { items
 
 /** The arguments of `upsertDocument`. */
 export function sampleDocument(id: string, sketch: DocumentSketch = {}): [StoredDocument, DocumentIndex] {
-  const { items = [], searchText, imageNames = [], suggestions = [], ...rest } = sketch;
+  const { items = [], billing = null, searchText, imageNames = [], suggestions = [], ...rest } = sketch;
   const { total = null, ownTotal = total, customer = '', number = '', documentDate = null, ...record } = rest;
   const document: DocumentRecord = {
     id,
@@ -60,6 +60,7 @@ export function sampleDocument(id: string, sketch: DocumentSketch = {}): [Stored
       customer,
       number,
       documentDate,
+      billing,
       imageNames,
       suggestions,
     },

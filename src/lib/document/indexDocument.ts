@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
-
+import { billingFiguresOf } from '@/lib/billing/billingFigures';
+import { isoDate } from '@/lib/fields/dateText';
 import type { DocumentIndex } from '@/types/document';
 
 import { type FilledForm, readMeaning } from './fillForm';
@@ -19,7 +19,8 @@ export function indexDocument(form: FilledForm): DocumentIndex {
     ownTotal: ownTotal?.toString() ?? null,
     customer: readMeaning(form, 'partner.name').text,
     number: numberOf(form),
-    documentDate: day ? formatISO(day, { representation: 'date' }) : null,
+    documentDate: day ? isoDate(day) : null,
+    billing: billingFiguresOf(form),
     imageNames: imageNamesHeldBy(form.draft),
     suggestions: suggestionsFrom(form),
   };

@@ -10,9 +10,11 @@ export const dottedDate = (day: Date) => `${dottedMonth(day)} ${day.getDate()}.`
 export const longMonth = (day: Date) => `${day.getFullYear()}년 ${day.getMonth() + 1}월`;
 /** 2026년 10월 14일 */
 export const longDate = (day: Date) => `${longMonth(day)} ${day.getDate()}일`;
+/** 2026-10-14 */
+export const isoDate = (day: Date) =>
+  `${day.getFullYear()}-${twoDigits(day.getMonth() + 1)}-${twoDigits(day.getDate())}`;
 /** 20261014 */
-export const compactDate = (day: Date) =>
-  `${day.getFullYear()}${twoDigits(day.getMonth() + 1)}${twoDigits(day.getDate())}`;
+export const compactDate = (day: Date) => isoDate(day).replaceAll('-', '');
 
 /** 14:05 */
 export const clockText = (minutes: number) =>

@@ -1,6 +1,7 @@
 import { createTurns } from '@/lib/turns';
 import type { Repository } from '@/types/repository';
 
+import { listBillingPapers, setPayment } from './billingPapers';
 import { deleteWhenFull, type SpareRoom } from './deleteWhenFull';
 import { listDocuments, listFilterChoices, listRecentTemplateIds, tallyDocuments } from './documentLists';
 import { findNumbered, takeNumber } from './documentNumbers';
@@ -52,6 +53,8 @@ export async function createSqlRepository(
     ),
     recordExport: atomic(recordExport),
     listExports: queued(listExports),
+    listBillingPapers: queued(listBillingPapers),
+    setPayment: queued(setPayment),
     listFavourites: queued(listFavourites),
     upsertFavourite: queued(upsertFavourite),
     deleteFavourite: queued(deleteFavourite),

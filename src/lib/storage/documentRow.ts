@@ -13,11 +13,12 @@ export const indexColumns: Columns<DocumentIndex> = {
   customer: ({ customer }) => toJson(customer),
   number: ({ number }) => toJson(number),
   document_date: ({ documentDate }) => documentDate,
+  billing: ({ billing }) => billing && toJson(billing),
   search_text: ({ searchText }) => toMatchable(searchText),
 };
 
 /** What a save leaves alone, each with its value in SQL for a document that was never written. */
-const markColumns = { status: "'draft'", last_exported_at: 'NULL' };
+const markColumns = { status: "'draft'", last_exported_at: 'NULL', payment: 'NULL' };
 
 const recordColumns: Columns<IndexedDocument['document']> = {
   id: ({ id }) => id,

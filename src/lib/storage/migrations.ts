@@ -1,3 +1,4 @@
+import { billingColumns } from './billingPapers';
 import { itemsBySpec } from './itemsBySpec';
 import { listColumns } from './listColumns';
 
@@ -80,5 +81,5 @@ export const migrations: readonly string[] = [
     PRIMARY KEY (template_id, year)
   ) STRICT, WITHOUT ROWID;
   `,
-  [itemsBySpec, listColumns].join(';'),
+  [itemsBySpec, listColumns, billingColumns].join(';'),
 ];

@@ -1,0 +1,55 @@
+import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
+import { ITEMS, rowsOf, typedAt } from '@/lib/document/values';
+import { isoDate } from '@/lib/fields/dateText';
+import type { BilledStatement, BillingFigures } from '@/types/billing';
+import type { Draft } from '@/types/document';
+import type { Meaning } from '@/types/template';
+
+import { customerKeyOf, INVOICE, STATEMENT } from './papers';
+
+/** The unseen cell of an invoice's line: its statement's total, what was paid on it, and its id. */
+export const BILLS = 'bills';
+
+export const writeBilled = ({ id, total, received }: Required<BilledStatement>) =>
+  `${total} ${received} ${id}`;
+
+/** Those with a line, and the paper that it was carried over from, which counts only if that is a statement. */
+function statementsOn({ values, sourceDocumentId }: Draft): BilledStatement[] {
+  const lines = rowsOf(values, ITEMS).flatMap((cells) => {
+    const [, total, received, id] = /^(-?\d+) (-?\d+) (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
+    return id ? { id, total, received } : [];
+  });
+  return sourceDocumentId ? [...lines, { id: sourceDocumentId }] : lines;
+}
+
+export function wonIn(form: FilledForm, meaning: Meaning): string | null {
+  const { hundredths } = readMeaning(form, meaning);
+  return hundredths === undefined ? null : String(hundredths / 100n);
+}
+
+/** Where a paper stands among its customer's others, whether it has figures yet or not. */
+export const placeInBooks = (form: FilledForm) => ({
+  customer: customerKeyOf(readMeaning(form, 'partner.name').text),
+  date: isoDate(readMeaning(form, 'documentDate').day ?? new Date(form.draft.createdAt)),
+  createdAt: form.draft.createdAt,
+});
+
+/** Null for any other form, and for a paper with no amount typed. */
+export function billingFiguresOf(form: FilledForm): BillingFigures | null {
+  const { template, draft } = form;
+  if (template.id !== STATEMENT && template.id !== INVOICE) return null;
+  const { state, due, totals } = form.pricing();
+  if (state === 'empty' && due === undefined) return null;
+  const deadline = form.read('dueDate').day;
+  return {
+    ...placeInBooks(form),
+    number: readMeaning(form, 'documentNumber').text,
+    hasSource: draft.sourceDocumentId !== null,
+    total: String(totals?.total ?? 0n),
+    owedBefore: wonIn(form, 'owedBefore'),
+    received: wonIn(form, 'received') ?? '0',
+    due: due?.toString() ?? null,
+    deadline: deadline ? isoDate(deadline) : null,
+    statements: template.id === INVOICE ? statementsOn(draft) : [],
+  };
+}

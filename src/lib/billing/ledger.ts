@@ -1,0 +1,144 @@
+// Who owes what, worked out from the invoices themselves, so that editing or deleting one needs no upkeep.
+import type { BilledStatement, BillingPaper, InvoiceStanding, Owed, Standing } from '@/types/billing';
+
+import { distinctPapers, least, most, nameOfPaper, sumOf } from './papers';
+
+/** Sorts after every ISO time. */
+const LATEST = '~';
+
+/** A part of an invoice's 전월 미수금 that was afterwards marked paid on the invoice that it came from. */
+type Credit = { won: bigint; markedAt: string };
+
+type Debt = {
+  invoice: BillingPaper;
+  /** What it asks for, less what later invoices have taken over in part. */
+  asked: bigint;
+  credits: Credit[];
+  /** The part of its 전월 미수금 that no earlier invoice accounts for. */
+  fromElsewhere: bigint;
+  carriedInto?: Debt;
+};
+
+function owedAt({ invoice: { payment }, asked, credits }: Debt, moment: string): bigint {
+  if (payment && payment.markedAt <= moment) return 0n;
+  const known = credits.filter(({ markedAt }) => markedAt <= moment);
+  return most(0n, asked - sumOf(known.map(({ won }) => won)));
+}
+
+/** What has been marked paid of a debt since a later invoice took all of it over. */
+function creditsSince(debt: Debt, moment: string): Credit[] {
+  const { payment } = debt.invoice;
+  const credits = debt.credits.filter(({ markedAt }) => markedAt > moment);
+  if (!payment) return credits;
+  const earlier = credits.filter(({ markedAt }) => markedAt < payment.markedAt);
+  const rest = owedAt(debt, moment) - sumOf(earlier.map(({ won }) => won));
+  return [...earlier, { won: rest, markedAt: payment.markedAt }];
+}
+
+/** A payment that the later invoice deducts by itself, as 기수령액, is not taken off a second time. */
+const deducts = ({ received, statements }: BillingPaper, { won }: Credit) =>
+  [received, ...statements.map((statement) => statement.received)].includes(String(won));
+
+/**
+ * Finds a 전월 미수금 in the customer's invoices that were open when it was written: in the one of exactly that
+ * amount, or else in the latest ones. `open` is oldest first.
+ */
+function takeOver(later: Debt, open: Debt[]) {
+  const { createdAt: moment } = later.invoice;
+  const exact = open.filter((debt) => owedAt(debt, moment) === later.fromElsewhere);
+  const match = exact.findLast(({ invoice }) => !invoice.payment) ?? exact.at(-1);
+
+  for (const debt of match ? [match] : [...open].reverse()) {
+    const owed = owedAt(debt, moment);
+    const taken = least(owed, later.fromElsewhere);
+    if (taken === 0n) continue;
+    later.fromElsewhere -= taken;
+    if (taken < owed) debt.asked -= taken;
+    else {
+      debt.carriedInto = later;
+      later.credits.push(...creditsSince(debt, moment).filter((credit) => !deducts(later.invoice, credit)));
+    }
+  }
+}
+
+function debtsOf(invoices: BillingPaper[]): Map<string, Debt> {
+  const debts = new Map<string, Debt>();
+  const openByCustomer = new Map<string, Debt[]>();
+  for (const invoice of distinctPapers(invoices)) {
+    const carried = most(0n, BigInt(invoice.owedBefore ?? 0));
+    const debt: Debt = { invoice, asked: BigInt(invoice.due ?? 0), credits: [], fromElsewhere: carried };
+    debts.set(invoice.id, debt);
+    if (!invoice.customer || invoice.due === null) continue;
+    let open = openByCustomer.get(invoice.customer) ?? [];
+    if (carried > 0n) {
+      takeOver(debt, open);
+      open = open.filter(({ carriedInto }) => !carriedInto);
+    }
+    open.push(debt);
+    openByCustomer.set(invoice.customer, open);
+  }
+  return debts;
+}
+
+function isSettled(debt: Debt): boolean {
+  if (debt.invoice.due === null) return debt.invoice.payment !== null;
+  return owedAt(debt, LATEST) === 0n || (debt.carriedInto !== undefined && isSettled(debt.carriedInto));
+}
+
+function standingOf(invoice: BillingPaper, debt?: Debt): InvoiceStanding | undefined {
+  const { payment, due } = invoice;
+  if (payment) return { state: 'paid', payment, isChanged: payment.due !== due };
+  if (!debt) return { state: 'copy' };
+  const owed = String(owedAt(debt, LATEST));
+  if (owed === '0') return undefined;
+  if (!debt.carriedInto) return { state: 'unpaid', owed, deadline: invoice.deadline };
+  const into = nameOfPaper(debt.carriedInto.invoice);
+  return { state: 'carried', left: owed, into, isSettled: isSettled(debt) };
+}
+
+export type Ledger = ReturnType<typeof ledgerOf>;
+
+export function ledgerOf(invoices: BillingPaper[]) {
+  const debts = debtsOf(invoices);
+  const standings = new Map(invoices.map((each) => [each.id, standingOf(each, debts.get(each.id))]));
+  const bills = new Map<string, { line: BilledStatement; debt: Debt }>();
+  for (const debt of debts.values()) {
+    for (const line of debt.invoice.statements) {
+      // Of two invoices for one statement, the one that is paid decides, or else the later.
+      if (!bills.get(line.id)?.debt.invoice.payment) bills.set(line.id, { line, debt });
+    }
+  }
+
+  return {
+    invoices,
+    /** Undefined for an invoice that asks for nothing. */
+    ofInvoice: (id: string) => standings.get(id),
+
+    /** `total` is the statement's as it now stands. */
+    ofStatement(id: string, total: string | null): Standing | undefined {
+      const { line, debt } = bills.get(id) ?? {};
+      const isChanged = line?.total !== undefined && line.total !== total;
+      return debt && { state: 'billed', invoice: nameOfPaper(debt.invoice), isChanged };
+    },
+
+    /** The invoice that bills a statement, and what has become of it. */
+    billOf(id: string) {
+      const debt = bills.get(id)?.debt;
+      return debt && { invoice: debt.invoice, fromElsewhere: debt.fromElsewhere, isSettled: isSettled(debt) };
+    },
+  };
+}
+
+/** A deadline is missed from the day after it. */
+export const isOverdue = (standing: Standing | undefined, today: string): boolean =>
+  standing?.state === 'unpaid' && standing.deadline !== null && standing.deadline < today;
+
+export function owedOn(standings: (Standing | undefined)[], today: string): Owed {
+  const unpaid = standings.flatMap((standing) => (standing?.state === 'unpaid' ? standing : []));
+  const overdue = unpaid.filter((standing) => isOverdue(standing, today));
+  return {
+    sum: String(sumOf(unpaid.map(({ owed }) => owed))),
+    overdueCount: overdue.length,
+    overdueSum: String(sumOf(overdue.map(({ owed }) => owed))),
+  };
+}
