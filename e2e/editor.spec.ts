@@ -191,7 +191,7 @@ test('a deletion moves every row of a long table up, and undoing it moves them b
 
 test('a discount comes off before VAT, and one larger than the sum is an error', async ({ user, page }) => {
   await user.writeQuotation();
-  await user.tap('금액 조정 펼치기');
+  await user.tap('금액 조정');
   await user.fill({ '할인 금액': '2500' });
   await expect(user.totals()).toContainText('할인-2,500원공급가액45,000원부가세4,500원합계금액49,500원');
   await user.fill({ '할인 금액': '47501' });

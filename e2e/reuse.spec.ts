@@ -104,7 +104,7 @@ test('a quotation becomes a statement in 3 taps, and keeps its total down to the
   page,
 }) => {
   await user.writeQuotation();
-  await user.tap('금액 조정 펼치기');
+  await user.tap('금액 조정');
   await user.fill({ '할인 금액': '2503' });
 
   const effort = await startCounting(page);

@@ -9,7 +9,7 @@ import { useWorkspace } from './workspaceContext';
 type Props = { parts: ProfilePart[]; form(): FilledForm; onAnswer(kept: boolean): void };
 
 function describe(parts: ProfilePart[]): string {
-  if (!parts.includes('person')) return '회사 정보를 저장해 두면 다음 서류부터 자동으로 채웁니다.';
+  if (!parts.includes('person')) return '회사나 내 정보를 저장해 두면 다음 서류부터 자동으로 채웁니다.';
   const details = parts.includes('company') ? '회사 정보와 내 인적사항을' : '내 인적사항으로';
   return `본인이 쓰는 서류라면 ${details} 저장해 두십시오. 다음 서류부터 자동으로 채웁니다.`;
 }

@@ -104,7 +104,7 @@ export class AppUser {
 
   /** Opens every closed section and every 더 보기 of the editor. */
   async unfoldAll() {
-    const folded = this.button(/ 펼치기$|^더 보기/);
+    const folded = this.button(/ 펼치기$|^더 보기|^금액 조정$/);
     while ((await folded.count()) > 0) await folded.first().click();
   }
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Wrap } from '@/components/Wrap';
 import type { FilledForm } from '@/lib/document/fillForm';
+import { headlineOf } from '@/lib/document/headline';
 import { keyAtFault } from '@/lib/document/keyAtFault';
 import { formatWon } from '@/lib/money/digits';
 import { theme } from '@/theme/theme';
@@ -10,11 +11,16 @@ import { theme } from '@/theme/theme';
 import { useEditor, useEditorState } from './editorContext';
 import { Figure } from './Figure';
 
-const totalOf = (form: FilledForm) => `합계 ${formatWon(form.pricing().totals?.total ?? 0n)}`;
+function totalOf(form: FilledForm): string {
+  const { label, won = 0n } = headlineOf(form);
+  return `${label} ${formatWon(won)}`;
+}
 
 function RunningTotal() {
   const { store } = useEditor();
-  const inDoubt = useEditorState(({ form }) => !form.pricing().totals && form.pricing().state !== 'empty');
+  const inDoubt = useEditorState(
+    ({ form }) => headlineOf(form).won === undefined && form.pricing().state !== 'empty',
+  );
   if (!inDoubt) return <Figure of={totalOf} look="heading" tone="brand" />;
   return (
     <Button

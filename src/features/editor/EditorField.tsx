@@ -4,6 +4,7 @@ import { ChoiceField } from '@/components/fields/ChoiceField';
 import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
 import { useSharesLine } from '@/components/fields/fieldRoom';
 import { nameOf, type Place } from '@/lib/document/places';
+import { setWithholding } from '@/lib/document/setWithholding';
 import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
 import { PictureField } from '@/shell/PictureField';
 
@@ -28,7 +29,7 @@ function DerivedField({ place: { key, field }, value, frame }: DerivedProps) {
 
 /** The control that a field's type calls for. */
 export function EditorField({ place }: { place: Place }) {
-  const { documentId, template, setValue } = useEditor();
+  const { documentId, template, store, edit, setValue } = useEditor();
   const state = useFieldState(place);
   const { key, field } = place;
   const { value, problem, hidden } = state;
@@ -43,9 +44,11 @@ export function EditorField({ place }: { place: Place }) {
     return <TextField place={place} name={name} {...state} />;
 
   const set = (next: string | boolean | null) => setValue(key, next);
+  const tick = (on: boolean) =>
+    field.meaning === 'withholds' ? edit(setWithholding(store.getState().form, on)) : set(on);
   return (
-    <Target id={key}>
-      {control === 'checkbox' && <CheckField {...frame} name={name} checked={value !== ''} onChange={set} />}
+    <Target id={key} half={control === 'checkbox' && field.half}>
+      {control === 'checkbox' && <CheckField {...frame} name={name} checked={value !== ''} onChange={tick} />}
       {control === 'image' && (
         <PictureField
           {...frame}

@@ -4,9 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/Column';
 import { Copy } from '@/components/Copy';
 import { isPriced } from '@/lib/document/keyAtFault';
+import { isAdjustment } from '@/lib/document/priceItems';
 import { recipientsSection } from '@/lib/document/recipients';
 import { theme } from '@/theme/theme';
+import type { Section } from '@/types/template';
 
+import { AdjustmentsCard } from './AdjustmentsCard';
 import { useEditor } from './editorContext';
 import { OfferInEditor } from './OfferInEditor';
 import { RecipientList } from './RecipientList';
@@ -26,6 +29,14 @@ export function EditorForm({ children }: { children?: ReactNode }) {
   const { sections, disclaimer } = template;
   const recipients = recipientsSection(template);
   const lastPriced = sections.findLastIndex(isPriced);
+  const adjusting = sections.filter(({ fields }) => fields.some(isAdjustment));
+
+  function cardOf(section: Section) {
+    if (adjusting.includes(section))
+      return section === adjusting[0] && <AdjustmentsCard sections={adjusting} />;
+    return section === recipients ? <RecipientList section={section} /> : <SectionCard section={section} />;
+  }
+
   return (
     <Column>
       {disclaimer && (
@@ -37,7 +48,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
       <ReplacedDetailsNotice />
       {sections.map((section, index) => (
         <Fragment key={index}>
-          {section === recipients ? <RecipientList section={section} /> : <SectionCard section={section} />}
+          {cardOf(section)}
           {!section.repeat && <OfferInEditor section={section} />}
           {index === lastPriced && <TotalsCard />}
         </Fragment>

@@ -30,7 +30,7 @@ function startsOpen(form: FilledForm, section: Section): boolean {
 
 function summaryOf(form: FilledForm, section: Section): string {
   const texts = placesIn(form, [section])
-    .filter(({ key, field }) => form.read(key).text && holdsWords(field))
+    .filter(({ key, field }) => !field.derive && form.read(key).text && holdsWords(field))
     .slice(0, SUMMARY_VALUES)
     .map(({ key, field }) => {
       const whole = cleanLine(form.read(key).text);

@@ -20,6 +20,7 @@ const lineNamed = (form: FilledForm, name: string) => sumLinesOf(form).find(({ l
 
 function SumLine({ label }: { label: string }) {
   const isResult = useEditorState(({ form }) => lineNamed(form, label)?.result !== undefined);
+  const endsSum = useEditorState(({ form }) => lineNamed(form, label)?.endsSum);
   function wordsOf(form: FilledForm): string {
     const won = lineNamed(form, label)?.result?.won;
     return (won === undefined ? null : amountInWords(won)) ?? '';
@@ -28,6 +29,7 @@ function SumLine({ label }: { label: string }) {
     <>
       <AmountLine label={label} grand={isResult} of={(form) => lineNamed(form, label)?.text ?? ''} />
       {isResult && <Figure of={wordsOf} look="detail" tone="softInk" style={styles.words} />}
+      {endsSum && <View style={styles.rule} />}
     </>
   );
 }
@@ -65,5 +67,6 @@ export function TotalsCard() {
 
 const styles = StyleSheet.create({
   figures: { paddingVertical: theme.gap.tight },
+  rule: { marginVertical: theme.gap.tight, borderBottomWidth: 1, borderColor: theme.color.hairline },
   words: { textAlign: 'right' },
 });

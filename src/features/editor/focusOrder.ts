@@ -3,6 +3,7 @@ import { Keyboard, type TextInputInstance } from 'react-native';
 import { type FilledForm, isHidden } from '@/lib/document/fillForm';
 import { locate, type Place, placeOf } from '@/lib/document/places';
 import { typedFieldsOf } from '@/lib/document/rowEdits';
+import { isSettledCell } from '@/lib/document/settled';
 import { maxRowsOf, rowCountOf } from '@/lib/document/values';
 import type { Section } from '@/types/template';
 
@@ -30,8 +31,11 @@ export function createFocusOrder({ store, rows }: Pick<Editor, 'store' | 'rows'>
   const tables = new Set<Section>();
   const currentForm = () => store.getState().form;
 
-  const takesKeys = ({ key, field, section }: Place) =>
-    inputs.has(key) || (tables.has(section) && typedFieldsOf(currentForm(), section).includes(field));
+  const takesKeys = (place: Place) =>
+    inputs.has(place.key) ||
+    (tables.has(place.section) &&
+      typedFieldsOf(currentForm(), place.section).includes(place.field) &&
+      !isSettledCell(currentForm().draft.values, place));
 
   function placesAfter(key: string): Place[] {
     const places = placesInScreenOrder(currentForm());

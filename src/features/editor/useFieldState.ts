@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
 import { problemAt, waitsForExport } from '@/lib/document/problems';
+import { isSettledCell } from '@/lib/document/settled';
 import { typedAt } from '@/lib/document/values';
 import type { Problem } from '@/lib/fields/reading';
 
@@ -16,7 +17,7 @@ export function useFieldState(place: Place) {
       const problem = waitsForExport(found) && !checked ? undefined : found;
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),
-        hidden: isHidden(form, field),
+        hidden: isHidden(form, field) || isSettledCell(form.draft.values, place),
         // As text, so that the same problem found anew redraws nothing.
         problemJson: problem && JSON.stringify(problem),
         wanted: wanted === key,

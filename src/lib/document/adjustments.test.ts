@@ -13,8 +13,11 @@ import { headlineOf } from './headline';
 import { indexDocument } from './indexDocument';
 import { locate } from './places';
 import { exportWarnings, problemAt } from './problems';
+import { EMPTY_PROFILE } from './profile';
+import { partsToOffer } from './profileOffer';
 import { renewDraft } from './renewDraft';
 import { SETTLED, splitOf, writeSplit } from './settled';
+import { setWithholding } from './setWithholding';
 import { fromStored, toStored } from './storedDocument';
 import { suggestionsFrom, valuesFromSuggestion } from './suggestions';
 import { sumLinesOf } from './sumLines';
@@ -185,6 +188,7 @@ describe('the paper', () => {
       expect(printedText(form)).toMatch(/소득세 \(3%\)\n지방소득세\n실지급액\n[^]*30,000\n900\n90\n₩?29,010/);
       expect(printedText(form)).not.toMatch(/등록번호|업태|종목|상호|사업장/);
       expect(exportWarnings(form).map(({ name }) => name)).not.toContain('상호');
+      expect(partsToOffer(form, EMPTY_PROFILE)).toEqual(['company']);
       expect(printedText(filled(id))).toMatch(/등록번호[^]*상호[^]*업태/);
       expect(searchForms(formSummaries, '3.3').map((found) => found.id)).toContain(id);
     },
@@ -257,6 +261,14 @@ test('withholding reaches a 청구서 through a form that has none', () => {
     'none',
   );
   expect(carried(quotation, 'transaction-statement', 'invoice').pricing().due).toBe(1_207_417n);
+});
+
+test('the tick of 원천징수 takes the VAT off and gives it back, also on a paper with no stored rate', () => {
+  const ticked = (form: FilledForm, on: boolean) =>
+    fillForm(form.template, { ...form.draft, ...setWithholding(form, on) });
+  const old = filled('invoice', { items: [item('1', '30,000')], withholdingRate: null });
+  expect(ticked(old, true).pricing().due).toBe(29_010n);
+  expect(ticked(ticked(old, true), false).pricing()).toEqual(old.pricing());
 });
 
 test('a remembered item keeps its 면세 and its price, and is no return', () => {

@@ -37,8 +37,11 @@ export function partsToOffer(
   const names = (isName: (field: FieldDef) => boolean) =>
     sections.some(({ repeat, fields }) => !repeat && fields.some((it) => isName(it) && read(it.key).text));
   const parts: ProfilePart[] = [];
-  if (!profile.companyName && !profile.keepOfferAnswered && names((it) => ownDetailOf(it) === 'companyName'))
-    parts.push('company');
+  // Someone with no business issues papers under their own name.
+  const mayBePerson = !profile.representative && sections.some((section) => section.mayBePerson);
+  const namesIssuer = (field: FieldDef) =>
+    ownDetailOf(field) === 'companyName' || (mayBePerson && ownDetailOf(field) === 'representative');
+  if (!profile.companyName && !profile.keepOfferAnswered && names(namesIssuer)) parts.push('company');
   if (
     !profile.person?.name &&
     !profile.personOfferAnswered &&

@@ -4,8 +4,14 @@ import type { Meaning } from '@/types/template';
 import { type FilledForm, readMeaning } from './fillForm';
 import { fieldMeaning, singleFieldsOf } from './places';
 
-/** `result`: what the lines above come to, which is set large and spelled out. */
-export type SumLine = { label: string; text: string; result?: { won?: bigint } };
+export type SumLine = {
+  label: string;
+  text: string;
+  /** What the lines above come to, which is set large and spelled out. */
+  result?: { won?: bigint };
+  /** The lines below start again from what those down to here come to. */
+  endsSum?: boolean;
+};
 
 const line = (label: string, won?: bigint): SumLine => ({
   label,
@@ -20,7 +26,10 @@ function adjustmentLines(form: FilledForm): SumLine[] {
   const discount = hundredths ? `할인 ${text}%` : '할인';
   return [
     line('품목 합계', itemsSum),
-    ...adjustments.map(({ kind, amount }) => line(kind === 'discount' ? discount : '단수 조정', amount)),
+    ...adjustments.map(({ kind, amount }, at) => ({
+      ...line(kind === 'discount' ? discount : '단수 조정', amount),
+      endsSum: at === adjustments.length - 1,
+    })),
   ];
 }
 
