@@ -1,3 +1,4 @@
+import { namesIn } from '@/lib/document/nameLine';
 import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import type { FieldDef } from '@/types/template';
 
@@ -25,9 +26,11 @@ function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[
   const [line, second] = lines;
   const main = mainFieldOf(fields);
   if (!line || second || !main || !names('이름', main)) return lines;
-  const people = line.cells.filter(Boolean);
+  const people = line.cells.flatMap(namesIn);
   const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
-  const isList = people.length > 2 && people.filter(isName).length * 4 > people.length * 3;
+  const isPair =
+    people.length === 2 && !line.source.includes('\t') && people.every(({ length }) => length === 3);
+  const isList = (isPair || people.length > 2) && people.filter(isName).length * 4 > people.length * 3;
   return isList ? people.map((name, at) => ({ number: at + 1, source: name, cells: [name] })) : lines;
 }
 

@@ -5,6 +5,7 @@ import type { FieldDef } from '@/types/template';
 
 import { names, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
+import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
 import { figureIn, isDateField, isFigureField, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
 
@@ -117,5 +118,6 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   }
   const main = mainFieldOf(fields);
   if (main) texts.set(main, name);
+  for (const [field, text] of readPersonLine(name, typed)) texts.set(field, text);
   return { texts, notes };
 }

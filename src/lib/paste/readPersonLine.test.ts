@@ -1,0 +1,27 @@
+import { TODAY } from '@test/logic/forms';
+
+import { recipientsSection } from '@/lib/document/recipients';
+import { templateFor } from '@/lib/workspace/draftKeeper';
+
+import { readPaste } from './readPaste';
+
+const fields = recipientsSection(templateFor('award-certificate'))?.fields ?? [];
+const rowsOf = (text: string) =>
+  readPaste(text, { fields, room: 100, today: TODAY }).rows.map(({ cells }) => cells);
+
+it.each(['홍길동 영업팀', '영업팀 홍길동', '2. 홍길동(영업팀)', '홍길동 / 영업팀'])(
+  'reads %p as a name and a 소속',
+  (line) =>
+    expect(rowsOf(`성춘향\n${line}`)).toEqual([{ name: '성춘향' }, { name: '홍길동', department: '영업팀' }]),
+);
+
+it('keeps a 직위 that has no column', () =>
+  expect(rowsOf('영업팀 홍길동 대리')).toEqual([{ name: '홍길동', department: '영업팀 대리' }]));
+
+it.each(['John Smith', '남궁 민수', '영업1팀', '가나상사 서울 영업팀 일동'])('leaves %p whole', (name) =>
+  expect(rowsOf(`성춘향\n${name}`)[1]).toEqual({ name }),
+);
+
+it.each(['홍길동 성춘향', '홍길동, 성춘향'])('reads %p as two people', (line) =>
+  expect(rowsOf(line)).toEqual([{ name: '홍길동' }, { name: '성춘향' }]),
+);
