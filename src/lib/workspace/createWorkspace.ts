@@ -21,6 +21,7 @@ import { createProfileKeeper } from './profileKeeper';
 import { type Progress, reindexDocuments } from './reindexDocuments';
 import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
 import { takeSerial } from './takeSerial';
+import { withEarlierPaper } from './withEarlierPaper';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
 
@@ -118,7 +119,9 @@ export async function createWorkspace(
 
     start: inTurn(async (templateId: string) => {
       const template = templateFor(templateId);
-      return add(template, newDraft(template, await seedFor(template)));
+      const fresh = newDraft(template, await seedFor(template));
+      const known = { repository, drafts, profile: profile.current() };
+      return add(template, await withEarlierPaper(known, template, fresh));
     }),
 
     duplicate: inTurn(async (id: string) => {
