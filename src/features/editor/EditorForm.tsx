@@ -16,6 +16,7 @@ import { RecipientList } from './RecipientList';
 import { RenewalOffer } from './RenewalOffer';
 import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
 import { SectionCard } from './SectionCard';
+import { Signatures } from './Signatures';
 import { TotalsCard } from './TotalsCard';
 
 const DISCLAIMERS = {
@@ -53,6 +54,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
           {index === lastPriced && <TotalsCard />}
         </Fragment>
       ))}
+      <Signatures />
       {children}
     </Column>
   );
