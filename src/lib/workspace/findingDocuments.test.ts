@@ -50,6 +50,12 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
     expect((await (await archive()).listed(text)).map(({ title }) => title)).toEqual(titles);
   });
 
+  test("a writer's own address finds nothing", async () => {
+    const { write, listed } = await openWorkspace(await openRepository());
+    await write('resume', { name: '성춘향', address: '서울시 강남구 예시로 2' });
+    expect([await listed('춘향'), await listed('강남')]).toMatchObject([[{ templateId: 'resume' }], []]);
+  });
+
   test('pages go on from the matches in names to the others', async () => {
     const { workspace } = await archive();
     const [first] = await workspace.list({ text: '강남', limit: 1 });
