@@ -26,9 +26,11 @@ const SAME_COLUMN = [
   '반품 반품여부',
 ].map((words) => words.split(' '));
 
+const LONGEST_HEADING = 60;
+
 /** 단 가 (원) is 단가. */
 const bare = (word: string) =>
-  toPlainSymbols(word)
+  toPlainSymbols(word.slice(0, LONGEST_HEADING))
     .toLowerCase()
     .replace(/[([].*[)\]]|[\s.*'/·_:-]/g, '');
 

@@ -13,11 +13,15 @@ it("reads back every form's sample rows, copied from a spreadsheet under their l
     const form = sampleForm(template, 'typical');
     for (const section of template.sections.filter(({ repeat, print }) => repeat && print !== 'approval')) {
       const fields = section.fields.filter((field) => holdsWords(field) && !field.derive);
-      const table = form.usedRows(section).map((row) => fields.map((field) => form.read(placeOf(section, field, row).key).text));
+      const table = form
+        .usedRows(section)
+        .map((row) => fields.map((field) => form.read(placeOf(section, field, row).key).text));
       const text = Papa.unparse([fields.map(({ label }) => label), ...table], { delimiter: '\t' });
       const { rows } = readPaste(text, { fields: section.fields, room: 100, today: TODAY });
       const read = rows.map(({ cells }) => fields.map(({ key }) => cells[key]));
-      expect({ [`${template.id} ${section.title}`]: read }).toEqual({ [`${template.id} ${section.title}`]: table });
+      expect({ [`${template.id} ${section.title}`]: read }).toEqual({
+        [`${template.id} ${section.title}`]: table,
+      });
     }
   }
 });

@@ -11,6 +11,7 @@ import {
   isDateField,
   isFigureField,
   isWordsField,
+  LONGEST_FIGURE,
   mainFieldOf,
   type PricedFields,
   pricedFieldsOf,
@@ -111,7 +112,10 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
 
   for (const column of freeColumns()) {
     const isTypical = (field: FieldDef) =>
-      mostly(column.filled, (cell) => isTypicalOf(field, fields, cell, today));
+      mostly(
+        column.filled,
+        (cell) => cell.length <= LONGEST_FIGURE && isTypicalOf(field, fields, cell, today),
+      );
     assign(column, freeFields().find(isTypical));
   }
 

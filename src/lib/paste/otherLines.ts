@@ -5,12 +5,15 @@ import { isSumWord } from './columnWords';
 import type { SourceLine } from './splitLines';
 import { figureIn, isBlank, pricedFieldsOf } from './tableFields';
 
+const LONGEST_SUM = 100;
+
 export const filledCells = ({ cells }: SourceLine) => cells.filter((cell) => !isBlank(cell));
 
 /** 합계 with nothing but figures after it. A row may well be named 부가세, but then it has a date or more. */
 export function isSum(line: SourceLine, fields: FieldDef[]): boolean {
   const cells = filledCells(line);
-  const [word = '', ...rest] = cells.length > 1 ? cells : (cells[0] ?? '').split(/[\s:]+(?=[₩\\]?\d)/);
+  const [word = '', ...rest] =
+    cells.length > 1 ? cells : (cells[0] ?? '').slice(0, LONGEST_SUM).split(/[\s:]+(?=[₩\\]?\d)/);
   const mayBeRow = !pricedFieldsOf(fields) && /세/.test(word);
   return (
     !mayBeRow && isSumWord(word) && rest.every((cell) => figureIn(cell) !== undefined || isSumWord(cell))

@@ -58,7 +58,7 @@ describe('a quotation', () => {
     ['복사용지 3박스 15,000원 40,000원', '다릅니다'],
     ['복사용지→3→15.000', '소수점인지'],
     ['복사용지→3→-500', '음수'],
-    ['복사용지,3,15,000', '쉼표에서 잘린|다릅니다'],
+    ['복사용지,3,15,000', '잘린 숫자|다릅니다'],
     ['품명,수량,단가\n복사용지,3,15,500', '칸이 머리글보다 많습니다'],
     ['품명→수량→단가(천원)\n복사용지→3→15', '천원'],
     ['복사용지 3박스 15,000원 볼펜 10개 500원', '한 줄에 하나씩'],
@@ -72,6 +72,11 @@ describe('a quotation', () => {
 
   it('says what it guessed', () => {
     expect(paste('전화기 15 900,000원').rows[0]?.notes).toEqual(['수량 칸에 15를 넣습니다.']);
+    for (const text of ['사과 10kg 45,000원', '복사용지 2500매 15,000원'])
+      expect(paste(text).rows[0]?.notes).toEqual([expect.stringContaining('수량 칸에')]);
+    expect(paste('책상 1200x600 3만 5000원').rows).toMatchObject([
+      { cells: { name: '책상 1200x600' }, amount: 35_000n, notes: ['수량이 없어 1로 넣습니다.'] },
+    ]);
     expect(paste('복사용지 두 박스 15,000원').rows[0]?.notes).toEqual(['수량이 없어 1로 넣습니다.']);
     for (const text of ['나사→1000→50', '복사용지→세 박스→15000→45000'])
       expect(paste(text).cautions).toEqual([expect.stringContaining('짐작')]);

@@ -43,7 +43,7 @@ function readCell(
     return refuse(`${field.options?.join(', ')} 중 하나로 적어 주십시오.`);
   if (countCharacters(cell) > limitOf(field)) return refuse(`${limitOf(field)}자까지 넣을 수 있습니다.`);
   // What 15,000 leaves behind where commas also part the cells.
-  if (isFigureField(field) && /^0\d\d$/.test(cell)) return refuse('쉼표에서 잘린 숫자로 보입니다.');
+  if (isFigureField(field) && /^0\d\d원?$/.test(cell)) return refuse('쉼표나 빈칸에서 잘린 숫자로 보입니다.');
 
   const { text, unreadable, problem } = readField(field, fixMeaning(field, cell, today), today);
   if (!unreadable) return { value: text };

@@ -46,6 +46,8 @@ function parse(text: string, delimiter: string, ignoresQuotes = false): SourceLi
 export function splitLines(pasted: string): { lines: SourceLine[]; delimiter?: string } {
   const text = withoutInvisibles(pasted)
     .normalize('NFC')
+    // Padding, which would only slow every pattern that meets it.
+    .replace(/[^\S\t\r\n]{30,}/g, ' ')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const delimiter = delimiterOf(text);
   // In a message a tab is only an indent.

@@ -34,15 +34,19 @@ export function splitCount(cell: string): [figure: string, unit: string] {
   return [figure, unit];
 }
 
+/** Longer cells are not tried as figures or dates, which would stall on a huge one. */
+export const LONGEST_FIGURE = 40;
+
 /** In hundredths, whatever its field turns out to be. */
 export const figureIn = (cell: string): bigint | undefined =>
-  /\d/.test(cell)
+  cell.length <= LONGEST_FIGURE && /\d/.test(cell)
     ? (readNumber(splitCount(cell)[0], { type: 'number', signed: true }).hundredths ??
       readNumber(cell, { type: 'won', signed: true }).hundredths)
     : undefined;
 
 /** An accountant's format shows nothing as a dash. */
-export const isBlank = (cell = '') => /^[₩\\]?\s*-?$/.test(toPlainSymbols(cell));
+export const isBlank = (cell = '') =>
+  cell === '' || /^[₩\\]?\s*-?$/.test(toPlainSymbols(cell.slice(0, LONGEST_FIGURE)));
 
 /** A value that the field takes, or would ask about. */
 export function suits(field: FieldDef, cell: string, today: Date): boolean {
