@@ -25,7 +25,7 @@ const MOST_COLUMNS = 50;
 function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
   const [line, second] = lines;
   const main = mainFieldOf(fields);
-  if (!line || second || !main || !names('이름', main)) return lines;
+  if (!line || second || findHeader(lines, fields) || !main || !names('이름', main)) return lines;
   const people = line.cells.flatMap(namesIn);
   const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
   const isPair =

@@ -17,11 +17,14 @@ const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}
 const DATE =
   /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
 const PHONE = /(?:^|\s)(0\d{1,3}[-. ]?\d{3,4}[-. ]?\d{4})(?=\s|$)/;
+/** The x of 1200x600, where a price is still to come. */
+const SIZE_SIGN = /(?<=\d)[x×*](?=\d[\d.x×*]{0,20} +[^= ])/gi;
+const MEASURE = /^(kg|㎏|m|㎡|톤|평|인|인분|단|개월)$/i;
 const ENDING = /\s*(?:씩|입니다|이요|요|주세요|부탁드립니다|부탁합니다)?[\s.,)]*$/;
 
 const BEFORE = String.raw`(?:[\s,/:(]+|^|(?<=[가-힣])(?<!\d[십백천만억])|(?=[×*@=])|(?<=\d)(?=x))`;
 const SIGN = String.raw`([x×*@=]|수량|단가|개당|각|총|합계|금액)?[\s:]*`;
-const NUMBER = String.raw`-?[₩\\]?\d(?:[\d.,]*\d)?(?:\s?[십백천만억]+(?:\s?\d+[십백천]+|\d+)?)*`;
+const NUMBER = String.raw`-?[₩\\]?\d(?:[\d.,]*\d)?(?:\s?[십백천만억]+(?:\s?\d+[십백천]+|\d+|\s\d{4}(?=원))?)*`;
 const LAST_FIGURE = new RegExp(`${BEFORE}${SIGN}(${NUMBER}(?:\\s?(?:원|${UNIT_WORDS}))?)$`, 'i');
 
 function kindOf(sign: string, text: string): Figure['kind'] {
@@ -39,11 +42,15 @@ function endingFigures(line: string): Figure[] {
   return [...endingFigures(before), { text, start: match.index, kind: kindOf(sign, text) }];
 }
 
+const isSmall = ({ text }: Figure) => (figureIn(text) ?? 0n) < LEAST_LIKELY_PRICE;
+
+/** The 15 of 전화기 15, the 10kg of 사과 10kg, or the 2500매 of a box of paper. */
+const mayBeInName = (count: Figure) => count.kind === 'bare' || !isSmall(count) || MEASURE.test(splitCount(count.text)[1]);
+
 /** Which figure is the quantity and which the price. One that comes before both belongs to the name. */
 function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean) {
   const of = (kind: Figure['kind']) => figures.filter((figure) => figure.kind === kind);
   const bare = of('bare');
-  const isSmall = ({ text }: Figure) => (figureIn(text) ?? 0n) < LEAST_LIKELY_PRICE;
   const hasMoney = of('money').length > 0 || (of('total').length > 0 && bare.length === 1);
   const likelyCount = hasMoney
     ? bare.at(-1)
@@ -89,8 +96,8 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   const countField = typed.find(({ type }) => type === 'number');
   const moneyFields = typed.filter(({ type }) => type === 'won');
   // Character for character, so that a place in it is a place in the line.
-  const plain = line.replace(/[！-～￦]/g, toPlainSymbols).replace(ENDING, '');
-  const figures = typed.some(isFigureField) ? endingFigures(plain) : [];
+  const plain = line.replace(/[！-～￦]/g, toPlainSymbols).replace(SIZE_SIGN, '_');
+  const figures = typed.some(isFigureField) ? endingFigures(plain.replace(ENDING, '')) : [];
   const { count, prices } = castFigures(figures, Boolean(countField), moneyFields.length > 0);
   const starts = [...prices, ...(count ? [count] : [])].map(({ start }) => start);
   let name = starts.length > 0 ? line.slice(0, Math.min(...starts)).replace(/[\s:–-]+$/, '') : line;
@@ -100,9 +107,9 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
     return { problem: '어느 숫자가 금액인지 알 수 없습니다. 한 줄에 하나씩, 금액을 끝에 적어 주십시오.' };
   }
   if (count && countField) texts.set(countField, count.text);
-  // 3 x 15,000 and 500원 x 10 are clear, but a number on its own may belong to the name.
+  // 3 x 15,000 and 500원 x 10 are clear.
   const isProduct = /[\d원\s][x×*]\s*\d/i.test(plain) && (price?.kind === 'money' || count === figures[0]);
-  if (count?.kind === 'bare' && !isProduct)
+  if (count && !isProduct && mayBeInName(count))
     notes.push(`${countField?.label} 칸에 ${count.text}${particleAfter(count.text, '을/를')} 넣습니다.`);
   if (price && priced) {
     texts.set(price.kind === 'total' && !amount ? priced.amount : priced.price, price.text);
