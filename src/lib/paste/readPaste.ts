@@ -49,7 +49,8 @@ function completed(
   amongFullRows: boolean,
 ): Row | Refusal {
   const cells = { ...row.cells };
-  for (const { key, fromAbove } of fields) if (fromAbove && above?.[key]) cells[key] ||= above[key];
+  // An optional date that is empty already means the paper's own.
+  for (const { key, fromAbove, required } of fields) if (fromAbove && required && above?.[key]) cells[key] ||= above[key];
 
   const lacking = fields.filter(
     ({ key, required, initial, derive }) => required && !derive && !(cells[key] ?? initial),
