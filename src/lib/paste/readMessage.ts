@@ -45,7 +45,8 @@ function endingFigures(line: string): Figure[] {
 const isSmall = ({ text }: Figure) => (figureIn(text) ?? 0n) < LEAST_LIKELY_PRICE;
 
 /** The 15 of 전화기 15, the 10kg of 사과 10kg, or the 2500매 of a box of paper. */
-const mayBeInName = (count: Figure) => count.kind === 'bare' || !isSmall(count) || MEASURE.test(splitCount(count.text)[1]);
+const mayBeInName = (count: Figure) =>
+  count.kind === 'bare' || !isSmall(count) || MEASURE.test(splitCount(count.text)[1]);
 
 /** Which figure is the quantity and which the price. One that comes before both belongs to the name. */
 function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean) {

@@ -50,7 +50,8 @@ function completed(
 ): Row | Refusal {
   const cells = { ...row.cells };
   // An optional date that is empty already means the paper's own.
-  for (const { key, fromAbove, required } of fields) if (fromAbove && required && above?.[key]) cells[key] ||= above[key];
+  for (const { key, fromAbove, required } of fields)
+    if (fromAbove && required && above?.[key]) cells[key] ||= above[key];
 
   const lacking = fields.filter(
     ({ key, required, initial, derive }) => required && !derive && !(cells[key] ?? initial),
