@@ -13,6 +13,7 @@ import { EditorForm } from '@/features/editor/EditorForm';
 import { EditorHeader } from '@/features/editor/EditorHeader';
 import { useEditorSession } from '@/features/editor/useEditorSession';
 import type { FilledForm } from '@/lib/document/fillForm';
+import { GestureRoot } from '@/platform/GestureRoot';
 import { DocumentGate } from '@/shell/DocumentGate';
 import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
 import type { StackRoutes } from '@/types/routes';
@@ -64,10 +65,12 @@ export function EditorScreen() {
   // Asked here, because the transition may end before the document has loaded.
   const wanted = useArrived() ? field : undefined;
   return (
-    <Page>
-      <DocumentGate key={id} id={id} header={<StackHeader title="서류" onBack={stack.goBack} />}>
-        {(form) => <OpenEditor opened={form} field={wanted} />}
-      </DocumentGate>
-    </Page>
+    <GestureRoot>
+      <Page>
+        <DocumentGate key={id} id={id} header={<StackHeader title="서류" onBack={stack.goBack} />}>
+          {(form) => <OpenEditor opened={form} field={wanted} />}
+        </DocumentGate>
+      </Page>
+    </GestureRoot>
   );
 }

@@ -1,5 +1,7 @@
 import { randomUUID as mockRandomUUID } from 'node:crypto';
 
+import 'react-native-gesture-handler/jestSetup';
+
 import * as mockSqlite from '@test/storage/expoSqliteDouble';
 
 import { disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet } from '.';

@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { Copy } from '@/components/Copy';
@@ -8,65 +8,125 @@ import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
 import { useEditor } from './editorContext';
-import { OpenRow } from './OpenRow';
+import { FieldGroup } from './FieldGroup';
 import { RowNumber } from './RowNumber';
 import { RowTools } from './RowTools';
 import { RowWords } from './RowWords';
+import { useReveal } from './useReveal';
 import { useRowFace } from './useRowFace';
 
-type Props = {
-  section: Section;
-  repeat: Repeat;
-  row: number;
+type Row = { section: Section; repeat: Repeat; row: number };
+
+type Props = Row & {
   last: boolean;
   open: boolean;
+  /** A new object each time that it is to. */
+  takesFocus?: object;
+  /** It is being dragged, and its place is left blank. */
+  carried: boolean;
+  /** How far it gives way to a row that is being dragged. */
+  shift: number;
   onRemove(row: number): void;
 };
 
+function OpenName({ name, figure }: { name: string; figure: string }) {
+  return (
+    <>
+      <View style={styles.name}>
+        <Copy look="control">{name}</Copy>
+        <Icon name="chevron-up" tone="softInk" size={14} />
+      </View>
+      {figure !== '' && (
+        <Copy look="detail" tone="brand">
+          {figure}
+        </Copy>
+      )}
+    </>
+  );
+}
+
 /** One row of a table. Its heading is the same button open or closed, so that it keeps the focus. */
-export const RowCard = memo(function RowCard({ section, repeat, row, last, open, onRemove }: Props) {
+export const RowCard = memo(function RowCard(props: Props) {
+  const { section, repeat, row, last, open, takesFocus, carried, shift, onRemove } = props;
   const { rows } = useEditor();
   const view = useRef<ViewInstance>(null);
+  const heading = useRef<ViewInstance>(null);
+  const reveal = useReveal(view);
   const face = useRowFace(section, row);
   const name = `${repeat.rowName} ${row + 1}`;
   const summary = [face.title, face.detail, face.figure, face.flag].filter(Boolean).join(', ');
+
+  // A table that starts with a row open does not pull the screen to itself.
+  const onOpened = useEffectEvent(() => rows.isAsFound(section) || reveal());
+  useEffect(() => {
+    if (open) onOpened();
+  }, [open]);
+  useEffect(() => {
+    if (takesFocus) heading.current?.focus();
+  }, [takesFocus]);
+
   return (
-    <View ref={view} collapsable={false} style={!last && styles.ruled}>
+    <View
+      ref={view}
+      collapsable={false}
+      style={[
+        !last && styles.ruled,
+        open && styles.overHandles,
+        carried && styles.blank,
+        shift !== 0 && { transform: [{ translateY: shift }] },
+      ]}
+    >
       <View style={open && styles.heading}>
         <Touch
+          ref={heading}
           aria-label={open ? `${name} 접기` : `${name}, ${summary || '비어 있음'}`}
           aria-expanded={open}
           style={open ? styles.opened : styles.closed}
           onPress={() => rows.toggle(section, row)}
         >
           {open ? (
-            <>
-              <View style={styles.name}>
-                <Copy look="control">{name}</Copy>
-                <Icon name="chevron-up" tone="softInk" size={14} />
-              </View>
-              {face.figure !== '' && (
-                <Copy look="control" tone="brand">
-                  {face.figure}
-                </Copy>
-              )}
-            </>
+            <OpenName name={name} figure={face.figure} />
           ) : (
             <>
-              <RowNumber row={row} />
+              <RowNumber row={row} movable={row > 0 || !last} />
               <RowWords {...face} blank={`${repeat.rowName} 입력`} />
             </>
           )}
         </Touch>
-        {open && <RowTools section={section} name={name} row={row} last={last} onRemove={onRemove} />}
+        {open && (
+          <RowTools
+            section={section}
+            name={name}
+            row={row}
+            last={last}
+            onMoved={reveal}
+            onRemove={onRemove}
+          />
+        )}
       </View>
-      {open && <OpenRow section={section} row={row} card={view} />}
+      {open && (
+        <View style={styles.fields}>
+          <FieldGroup section={section} row={row} />
+        </View>
+      )}
     </View>
   );
 });
 
+/** The row in the hand, with the number that it would get. */
+export function CarriedRow({ section, repeat, row, to }: Row & { to: number }) {
+  return (
+    <View style={[styles.closed, styles.carried]}>
+      <RowNumber row={to} movable />
+      <RowWords {...useRowFace(section, row)} blank={`${repeat.rowName} 입력`} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   ruled: { borderBottomWidth: 1, borderColor: theme.color.hairline },
+  overHandles: { zIndex: 1 },
+  blank: { opacity: 0 },
   closed: {
     minHeight: theme.size.row,
     flexDirection: 'row',
@@ -74,7 +134,13 @@ const styles = StyleSheet.create({
     paddingVertical: theme.gap.tight,
     paddingRight: theme.gap.card,
   },
+  carried: {
+    borderRadius: theme.corner.field,
+    backgroundColor: theme.color.card,
+    boxShadow: theme.lift.floating,
+  },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: 2, paddingRight: 2 },
   opened: { flexGrow: 1, maxWidth: '100%', paddingLeft: theme.gap.card },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  fields: { marginTop: -4, paddingHorizontal: theme.gap.card, paddingBottom: theme.gap.tight },
 });

@@ -1,17 +1,22 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import { Copy } from '@/components/Copy';
 import { theme } from '@/theme/theme';
 
-export function RowNumber({ row }: { row: number }) {
+/** A row's number, over the two lines that say it can be dragged from here. */
+export function RowNumber({ row, movable }: { row: number; movable: boolean }) {
   return (
     <Bar style={styles.grip}>
       <Copy look="caption" tone="softInk">
         {row + 1}
       </Copy>
+      {movable && <View style={styles.lines} />}
     </Bar>
   );
 }
 
-const styles = StyleSheet.create({ grip: { width: theme.size.grip, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  grip: { width: theme.size.grip, alignItems: 'center', gap: 3 },
+  lines: { width: 14, height: 6, borderTopWidth: 1.5, borderBottomWidth: 1.5, borderColor: theme.color.hint },
+});

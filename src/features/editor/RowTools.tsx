@@ -10,18 +10,30 @@ import { RowMenu, type RowMenuAnswer } from './RowMenu';
 // A field cannot take the focus from a sheet that is still fading.
 const SHEET_LEAVES_MS = Platform.OS === 'web' ? 50 : 350;
 
-type Props = { section: Section; name: string; row: number; last: boolean; onRemove(row: number): void };
+type Props = {
+  section: Section;
+  name: string;
+  row: number;
+  last: boolean;
+  onMoved(): void;
+  onRemove(row: number): void;
+};
 
 /** The buttons in an open row's heading. They do all that dragging does. */
-export function RowTools({ section, name, row, last, onRemove }: Props) {
+export function RowTools({ section, name, row, last, onMoved, onRemove }: Props) {
   const { rows } = useEditor();
+
+  function moveTo(place: number) {
+    rows.move(section, row, place);
+    onMoved();
+  }
 
   async function showMenu() {
     const count = rows.countIn(section);
     const answer = await ask<RowMenuAnswer>(name, (reply) => (
       <RowMenu row={row} count={count} onAnswer={reply} />
     ));
-    if (answer?.act === 'move') rows.move(section, row, answer.at);
+    if (answer?.act === 'move') moveTo(answer.at);
     if (answer?.act === 'duplicate') rows.duplicate(section, row);
     if (answer?.act === 'insert') setTimeout(() => rows.add(section, answer.at), SHEET_LEAVES_MS);
   }
@@ -34,7 +46,7 @@ export function RowTools({ section, name, row, last, onRemove }: Props) {
         label={`${name} 위로`}
         disabled={row === 0}
         repeatable
-        onPress={() => rows.move(section, row, row - 1)}
+        onPress={() => moveTo(row - 1)}
       />
       <IconButton
         icon="arrow-down-outline"
@@ -42,7 +54,7 @@ export function RowTools({ section, name, row, last, onRemove }: Props) {
         label={`${name} 아래로`}
         disabled={last}
         repeatable
-        onPress={() => rows.move(section, row, row + 1)}
+        onPress={() => moveTo(row + 1)}
       />
       <IconButton icon="trash-outline" tone="softInk" label={`${name} 삭제`} onPress={() => onRemove(row)} />
       <IconButton icon="ellipsis-horizontal" tone="softInk" label={`${name} 메뉴`} onPress={showMenu} />

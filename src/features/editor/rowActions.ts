@@ -103,6 +103,12 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     /** Added in this sitting, and not typed in. */
     isUntouched,
 
+    /** No row has been opened, added, moved or deleted since the editor opened. */
+    isAsFound(section: Section): boolean {
+      const [{ key }, { openRows, rowIds }] = [repeatOf(section), store.getInitialState()];
+      return openIn(section) === openRows[key] && idsIn(section) === rowIds[key];
+    },
+
     /** Closes the row that was open. */
     open: (section: Section, id: RowId) => store.setState(opening(section, id)),
 
