@@ -98,3 +98,24 @@ test("a ledger's new row has the date above it, and is not printed if left so", 
   await user.back();
   expect(await user.rowTitles('내역')).toEqual(['현금 매출']);
 });
+
+test('a row is dragged by its number, and the table scrolls at the edge', async ({ user, page }) => {
+  await openQuotationOf(user, 30);
+  await page.getByTestId('rowHandles').waitFor();
+  async function hold(row: string, to: (y: number) => number) {
+    const { x, y } = (await user.row(row).boundingBox())!;
+    await page.mouse.move(x + 22, y + 30);
+    await page.mouse.down();
+    await page.mouse.move(x + 22, to(y + 30), { steps: 5 });
+  }
+
+  await hold('품목 1', (y) => y + 120);
+  await page.mouse.up();
+  expect((await user.rowTitles('품목')).slice(0, 4)).toEqual(['부품 2', '부품 3', '부품 1', '부품 4']);
+
+  await hold('품목 1', () => 790);
+  // The row in the hand shows the number that it would get.
+  await expect(user.text('30')).toHaveCount(2);
+  await page.mouse.up();
+  expect((await user.rowTitles('품목')).slice(-2)).toEqual(['부품 30', '부품 2']);
+});

@@ -10,7 +10,6 @@ export const styleHints: {
   screen: ViewStyle;
   covered: ViewStyle;
   drawingSurface: ViewStyle;
-  isolated(height: number): ViewStyle;
 } = {
   font: {},
   prose: {},
@@ -20,5 +19,4 @@ export const styleHints: {
   screen: {},
   covered: {},
   drawingSurface: {},
-  isolated: () => ({}),
 };

@@ -17,6 +17,4 @@ export const styleHints = {
   covered: { contentVisibility: 'hidden' },
   // A finger or a mouse then draws, and neither scrolls the page nor selects its text.
   drawingSurface: { touchAction: 'none', userSelect: 'none', cursor: 'crosshair' },
-  // What is out of sight is then neither laid out nor painted.
-  isolated: (height: number) => ({ contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` }),
 };

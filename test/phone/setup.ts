@@ -3,6 +3,7 @@ import { randomUUID as mockRandomUUID } from 'node:crypto';
 import 'react-native-gesture-handler/jestSetup';
 
 import * as mockSqlite from '@test/storage/expoSqliteDouble';
+import { View } from 'react-native';
 
 import { disk, folderPicker, pdfRenderer, photoLibrary, photoPicker, printDialog, shareSheet } from '.';
 import { nativeFileSystem as mockFileSystem } from './fileSystem';
@@ -28,6 +29,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }));
 
 jest.mock('react-native-webview', () => jest.requireActual('./WebView'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Its own mock still starts the native module.
+jest.mock('react-native-reanimated/src/initializers', () => ({ initializeReanimatedModule() {} }));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -36,6 +39,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A phone's views have this, and the preset's doubles do not. Nothing is laid out here.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ top: 0, bottom: 0, left: 0, right: 0 }) });
 
 beforeEach(() => {
   mockSqlite.resetDatabase();

@@ -77,7 +77,7 @@ export function DragHandles({ pickUp, children }: Props) {
     <>
       <View aria-hidden style={styles.strip}>
         <GestureDetector gesture={pan}>
-          <View collapsable={false} style={styles.handles} />
+          <View testID="rowHandles" collapsable={false} style={styles.handles} />
         </GestureDetector>
       </View>
       <Animated.View aria-hidden style={[styles.carried, carried]}>

@@ -4,20 +4,23 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
+import { summarizeRow } from '@/lib/document/rowSummary';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
 import { useEditor } from './editorContext';
 import { FieldGroup } from './FieldGroup';
+import { Figure } from './Figure';
+import type { RowFace } from './rowFace';
 import { RowNumber } from './RowNumber';
 import { RowTools } from './RowTools';
 import { RowWords } from './RowWords';
 import { useReveal } from './useReveal';
-import { useRowFace } from './useRowFace';
 
-type Row = { section: Section; repeat: Repeat; row: number };
-
-type Props = Row & {
+type Props = RowFace & {
+  section: Section;
+  repeat: Repeat;
+  row: number;
   last: boolean;
   open: boolean;
   /** A new object each time that it is to. */
@@ -29,18 +32,14 @@ type Props = Row & {
   onRemove(row: number): void;
 };
 
-function OpenName({ name, figure }: { name: string; figure: string }) {
+function OpenName({ name, section, row }: { name: string; section: Section; row: number }) {
   return (
     <>
       <View style={styles.name}>
         <Copy look="control">{name}</Copy>
         <Icon name="chevron-up" tone="softInk" size={14} />
       </View>
-      {figure !== '' && (
-        <Copy look="detail" tone="brand">
-          {figure}
-        </Copy>
-      )}
+      <Figure of={(form) => summarizeRow(form, section, row).figure} look="detail" tone="brand" />
     </>
   );
 }
@@ -48,13 +47,13 @@ function OpenName({ name, figure }: { name: string; figure: string }) {
 /** One row of a table. Its heading is the same button open or closed, so that it keeps the focus. */
 export const RowCard = memo(function RowCard(props: Props) {
   const { section, repeat, row, last, open, takesFocus, carried, shift, onRemove } = props;
+  const { title, detail, figure, flag, wrong } = props;
   const { rows } = useEditor();
   const view = useRef<ViewInstance>(null);
   const heading = useRef<ViewInstance>(null);
   const reveal = useReveal(view);
-  const face = useRowFace(section, row);
   const name = `${repeat.rowName} ${row + 1}`;
-  const summary = [face.title, face.detail, face.figure, face.flag].filter(Boolean).join(', ');
+  const summary = [title, detail, figure, flag].filter(Boolean).join(', ');
 
   // A table that starts with a row open does not pull the screen to itself.
   const onOpened = useEffectEvent(() => rows.isAsFound(section) || reveal());
@@ -85,11 +84,11 @@ export const RowCard = memo(function RowCard(props: Props) {
           onPress={() => rows.toggle(section, row)}
         >
           {open ? (
-            <OpenName name={name} figure={face.figure} />
+            <OpenName name={name} section={section} row={row} />
           ) : (
             <>
               <RowNumber row={row} movable={row > 0 || !last} />
-              <RowWords {...face} blank={`${repeat.rowName} 입력`} />
+              <RowWords {...{ title, detail, figure, flag, wrong }} blank={`${repeat.rowName} 입력`} />
             </>
           )}
         </Touch>
@@ -114,11 +113,11 @@ export const RowCard = memo(function RowCard(props: Props) {
 });
 
 /** The row in the hand, with the number that it would get. */
-export function CarriedRow({ section, repeat, row, to }: Row & { to: number }) {
+export function CarriedRow({ face, repeat, to }: { face: RowFace; repeat: Repeat; to: number }) {
   return (
     <View style={[styles.closed, styles.carried]}>
       <RowNumber row={to} movable />
-      <RowWords {...useRowFace(section, row)} blank={`${repeat.rowName} 입력`} />
+      <RowWords {...face} blank={`${repeat.rowName} 입력`} />
     </View>
   );
 }

@@ -9,7 +9,9 @@ import { shiftOf } from './dragGeometry';
 import { useEditor, useEditorState } from './editorContext';
 import type { RowId } from './editorState';
 import { CarriedRow, RowCard } from './RowCard';
+import { faceOf } from './rowFace';
 import { useDragHandles } from './useDragHandles';
+import { useFormAtRest } from './useFormAtRest';
 import { useRowDrag } from './useRowDrag';
 
 type Props = { section: Section; repeat: Repeat; onRemove(row: number): void };
@@ -26,6 +28,9 @@ export function RowTable({ section, repeat, onRemove }: Props) {
     const cell = rowOfKey(wanted ?? '');
     return cell?.table === repeat.key ? ids[cell.row] : undefined;
   });
+  const checked = useEditorState((state) => state.checked);
+  const form = useFormAtRest();
+  const faces = ids.map((_, row) => faceOf(form, section, row, checked));
   // The row that took a deleted one's place, so that the keyboard's focus is not lost with it.
   const [heir, setHeir] = useState<{ id?: RowId }>();
   const { drag, pickUp } = useRowDrag(table, ids.length, (from, to) => rows.move(section, from, to));
@@ -44,10 +49,11 @@ export function RowTable({ section, repeat, onRemove }: Props) {
 
   if (ids.length === 0) return null;
   return (
-    <View ref={table} collapsable={false} style={styles.table}>
+    <View ref={table} testID="rows" collapsable={false} style={styles.table}>
       {ids.map((id, row) => (
         <RowCard
           key={id}
+          {...faces[row]!}
           section={section}
           repeat={repeat}
           row={row}
@@ -61,7 +67,7 @@ export function RowTable({ section, repeat, onRemove }: Props) {
       ))}
       {dragging && (
         <dragging.DragHandles pickUp={pickUp}>
-          {drag && <CarriedRow section={section} repeat={repeat} row={drag.from} to={drag.to} />}
+          {drag && <CarriedRow face={faces[drag.from]!} repeat={repeat} to={drag.to} />}
         </dragging.DragHandles>
       )}
     </View>

@@ -7,7 +7,7 @@ import { useLargeText } from '@/components/useLayout';
 import { useLimitedTextScale } from '@/components/useTypeStyle';
 import { theme } from '@/theme/theme';
 
-import type { RowFace } from './useRowFace';
+import type { RowFace } from './rowFace';
 
 // A figure that needs more of the line than this goes under the words.
 const FIGURE_SHARE = 0.5;

@@ -57,8 +57,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
 
   function replace(next: Draft, lastEdit: Edit, state: Partial<EditorState> = {}) {
     const before = store.getState();
-    const form =
-      lastEdit.typed && lastEdit.key ? before.form.refill(next, lastEdit.key) : fillForm(template, next);
+    const form = fillForm(template, next);
     // Undoing after a later edit would take that edit with it.
     if (before.rowsUndo) hideActionToast();
     store.setState({

@@ -175,8 +175,8 @@ describe('in the bundled forms', () => {
   test('a quantity may end in its row’s unit, and in no other', () => {
     const form = filled('quotation', { items: [{ ...item('3포', '1,000'), unit: '포' }] });
     expect(form.read('items.0.amount').text).toBe('3,000');
-    const values = { ...form.draft.values, 'items.0.unit': '박스' };
-    expect(form.refill({ ...form.draft, values }, 'items.0.unit').read('items.0.amount')).toEqual(UNKNOWN);
+    const inBoxes = filled('quotation', { items: [{ ...item('3포', '1,000'), unit: '박스' }] });
+    expect(inBoxes.read('items.0.amount')).toEqual(UNKNOWN);
   });
 
   test('재고수불부: a quantity may end in the ledger’s unit', () => {

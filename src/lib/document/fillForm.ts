@@ -9,14 +9,10 @@ import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
 import { priceItems, type Pricing, readFigure } from './priceItems';
 import { isReplacedByList } from './recipients';
-import { afterEdit, knownRow, type RowMemory } from './rowMemory';
 import { isSettledCell, settledAt, settledIn } from './settled';
 import { cellKey, ITEMS, rowCountOf, typedAt } from './values';
 
 type Scope = Pick<Place, 'section' | 'row'>;
-
-/** `alone`: nothing outside the place's own row went into it. */
-type Computed = { reading: Reading; alone: boolean };
 
 /** The key of the text that says what a quantity counts. */
 const UNIT = 'unit';
@@ -32,8 +28,6 @@ export type FilledForm = {
   /** The rows that hold more than their initial values. The others are neither checked nor printed. */
   usedRows(section: Section): number[];
   pricing(): Pricing;
-  /** The form of a draft that differs from this one in a single key. No other row is read again. */
-  refill(draft: Draft, editedKey: string): FilledForm;
 };
 
 function remember<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
@@ -63,23 +57,24 @@ export const isHidden = (
 export const readMeaning = ({ template, read }: Pick<FilledForm, 'template' | 'read'>, meaning: Meaning) =>
   read(fieldMeaning(template, meaning)?.key ?? '');
 
-export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory = new Map()): FilledForm {
+export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
   // Only for messages and their answers: typing has already fixed whatever the day decides.
   const today = new Date(draft.updatedAt);
-  const readings = new Map<string, Reading>();
+  /** By field, and then by row. */
+  const readingsOf = remember((_: FieldDef): (Reading | undefined)[] => []);
 
   const isUsed = (section: Section, row: number) =>
-    (knownRow(memory, section, row).used ??= section.fields.some((field) => {
+    section.fields.some((field) => {
       const text = field.derive ? '' : readAt(section, field, row).text;
       return text !== '' && !isInitial(field, text, today);
-    })) || settledAt(draft.values, { section, row }) !== undefined;
+    }) || settledAt(draft.values, { section, row }) !== undefined;
 
   const usedRows = remember((section: Section): number[] => {
     const count = section.repeat ? rowCountOf(draft.values, section.repeat.key) : 0;
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });
 
-  function readTyped(place: Place): Computed {
+  function readTyped(place: Place): Reading {
     const { key, field } = place;
     const typed = typedAt(draft.values, key);
     // What was typed before its field was hidden is kept, but must not be printed or added in.
@@ -87,35 +82,25 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
       isHidden({ template, draft, read }, field) || isSettledCell(draft.values, place)
         ? EMPTY
         : readField(field, typed, today);
-    if (!reading.unreadable || field.type !== 'number' || field.unit)
-      return { reading, alone: field.showWhen === undefined };
+    if (!reading.unreadable || field.type !== 'number' || field.unit) return reading;
     // 3포 is 3 where the row, or a ledger of one item, counts in 포.
-    return {
-      reading: readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today),
-      alone: false,
-    };
+    return readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today);
   }
 
-  function compute(place: Place): Computed {
+  function compute(place: Place): Reading {
     const { field, section, row } = place;
     if (!field.derive) return readTyped(place);
-    if (row !== undefined && !isUsed(section, row)) return { reading: EMPTY, alone: true };
-    let alone = true;
+    if (row !== undefined && !isUsed(section, row)) return EMPTY;
     const reading = derive(field.derive, field, {
-      lookUp(reference) {
-        const found = lookUp(reference, place);
-        alone &&= row !== undefined && knownRow(memory, section, row).readings.has(reference);
-        return found;
-      },
+      lookUp: (reference) => lookUp(reference, place),
       above() {
-        alone = false;
         const previous = usedRows(section)[usedRows(section).indexOf(row ?? 0) - 1];
         return previous === undefined ? undefined : readAt(section, field, previous);
       },
       settled: () => settledIn(draft.values),
     });
     const isLine = section.repeat?.key === ITEMS && field.key === 'amount';
-    return { reading: isLine ? lineAmount(place, reading) : reading, alone };
+    return isLine ? lineAmount(place, reading) : reading;
   }
 
   /** A return counts negative, and a row made from another paper holds that paper's figure. */
@@ -127,17 +112,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
   }
 
   function readAt(section: Section, field: FieldDef, row?: number): Reading {
-    const ofRow = knownRow(memory, section, row).readings;
-    const remembered = ofRow.get(field.key);
-    if (remembered) return remembered;
-    const place = placeOf(section, field, row);
-    const computed = readings.get(place.key);
-    if (computed) return computed;
-
-    const { reading, alone } = compute(place);
-    if (alone) ofRow.set(field.key, reading);
-    else readings.set(place.key, reading);
-    return reading;
+    return (readingsOf(field)[row ?? 0] ??= compute(placeOf(section, field, row)));
   }
 
   function read(key: string): Reading {
@@ -160,10 +135,7 @@ export function fillForm(template: FormTemplate, draft: Draft, memory: RowMemory
     return [sibling ? readAt(scope.section, sibling, scope.row) : read(head)];
   }
 
-  const refill = (next: Draft, editedKey: string) =>
-    fillForm(template, next, afterEdit(memory, template, editedKey));
-
-  return { template, draft, read, lookUp, usedRows, pricing, refill };
+  return { template, draft, read, lookUp, usedRows, pricing };
 }
 
 /** Every place that counts: single fields, and the cells of used rows, in the editor's order. */

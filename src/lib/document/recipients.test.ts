@@ -80,7 +80,7 @@ describe('a list of recipients', () => {
     const form = filled('award-certificate', { name: '심청', recipients: named('성춘향') });
     expect(form.read('name').text).toBe('');
     const draft = { ...form.draft, values: { ...form.draft.values, 'recipients.0.name': '' } };
-    expect(form.refill(draft, 'recipients.0.name').read('name').text).toBe('심청');
+    expect(fillForm(form.template, draft).read('name').text).toBe('심청');
     expect(sheetTexts(fillForm(form.template, draft))).toEqual([expect.stringContaining('심청')]);
   });
 
