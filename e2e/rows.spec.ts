@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { AppUser } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 import { quotationOf, seedDocuments } from '@test/browser/seedDocuments';

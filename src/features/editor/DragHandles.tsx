@@ -12,12 +12,25 @@ import type { HeldRow } from './useRowDrag';
 
 type Props = { pickUp(y: number): HeldRow | undefined; /** The row in the hand. */ children: ReactNode };
 
-type Hold = { row: HeldRow; frame: number };
+type Hold = { row: HeldRow; stop(): void };
 
 // Less than a scroll view waits for, so that the drag wins.
 const SLOP = 4;
 // A frame that was late must not jump the column.
 const LONGEST_FRAME_MS = 50;
+
+/** Follows the finger at every frame, since the column scrolls also while it rests. Returns the stopping. */
+function carry(row: HeldRow, travel: () => number, show: (top: number) => void) {
+  let last: { time: number; to: number } | undefined;
+  let frame = requestAnimationFrame(function step(time) {
+    const { top, to } = row.follow(travel(), Math.min(time - (last?.time ?? time), LONGEST_FRAME_MS));
+    show(top);
+    if (to !== last?.to) tick();
+    last = { time, to };
+    frame = requestAnimationFrame(step);
+  });
+  return () => cancelAnimationFrame(frame);
+}
 
 /** One gesture over every row's handle, since a hundred would each have to be set up. */
 export function DragHandles({ pickUp, children }: Props) {
@@ -26,18 +39,7 @@ export function DragHandles({ pickUp, children }: Props) {
   const finger = useRef({ y: 0, startedAt: 0, travel: 0 });
   const hold = useRef<Hold>(null);
 
-  function carry(row: HeldRow, lastTime?: number, lastPlace?: number) {
-    const frame = requestAnimationFrame((time) => {
-      const ms = Math.min(time - (lastTime ?? time), LONGEST_FRAME_MS);
-      const now = row.follow(finger.current.travel, ms);
-      top.set(now.top);
-      if (now.to !== lastPlace) tick();
-      carry(row, time, now.to);
-    });
-    hold.current = { row, frame };
-  }
-
-  useEffect(() => () => cancelAnimationFrame(hold.current?.frame ?? 0), []);
+  useEffect(() => () => hold.current?.stop(), []);
 
   const pan = usePanGesture({
     testID: 'rowDrag',
@@ -52,16 +54,21 @@ export function DragHandles({ pickUp, children }: Props) {
       if (!row) return;
       top.set(row.follow(0, 0).top);
       lift.set(withTiming(1, { duration: 120 }));
-      carry(row);
+      const stop = carry(
+        row,
+        () => finger.current.travel,
+        (y) => top.set(y),
+      );
+      hold.current = { row, stop };
     },
     onUpdate({ absoluteY }) {
       finger.current.travel = absoluteY - finger.current.startedAt;
     },
     onDeactivate({ canceled }) {
       if (!hold.current) return;
-      const { row, frame } = hold.current;
+      const { row, stop } = hold.current;
       hold.current = null;
-      cancelAnimationFrame(frame);
+      stop();
       row.follow(finger.current.travel, 0);
       row.release(!canceled);
       lift.set(0);
