@@ -17,6 +17,9 @@ describe('in the catalogue', () => {
     ...['거래 명세서', '명세서 거래', '거래명세표', 'ㄱㄹㅁㅅㅅ'].map((text) => [text, '거래명세서']),
     ['견ㅈㆍ', '견적서'],
     ['개인정보수집이용', '개인정보 수집·이용 동의서'],
+    ...['견적서 양식', '견적서양식', '견적서 야', '견적서 양ㅅ', '견적서ㅇ', '무료 견적서 샘플'].map(
+      (text) => [text, '견적서'],
+    ),
     ['nda', '비밀유지계약서'],
     ['자소서', '자기소개서'],
     ['cv', '이력서'],
@@ -32,7 +35,28 @@ describe('in the catalogue', () => {
     expect(namesFor('영수증')).toContain('간이영수증');
   });
 
-  test.each(['zzz', '%', '_', "'", '.*', '\\'])('%j finds nothing', (text) => {
+  test.each([
+    ['총무', 'general-affairs'],
+    ['경리', 'accounting'],
+    ['회계 경리', 'accounting'],
+    ['총무 서식', 'general-affairs'],
+  ])('%s finds every form of its category', (text, category) => {
+    const names = featuredFirst.filter(({ categoryId }) => categoryId === category).map(({ name }) => name);
+    expect(namesFor(text)).toEqual(expect.arrayContaining(names));
+  });
+
+  test('a form that is found only by its category comes after those that have the word', () => {
+    const having = searchForms(featuredFirst, '계약').map(({ name, keywords }) =>
+      [name, ...keywords].join().includes('계약'),
+    );
+    expect(having.indexOf(false)).toBe(having.lastIndexOf(true) + 1);
+  });
+
+  test('양식 alone is any form', () => {
+    expect(searchForms(featuredFirst, '양식')).toBe(featuredFirst);
+  });
+
+  test.each(['zzz 양식', 'zzz', '%', '_', "'", '.*', '\\'])('%j finds nothing', (text) => {
     expect(namesFor(text)).toEqual([]);
   });
 

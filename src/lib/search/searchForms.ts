@@ -1,3 +1,4 @@
+import { categoryNameOf } from '@/templates/catalogue';
 import type { FormSummary } from '@/types/template';
 
 import { foldForSearch } from './foldForSearch';
@@ -20,6 +21,12 @@ function termsOf(form: FormSummary): Spelling[] {
   return terms;
 }
 
+/** 회계·경리 is named by either word, or by both. */
+function categoryWordsOf(form: FormSummary): string[] {
+  const name = categoryNameOf(form);
+  return [foldForSearch(name), ...name.split('·')];
+}
+
 function closeness(term: string, query: string): number {
   if (term === query) return 0;
   if (term.startsWith(query)) return 1;
@@ -29,6 +36,7 @@ function closeness(term: string, query: string): number {
 const KEYWORD_PENALTY = 1.5;
 const HALF_TYPED_PENALTY = 4;
 const SEPARATE_WORDS_PENALTY = 8;
+const CATEGORY_PENALTY = 16;
 
 /** Lower is better; Infinity is no match. */
 function distance(form: FormSummary, query: Spelling): number {
@@ -45,19 +53,45 @@ function distance(form: FormSummary, query: Spelling): number {
   return Math.min(...distances);
 }
 
-/** Best match first; forms that match equally keep their order. */
-export function searchForms(forms: readonly FormSummary[], text: string): readonly FormSummary[] {
-  // Spelling loads the Hangul library, which start-up can do without.
-  if (text === '') return forms;
-  const whole = spell(text);
-  if (whole.folded === '') return forms;
-  const words = text.trim().split(/\s+/).map(spell);
+/** 총무 or 경리 finds that category's forms, after every form that has the word itself. */
+const categoryDistance = (form: FormSummary, query: Spelling) =>
+  categoryWordsOf(form).includes(query.folded) ? CATEGORY_PENALTY : Infinity;
+
+function ranked(forms: readonly FormSummary[], words: string[]): FormSummary[] {
+  const [whole, each] = [spell(words.join(' ')), words.map(spell)];
   return forms
     .map((form) => {
-      const apart = words.length > 1 ? Math.max(...words.map((word) => distance(form, word))) : Infinity;
-      return { form, rank: Math.min(distance(form, whole), apart + SEPARATE_WORDS_PENALTY) };
+      const distanceTo = (query: Spelling) => Math.min(distance(form, query), categoryDistance(form, query));
+      const apart = each.length > 1 ? Math.max(...each.map(distanceTo)) : Infinity;
+      return { form, rank: Math.min(distanceTo(whole), apart + SEPARATE_WORDS_PENALTY) };
     })
     .filter(({ rank }) => rank < Infinity)
     .sort((a, b) => a.rank - b.rank)
     .map(({ form }) => form);
+}
+
+/** What people add to a form's name, as they would in a web search. */
+const FILLERS = ['양식', '서식', '샘플', '예시', '템플릿', '무료', '만들기'];
+const ANY_FILLER = new RegExp(FILLERS.join('|'), 'g');
+
+const startsFiller = (text: string) =>
+  FILLERS.some((filler) => keystrokesOf(filler).startsWith(keystrokesOf(text)));
+
+/** So that the results stay while 양식 is being typed after a name. */
+function withoutBegunFiller(text: string): string {
+  const halfTyped = [3, 2, 1].find((length) => length < text.length && startsFiller(text.slice(-length)));
+  return halfTyped ? text.slice(0, -halfTyped) : text;
+}
+
+function matches(forms: readonly FormSummary[], text: string): readonly FormSummary[] {
+  return spell(text).folded === '' ? forms : ranked(forms, text.trim().split(/\s+/));
+}
+
+/** Best match first; forms that match equally keep their order. */
+export function searchForms(forms: readonly FormSummary[], text: string): readonly FormSummary[] {
+  // Spelling loads the Hangul library, which start-up can do without.
+  if (text === '') return forms;
+  const wanted = text.normalize('NFC').replace(ANY_FILLER, ' ').trim();
+  const found = matches(forms, wanted);
+  return found.length > 0 ? found : matches(forms, withoutBegunFiller(wanted));
 }
