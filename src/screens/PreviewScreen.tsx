@@ -9,6 +9,7 @@ import { ExportBar } from '@/features/preview/ExportBar';
 import { ExportWarnings } from '@/features/preview/ExportWarnings';
 import { OfferInPreview } from '@/features/preview/OfferInPreview';
 import { useExportWarnings } from '@/features/preview/useExportWarnings';
+import { useMarkUsed } from '@/features/preview/useMarkUsed';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { DocumentGate } from '@/shell/DocumentGate';
 import { PagesPane } from '@/shell/PagesPane';
@@ -23,6 +24,7 @@ function OpenPreview({ form }: { form: FilledForm }) {
   const [continued, setContinued] = useState(false);
   const carryOver = useCarryOver((id) => stack.popTo('Editor', { id }));
   const { id } = form.draft;
+  useMarkUsed(form.draft);
 
   if (!warnings) return <Waiting />;
   if (warnings.length > 0 && !continued) {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
@@ -17,6 +17,7 @@ type Props = {
 /** Opens a document for its children, or says why it cannot. */
 export function DocumentGate({ id, header, children }: Props) {
   const workspace = useWorkspace();
+  useEffect(() => workspace.keepOpen(id), [workspace, id]);
   // Each screen reads for itself: the editor under a preview still has the document as it was opened.
   const { data: form, isError: failed } = useQuery({
     queryKey: ['opened', id, useId()],

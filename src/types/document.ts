@@ -30,6 +30,8 @@ export type DocumentRecord = {
   handedOn?: Values;
   /** By signing line. Apart from `values`, so that nothing searches, suggests or carries them over. */
   signatures?: Record<string, Signature>;
+  /** Started blank and never used since, so the next paper of its form takes its place. 1.1.0 marked none. */
+  untouched?: true;
   /** Absent from what version 1.1.0 stored, which read some texts that are now asked about. */
   asksWhenInDoubt?: true;
 };

@@ -21,6 +21,7 @@ export type DocumentFilter = {
   templateId?: string;
   customer?: string;
   status?: StatusFilter;
+  untouched?: boolean;
 };
 
 export type DocumentQuery = DocumentFilter & {
@@ -44,6 +45,9 @@ export type FilterChoices = { templateIds: string[]; customers: string[] };
 export type BillingQuery = { templateId: string; customer?: string };
 
 export type NumberQuery = { templateId: string; number: string; exceptId: string };
+
+/** An untouched draft that is about to go, and the number that it was given. */
+export type Replaced = { id: string; number: string };
 
 /** Throws `unreadableDocument` for a document that it cannot index. */
 export type Indexer = (stored: StoredDocument) => DocumentIndex;
@@ -89,8 +93,8 @@ export type Repository = {
   getProfile(): Promise<IssuerProfile | null>;
   upsertProfile(profile: IssuerProfile): Promise<void>;
 
-  /** 1, 2, 3… per form and year; never the same twice, and past any that a document has. */
-  takeNumber(templateId: string, year: number, unsaved?: Unsaved): Promise<number>;
+  /** 1, 2, 3… per form and year, past any that a document has. Only a replaced draft's, if last, comes twice. */
+  takeNumber(templateId: string, year: number, unsaved?: Unsaved, replaced?: Replaced): Promise<number>;
   /**
    * Names from other documents that start with the typed letters or 초성, most recent first; an item once for each
    * 규격, with its latest price. A partner's details are merged from their documents, the newest value winning.

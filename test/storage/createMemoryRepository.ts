@@ -158,13 +158,15 @@ export function createMemoryRepository(): Repository {
       profile = copy(next);
     },
 
-    async takeNumber(templateId, year, unsaved) {
+    async takeNumber(templateId, year, unsaved, replaced) {
       const series = `${templateId} ${year}`;
       const inSeries = new RegExp(`^${year}-(\\d{3}|[1-9]\\d{3,4})$`);
-      const typed = summaries(unsaved, templateId).map(({ number }) =>
-        Number(inSeries.exec(number)?.[1] ?? 0),
-      );
-      const taken = Math.max(numbers.get(series) ?? 0, ...typed) + 1;
+      const typed = summaries(unsaved, templateId)
+        .filter(({ id }) => id !== replaced?.id)
+        .map(({ number }) => Number(inSeries.exec(number)?.[1] ?? 0));
+      const last = numbers.get(series) ?? 0;
+      const freed = replaced?.number === `${year}-${String(last).padStart(3, '0')}`;
+      const taken = Math.max(freed ? last - 1 : last, ...typed) + 1;
       numbers.set(series, taken);
       return taken;
     },

@@ -23,7 +23,7 @@ export const isFoundBy = (text: string, searchText: string) =>
 
 const matching = (
   all: IndexedDocument[],
-  { text, id, among, templateId, customer, status }: DocumentFilter,
+  { text, id, among, templateId, customer, status, untouched }: DocumentFilter,
 ) =>
   all
     .filter(({ document }) => id === undefined || document.id === id)
@@ -31,6 +31,7 @@ const matching = (
     .filter(({ document }) => templateId === undefined || document.templateId === templateId)
     .filter(({ index }) => customer === undefined || index.customer === customer)
     .filter((each) => status === undefined || statusTests[status](each))
+    .filter(({ document }) => untouched === undefined || Boolean(document.untouched) === untouched)
     .filter(({ index }) => isFoundBy(text, index.searchText));
 
 type Position = NonNullable<DocumentQuery['after']>;

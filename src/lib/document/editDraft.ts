@@ -8,4 +8,5 @@ export const editDraft = (template: FormTemplate, draft: Draft, now: Date): Draf
   ...withFollowingTitle(template, draft),
   templateVersion: Math.max(draft.templateVersion, template.version),
   updatedAt: now.toISOString(),
+  untouched: undefined,
 });

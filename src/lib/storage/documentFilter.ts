@@ -20,13 +20,14 @@ const allOf = (conditions: string[]) => conditions.join(' AND ') || 'true';
 
 /** For a `WHERE`. `terms` are those of the filter's text. */
 export function conditionOf(filter: DocumentFilter, terms: SearchTerm[], bind: Bind): string {
-  const { id, among, templateId, customer, status } = filter;
+  const { id, among, templateId, customer, status, untouched } = filter;
   return allOf([
     ...(id === undefined ? [] : [`id = ${bind(id)}`]),
     ...(among === undefined ? [] : [`id IN (SELECT value FROM json_each(${bind(toJson(among))}))`]),
     ...(templateId === undefined ? [] : [`template_id = ${bind(templateId)}`]),
     ...(customer === undefined ? [] : [`customer = ${bind(toJson(customer))}`]),
     ...(status === undefined ? [] : [statusConditions[status]]),
+    ...(untouched === undefined ? [] : [`untouched = ${Number(untouched)}`]),
     ...terms.map((term) => occursIn(term.namesOnly ? NAMES : 'search_text', term, bind)),
   ]);
 }

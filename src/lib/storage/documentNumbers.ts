@@ -1,5 +1,5 @@
 import type { IndexedDocument } from '@/types/document';
-import type { NumberQuery } from '@/types/repository';
+import type { NumberQuery, Replaced } from '@/types/repository';
 
 import { createParams, listedDocuments } from './documentRow';
 import type { SqlDriver } from './driver';
@@ -29,16 +29,20 @@ export async function takeNumber(
   templateId: string,
   year: number,
   unsaved: IndexedDocument[] = [],
+  replaced: Replaced = { id: '', number: '' },
 ): Promise<number> {
   const { params, bind } = createParams();
   const [form, start] = [bind(templateId), bind(`"${year}-`)];
   const inSeries = SERIALS.map((serial) => `number GLOB ${bind(`"${year}-${serial}"`)}`).join(' OR ');
+  const lastIsFreed = `printf('%d-%03d', year, last_number) = ${bind(replaced.number)}`;
   const [taken] = await db.query<{ last_number: number }>(
     `INSERT INTO document_numbers (template_id, year, last_number)
      SELECT ${form}, ${bind(year)}, 1 + coalesce(max(CAST(substr(number, length(${start}) + 1) AS INTEGER)), 0)
      FROM ${listedDocuments(unsaved, bind)}
      WHERE template_id = ${form} AND number BETWEEN ${start} AND ${start} || '~' AND (${inSeries})
-     ON CONFLICT DO UPDATE SET last_number = max(last_number + 1, excluded.last_number) RETURNING last_number`,
+       AND id <> ${bind(replaced.id)}
+     ON CONFLICT DO UPDATE SET last_number = max(last_number + iif(${lastIsFreed}, 0, 1), excluded.last_number)
+     RETURNING last_number`,
     params,
   );
   return taken?.last_number ?? 1;

@@ -25,6 +25,7 @@ const recordColumns: Columns<IndexedDocument['document']> = {
   template_id: ({ templateId }) => templateId,
   title: ({ title }) => toJson(title),
   updated_at: ({ updatedAt }) => updatedAt,
+  untouched: ({ untouched }) => (untouched ? 1 : 0),
 };
 
 export const savedColumns = [...Object.keys(recordColumns), ...Object.keys(indexColumns)];

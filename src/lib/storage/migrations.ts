@@ -1,6 +1,7 @@
 import { billingColumns } from './billingPapers';
 import { itemsBySpec } from './itemsBySpec';
 import { listColumns } from './listColumns';
+import { untouchedColumn } from './untouchedColumn';
 
 /** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
 export const migrations: readonly string[] = [
@@ -81,5 +82,5 @@ export const migrations: readonly string[] = [
     PRIMARY KEY (template_id, year)
   ) STRICT, WITHOUT ROWID;
   `,
-  [itemsBySpec, listColumns, billingColumns].join(';'),
+  [itemsBySpec, listColumns, billingColumns, untouchedColumn].join(';'),
 ];

@@ -21,6 +21,7 @@ import { createProfileKeeper } from './profileKeeper';
 import { type Progress, reindexDocuments } from './reindexDocuments';
 import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
 import { takeSerial } from './takeSerial';
+import { asUsed, createUntouchedDrafts } from './untouchedDrafts';
 import { withEarlierPaper } from './withEarlierPaper';
 
 export type Workspace = Awaited<ReturnType<typeof createWorkspace>>;
@@ -49,11 +50,15 @@ export async function createWorkspace(
   // Most jobs read before they write. Side by side, a copy could outlive a wipe or a rename undo an edit.
   const inTurn = createTurns();
 
+  const untouched = createUntouchedDrafts(repository, drafts);
+
+  /** A paper made from it is written over its form's untouched draft, if there is one, in a single step. */
   async function seedFor(template: FormTemplate): Promise<DraftSeed> {
     const moment = now();
+    const replaced = await untouched.find(template.id);
     return {
-      serial: await takeSerial(repository, drafts, template, moment),
-      id: newId(),
+      serial: await takeSerial(repository, drafts, template, moment, replaced),
+      id: replaced?.id ?? newId(),
       now: moment,
       profile: profile.current(),
     };
@@ -69,6 +74,16 @@ export async function createWorkspace(
   async function existing(id: string): Promise<FilledForm> {
     const form = await drafts.open(id);
     if (!form) throw new StorageError('unreadableDocument');
+    return form;
+  }
+
+  /** Opens a document for a preview or a copy, after which it gives way to no other. */
+  async function used(id: string): Promise<FilledForm> {
+    const opened = await existing(id);
+    const form = asUsed(opened);
+    // An edit that came in meanwhile must not be written over, and has itself taken the mark away.
+    const isEdited = drafts.heldDrafts().some((draft) => draft.id === id && !draft.untouched);
+    if (form !== opened && !isEdited) await add(form.template, form.draft);
     return form;
   }
 
@@ -93,6 +108,8 @@ export async function createWorkspace(
     ...createPicturePicker({ images, drafts, profile, inTurn, now }),
 
     open: inTurn(drafts.open),
+    keepOpen: untouched.keepOpen,
+    markUsed: inTurn(used),
     /** A search that the typing has outrun by the time of its turn is not made. */
     list: inTurn(async (query: DocumentQuery, outrun?: { aborted: boolean }) =>
       outrun?.aborted ? [] : repository.listDocuments(query, drafts.unsavedDocuments()),
@@ -112,7 +129,8 @@ export async function createWorkspace(
     listFavourites: repository.listFavourites,
 
     save(form: FilledForm) {
-      drafts.hold(form);
+      // An editor's copy may be from before a preview.
+      drafts.hold(asUsed(form));
       keepRescueCopy();
       return inTurn(drafts.write)(form.draft.id);
     },
@@ -121,11 +139,11 @@ export async function createWorkspace(
       const template = templateFor(templateId);
       const fresh = newDraft(template, await seedFor(template));
       const known = { repository, drafts, profile: profile.current() };
-      return add(template, await withEarlierPaper(known, template, fresh));
+      return add(template, { ...(await withEarlierPaper(known, template, fresh)), untouched: true });
     }),
 
     duplicate: inTurn(async (id: string) => {
-      const source = await existing(id);
+      const source = await used(id);
       return add(source.template, copyDraft(source, newId(), now()));
     }),
 
@@ -133,7 +151,10 @@ export async function createWorkspace(
       // A copy can be renewed without its original, which only tells what has been typed since.
       const source = await drafts.open(draft.sourceDocumentId ?? '').catch(() => null);
       const original = source && source.draft.updatedAt <= draft.createdAt ? source : undefined;
-      return { ...(await seedFor(template)), original };
+      const seed = await seedFor(template);
+      // The copy keeps its own id, so the untouched draft whose number it takes is removed.
+      if (await drafts.open(seed.id)) await drafts.remove(seed.id);
+      return { ...seed, original };
     }),
 
     carryOverTargets: inTurn(async (id: string) => {
@@ -142,7 +163,7 @@ export async function createWorkspace(
     }),
 
     carryOver: inTurn(async (id: string, templateId: string) => {
-      const [source, target] = [await existing(id), templateFor(templateId)];
+      const [source, target] = [await used(id), templateFor(templateId)];
       return add(target, carryOver(source, target, await seedFor(target)));
     }),
 

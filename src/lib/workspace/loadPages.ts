@@ -8,7 +8,11 @@ import type { ImageStore } from '@/types/ports';
 export type { Pages };
 
 /** The document's sheets, with its pictures and fonts inside. A missing picture is left out. */
-export async function loadPages(form: FilledForm, store: ImageStore, loadFonts: FontLoader): Promise<Pages> {
+export async function loadPages(
+  form: FilledForm,
+  store: Pick<ImageStore, 'read'>,
+  loadFonts: FontLoader,
+): Promise<Pages> {
   const pictures = imageNamesIn(form.draft.values).map(async (name) => {
     const uri = await store.read(name);
     return uri ? [[name, uri] as const] : [];

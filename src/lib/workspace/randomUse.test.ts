@@ -51,6 +51,7 @@ async function createTrial(repository: Repository) {
 
     if (kind === 'create' || !editor) {
       const id = await workspace.start('quotation');
+      workspace.keepOpen(id);
       return () => {
         beliefs.set(id, { revisions: [0], exported: false, saved: false });
         toBeNumbered.add(id);

@@ -1,6 +1,6 @@
 import { fieldMeaning } from '@/lib/document/places';
 import { StorageError } from '@/types/errors';
-import type { Repository } from '@/types/repository';
+import type { Replaced, Repository } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
 
 import type { DraftKeeper } from './draftKeeper';
@@ -14,11 +14,12 @@ export async function takeSerial(
   drafts: DraftKeeper,
   template: FormTemplate,
   now: Date,
+  replaced?: Replaced,
 ): Promise<number | null> {
   if (!fieldMeaning(template, 'documentNumber')) return null;
 
   try {
-    return await repository.takeNumber(template.id, now.getFullYear(), drafts.unsavedDocuments());
+    return await repository.takeNumber(template.id, now.getFullYear(), drafts.unsavedDocuments(), replaced);
   } catch (error) {
     if (error instanceof StorageError && error.fault === 'diskFull') return null;
     throw error;
