@@ -1,5 +1,5 @@
 // Checks every form and writes what the app imports, so that adding a form needs no code.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { templateSourceSchema } from '@/types/templateSchema';
 
 import { bundleFonts } from './fonts/bundleFonts';
 import { readTemplates, templatesFolder } from './templates/readTemplates';
+import { writeAssets, writeModule } from './templates/writeGenerated';
 
 const categoryOrder = (form: FormTemplate) => categories.findIndex(({ id }) => id === form.categoryId);
 const forms = readTemplates().sort((a, b) => categoryOrder(a) - categoryOrder(b) || a.order - b.order);
@@ -26,25 +27,15 @@ const summaries = forms.map(
   }),
 );
 
-// A JSON string parses faster than the same data as object literals, and costs nothing until it is parsed.
-function writeModule(name: string, data: unknown) {
-  const code = `export const ${name}Json: string = ${JSON.stringify(JSON.stringify(data))};\n`;
-  writeFileSync(path.join(templatesFolder, 'generated', `${name}.ts`), code);
-}
-
-// Metro takes a file into the phone's bundle only where its name is spelled out.
-function writeFontAssets(files: string[]) {
-  const entries = files.map((file) => `  '${file}': () => require('../../../public/fonts/${file}'),\n`);
-  const code = `export const fontAssets: Record<string, () => number> = {\n${entries.join('')}};\n`;
-  writeFileSync(path.join(templatesFolder, 'generated', 'fontAssets.ts'), code);
-}
-
-mkdirSync(path.join(templatesFolder, 'generated'), { recursive: true });
 writeModule('summaries', summaries);
 writeModule('forms', Object.fromEntries(forms.map((form) => [form.id, JSON.stringify(form)])));
 const faces = bundleFonts();
 for (const [face, metrics] of Object.entries(faces)) writeModule(face, metrics);
-writeFontAssets(Object.values(faces).flatMap((files) => files.map(({ name }) => name)));
+writeAssets(
+  'fontAssets',
+  '../../../public/fonts',
+  Object.values(faces).flatMap((files) => files.map(({ name }) => name)),
+);
 writeFileSync(
   path.join(templatesFolder, 'form.schema.json'),
   `${JSON.stringify(z.toJSONSchema(templateSourceSchema, { io: 'input', reused: 'ref' }), null, 2)}\n`,

@@ -12,6 +12,7 @@ import { ports } from '@/platform/ports';
 import { DocumentsScreen } from '@/screens/DocumentsScreen';
 import { EditorScreen } from '@/screens/EditorScreen';
 import { PreviewScreen } from '@/screens/PreviewScreen';
+import { SampleScreen } from '@/screens/SampleScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { refetchOnChanges } from '@/shell/queryClient';
 import { SheetHost } from '@/shell/SheetHost';
@@ -21,6 +22,7 @@ const screens: LateScreens = {
   Documents: DocumentsScreen,
   Editor: EditorScreen,
   Preview: PreviewScreen,
+  Sample: SampleScreen,
   Settings: SettingsScreen,
 };
 

@@ -10,20 +10,23 @@ import { useShortScreen } from './useLayout';
 
 type Props = {
   title: string;
+  /** At the far end of the title's line. It may come and go without moving anything below. */
+  aside?: ReactNode;
   onSettings(): void;
   /** The search box: under the title, or beside it on a phone on its side. */
   children: ReactNode;
 };
 
-export function TabHeader({ title, onSettings, children }: Props) {
+export function TabHeader({ title, aside, onSettings, children }: Props) {
   const short = useShortScreen();
   // One tree for both, so that turning the phone leaves the search box its focus.
   return (
     <Bar style={[styles.header, short && styles.oneLine]}>
-      <View style={[styles.title, !short && styles.titleLine]}>
-        <Copy role="heading" look="display" tone="brand">
+      <View style={[styles.title, !short && styles.titleLine, !short && styles.besideSettings]}>
+        <Copy role="heading" look="display" tone="brand" style={styles.name}>
           {title}
         </Copy>
+        {aside}
       </View>
       <View style={[styles.settings, !short && styles.titleLine]}>
         <IconButton icon="settings-outline" label="설정" onPress={onSettings} />
@@ -36,7 +39,15 @@ export function TabHeader({ title, onSettings, children }: Props) {
 const styles = StyleSheet.create({
   header: { marginTop: 4 },
   oneLine: { flexDirection: 'row', paddingRight: theme.size.target },
-  title: { justifyContent: 'center', paddingLeft: theme.gap.wide },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: theme.gap.snug,
+    paddingLeft: theme.gap.wide,
+  },
+  name: { flexShrink: 0 },
+  besideSettings: { paddingRight: theme.size.target + theme.gap.card },
   titleLine: { minHeight: theme.size.bar },
   settings: { position: 'absolute', top: 0, right: theme.gap.snug, zIndex: 1, justifyContent: 'center' },
   search: { flex: 1 },

@@ -21,6 +21,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const Documents = lateScreen('Documents');
 const Editor = lateScreen('Editor');
 const Preview = lateScreen('Preview');
+const Sample = lateScreen('Sample');
 const Settings = lateScreen('Settings');
 
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.color.page } };
@@ -63,6 +64,7 @@ export function Navigation() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={Editor} />
         <Stack.Screen name="Preview" component={Preview} />
+        <Stack.Screen name="Sample" component={Sample} />
         <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
     </NavigationContainer>

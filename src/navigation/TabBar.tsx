@@ -18,7 +18,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const openSheet = useNewDocumentSheet(
     (id) => navigation.navigate('Editor', { id }),
-    () => navigation.navigate('Catalogue'),
+    () => navigation.navigate('Catalogue', { showAllAt: Date.now() }),
   );
   const short = useShortScreen();
   return (

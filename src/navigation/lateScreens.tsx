@@ -3,7 +3,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 import { Page } from '@/components/Page';
 import { Waiting } from '@/components/Waiting';
 
-export type LateScreens = Record<'Documents' | 'Editor' | 'Preview' | 'Settings', ComponentType>;
+export type LateScreens = Record<'Documents' | 'Editor' | 'Preview' | 'Sample' | 'Settings', ComponentType>;
 
 /** The screens that load, with the database, just after the catalogue's first paint. */
 export const LateScreensContext = createContext<LateScreens | undefined>(undefined);

@@ -1,60 +1,55 @@
-import { EmptyState } from '@/components/EmptyState';
+import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
+
 import { Page } from '@/components/Page';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
 import { FilterChips } from '@/features/catalogue/FilterChips';
 import { FormList } from '@/features/catalogue/FormList';
+import { NoForms } from '@/features/catalogue/NoForms';
+import { ResumeButton } from '@/features/catalogue/ResumeButton';
 import { useCatalogue } from '@/features/catalogue/useCatalogue';
 import { useStartDocument } from '@/features/catalogue/useStartDocument';
+import type { TabRoutes } from '@/types/routes';
 
 import { useStack } from './useStack';
 
+function Resume({ onOpen }: { onOpen(id: string): void }) {
+  // Under an editor it would read the list again after each save.
+  return useIsFocused() && <ResumeButton onOpen={onOpen} />;
+}
+
 export function CatalogueScreen() {
   const stack = useStack();
-  const {
-    filter,
-    setFilter,
-    query,
-    search,
-    clearSearch,
-    showAll,
-    searching,
-    forms,
-    favourites,
-    setFavourite,
-  } = useCatalogue();
-  const start = useStartDocument((id) => stack.navigate('Editor', { id }));
-
-  const empty = searching ? (
-    <EmptyState
-      icon="search-outline"
-      title="일치하는 서식이 없습니다"
-      text="다른 이름이나 초성으로 찾아 보십시오."
-      action={{ label: '검색어 지우기', onPress: clearSearch }}
-    />
-  ) : (
-    <EmptyState
-      icon="star-outline"
-      title="즐겨찾기한 서식이 없습니다"
-      text="자주 쓰는 서식의 별을 누르면 여기에 모입니다."
-      action={{ label: '서식 둘러보기', onPress: showAll }}
-    />
-  );
+  const catalogue = useCatalogue(useRoute<RouteProp<TabRoutes, 'Catalogue'>>().params?.showAllAt);
+  const { filter, searching } = catalogue;
+  const open = (id: string) => stack.navigate('Editor', { id });
+  const start = useStartDocument(open);
 
   return (
     <Page>
-      <TabHeader title="서류뚝딱" onSettings={() => stack.navigate('Settings')}>
-        <SearchBox label="서식 검색" placeholder="이름, 초성으로 검색" value={query} onChange={search} />
+      <TabHeader
+        title="서류뚝딱"
+        aside={<Resume onOpen={open} />}
+        onSettings={() => stack.navigate('Settings')}
+      >
+        <SearchBox
+          label="서식 검색"
+          placeholder="이름, 초성으로 검색"
+          value={catalogue.query}
+          onChange={catalogue.search}
+        />
       </TabHeader>
-      <FilterChips chosen={filter} onChoose={setFilter} />
+      <FilterChips chosen={filter} onChoose={catalogue.setFilter} />
       <FormList
         key={filter.id}
-        forms={forms}
+        forms={catalogue.forms}
+        request={catalogue.request}
         caption={searching ? '검색 결과' : `${filter.name} 서식`}
-        favourites={favourites}
-        empty={empty}
+        favourites={catalogue.favourites}
+        empty={<NoForms catalogue={catalogue} />}
         onStart={start}
-        onStar={setFavourite}
+        onSample={(templateId) => stack.navigate('Sample', { templateId })}
+        onStar={catalogue.setFavourite}
       />
     </Page>
   );

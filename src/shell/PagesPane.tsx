@@ -9,6 +9,7 @@ import { loadPages, type Pages } from '@/lib/workspace/loadPages';
 import { loadFonts } from '@/platform/loadFonts';
 import { PageView } from '@/platform/PageView';
 import { theme } from '@/theme/theme';
+import type { ImageStore } from '@/types/ports';
 
 import { keyOf } from './queryClient';
 import { useWorkspace } from './workspaceContext';
@@ -17,19 +18,21 @@ export const PDF_FAILED = 'PDF 생성에 실패했습니다';
 
 type Props = {
   form: FilledForm;
+  /** Where its pictures are, if they are not the user's. */
+  images?: Pick<ImageStore, 'read'>;
   /** What goes under the pages once they are there. */ children?(pages: Pages): ReactNode;
 };
 
 /** A document's A4 sheets, as they will print. */
-export function PagesPane({ form, children }: Props) {
-  const { images } = useWorkspace();
+export function PagesPane({ form, images, children }: Props) {
+  const workspace = useWorkspace();
   const {
     data: pages,
     isError,
     refetch,
   } = useQuery({
     queryKey: ['pages', keyOf(form)],
-    queryFn: () => loadPages(form, images, loadFonts),
+    queryFn: () => loadPages(form, images ?? workspace.images, loadFonts),
   });
   if (isError) {
     const action = { label: '다시 시도', onPress: () => void refetch() };

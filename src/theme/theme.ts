@@ -43,6 +43,8 @@ export const theme = {
     /** A closed row of a table, and the part of it by which it is dragged. */
     row: 58,
     grip: 44,
+    /** A form's paper on its card, with the room around it. */
+    thumbnail: { width: 88, height: 108 },
     column: 680,
     dialog: 420,
     wideScreen: 720,

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import { Chip } from '@/components/Chip';
@@ -10,9 +11,15 @@ import { type Filter, FILTERS } from './useCatalogue';
 
 export function FilterChips({ chosen, onChoose }: { chosen: Filter; onChoose(filter: Filter): void }) {
   const short = useShortScreen();
+  const row = useRef<ScrollViewInstance>(null);
+  // A search or a button may choose 전체 while the row is scrolled past it.
+  useEffect(() => {
+    if (chosen === FILTERS[0]) row.current?.scrollTo({ x: 0 });
+  }, [chosen]);
   return (
     <Bar role="group" aria-label="분류">
       <ScrollView
+        ref={row}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

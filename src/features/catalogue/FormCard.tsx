@@ -1,57 +1,76 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { toggleState } from '@/components/toggleState';
 import { Touch } from '@/components/Touch';
-import { Wrap } from '@/components/Wrap';
 import { categoryNameOf } from '@/templates/catalogue';
 import { theme } from '@/theme/theme';
 import type { FormSummary } from '@/types/template';
 
-type Props = {
-  form: FormSummary;
-  starred: boolean;
-  half: boolean;
+import { SampleButton } from './SampleButton';
+
+export type FormActions = {
   onStart(id: string): void;
+  onSample(id: string): void;
   onStar(id: string, on: boolean): void;
 };
 
+type Props = FormActions & {
+  form: FormSummary;
+  starred: boolean;
+  /** The paper goes under the words, which then have the card's whole width. */
+  stacked: boolean;
+  half: boolean;
+};
+
 // The list re-renders every cell whenever it scrolls or its data changes.
-export const FormCard = memo(function FormCard({ form, starred, half, onStart, onStar }: Props) {
+export const FormCard = memo(function FormCard(props: Props) {
+  const { form, starred, stacked, half, onStart, onSample, onStar } = props;
   const category = categoryNameOf(form);
   return (
-    <Card kind="listed" style={half && styles.half}>
-      <Touch
-        aria-label={`${form.name}, ${category}, ${form.description}`}
-        style={styles.body}
-        onPress={() => onStart(form.id)}
-      >
-        <Wrap style={styles.heading}>
-          <Copy look="heading">{form.name}</Copy>
-          <Copy look="detail" tone="softInk">
+    <Card kind="listed" style={[!stacked && styles.paperAtLeft, half && styles.half]}>
+      <View style={!stacked && styles.beside}>
+        <Touch
+          aria-label={`${form.name}, ${category}, ${form.description}`}
+          style={[styles.body, !stacked && styles.afterPaper]}
+          onPress={() => onStart(form.id)}
+        >
+          <Copy look="caption" tone="brand" style={[styles.besideStar, stacked && styles.starLine]}>
             {category}
           </Copy>
-        </Wrap>
-        <Copy tone="softInk">{form.description}</Copy>
-      </Touch>
-      <IconButton
-        icon={starred ? 'star' : 'star-outline'}
-        tone={starred ? 'brand' : 'softInk'}
-        label={`${form.name} 즐겨찾기`}
-        {...toggleState(starred)}
-        style={styles.star}
-        onPress={() => onStar(form.id, !starred)}
-      />
+          <Copy look="heading" style={!stacked && styles.besideStar}>
+            {form.name}
+          </Copy>
+          <Copy look="note" tone="softInk">
+            {form.description}
+          </Copy>
+        </Touch>
+        <IconButton
+          icon={starred ? 'star' : 'star-outline'}
+          tone={starred ? 'brand' : 'softInk'}
+          label={`${form.name} 즐겨찾기`}
+          {...toggleState(starred)}
+          style={styles.star}
+          onPress={() => onStar(form.id, !starred)}
+        />
+      </View>
+      <SampleButton form={form} captioned={stacked} onPress={() => onSample(form.id)} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   half: { flex: 0.5 },
-  body: { flexGrow: 1, gap: theme.gap.tight, padding: 18, justifyContent: 'flex-start' },
-  heading: { columnGap: theme.gap.snug, rowGap: 0, marginRight: theme.size.target - theme.gap.tight },
-  star: { position: 'absolute', top: 8, right: 8 },
+  // Reversed, so that a screen reader meets the form before its sample.
+  paperAtLeft: { flexDirection: 'row-reverse' },
+  beside: { flex: 1 },
+  body: { flexGrow: 1, gap: 2, padding: theme.gap.card },
+  afterPaper: { paddingLeft: theme.gap.tight, paddingVertical: theme.gap.snug },
+  besideStar: { marginRight: theme.size.target - theme.gap.snug },
+  // The name then starts below the star.
+  starLine: { minHeight: theme.size.target - theme.gap.card },
+  star: { position: 'absolute', top: 4, right: 4 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/Caption';
@@ -7,30 +7,33 @@ import { useLargeText, useWideScreen } from '@/components/useLayout';
 import { theme } from '@/theme/theme';
 import type { FormSummary } from '@/types/template';
 
-import { FormCard } from './FormCard';
+import { type FormActions, FormCard } from './FormCard';
 
-type Props = {
+type Props = FormActions & {
   forms: readonly FormSummary[];
+  /** Whenever it changes, the list is shown from its top. */
+  request: string;
   caption: string;
   favourites: readonly string[];
   empty: ReactElement;
-  onStart(id: string): void;
-  onStar(id: string, on: boolean): void;
 };
 
-export function FormList({ forms, caption, favourites, empty, onStart, onStar }: Props) {
+export function FormList({ forms, request, caption, favourites, empty, ...actions }: Props) {
   const [wide, largeText] = [useWideScreen(), useLargeText()];
   const grid = wide && !largeText;
+  const list = useRef<FlatList<FormSummary>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);
   return (
     <FlatList
       {...tabListProps}
+      ref={list}
       // A list cannot change its number of columns while mounted.
       key={String(grid)}
       numColumns={grid ? 2 : 1}
       columnWrapperStyle={grid && styles.pair}
       initialNumToRender={6}
       // All 114 end up mounted, so that a fling never meets a blank.
-      windowSize={41}
+      windowSize={51}
       data={forms}
       ListHeaderComponent={
         forms.length > 0 ? <Caption place="list">{`${caption} ${forms.length}개`}</Caption> : undefined
@@ -40,9 +43,9 @@ export function FormList({ forms, caption, favourites, empty, onStart, onStar }:
         <FormCard
           form={item}
           starred={favourites.includes(item.id)}
+          stacked={largeText}
           half={grid}
-          onStart={onStart}
-          onStar={onStar}
+          {...actions}
         />
       )}
     />

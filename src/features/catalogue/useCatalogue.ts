@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 
 import { searchForms } from '@/lib/search/searchForms';
+import { useOnWipe } from '@/shell/useOnWipe';
 import { categories, featuredFirst, formSummaries } from '@/templates/catalogue';
 
 import { useFavourites } from './useFavourites';
@@ -18,13 +19,29 @@ function formsUnder(filter: Filter, favourites: readonly string[]) {
   return formSummaries.filter(({ categoryId }) => categoryId === filter.id);
 }
 
-export function useCatalogue() {
+export type Catalogue = ReturnType<typeof useCatalogue>;
+
+/** Each new `showAllAt` takes away the search and the chip. */
+export function useCatalogue(showAllAt?: number) {
   const [filter, setFilter] = useState(ALL);
   const [query, setQuery] = useState('');
   const { favourites, setFavourite } = useFavourites();
   // The letter appears first and the list follows.
   const searched = useDeferredValue(query);
   const searching = searched.trim() !== '';
+  const found = searchForms(featuredFirst, searched);
+  const listed = formsUnder(filter, favourites);
+
+  function showAll() {
+    setFilter(ALL);
+    setQuery('');
+  }
+  useOnWipe(showAll);
+  const [lastShownAll, setLastShownAll] = useState(showAllAt);
+  if (showAllAt && showAllAt !== lastShownAll) {
+    setLastShownAll(showAllAt);
+    showAll();
+  }
 
   return {
     filter,
@@ -36,9 +53,12 @@ export function useCatalogue() {
       setQuery(text);
     },
     clearSearch: () => setQuery(''),
-    showAll: () => setFilter(ALL),
+    dropFilter: () => setFilter(ALL),
     searching,
-    forms: searchForms(formsUnder(filter, favourites), searched),
+    forms: searching ? found.filter((form) => listed.includes(form)) : listed,
+    foundInAll: found.length,
+    /** Changes when other forms are asked for, and not when a star does. */
+    request: `${lastShownAll} ${searched}`,
     favourites,
     setFavourite,
   };

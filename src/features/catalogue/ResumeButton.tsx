@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { Copy } from '@/components/Copy';
+import { Icon } from '@/components/Icon';
+import { Touch } from '@/components/Touch';
+import { useLargeText } from '@/components/useLayout';
+import { useOpeningWorkspace } from '@/shell/workspaceContext';
+import { theme } from '@/theme/theme';
+
+/** Opens the draft last worked on. It sits in the header, so that its coming and going moves no card. */
+export function ResumeButton({ onOpen }: { onOpen(id: string): void }) {
+  const { ready } = useOpeningWorkspace();
+  const largeText = useLargeText();
+  const { data: [draft] = [] } = useQuery({
+    queryKey: ['documents', 'lastWorkedOn'],
+    queryFn: async () => (await ready).list({ text: '', status: 'draft', untouched: false, limit: 1 }),
+    meta: { failure: '쓰던 서류를 불러오지 못했습니다.' },
+  });
+  if (!draft) return null;
+  return (
+    <Touch aria-label={`쓰던 서류 열기: ${draft.title}`} style={styles.pill} onPress={() => onOpen(draft.id)}>
+      <View style={styles.words}>
+        <Copy look="caption" tone="brand">
+          쓰던 서류
+        </Copy>
+        {!largeText && (
+          <Copy look="caption" numberOfLines={1}>
+            {draft.title}
+          </Copy>
+        )}
+      </View>
+      {!largeText && <Icon name="chevron-forward" tone="brand" size={16} />}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    maxWidth: 240,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.gap.tight,
+    paddingHorizontal: theme.gap.snug,
+    borderRadius: theme.corner.notice,
+    backgroundColor: theme.color.brandTint,
+  },
+  words: { flexShrink: 1 },
+});
