@@ -14,7 +14,7 @@ type Props = { section: Section; repeat: Repeat };
 
 /** The one row editor, for line items and every other repeating section. */
 export function RowList({ section, repeat }: Props) {
-  const { rows, focusOrder } = useEditor();
+  const { store, rows, focusOrder } = useEditor();
   const [removed] = useState(() =>
     createRemovedRows(repeat, {
       remove: (row) => rows.remove(section, row),
@@ -25,6 +25,14 @@ export function RowList({ section, repeat }: Props) {
   const undo = useEditorState(({ rowsUndo }) => (rowsUndo?.table === repeat.key ? rowsUndo.undo : null));
 
   useEffect(() => focusOrder.registerTable(section), [focusOrder, section]);
+  // A deletion that was taken back must not be undone a second time.
+  useEffect(
+    () =>
+      store.subscribe(({ lastEdit }, before) => {
+        if (lastEdit.reverted && lastEdit !== before.lastEdit) removed.store.setState({ rows: [] });
+      }),
+    [store, removed],
+  );
 
   return (
     <>

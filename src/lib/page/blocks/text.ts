@@ -11,8 +11,8 @@ export type TextStyle = BoxStyle &
     /** Line height over size. */
     leading?: number;
     align?: LineStyle['align'];
-    /** A `label` takes the ink of its copy. `faint` lies under a signature. */
-    tone?: 'muted' | 'faint' | 'label';
+    /** A `label` takes the ink of its copy. */
+    tone?: 'muted' | 'label';
     role?: LineStyle['role'];
     padX?: number;
     padY?: number;
@@ -27,7 +27,7 @@ export type TextStyle = BoxStyle &
   };
 
 export const BODY_SIZE = 13.5;
-const COLORS = { plain: '#111111', muted: '#444444', faint: '#b4b4b4' };
+const COLORS = { plain: '#111111', muted: '#444444' };
 const FEWEST_LINES_AT_A_BREAK = 2;
 
 /** The width at which a text stays on one line. */

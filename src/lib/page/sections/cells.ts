@@ -1,4 +1,4 @@
-import type { Block } from '@/lib/page/blocks/block';
+import { blank, type Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
@@ -89,15 +89,8 @@ export function valueCell(
   if (entry.signature) {
     const markWidth = Math.min(SIGNATURE.width, Math.floor(width * 0.55));
     const minHeight = paper.compact ? roomy(paper, 22, 32) : roomy(paper, 32, SIGNATURE.height);
-    const place = text(entry.mark, markWidth, {
-      size: size - 1.5,
-      align: 'center',
-      tone: 'faint',
-      border: 'cell',
-      minHeight,
-    });
     const name = text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' });
-    return ruledRow([name, signed(place, entry.signature)]);
+    return ruledRow([name, signed(blank(markWidth, minHeight, 'cell'), entry.signature)]);
   }
 
   const markStyle: TextStyle = {

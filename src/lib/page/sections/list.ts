@@ -43,10 +43,8 @@ export function listWidthFor(entries: Entry[], size: number): number {
   return labelWidthOf(entries, size) + colonWidthOf(size) + Math.max(0, ...values);
 }
 
-function placeToSign({ mark = '', seal, signature }: Entry, width: number, style: TextStyle): Block {
-  const ink: TextStyle = signature ? { tone: 'faint' } : { seal };
-  return signed(text(mark, width, { ...style, ...ink, align: 'center' }), signature);
-}
+const placeToSign = ({ mark = '', seal, signature }: Entry, width: number, style: TextStyle): Block =>
+  signature ? signed(blank(width), signature) : text(mark, width, { ...style, seal, align: 'center' });
 
 /** Unruled lines with their colons aligned. */
 export function alignedList(entries: Entry[], width: number, style: TextStyle): Block {

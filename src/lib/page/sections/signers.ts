@@ -9,6 +9,7 @@ import { say, sayIfFilled } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import { slotsIn } from '@/lib/page/wording/slots';
 import type { Face } from '@/types/marks';
+import type { Strokes } from '@/types/signature';
 
 import { entriesOf, type Entry, scopesOf } from './entries';
 import { alignedList, listWidthFor } from './list';
@@ -79,29 +80,21 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
   return stack(pairs);
 }
 
-function printSignedName({ role, line }: Signer, width: number, size: number): Block {
+function printSignedName({ role, line }: Signer, signature: Strokes, width: number, size: number): Block {
   const name = [role, line.text].filter(Boolean).join(' ');
   const style: TextStyle = { size, padX: 6, spacing: 0.08, align: 'right', face: 'sansBold' };
-  const markStyle: TextStyle = {
-    size: 15,
-    padX: 6,
-    align: 'center',
-    tone: 'faint',
-    minHeight: SIGNATURE.height,
-  };
-  const markWidth = Math.max(SIGNATURE.width, widthFor(line.mark ?? '', markStyle));
-  const nameWidth = Math.min(width - markWidth, widthFor(name, style));
+  const nameWidth = Math.min(width - SIGNATURE.width, widthFor(name, style));
   return row([
-    blank(Math.floor((width - nameWidth - markWidth) / 2)),
+    blank(Math.floor((width - nameWidth - SIGNATURE.width) / 2)),
     text(name, nameWidth, { ...style, fit: { lines: 1, smallest: Math.round(size * 0.6) } }),
-    signed(text(line.mark ?? '', markWidth, markStyle), line.signature),
+    signed(blank(SIGNATURE.width, SIGNATURE.height), signature),
   ]);
 }
 
 /** An issuer's name, large and centred, with the seal on its mark or else on its last character. */
 export function printIssuerName(signer: Signer, width: number, size: number, face: Face = 'sansBold'): Block {
   const { role, company, line } = signer;
-  if (line.signature) return printSignedName(signer, width, size);
+  if (line.signature) return printSignedName(signer, line.signature, width, size);
   const name = [role, line.text || penSpace(line.mark ? 8 : 0), line.mark].filter(Boolean).join(' ');
   const seal = name ? line.seal : undefined;
   const style: TextStyle = { size, seal, padX: 30, spacing: 0.08, align: 'center', face };
