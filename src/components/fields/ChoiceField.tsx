@@ -44,5 +44,5 @@ export function ChoiceField<Option extends string>({
 const styles = StyleSheet.create({
   // Narrow enough for the three VAT modes to share a line at 360 points.
   option: { paddingHorizontal: 12 },
-  options: { flex: 1, paddingTop: theme.gap.tight, paddingBottom: theme.gap.snug },
+  options: { flex: 1, paddingVertical: theme.gap.snug },
 });
