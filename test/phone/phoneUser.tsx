@@ -28,7 +28,7 @@ export async function actOn(title: string, name: string) {
 export const row = (name: string) => button(new RegExp(`^${name}, `));
 
 /** Opens the closed row that holds a field such as `단가 3`. */
-export async function reach(name: string) {
+async function reach(name: string) {
   const number = / \d+$/.exec(name)?.[0];
   const closed = screen.queryAllByRole('button', { name: new RegExp(`^[^,]+${number}, `), expanded: false });
   for (const heading of closed) if (!screen.queryByLabelText(name)) fireEvent.press(heading);

@@ -1,5 +1,5 @@
 /** Where a row, or the column that scrolls, begins and ends. */
-export type Span = { top: number; bottom: number };
+type Span = { top: number; bottom: number };
 
 // How near an edge the column begins to scroll, and how fast it goes at the edge itself.
 const EDGE = 72;

@@ -9,6 +9,9 @@ import { useToast } from '@/shell/toast';
 
 import { createEditor } from './editorStore';
 
+// Its question is a sheet, which cannot load in Node.
+jest.mock('@/shell/confirm', () => ({}));
+
 beforeAll(() => jest.useFakeTimers());
 
 const parts = (count: number) =>

@@ -7,7 +7,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { dottedDate } from '@/lib/fields/dateText';
 import type { FormTemplate } from '@/types/template';
 
-export type UsualPeriod = { label: string; from: string; to: string };
+type UsualPeriod = { label: string; from: string; to: string };
 
 /** The periods that a paper most often covers. A report's week is the working one, Monday to Friday. */
 export function usualPeriods({ categoryId }: FormTemplate, today: Date): UsualPeriod[] {
