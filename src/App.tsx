@@ -1,17 +1,14 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/TapShield';
-import type { Progress } from '@/lib/workspace/reindexDocuments';
+import { ResumeButtonContext } from '@/features/catalogue/resumeButtonContext';
 import { LateScreensContext } from '@/navigation/lateScreens';
 import { Navigation } from '@/navigation/Navigation';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { StartFailureScreen } from '@/screens/StartFailureScreen';
-import { UpgradeScreen } from '@/screens/UpgradeScreen';
 import { CrashBoundary } from '@/shell/CrashBoundary';
-import { createQueryClient } from '@/shell/queryClient';
 import { WorkspaceContext } from '@/shell/workspaceContext';
 import { StorageError, type StorageFault } from '@/types/errors';
 
@@ -21,11 +18,10 @@ type Started = Awaited<ReturnType<typeof finishStartUp>>;
 
 const afterFirstPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
-function beginStartUp(onProgress: (progress: Progress) => void) {
-  const queryClient = createQueryClient();
+function beginStartUp(showMeanwhile: (screen: ReactNode) => void) {
   const started = afterFirstPaint()
     .then(() => import('./finishStartUp'))
-    .then((late) => late.finishStartUp(queryClient, onProgress));
+    .then((late) => late.finishStartUp((progress) => showMeanwhile(<late.UpgradeScreen {...progress} />)));
   // A failure takes over the whole screen, so taps that wait for the workspace just never go on.
   const ready = new Promise<Started['workspace']>((resolve) =>
     started.then(
@@ -33,12 +29,12 @@ function beginStartUp(onProgress: (progress: Progress) => void) {
       () => undefined,
     ),
   );
-  return { queryClient, started, ready };
+  return { started, ready };
 }
 
 function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
-  const [progress, setProgress] = useState<Progress>();
-  const [{ queryClient, started, ready }] = useState(() => beginStartUp(setProgress));
+  const [meanwhile, setMeanwhile] = useState<ReactNode>();
+  const [{ started, ready }] = useState(() => beginStartUp(setMeanwhile));
   const [late, setLate] = useState<Started>();
 
   useEffect(() => {
@@ -46,18 +42,20 @@ function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
   }, [started, onFailure]);
 
   return (
-    <QueryClientProvider client={queryClient}>
+    
       <WorkspaceContext value={{ ready, workspace: late?.workspace }}>
         <LateScreensContext value={late?.screens}>
           <CrashBoundary>
-            <Navigation />
+            <ResumeButtonContext value={late?.ResumeButton}>
+<Navigation />
+</ResumeButtonContext>
             {late && <late.SheetHost />}
           </CrashBoundary>
           {late && <late.ToastHost />}
         </LateScreensContext>
-        {progress && !late && <UpgradeScreen {...progress} />}
+        {!late && meanwhile}
       </WorkspaceContext>
-    </QueryClientProvider>
+    
   );
 }
 

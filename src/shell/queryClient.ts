@@ -14,23 +14,21 @@ declare module '@tanstack/react-query' {
 // By default a result waits for a timer, which can cost it a frame.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
-/** Everything is read from this device, so nothing waits for a network, is tried again or goes stale by itself. */
-export const createQueryClient = () =>
-  new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
+/**
+ * Everything is read from this device, so nothing waits for a network, is tried again or goes stale by itself.
+ * A query whose key starts with a topic is read again when that changes, or once it is next enabled.
+ */
+export function createQueryClient(workspace: Workspace) {
+  const client = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
     queryCache: new QueryCache({
       onError: (error, { meta }) => meta?.failure && reportFailure(meta.failure)(error),
     }),
   });
-
-/** A query whose key starts with a topic is read again when that changes, or once it is next enabled. */
-export function refetchOnChanges(client: QueryClient, workspace: Workspace) {
   for (const topic of ['documents', 'favourites'] as const) {
     workspace.subscribe(topic, () => void client.invalidateQueries({ queryKey: [topic] }));
   }
+  return client;
 }
 
 const keys = new WeakMap<object, number>();

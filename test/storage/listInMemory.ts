@@ -1,5 +1,5 @@
 // The stand-in's twin of documentLists.ts and documentFilter.ts.
-import { END_OF_NAMES, regExpOf, type SearchTerm, searchTermsOf } from '@/lib/search/searchTerms';
+import { END_OF_NAMES, isForNamesOnly, regExpOf, type SearchTerm, searchTermsOf } from '@/lib/search/searchTerms';
 import { toMatchable } from '@/lib/storage/storedText';
 import type { DocumentSummary, IndexedDocument } from '@/types/document';
 import type { DocumentFilter, DocumentQuery, StatusFilter, Tally } from '@/types/repository';
@@ -13,10 +13,12 @@ const statusTests: Record<StatusFilter, (each: IndexedDocument) => boolean> = {
   exported: ({ document }) => document.status === 'exported',
 };
 
-function occurs({ patterns, namesOnly }: SearchTerm, searchText: string) {
-  const text = namesOnly ? searchText.slice(0, searchText.indexOf(END_OF_NAMES) + 1) : searchText;
-  return regExpOf({ patterns: patterns.map(toMatchable), namesOnly }).test(toMatchable(text));
-}
+const namesIn = (searchText: string) => searchText.slice(0, searchText.indexOf(END_OF_NAMES) + 1);
+
+const occurs = ({ patterns }: SearchTerm, text: string) =>
+  patterns.some((pattern) =>
+    regExpOf({ patterns: [toMatchable(pattern)] }).test(toMatchable(isForNamesOnly(pattern) ? namesIn(text) : text)),
+  );
 
 export const isFoundBy = (text: string, searchText: string) =>
   searchTermsOf(text).every((term) => occurs(term, searchText));
@@ -40,12 +42,12 @@ const inListOrder = (a: Position, b: Position) =>
   b.rank - a.rank || descending(a.updatedAt, b.updatedAt) || descending(a.id, b.id);
 
 export function listInMemory(all: IndexedDocument[], { limit, after, ...filter }: DocumentQuery) {
-  const inNames = searchTermsOf(filter.text).map((term) => ({ ...term, namesOnly: true }));
+  const terms = searchTermsOf(filter.text);
   return matching(all, filter)
     .map(({ document, index }): DocumentSummary => {
       const { id, templateId, title, status, updatedAt, lastExportedAt } = document;
       const { total, customer, number, documentDate } = index;
-      const rank = Number(inNames.every((term) => occurs(term, index.searchText)));
+      const rank = Number(terms.every((term) => occurs(term, namesIn(index.searchText))));
       const record = { id, templateId, title, status, updatedAt, lastExportedAt };
       return { ...record, total, customer, number, documentDate, rank };
     })

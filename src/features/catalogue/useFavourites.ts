@@ -1,23 +1,18 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
 
 import { reportFailure } from '@/shell/toast';
 import { useOpeningWorkspace } from '@/shell/workspaceContext';
 
-const queryKey = ['favourites'];
-const NONE: readonly string[] = [];
+/** The catalogue is drawn before there are queries, so `watchFavourites` hands it theirs through this. */
+export const useStarredIds = create<{ ids: readonly string[] }>(() => ({ ids: [] }));
 
 export function useFavourites() {
   const { ready } = useOpeningWorkspace();
-  const client = useQueryClient();
-  const { data: favourites = NONE } = useQuery({
-    queryKey,
-    queryFn: async () => (await (await ready).listFavourites()).map(({ templateId }) => templateId),
-    meta: { failure: '즐겨찾기를 불러오지 못했습니다.' },
-  });
+  const favourites = useStarredIds(({ ids }) => ids);
 
   function setFavourite(id: string, on: boolean) {
     // The star changes at once. The workspace announces the write, failed or not, and the list is read again.
-    client.setQueryData(queryKey, on ? [id, ...favourites] : favourites.filter((other) => other !== id));
+    useStarredIds.setState(({ ids }) => ({ ids: on ? [id, ...ids] : ids.filter((other) => other !== id) }));
     ready
       .then((opened) => opened.setFavourite(id, on))
       .catch(reportFailure('즐겨찾기를 저장하지 못했습니다.'));

@@ -6,12 +6,13 @@ import { foldForSearch } from './foldForSearch';
 export type SearchTerm = {
   /** In SQLite's GLOB syntax, using only `[…]`. Any one of them must occur. */
   patterns: string[];
-  /** Some run of syllables in a long text has almost any 초성, so those are sought only in the names. */
-  namesOnly: boolean;
 };
 
 /** In a search text, what stands between the names (title, form, customer, items) and the rest. */
 export const END_OF_NAMES = '\t';
+
+/** A long text has almost any 초성, and any syllable that a lone one may become. It is also slow to search for them. */
+export const isForNamesOnly = (pattern: string) => /^\[[ㄱ-ㅎ가-힣]/.test(pattern);
 
 // A pasted page must not become a statement that SQLite refuses.
 const MOST_WORDS = 12;
@@ -42,9 +43,8 @@ function halfTypedPatternsOf(word: string): string[] {
   const keys = disassemble(last);
   const grown = syllablesAfter(keys.charAt(0)).filter((each) => disassemble(each).startsWith(keys));
   const split = hasBatchim(last) ? [patternOf(stem + removeLastCharacter(last) + keys.slice(-1))] : [];
-  // SQLite finds a pattern that starts with a plain character several times faster.
-  const endings = stem === '' && hasBatchim(last) ? grown : [`[${rangeOf(grown)}]`];
-  return [...endings.map((ending) => patternOf(stem) + ending), ...split];
+  if (stem !== '') return [`${patternOf(stem)}[${rangeOf(grown)}]`, ...split];
+  return hasBatchim(last) ? [...grown, ...split] : [last, `[${rangeOf(grown)}]`];
 }
 
 /** The search text has each date as 2027년1월6일 too. */
@@ -56,10 +56,10 @@ function longDatePatternsOf(typed: string): string[] {
 function termsOf(typed: string, isBeingTyped: boolean): SearchTerm[] {
   const word = [...foldForSearch(typed)].slice(0, LONGEST_WORD).join('');
   const patterns = isBeingTyped ? halfTypedPatternsOf(word) : [patternOf(word)];
-  const term = { patterns: [...patterns, ...longDatePatternsOf(typed)], namesOnly: /^[ㄱ-ㅎ]/.test(word) };
+  const term = { patterns: [...patterns, ...longDatePatternsOf(typed)] };
   if (!/^\d월/.test(word)) return [term];
   // 1월 is not the end of 11월. That test is ten times slower, so the plain one rules most documents out first.
-  return [term, { ...term, patterns: patterns.map((pattern) => `[^0-9]${pattern}`) }];
+  return [term, { patterns: patterns.map((pattern) => `[^0-9]${pattern}`) }];
 }
 
 /** The same test as SQLite's, for text that is in memory. */

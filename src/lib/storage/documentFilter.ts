@@ -1,4 +1,4 @@
-import { END_OF_NAMES, type SearchTerm } from '@/lib/search/searchTerms';
+import { END_OF_NAMES, isForNamesOnly, type SearchTerm } from '@/lib/search/searchTerms';
 import type { DocumentFilter, StatusFilter } from '@/types/repository';
 
 import type { Bind } from './documentRow';
@@ -12,7 +12,7 @@ const statusConditions: Record<StatusFilter, string> = {
 const NAMES = `substr(search_text, 1, instr(search_text, '${END_OF_NAMES}'))`;
 
 function occursIn(text: string, { patterns }: SearchTerm, bind: Bind): string {
-  const tests = patterns.map((pattern) => `${text} GLOB ${bind(`*${toMatchable(pattern)}*`)}`);
+  const tests = patterns.map((pattern) => `${isForNamesOnly(pattern) ? NAMES : text} GLOB ${bind(`*${toMatchable(pattern)}*`)}`);
   return `(${tests.join(' OR ')})`;
 }
 
@@ -28,12 +28,12 @@ export function conditionOf(filter: DocumentFilter, terms: SearchTerm[], bind: B
     ...(customer === undefined ? [] : [`customer = ${bind(toJson(customer))}`]),
     ...(status === undefined ? [] : [statusConditions[status]]),
     ...(untouched === undefined ? [] : [`untouched = ${Number(untouched)}`]),
-    ...terms.map((term) => occursIn(term.namesOnly ? NAMES : 'search_text', term, bind)),
+    ...terms.map((term) => occursIn('search_text', term, bind)),
   ]);
 }
 
 /** A summary's `rank`, for a row that meets the condition. */
 export function rankOf(terms: SearchTerm[], bind: Bind): string {
-  const inNames = terms.filter(({ namesOnly }) => !namesOnly).map((term) => occursIn(NAMES, term, bind));
+  const inNames = terms.filter(({ patterns }) => !patterns.every(isForNamesOnly)).map((term) => occursIn(NAMES, term, bind));
   return `iif(${allOf(inNames)}, 1, 0)`;
 }
