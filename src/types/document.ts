@@ -60,6 +60,7 @@ export type LineItem = {
 export type StoredDocument = { document: DocumentRecord; lineItems: LineItem[] };
 
 export type Suggestion =
+  | { kind: 'person'; name: string; details: Person }
   | { kind: 'partner'; name: string; details: Partial<Record<Meaning, string>> }
   | {
       kind: 'item';
@@ -78,6 +79,8 @@ export type DocumentIndex = {
   /** Both are empty where the paper has none. */
   customer: string;
   number: string;
+  /** Those of the sheets after the first, in a certificate for many. */
+  laterNumbers?: string[];
   /** 2027-01-06 */
   documentDate: string | null;
   billing: BillingFigures | null;

@@ -44,7 +44,7 @@ export type FilterChoices = { templateIds: string[]; customers: string[] };
 /** `customer` is as `BillingFigures` has it. */
 export type BillingQuery = { templateId: string; customer?: string };
 
-export type NumberQuery = { templateId: string; number: string; exceptId: string };
+export type NumberQuery = { templateId: string; numbers: string[]; exceptId: string };
 
 /** An untouched draft that is about to go, and the number that it was given. */
 export type Replaced = { id: string; number: string };
@@ -62,8 +62,8 @@ export type Repository = {
   listDocuments(query: DocumentQuery, unsaved?: Unsaved): Promise<DocumentSummary[]>;
   tallyDocuments(filter: DocumentFilter, unsaved?: Unsaved): Promise<Tally>;
   listFilterChoices(unsaved?: Unsaved): Promise<FilterChoices>;
-  /** The newest other document of the form that has exactly this number. */
-  findNumbered(query: NumberQuery, unsaved?: Unsaved): Promise<{ title: string } | null>;
+  /** The newest other document of the form that prints one of these numbers, and the first that it shares. */
+  findNumbered(query: NumberQuery, unsaved?: Unsaved): Promise<{ title: string; number: string } | null>;
   /** An existing document keeps its `status` and `lastExportedAt`: only `recordExport` moves those. */
   upsertDocument(stored: StoredDocument, index: DocumentIndex): Promise<void>;
   deleteDocument(...ids: string[]): Promise<void>;
@@ -73,7 +73,7 @@ export type Repository = {
   /** Indexes the oldest of those again. One that is unreadable stays as it is, and is stale no longer. */
   reindexStale(limit: number, indexOf: Indexer): Promise<void>;
 
-  /** Marks the document exported at the record's time. Does nothing if the document is gone. */
+  /** Marks the document exported at the record's time, and its later numbers taken. Does nothing if it is gone. */
   recordExport(record: ExportRecord): Promise<void>;
   /** Newest first. No screen shows these; the contract tests check `recordExport` through it. */
   listExports(documentId: string): Promise<ExportRecord[]>;

@@ -7,7 +7,9 @@ import {
   isSameUse,
   lacksPrice,
   mergePartnerDetails,
+  personSuggestion,
 } from '@/lib/storage/suggestionUses';
+import { tellPeopleApart } from '@/lib/storage/tellPeopleApart';
 import type { Payment } from '@/types/billing';
 import type {
   DocumentIndex,
@@ -28,6 +30,9 @@ type Entry = { stored: StoredDocument; index: DocumentIndex; uses: Use[] };
 
 const copy = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 const unique = <Value>(values: Value[]) => [...new Set(values)];
+
+const serialOf = (year: number, number: string) =>
+  Number(new RegExp(`^${year}-(\\d{3}|[1-9]\\d{3,4})$`).exec(number)?.[1] ?? 0);
 
 const identityOfUse = ({ suggestion }: Pick<Use, 'suggestion'>) =>
   identityOf(suggestion.kind, suggestion.name, specOf(suggestion));
@@ -50,6 +55,10 @@ function usesAfterSave(
 function merged(newestFirst: Suggestion[]): Suggestion[] {
   const [newest] = newestFirst;
   if (!newest) return [];
+  if (newest.kind === 'person')
+    return tellPeopleApart(newestFirst.flatMap((each) => (each.kind === 'person' ? each.details : []))).map(
+      personSuggestion,
+    );
   if (newest.kind === 'item') return [newestFirst.find((each) => !lacksPrice(each)) ?? newest];
   return [{ ...newest, details: mergePartnerDetails(newestFirst.map(({ details }) => details)) }];
 }
@@ -80,6 +89,14 @@ export function createMemoryRepository(): Repository {
   const summaries = (unsaved?: IndexedDocument[], templateId?: string) =>
     listInMemory(listed(unsaved), { text: '', templateId, limit: Infinity });
 
+  const printedNumbers = (templateId: string, unsaved?: IndexedDocument[]) =>
+    listed(unsaved)
+      .filter(({ document }) => document.templateId === templateId)
+      .sort((a, b) => descending(a.document.updatedAt, b.document.updatedAt))
+      .flatMap(({ document: { id, title }, index }) =>
+        [index.number, ...(index.laterNumbers ?? [])].map((number) => ({ id, title, number })),
+      );
+
   return {
     getDocument: async (id) => copy(entries.get(id)?.stored ?? null),
 
@@ -90,11 +107,11 @@ export function createMemoryRepository(): Repository {
       customers: unique(summaries(unsaved).map(({ customer }) => customer)).filter(Boolean),
     }),
 
-    async findNumbered({ templateId, number, exceptId }, unsaved) {
-      const found = summaries(unsaved, templateId).find(
-        (each) => each.number === number && each.id !== exceptId,
+    async findNumbered({ templateId, numbers: wanted, exceptId }, unsaved) {
+      const found = printedNumbers(templateId, unsaved).find(
+        ({ id, number }) => wanted.includes(number) && id !== exceptId,
       );
-      return found ? { title: found.title } : null;
+      return found ? { title: found.title, number: found.number } : null;
     },
 
     // Only a migration makes a document stale.
@@ -125,6 +142,10 @@ export function createMemoryRepository(): Repository {
       if (!document) return;
       Object.assign(document, { status: 'exported', lastExportedAt: record.createdAt });
       exportRecords.set(record.id, copy(record));
+      const later = entries.get(document.id)?.index.laterNumbers ?? [];
+      const year = parseInt(later[0] ?? '', 10);
+      const series = `${document.templateId} ${year}`;
+      numbers.set(series, Math.max(numbers.get(series) ?? 0, ...later.map((each) => serialOf(year, each))));
     },
     listExports: async (documentId) =>
       copy(exportsOf(documentId)).sort(
@@ -160,10 +181,9 @@ export function createMemoryRepository(): Repository {
 
     async takeNumber(templateId, year, unsaved, replaced) {
       const series = `${templateId} ${year}`;
-      const inSeries = new RegExp(`^${year}-(\\d{3}|[1-9]\\d{3,4})$`);
-      const typed = summaries(unsaved, templateId)
+      const typed = printedNumbers(templateId, unsaved)
         .filter(({ id }) => id !== replaced?.id)
-        .map(({ number }) => Number(inSeries.exec(number)?.[1] ?? 0));
+        .map(({ number }) => serialOf(year, number));
       const last = numbers.get(series) ?? 0;
       const freed = replaced?.number === `${year}-${String(last).padStart(3, '0')}`;
       const taken = Math.max(freed ? last - 1 : last, ...typed) + 1;
@@ -182,8 +202,9 @@ export function createMemoryRepository(): Repository {
             ascending(toJson(specOf(a.suggestion)), toJson(specOf(b.suggestion))) ||
             descending(a.documentId, b.documentId),
         );
-      const known = unique(uses.map(identityOfUse)).flatMap((identity) =>
-        merged(uses.filter((use) => identityOfUse(use) === identity).map(({ suggestion }) => suggestion)),
+      const groupOf = (use: Use) => (kind === 'person' ? use.suggestion.name : identityOfUse(use));
+      const known = unique(uses.map(groupOf)).flatMap((group) =>
+        merged(uses.filter((use) => groupOf(use) === group).map(({ suggestion }) => suggestion)),
       );
       const isBare = (each: Suggestion) =>
         lacksPrice(each) &&

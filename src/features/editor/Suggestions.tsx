@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { MenuRow } from '@/components/MenuRow';
 import type { Place } from '@/lib/document/places';
 import { valuesFromSuggestion } from '@/lib/document/suggestions';
-import { specOf } from '@/lib/storage/suggestionKeys';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { Suggestion } from '@/types/document';
@@ -16,7 +15,7 @@ const SHOWN = 3;
 
 type Props = { place: Place; kind: Suggestion['kind']; text: string };
 
-/** Customers or items from the user's other documents. They stay until another field is entered. */
+/** Customers, people or items from the user's other documents. They stay until another field is entered. */
 export function Suggestions({ place, kind, text }: Props) {
   const { listSuggestions } = useWorkspace();
   const { store, setValues, focusOrder, detailLog } = useEditor();
@@ -48,7 +47,7 @@ export function Suggestions({ place, kind, text }: Props) {
         const detail = describeSuggestion(suggestion, vatMode);
         return (
           <MenuRow
-            key={`${suggestion.name}\n${specOf(suggestion)}`}
+            key={JSON.stringify(suggestion)}
             icon="add-circle-outline"
             label={suggestion.name}
             detail={detail}

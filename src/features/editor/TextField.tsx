@@ -49,7 +49,7 @@ export function TextField({ place, name, value, problem, wanted, active }: Props
   }
 
   const period = template.renewal?.period;
-  const suggested = active && suggestionKindAt(place);
+  const suggested = active && suggestionKindAt(template, place);
   // Stock wording replaces the text, so it is offered only while none of that is the user's own.
   const stock = field.options && ['', field.initial, ...field.options].includes(value) ? field.options : [];
 

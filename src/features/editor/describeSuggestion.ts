@@ -13,6 +13,11 @@ function describePrice(item: ItemSuggestion, vatMode: VatMode): string {
 
 export function describeSuggestion(suggestion: Suggestion, vatMode: VatMode): string {
   const { kind, details } = suggestion;
+  if (kind === 'person') {
+    const { department, position, birth, staffNumber, phone, email, address } = details;
+    const post = [department, position].filter(Boolean).join(' ');
+    return [post, birth, staffNumber, phone, email, address].filter(Boolean).slice(0, 3).join(' · ');
+  }
   if (kind === 'partner') {
     return [
       details['partner.bizNo'],

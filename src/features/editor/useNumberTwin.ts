@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
-import { NUMBER_UNCHECKED, numberOf } from '@/lib/document/numberTwin';
+import { NUMBER_UNCHECKED } from '@/lib/document/numberTwin';
+import { numbersOf } from '@/lib/document/sheetForms';
 import { reportFailure } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
 
@@ -20,7 +21,7 @@ export function useNumberTwin(store: Editor['store']) {
       );
     let timer = setTimeout(look);
     const unsubscribe = store.subscribe((now, before) => {
-      if (numberOf(now.form) === numberOf(before.form)) return;
+      if (now.form === before.form || String(numbersOf(now.form)) === String(numbersOf(before.form))) return;
       clearTimeout(timer);
       timer = setTimeout(look, PAUSE_MS);
     });

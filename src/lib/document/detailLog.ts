@@ -1,12 +1,14 @@
 import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
 import type { Suggestion } from '@/types/document';
+import type { PersonFields } from '@/types/person';
 
 import type { FilledForm } from './fillForm';
+import { everyPersonIn, personAt } from './personFields';
 import { fieldMeaning } from './places';
 import { ITEM_DETAILS, partnerDetailsOf, type Standing } from './suggestions';
 import { cellKey, ITEMS, rowCountOf, rowOfKey, typedAt } from './values';
 
-/** The keys of a customer or of an item's row. */
+/** The keys of a customer, of a person or of an item's row. */
 type Entry = { name: string; spec?: string; details: string[] };
 
 function entryAt({ template }: FilledForm, row?: number): Entry {
@@ -18,8 +20,23 @@ function entryAt({ template }: FilledForm, row?: number): Entry {
   return { name: cell('name'), spec: cell('spec'), details: ITEM_DETAILS.map(cell) };
 }
 
-const entryWith = (form: FilledForm, key: string): Entry =>
-  entryAt(form, rowOfKey(key)?.table === ITEMS ? rowOfKey(key)?.row : undefined);
+const personEntry = ({ name, ...details }: PersonFields): Entry => ({
+  name,
+  details: Object.values(details),
+});
+
+function entryWith(form: FilledForm, key: string): Entry {
+  const cell = rowOfKey(key);
+  const person = personAt(form.template, { key, row: cell?.row });
+  return person ? personEntry(person) : entryAt(form, cell?.table === ITEMS ? cell.row : undefined);
+}
+
+function entriesIn(form: FilledForm): Entry[] {
+  const rowsIn = (table: string) =>
+    Array.from({ length: rowCountOf(form.draft.values, table) }, (_, row) => row);
+  const people = everyPersonIn(form.template, rowsIn).map(personEntry);
+  return [entryAt(form), ...rowsIn(ITEMS).map((row) => entryAt(form, row)), ...people];
+}
 
 export type DetailLog = ReturnType<typeof createDetailLog>;
 
@@ -33,8 +50,7 @@ export function createDetailLog(opened: FilledForm) {
   /** After anything but typing: opening, a pick, a moved row. */
   function noteReplaced(form: FilledForm, before?: FilledForm) {
     const { values } = form.draft;
-    const rows = Array.from({ length: rowCountOf(values, ITEMS) }, (_, row) => row);
-    for (const { name, spec = '', details } of [undefined, ...rows].map((row) => entryAt(form, row))) {
+    for (const { name, spec = '', details } of entriesIn(form)) {
       const changed = [name, ...details].filter(
         (key) => !before || typedAt(values, key) !== typedAt(before.draft.values, key),
       );
@@ -61,8 +77,9 @@ export function createDetailLog(opened: FilledForm) {
         return keys.includes(keyPrefixOf(typedName)) ? 'typed' : 'foreign';
       }
       const owner = owners.get(entryWith(form, key).name);
-      const isOwn = owner?.name === '' || (owner?.name === picked.name && owner.spec === specOf(picked));
-      return isOwn ? 'own' : 'foreign';
+      // People share names, so what came with one is never taken for the next one's.
+      const isSame = picked.kind !== 'person' && owner?.name === picked.name && owner.spec === specOf(picked);
+      return owner?.name === '' || isSame ? 'own' : 'foreign';
     },
   };
 }

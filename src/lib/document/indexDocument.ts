@@ -7,6 +7,7 @@ import { headlineOf } from './headline';
 import { imageNamesHeldBy } from './imageNames';
 import { numberOf } from './numberTwin';
 import { searchTextOf } from './searchText';
+import { numbersOf } from './sheetForms';
 import { suggestionsFrom } from './suggestions';
 
 /** What is added here reaches older documents through a migration that marks them stale (docs/storage.md). */
@@ -19,6 +20,7 @@ export function indexDocument(form: FilledForm): DocumentIndex {
     ownTotal: ownTotal?.toString() ?? null,
     customer: readMeaning(form, 'partner.name').text,
     number: numberOf(form),
+    laterNumbers: numbersOf(form).slice(1),
     documentDate: day ? isoDate(day) : null,
     billing: billingFiguresOf(form),
     imageNames: imageNamesHeldBy(form.draft),

@@ -3,6 +3,7 @@ import { cautionOf, type Problem } from '@/lib/fields/reading';
 
 import { type FilledForm, readMeaning } from './fillForm';
 import type { Place } from './places';
+import { numbersOf } from './sheetForms';
 
 /** Another paper of the same form, and the number that it was found to have. */
 export type NumberTwin = { number: string; title: string };
@@ -15,8 +16,11 @@ export const numberOf = (form: FilledForm) => readMeaning(form, 'documentNumber'
 
 /** The look-up follows the typing at a distance, so a twin of an earlier number counts for nothing. */
 export function sharedNumber(form: FilledForm, place: Place, twin: NumberTwin | null): Problem | undefined {
-  if (place.field.meaning !== 'documentNumber' || twin?.number !== numberOf(form)) return undefined;
+  if (place.field.meaning !== 'documentNumber' || !twin) return undefined;
+  const numbers = numbersOf(form);
+  if (!numbers.includes(twin.number)) return undefined;
+  const which = numbers.length > 1 ? `(${twin.number})` : '';
   const title = twin.title.trim() || form.template.name;
   const start = takeCharacters(title, TITLE_CHARACTERS);
-  return cautionOf(`‘${start}${start === title ? '' : '…'}’ 서류에도 같은 번호가 있습니다.`);
+  return cautionOf(`‘${start}${start === title ? '' : '…'}’ 서류에도 같은 번호${which}가 있습니다.`);
 }

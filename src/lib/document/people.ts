@@ -59,7 +59,7 @@ export function personTexts(keys: PersonFields, person: Person): Record<string, 
 export const knownTexts = (keys: PersonFields, person: Person = {}) =>
   Object.fromEntries(Object.entries(personTexts(keys, person)).filter(([, text]) => text !== ''));
 
-/** Everyone that the document names. */
+/** Everyone that the document names. A field that lists several is about nobody in particular. */
 export function peopleIn(form: FilledForm): Person[] {
   const usedRows = (table: string) => {
     const section = repeatingSection(form.template, table);
@@ -67,5 +67,5 @@ export function peopleIn(form: FilledForm): Person[] {
   };
   return everyPersonIn(form.template, usedRows)
     .map((keys) => readPerson(form, keys))
-    .filter(({ name }) => name);
+    .filter(({ name }) => name && !name.includes(','));
 }

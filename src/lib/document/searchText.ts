@@ -8,6 +8,7 @@ import type { FormTemplate } from '@/types/template';
 import { type FilledForm, placesIn } from './fillForm';
 import { ownDetailOf } from './ownDetails';
 import type { Place } from './places';
+import { numbersOf } from './sheetForms';
 import { ITEMS } from './values';
 
 const isName = ({ field, section }: Place) =>
@@ -35,6 +36,6 @@ export function searchTextOf(form: FilledForm, amounts: (bigint | undefined)[]):
   const textsOf = (some: Place[]) => some.flatMap((place) => printedTextsOf(form, place));
   const names = [form.draft.title, form.template.name, ...textsOf(places.filter(isName))];
   const figures = amounts.flatMap((won) => (won === undefined ? [] : formatWon(won)));
-  const rest = [...figures, ...textsOf(places.filter((place) => !isName(place)))];
+  const rest = [...figures, ...numbersOf(form), ...textsOf(places.filter((place) => !isName(place)))];
   return linesOf(names) + END_OF_NAMES + linesOf(rest);
 }

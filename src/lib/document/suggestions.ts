@@ -1,9 +1,12 @@
 import { convertPrice } from '@/lib/money/convertPrice';
 import { groupDigits } from '@/lib/money/digits';
+import { personSuggestion } from '@/lib/storage/suggestionUses';
 import type { StoredValue, Suggestion, Values } from '@/types/document';
 import type { FormTemplate, VatMode } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
+import { peopleIn, personTexts } from './people';
+import { personAt } from './personFields';
 import { fieldMeaning, type Place, repeatingSection, singleFieldsOf } from './places';
 import { listedItemsOf } from './priceList';
 import { settledIn } from './settled';
@@ -21,7 +24,10 @@ export const partnerDetailsOf = (template: FormTemplate) =>
     ({ meaning }) => meaning?.startsWith('partner.') && meaning !== 'partner.name',
   );
 
-export function suggestionKindAt({ field, section }: Place): Suggestion['kind'] | undefined {
+export function suggestionKindAt(template: FormTemplate, place: Place): Suggestion['kind'] | undefined {
+  const { key, field, section } = place;
+  // A field that offers this paper's own people needs no others.
+  if (personAt(template, place)?.name === key) return field.pickFrom ? undefined : 'person';
   if (section.repeat?.key === ITEMS) return field.key === 'name' ? 'item' : undefined;
   return field.meaning === 'partner.name' ? 'partner' : undefined;
 }
@@ -58,7 +64,9 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
       },
     };
   });
-  return [partner, ...items, ...listedItemsOf(form)].filter(({ name }) => name !== '');
+  return [partner, ...items, ...listedItemsOf(form), ...peopleIn(form).map(personSuggestion)].filter(
+    ({ name }) => name !== '',
+  );
 }
 
 /** A remembered price on the paper's VAT basis, if that is another figure. */
@@ -70,8 +78,8 @@ export function convertedPriceOf({ details }: ItemSuggestion, vatMode: VatMode):
 }
 
 /**
- * What tapping a suggestion fills in. Its details replace those of the customer or item before it whole, so that
- * two never mix; those that are its own already are not blanked. What was just typed for a customer is newer
+ * What tapping a suggestion fills in. Its details replace those of the customer, person or item before it whole, so that
+ * two never mix; those that are its own already are not blanked. What was just typed for someone is newer
  * than anything remembered, whereas an item is picked for its price.
  */
 export function valuesFromSuggestion(
@@ -91,6 +99,15 @@ export function valuesFromSuggestion(
     const known = { ...suggestion.details, unitPrice };
     const cells = ITEM_DETAILS.flatMap((column) => filling(cellKey(ITEMS, row, column), known[column]));
     return { ...Object.fromEntries(cells), [key]: suggestion.name };
+  }
+  if (suggestion.kind === 'person') {
+    const person = personAt(template, { key, row });
+    const texts = person ? personTexts(person, suggestion.details) : {};
+    const others = Object.entries(texts).filter(([at]) => at !== key && standingOf(at) !== 'typed');
+    return {
+      ...Object.fromEntries(others.flatMap(([at, text]) => filling(at, text))),
+      [key]: texts[key] ?? suggestion.name,
+    };
   }
   const details = partnerDetailsOf(template)
     .filter((field) => standingOf(field.key) !== 'typed')

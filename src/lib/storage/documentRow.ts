@@ -12,6 +12,7 @@ export const indexColumns: Columns<DocumentIndex> = {
   own_total: ({ ownTotal }) => ownTotal,
   customer: ({ customer }) => toJson(customer),
   number: ({ number }) => toJson(number),
+  later_numbers: ({ laterNumbers }) => (laterNumbers?.length ? toJson(laterNumbers.map(toJson)) : null),
   document_date: ({ documentDate }) => documentDate,
   billing: ({ billing }) => billing && toJson(billing),
   search_text: ({ searchText }) => toMatchable(searchText),

@@ -1,5 +1,6 @@
 import type { ExportRecord } from '@/types/document';
 
+import { keepLaterNumbers } from './documentNumbers';
 import type { SqlDriver } from './driver';
 import { textFromJson, toJson } from './storedText';
 
@@ -13,6 +14,7 @@ export async function recordExport(db: SqlDriver, record: ExportRecord): Promise
      SELECT ?1, id, ?3, ?4, ?5 FROM documents WHERE id = ?2`,
     [record.id, record.documentId, toJson(record.fileName), record.action, record.createdAt],
   );
+  await keepLaterNumbers(db, record.documentId);
 }
 
 export async function listExports(db: SqlDriver, documentId: string): Promise<ExportRecord[]> {

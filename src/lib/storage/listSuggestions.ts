@@ -2,6 +2,7 @@ import type { Suggestion } from '@/types/document';
 import type { Repository } from '@/types/repository';
 
 import type { SqlDriver } from './driver';
+import { listPeople } from './listPeople';
 import { fromJson, isRecord, textFromJson } from './storedText';
 import { keyPrefixOf } from './suggestionKeys';
 import { mergePartnerDetails } from './suggestionUses';
@@ -18,16 +19,15 @@ const isBare = `kind = 'item' AND spec = '""' AND NOT EXISTS (SELECT 1 ${pricedU
   WHERE other.name = names.name AND other.spec <> names.spec AND document_id <> ?3)`;
 
 // One JSON text per line, newest first. A regular customer's thousand papers hold only a few variants.
-const detailsSql: Record<Suggestion['kind'], string> = {
+const detailsSql = {
   item: `SELECT coalesce(
     (SELECT details ${pricedUses} ${newestFirst} LIMIT 1), (SELECT details ${otherUses} ${newestFirst} LIMIT 1))`,
   partner: `SELECT group_concat(details, char(10)) FROM (SELECT DISTINCT details ${otherUses} ${newestFirst})`,
 };
 
-export async function listSuggestions(
-  db: SqlDriver,
-  { kind, text, exceptDocumentId, limit }: SuggestionQuery,
-): Promise<Suggestion[]> {
+export async function listSuggestions(db: SqlDriver, query: SuggestionQuery): Promise<Suggestion[]> {
+  const { kind, text, exceptDocumentId, limit } = query;
+  if (kind === 'person') return listPeople(db, query);
   const rows = await db.query<{ name: string; variants: string }>(
     `WITH matches AS MATERIALIZED (
        SELECT id, name, spec, (SELECT used_at ${otherUses} ${newestFirst} LIMIT 1) AS last_used_at

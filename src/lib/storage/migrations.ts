@@ -1,5 +1,6 @@
 import { billingColumns } from './billingPapers';
 import { itemsBySpec } from './itemsBySpec';
+import { laterNumbers } from './laterNumbers';
 import { listColumns } from './listColumns';
 import { untouchedColumn } from './untouchedColumn';
 
@@ -82,5 +83,5 @@ export const migrations: readonly string[] = [
     PRIMARY KEY (template_id, year)
   ) STRICT, WITHOUT ROWID;
   `,
-  [itemsBySpec, listColumns, billingColumns, untouchedColumn].join(';'),
+  [itemsBySpec, listColumns, laterNumbers, billingColumns, untouchedColumn].join(';'),
 ];

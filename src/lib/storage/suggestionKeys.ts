@@ -9,9 +9,11 @@ const words = /[가-힣ㄱ-ㅣ]+|[0-9a-zà-ž０-９ａ-ｚ]+|[ぁ-ヿ一-鿿]+/
 /** Keeps the keys of a name with many words from growing with the square of its length. */
 const CHARACTERS_FROM_A_WORD = 30;
 
-/** An item is its name and its 규격 together. */
-export const specOf = (suggestion: Suggestion): string =>
-  suggestion.kind === 'item' ? suggestion.details.spec : '';
+/** An item is its name and its 규격 together. A 소속 likewise keeps two namesakes in one paper apart. */
+export function specOf({ kind, details }: Suggestion): string {
+  if (kind === 'person') return details.department ?? '';
+  return kind === 'item' ? details.spec : '';
+}
 
 /**
  * One line for the keystrokes and one for the 초성, from the start of the name and of each word in it. Each runs on

@@ -1,10 +1,17 @@
 // The rules for remembered values that the SQL repository and its stand-in share.
 import type { DocumentRecord, Suggestion } from '@/types/document';
+import type { Person } from '@/types/person';
 
 import { toJson } from './storedText';
 import { specOf } from './suggestionKeys';
 
 export const identityOf = (kind: string, name: string, spec: string): string => toJson([kind, name, spec]);
+
+export const personSuggestion = (details: Person): Suggestion => ({
+  kind: 'person',
+  name: details.name ?? '',
+  details,
+});
 
 export const lacksPrice = ({ kind, details }: Suggestion) => kind === 'item' && details.unitPrice === '';
 

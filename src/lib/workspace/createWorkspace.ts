@@ -3,8 +3,9 @@ import { copyDraft } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
-import { numberOf, type NumberTwin } from '@/lib/document/numberTwin';
+import type { NumberTwin } from '@/lib/document/numberTwin';
 import type { RenewalSeed } from '@/lib/document/renewDraft';
+import { numbersOf } from '@/lib/document/sheetForms';
 import { withTypedTitle } from '@/lib/document/title';
 import { createTurns } from '@/lib/turns';
 import { formSummaries } from '@/templates/catalogue';
@@ -117,9 +118,8 @@ export async function createWorkspace(
     tally: inTurn((filter: DocumentFilter) => repository.tallyDocuments(filter, drafts.unsavedDocuments())),
     listFilterChoices: inTurn(() => repository.listFilterChoices(drafts.unsavedDocuments())),
     findNumberTwin: inTurn(async (form: FilledForm): Promise<NumberTwin | null> => {
-      const query = { templateId: form.template.id, number: numberOf(form), exceptId: form.draft.id };
-      const twin = query.number ? await repository.findNumbered(query, drafts.unsavedDocuments()) : null;
-      return twin && { number: query.number, title: twin.title };
+      const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
+      return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
     }),
     countStale: inTurn(repository.countStale),
     reindex: inTurn(() => reindexDocuments(repository).finally(() => changes.announce('documents'))),
