@@ -12,9 +12,14 @@ import { type ItemSuggestion, suggestionKindAt, suggestionsFrom, valuesFromSugge
 const quotation = templateFor('quotation');
 const at = (key: string) => locate(quotation, key)!;
 
-test('only a customer’s and an item’s name get suggestions', () => {
+test('in a quotation, only a customer’s and an item’s name get suggestions', () => {
   const keys = ['partnerName', 'items.3.name', 'items.3.spec', 'issuerName'];
-  expect(keys.map(at).map(suggestionKindAt)).toEqual(['partner', 'item', undefined, undefined]);
+  expect(keys.map((key) => suggestionKindAt(quotation, at(key)))).toEqual([
+    'partner',
+    'item',
+    undefined,
+    undefined,
+  ]);
 });
 
 test('a document passes on clean values with their VAT mode, and nothing unreadable or unnamed', () => {
