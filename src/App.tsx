@@ -42,20 +42,18 @@ function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
   }, [started, onFailure]);
 
   return (
-    
-      <WorkspaceContext value={{ ready, workspace: late?.workspace }}>
-        <LateScreensContext value={late?.screens}>
-          <CrashBoundary>
-            <ResumeButtonContext value={late?.ResumeButton}>
-<Navigation />
-</ResumeButtonContext>
-            {late && <late.SheetHost />}
-          </CrashBoundary>
-          {late && <late.ToastHost />}
-        </LateScreensContext>
-        {!late && meanwhile}
-      </WorkspaceContext>
-    
+    <WorkspaceContext value={{ ready, workspace: late?.workspace }}>
+      <LateScreensContext value={late?.screens}>
+        <CrashBoundary>
+          <ResumeButtonContext value={late?.ResumeButton}>
+            <Navigation />
+          </ResumeButtonContext>
+          {late && <late.SheetHost />}
+        </CrashBoundary>
+        {late && <late.ToastHost />}
+      </LateScreensContext>
+      {!late && meanwhile}
+    </WorkspaceContext>
   );
 }
 

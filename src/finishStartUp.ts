@@ -32,12 +32,18 @@ export async function finishStartUp(onProgress: (progress: Progress) => void) {
 
   const client = createQueryClient(workspace);
   watchFavourites(client, workspace);
-const screens: LateScreens = {
-  Documents: withQueries(client, DocumentsScreen),
-  Editor: withQueries(client, EditorScreen),
-  Preview: withQueries(client, PreviewScreen),
-  Sample: withQueries(client, SampleScreen),
-  Settings: withQueries(client, SettingsScreen),
-};
-  return { workspace, screens, ResumeButton: withQueries(client, ResumeButton), SheetHost: withQueries(client, SheetHost), ToastHost };
+  const screens: LateScreens = {
+    Documents: withQueries(client, DocumentsScreen),
+    Editor: withQueries(client, EditorScreen),
+    Preview: withQueries(client, PreviewScreen),
+    Sample: withQueries(client, SampleScreen),
+    Settings: withQueries(client, SettingsScreen),
+  };
+  return {
+    workspace,
+    screens,
+    ResumeButton: withQueries(client, ResumeButton),
+    SheetHost: withQueries(client, SheetHost),
+    ToastHost,
+  };
 }

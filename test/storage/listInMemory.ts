@@ -1,5 +1,11 @@
 // The stand-in's twin of documentLists.ts and documentFilter.ts.
-import { END_OF_NAMES, isForNamesOnly, regExpOf, type SearchTerm, searchTermsOf } from '@/lib/search/searchTerms';
+import {
+  END_OF_NAMES,
+  isForNamesOnly,
+  regExpOf,
+  type SearchTerm,
+  searchTermsOf,
+} from '@/lib/search/searchTerms';
 import { toMatchable } from '@/lib/storage/storedText';
 import type { DocumentSummary, IndexedDocument } from '@/types/document';
 import type { DocumentFilter, DocumentQuery, StatusFilter, Tally } from '@/types/repository';
@@ -17,7 +23,9 @@ const namesIn = (searchText: string) => searchText.slice(0, searchText.indexOf(E
 
 const occurs = ({ patterns }: SearchTerm, text: string) =>
   patterns.some((pattern) =>
-    regExpOf({ patterns: [toMatchable(pattern)] }).test(toMatchable(isForNamesOnly(pattern) ? namesIn(text) : text)),
+    regExpOf({ patterns: [toMatchable(pattern)] }).test(
+      toMatchable(isForNamesOnly(pattern) ? namesIn(text) : text),
+    ),
   );
 
 export const isFoundBy = (text: string, searchText: string) =>

@@ -12,7 +12,9 @@ const statusConditions: Record<StatusFilter, string> = {
 const NAMES = `substr(search_text, 1, instr(search_text, '${END_OF_NAMES}'))`;
 
 function occursIn(text: string, { patterns }: SearchTerm, bind: Bind): string {
-  const tests = patterns.map((pattern) => `${isForNamesOnly(pattern) ? NAMES : text} GLOB ${bind(`*${toMatchable(pattern)}*`)}`);
+  const tests = patterns.map(
+    (pattern) => `${isForNamesOnly(pattern) ? NAMES : text} GLOB ${bind(`*${toMatchable(pattern)}*`)}`,
+  );
   return `(${tests.join(' OR ')})`;
 }
 
@@ -34,6 +36,8 @@ export function conditionOf(filter: DocumentFilter, terms: SearchTerm[], bind: B
 
 /** A summary's `rank`, for a row that meets the condition. */
 export function rankOf(terms: SearchTerm[], bind: Bind): string {
-  const inNames = terms.filter(({ patterns }) => !patterns.every(isForNamesOnly)).map((term) => occursIn(NAMES, term, bind));
+  const inNames = terms
+    .filter(({ patterns }) => !patterns.every(isForNamesOnly))
+    .map((term) => occursIn(NAMES, term, bind));
   return `iif(${allOf(inNames)}, 1, 0)`;
 }
