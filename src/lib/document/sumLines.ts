@@ -4,7 +4,7 @@ import type { Meaning } from '@/types/template';
 import { type FilledForm, readMeaning } from './fillForm';
 import { fieldMeaning, singleFieldsOf } from './places';
 
-export type SumLine = {
+type SumLine = {
   label: string;
   text: string;
   /** What the lines above come to, which is set large and spelled out. */
