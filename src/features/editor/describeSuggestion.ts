@@ -6,6 +6,7 @@ import type { VatMode } from '@/types/template';
 function describePrice(item: ItemSuggestion, vatMode: VatMode): string {
   const { unitPrice, vatMode: basis } = item.details;
   if (unitPrice === '') return '';
+  if (item.details.taxFree) return `${unitPrice}원 (면세)`;
   const converted = convertedPriceOf(item, vatMode);
   if (converted) return `${converted}원 (${VAT_MODE_NAMES[basis]} ${unitPrice}원에서 환산)`;
   return basis === vatMode ? `${unitPrice}원` : `${unitPrice}원 (${VAT_MODE_NAMES[basis]} 기준 단가)`;
