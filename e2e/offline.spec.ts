@@ -63,6 +63,11 @@ test('10. after a restart with the server gone, a document is created, edited an
   const { user, context } = await site.launch();
   const failed: string[] = [];
   context.on('requestfailed', (request) => failed.push(request.url()));
+  await user.field('서식 검색').fill('상장');
+  await expect(user.button('예시 보기: 상장').locator('img')).toHaveJSProperty('naturalWidth', 264);
+  await user.tap('예시 보기: 상장');
+  await expect(user.paper()).toContainText('가나상사');
+  await user.back();
   await user.start('상장');
   await user.fill({ 성명: '성춘향 成春香' });
   await user.preview();
