@@ -24,6 +24,10 @@ const DEEP_FORMS = [
 async function tour(user: AppUser, inspect: (screen: string) => Promise<void>) {
   await user.formCard('견적서').waitFor();
   await inspect('catalogue');
+  await user.tap('예시 보기: 견적서');
+  await user.pagesFrame().waitFor();
+  await inspect('sample');
+  await user.back();
   await user.tap('새 서류');
   await user.button('모든 서식 보기').waitFor();
   await inspect('new document sheet');
