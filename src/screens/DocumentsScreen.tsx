@@ -6,6 +6,7 @@ import { Page } from '@/components/Page';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
 import { useLargeText, useWideScreen } from '@/components/useLayout';
+import { BundleBar } from '@/features/documents/BundleBar';
 import { DocumentRows } from '@/features/documents/DocumentRows';
 import { FilterBar } from '@/features/documents/FilterBar';
 import { SelectedDocument } from '@/features/documents/SelectedDocument';
@@ -62,6 +63,7 @@ export function DocumentsScreen() {
               onMenu={openMenu}
               onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
             />
+            {selection.active && <BundleBar rows={rows} selected={selection.selected} onOpen={open} />}
           </Narrower>
         </View>
         {split && !shown && <View style={styles.whole} />}

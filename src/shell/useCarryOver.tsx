@@ -1,6 +1,8 @@
 import { Copy } from '@/components/Copy';
 import { MenuRow } from '@/components/MenuRow';
+import { INVOICE } from '@/lib/billing/papers';
 
+import { askAboutRebilling } from './askAboutRebilling';
 import { ask } from './sheet';
 import { reportFailure } from './toast';
 import { useOneAtATime } from './useOneAtATime';
@@ -15,6 +17,8 @@ export function useCarryOver(onCreated: (id: string) => void) {
 
   async function carry(id: string) {
     const targets = await workspace.carryOverTargets(id);
+    // Read beforehand, so that a second question can follow the first in the same sheet.
+    const rebillings = await workspace.rebillingsOf(id);
     const templateId = await ask<string>(CARRY_OVER, (answer) => (
       <>
         <Copy look="note" tone="softInk">
@@ -30,6 +34,7 @@ export function useCarryOver(onCreated: (id: string) => void) {
         ))}
       </>
     ));
+    if (templateId === INVOICE && (await askAboutRebilling([id], rebillings)).length === 0) return;
     if (templateId) onCreated(await workspace.carryOver(id, templateId));
   }
 

@@ -1,4 +1,4 @@
-import type { BillingFigures } from './billing';
+import type { BillingFigures, Standing } from './billing';
 import type { Person } from './person';
 import type { Signature, Strokes } from './signature';
 import type { Meaning, ProfileKey, VatMode } from './template';
@@ -97,6 +97,8 @@ export type DocumentSummary = Pick<
   Pick<DocumentIndex, 'total' | 'customer' | 'number' | 'documentDate'> & {
     /** 0 if a search found it outside its title, form, customer and items; otherwise 1. */
     rank: number;
+    /** Where a 청구서 or 거래명세서 stands with its money. The workspace adds it. */
+    standing?: Standing;
   };
 
 export type Favourite = { templateId: string; createdAt: string };

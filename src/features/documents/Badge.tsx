@@ -3,27 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { theme } from '@/theme/theme';
 
+const TONES = { plain: 'softInk', done: 'brand', caution: 'caution', error: 'error' } as const;
+
+export type BadgeFace = { label: string; look: keyof typeof TONES };
+
 export const BADGES = {
-  draft: { label: '작성 중', tone: 'softInk' },
-  exported: { label: '내보냄', tone: 'brand' },
-  edited: { label: '수정됨', tone: 'caution' },
-} as const;
+  draft: { label: '작성 중', look: 'plain' },
+  exported: { label: '내보냄', look: 'done' },
+  edited: { label: '수정됨', look: 'caution' },
+} satisfies Record<string, BadgeFace>;
 
-export type BadgeKind = keyof typeof BADGES;
-
-export function Badge({ kind }: { kind: BadgeKind }) {
+export function Badge({ label, look }: BadgeFace) {
   return (
-    <View style={[styles.badge, styles[kind]]}>
-      <Copy look="caption" tone={BADGES[kind].tone}>
-        {BADGES[kind].label}
+    <View style={[styles.badge, styles[look]]}>
+      <Copy look="caption" tone={TONES[look]}>
+        {label}
       </Copy>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: theme.corner.round },
-  draft: { backgroundColor: theme.color.chip },
-  exported: { backgroundColor: theme.color.brandTint },
-  edited: { backgroundColor: theme.color.cautionTint },
+  badge: { maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 2, borderRadius: theme.corner.round },
+  plain: { backgroundColor: theme.color.chip },
+  done: { backgroundColor: theme.color.brandTint },
+  caution: { backgroundColor: theme.color.cautionTint },
+  error: { backgroundColor: theme.color.errorTint },
 });

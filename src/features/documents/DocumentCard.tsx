@@ -14,8 +14,9 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { DocumentSummary } from '@/types/document';
 
-import { Badge, BADGES } from './Badge';
+import { Badge } from './Badge';
 import { badgesOf, detailsOf, titleOf } from './describeDocument';
+import { standingBadgesOf } from './describeStanding';
 
 type Props = {
   document: DocumentSummary;
@@ -41,10 +42,10 @@ export const DocumentCard = memo(function DocumentCard({
   const [title, details, badges] = [
     titleOf(document),
     detailsOf(document, now(), underItsMonth),
-    badgesOf(document),
+    [...badgesOf(document), ...standingBadgesOf(document, now())],
   ];
   const total = document.total && formatWon(document.total);
-  const spoken = [title, details, ...badges.map((kind) => BADGES[kind].label), total].filter(Boolean);
+  const spoken = [title, details, ...badges.map(({ label }) => label), total].filter(Boolean);
   const selecting = ticked !== undefined;
   const state = selecting
     ? ({ role: 'checkbox', 'aria-checked': ticked } as const)
@@ -69,8 +70,8 @@ export const DocumentCard = memo(function DocumentCard({
           </Copy>
         </View>
         <Wrap>
-          {badges.map((kind) => (
-            <Badge key={kind} kind={kind} />
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
           ))}
           {total && (
             <Copy look="title" tone="brand" style={styles.total}>

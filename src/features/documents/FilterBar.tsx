@@ -5,11 +5,11 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useShortScreen } from '@/components/useLayout';
 import { takeCharacters } from '@/lib/fields/characters';
+import type { ListStatus } from '@/lib/workspace/bookkeeper';
 import { ask } from '@/shell/sheet';
 import { reportFailure } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
-import type { StatusFilter } from '@/types/repository';
 
 import { type Choice, ChoiceList } from './ChoiceList';
 import { formNameOf } from './describeDocument';
@@ -80,7 +80,7 @@ export function FilterBar({
           name="상태"
           chosen={filter.status}
           labelOf={(status) => STATUS_FILTERS[status]}
-          listValues={async () => Object.keys(STATUS_FILTERS) as StatusFilter[]}
+          listValues={async () => Object.keys(STATUS_FILTERS) as ListStatus[]}
           onChoose={(status) => change({ status })}
         />
         <FilterChip

@@ -1,7 +1,14 @@
 import { EmptyState } from '@/components/EmptyState';
 import { Waiting } from '@/components/Waiting';
+import type { ListStatus } from '@/lib/workspace/bookkeeper';
 
 import { type DocumentList, hasChoices, isSearching } from './useDocumentList';
+
+const ALL_CLEAR: Partial<Record<ListStatus, string>> = {
+  unpaid: '입금을 기다리는 청구서가 없습니다',
+  overdue: '기한이 지난 청구서가 없습니다',
+  unbilled: '청구하지 않은 거래명세서가 없습니다',
+};
 
 /** Why the list is empty, and the way on. */
 export function NoDocuments({ list, onBrowse }: { list: DocumentList; onBrowse(): void }) {
@@ -9,10 +16,12 @@ export function NoDocuments({ list, onBrowse }: { list: DocumentList; onBrowse()
   if (failed) return null;
   if (!answered) return <Waiting />;
   if (hasChoices(answered)) {
+    const { status, ...others } = answered;
+    const allClear = status && !hasChoices(others) && !isSearching(others) ? ALL_CLEAR[status] : undefined;
     return (
       <EmptyState
         icon="funnel-outline"
-        title="일치하는 서류가 없습니다"
+        title={allClear ?? '일치하는 서류가 없습니다'}
         text="위에서 고른 조건에 맞는 서류만 찾고 있습니다."
         action={{ label: '조건 지우기', onPress: list.clearChoices }}
       />

@@ -3,7 +3,7 @@ import { groupDigits } from '@/lib/money/digits';
 import { findSummary } from '@/templates/catalogue';
 import type { DocumentSummary } from '@/types/document';
 
-import type { BadgeKind } from './Badge';
+import { type BadgeFace, BADGES } from './Badge';
 
 export const formNameOf = ({ templateId }: Pick<DocumentSummary, 'templateId'>) =>
   findSummary(templateId)?.name ?? '알 수 없는 서식';
@@ -12,8 +12,9 @@ export const titleOf = (document: DocumentSummary) => document.title.trim() || f
 
 export const countText = (count: number) => `${groupDigits(String(count))}건`;
 
-export function badgesOf({ status, updatedAt, lastExportedAt }: DocumentSummary): BadgeKind[] {
-  return lastExportedAt !== null && updatedAt > lastExportedAt ? [status, 'edited'] : [status];
+export function badgesOf({ status, updatedAt, lastExportedAt }: DocumentSummary): BadgeFace[] {
+  const isEdited = lastExportedAt !== null && updatedAt > lastExportedAt;
+  return isEdited ? [BADGES[status], BADGES.edited] : [BADGES[status]];
 }
 
 function dayOf(moment: Date, now: Date, underItsMonth: boolean): string {

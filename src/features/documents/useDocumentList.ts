@@ -1,17 +1,17 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { ListFilter } from '@/lib/workspace/bookkeeper';
 import { useOnWipe } from '@/shell/useOnWipe';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { DocumentSummary } from '@/types/document';
-import type { DocumentFilter } from '@/types/repository';
 
 const PAGE = 30;
-const EVERYTHING: DocumentFilter = { text: '' };
+const EVERYTHING: ListFilter = { text: '' };
 
-export const isSearching = ({ text }: DocumentFilter) => text.trim() !== '';
+export const isSearching = ({ text }: ListFilter) => text.trim() !== '';
 
-export const hasChoices = ({ templateId, status, customer }: DocumentFilter) =>
+export const hasChoices = ({ templateId, status, customer }: ListFilter) =>
   [templateId, status, customer].some((choice) => choice !== undefined);
 
 export type DocumentList = ReturnType<typeof useDocumentList>;
@@ -37,7 +37,7 @@ export function useDocumentList(live: boolean) {
 
   return {
     filter,
-    change: (changed: Partial<DocumentFilter>) => setFilter((current) => ({ ...current, ...changed })),
+    change: (changed: Partial<ListFilter>) => setFilter((current) => ({ ...current, ...changed })),
     clearChoices: () => setFilter(({ text }) => ({ text })),
     /** Has SQLite read every document's text into its cache while the keyboard comes up, not at the first key. */
     prepareSearch: () =>

@@ -9,6 +9,7 @@ import type { DocumentSummary } from '@/types/document';
 
 import { titleOf } from './describeDocument';
 import { RenameForm } from './RenameForm';
+import { awaitsPayment, paymentOf, usePayment } from './usePayment';
 import { useRemoveDocuments } from './useRemoveDocuments';
 
 type Action = {
@@ -24,6 +25,8 @@ export function useDocumentMenu(onOpen: (id: string) => void) {
   const workspace = useWorkspace();
   const carryOver = useCarryOver(onOpen);
   const remove = useRemoveDocuments();
+  const payment = usePayment();
+  const isPaid = (document: DocumentSummary) => paymentOf(document) !== null;
 
   const duplicate = ({ id }: DocumentSummary) =>
     workspace
@@ -45,6 +48,9 @@ export function useDocumentMenu(onOpen: (id: string) => void) {
   }
 
   const actions: Action[] = [
+    { label: '입금 확인', icon: 'checkmark-circle-outline', isOffered: awaitsPayment, run: payment.confirm },
+    { label: '입금일 바꾸기', icon: 'calendar-outline', isOffered: isPaid, run: payment.confirm },
+    { label: '입금 확인 취소', icon: 'arrow-undo-outline', isOffered: isPaid, run: payment.takeBack },
     {
       label: CARRY_OVER,
       icon: 'arrow-redo-outline',

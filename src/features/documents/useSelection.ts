@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import type { ListFilter } from '@/lib/workspace/bookkeeper';
 import { reportFailure } from '@/shell/toast';
 import { useOnWipe } from '@/shell/useOnWipe';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { DocumentSummary } from '@/types/document';
-import type { DocumentFilter } from '@/types/repository';
 
-type Ticked = { filter: DocumentFilter; documents: DocumentSummary[] };
+type Ticked = { filter: ListFilter; documents: DocumentSummary[] };
 
 const ALL_ROWS = Number.MAX_SAFE_INTEGER;
 
 export type Selection = ReturnType<typeof useSelection>;
 
 /** Ticks hold under one filter only, so that nothing out of sight is deleted with the rest. */
-export function useSelection(filter: DocumentFilter, focused: boolean) {
+export function useSelection(filter: ListFilter, focused: boolean) {
   const { list } = useWorkspace();
   const [ticked, setTicked] = useState<Ticked>();
   const end = () => setTicked(undefined);

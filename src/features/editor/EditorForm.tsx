@@ -10,6 +10,7 @@ import { theme } from '@/theme/theme';
 import type { Section } from '@/types/template';
 
 import { AdjustmentsCard } from './AdjustmentsCard';
+import { BalanceOffer } from './BalanceOffer';
 import { useEditor } from './editorContext';
 import { OfferInEditor } from './OfferInEditor';
 import { RecipientList } from './RecipientList';
@@ -51,6 +52,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
         <Fragment key={index}>
           {cardOf(section)}
           {!section.repeat && <OfferInEditor section={section} />}
+          <BalanceOffer section={section} />
           {index === lastPriced && <TotalsCard />}
         </Fragment>
       ))}

@@ -8,8 +8,9 @@ import { type DraftSeed, numberValues } from './newDraft';
 import { withTodaysDetails } from './ownDetails';
 import { fieldMeaning, nameOf, repeatingSection } from './places';
 import { renewedValues } from './renewedValues';
+import { SETTLED } from './settled';
 import { withFollowingTitle } from './title';
-import { cellKey, typedAt, withRows } from './values';
+import { cellKey, ITEMS, rowsOf, typedAt, withRows } from './values';
 
 /** `original` is the paper that was copied, if it is still as it was then. */
 export type RenewalSeed = Omit<DraftSeed, 'id'> & { original?: FilledForm };
@@ -33,12 +34,14 @@ export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; 
   const { template, draft } = copy;
   const next = fillForm(template, { ...draft, values: renewedValues(copy, now) });
   const [moved, cleared] = [new Set<string>(), new Set<string>()];
+  const billsStatements = rowsOf(draft.values, ITEMS).some((row) => row[SETTLED]);
   for (const place of placesIn(copy)) {
     const { key, field, section } = place;
     const { text } = next.read(key);
     if (field.derive || field.meaning === 'documentDate' || text === copy.read(key).text) continue;
     const { repeat } = section;
     if (repeat && template.renewal?.clears?.includes(repeat.key)) cleared.add(section.title);
+    else if (repeat?.key === ITEMS && billsStatements) cleared.add('묶어서 청구한 거래명세서');
     else if (text === '') cleared.add(nameOf(template, { ...place, row: undefined }));
     else
       moved.add(

@@ -6,6 +6,7 @@ import { type FilledForm, readMeaning } from './fillForm';
 import { dayOrMonthAfter, deadlineAfter, type Interval, periodAfter } from './moveOn';
 import { initialRows, initialValues } from './newDraft';
 import { locate, placeOf } from './places';
+import { SETTLED } from './settled';
 import { rowsOf, typedAt, withRows } from './values';
 
 /** A field's name in a form's `renewal`. */
@@ -88,7 +89,10 @@ function clearedRows(copy: FilledForm, original: FilledForm, section: Section, r
   }
   const initial = initialValues(section, now);
   const columns = section.fields.filter((field) => startsAfresh(template, section, field));
-  return rows.map((row) => {
+  // A line that bills a statement is of last time alone: kept, it would bill that statement again.
+  const lasting = rows.filter((row) => !row[SETTLED]);
+  if (lasting.length === 0 && rows.length > 0) return initialRows(section, repeat, now);
+  return lasting.map((row) => {
     const stale = columns.filter((field) => before.some((old) => isSame(row, old)(field)));
     return { ...row, ...Object.fromEntries(stale.map(({ key }) => [key, initial[key] ?? null])) };
   });

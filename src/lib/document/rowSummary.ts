@@ -1,10 +1,11 @@
 import { countCharacters, takeCharacters } from '@/lib/fields/characters';
 import { cleanLine, unitOf } from '@/lib/fields/fieldTypes';
-import { groupDigits } from '@/lib/money/digits';
+import { formatWon, groupDigits } from '@/lib/money/digits';
 import type { FieldDef, Section } from '@/types/template';
 
 import type { FilledForm } from './fillForm';
 import { placeOf } from './places';
+import { settledAt } from './settled';
 import { ITEMS, typedAt } from './values';
 
 /** A row at a glance: `복사용지 · A4`, `3박스 × 15,000`, `45,000원`. Any of the three may be empty. */
@@ -91,7 +92,10 @@ export function summarizeRow(form: FilledForm, section: Section, row: number): R
     figure = `${groupDigits(countCharacters(typed))}자`;
   }
 
-  const parts = [sum.join(' × '), ...describeAll(cells, section)].filter(Boolean);
+  // A statement's line has no quantity or price to show, and is known by that statement's total.
+  const settled = settledAt(form.draft.values, { section, row });
+  const taxed = settled?.vat ? [`세액 ${formatWon(settled.vat)}`, `합계 ${formatWon(settled.total)}`] : [];
+  const parts = [sum.join(' × '), ...taxed, ...describeAll(cells, section)].filter(Boolean);
   // A row with no column of text is named by its date.
   const title = name || (leadOf(section) ? '' : (parts.shift() ?? ''));
   return {

@@ -6,10 +6,11 @@ import { createParams, listedDocuments } from './documentRow';
 import type { SqlDriver } from './driver';
 import { toJson } from './storedText';
 
-/** Part of format 2. The stale documents get their figures when they are indexed again. */
+/** Part of format 2. The index holds all that is read below, so that the search texts stay on the disk. */
 export const billingColumns = `
   ALTER TABLE documents ADD COLUMN billing TEXT;
   ALTER TABLE documents ADD COLUMN payment TEXT;
+  CREATE INDEX billing_papers ON documents (template_id, id, title, billing, payment) WHERE billing IS NOT NULL;
 `;
 
 type Row = [id: string, title: string, figures: BillingFigures, payment: Payment | null];
@@ -27,7 +28,8 @@ export async function listBillingPapers(
        '[', json_quote(id), ',', iif(json_valid(title), title, '""'), ',', billing, ',',
        iif(json_valid(payment), payment, 'null'), ']')) AS rows
      FROM ${listedDocuments(unsaved, bind)}
-     WHERE template_id = ${bind(templateId)} AND iif(json_valid(billing), ${ofCustomer}, false)`,
+     WHERE template_id = ${bind(templateId)} AND billing IS NOT NULL
+       AND iif(json_valid(billing), ${ofCustomer}, false)`,
     params,
   );
   const rows: Row[] = JSON.parse(`[${found?.rows ?? ''}]`);

@@ -1,3 +1,4 @@
+import { INVOICE } from '@/lib/billing/papers';
 import { canCarryOver, carryOver } from '@/lib/document/carryOver';
 import { copyDraft } from '@/lib/document/copyDraft';
 import { editDraft } from '@/lib/document/editDraft';
@@ -12,9 +13,9 @@ import { formSummaries } from '@/templates/catalogue';
 import type { Draft, ExportRecord, IssuerProfile } from '@/types/document';
 import { StorageError } from '@/types/errors';
 import type { Ports } from '@/types/ports';
-import type { DocumentFilter, DocumentQuery } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
 
+import { createBookkeeper, type ListQuery } from './bookkeeper';
 import { createChanges } from './changes';
 import { createDraftKeeper, templateFor } from './draftKeeper';
 import { createPicturePicker } from './pickPicture';
@@ -88,6 +89,14 @@ export async function createWorkspace(
     return form;
   }
 
+  const books = createBookkeeper({
+    repository,
+    drafts,
+    existing,
+    now,
+    onChange: () => changes.announce('documents'),
+  });
+
   const saveProfile = inTurn(() => profile.write().then(drafts.writeWaiting));
 
   /** Only for moments when no editor is open, since one may hold a picture that no saved document has. */
@@ -112,17 +121,20 @@ export async function createWorkspace(
     keepOpen: untouched.keepOpen,
     markUsed: inTurn(used),
     /** A search that the typing has outrun by the time of its turn is not made. */
-    list: inTurn(async (query: DocumentQuery, outrun?: { aborted: boolean }) =>
-      outrun?.aborted ? [] : repository.listDocuments(query, drafts.unsavedDocuments()),
+    list: inTurn(async (query: ListQuery, outrun?: { aborted: boolean }) =>
+      outrun?.aborted ? [] : books.list(query),
     ),
-    tally: inTurn((filter: DocumentFilter) => repository.tallyDocuments(filter, drafts.unsavedDocuments())),
+    tally: inTurn(books.tally),
     listFilterChoices: inTurn(() => repository.listFilterChoices(drafts.unsavedDocuments())),
     findNumberTwin: inTurn(async (form: FilledForm): Promise<NumberTwin | null> => {
       const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
       return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
     }),
     countStale: inTurn(repository.countStale),
-    reindex: inTurn(() => reindexDocuments(repository).finally(() => changes.announce('documents'))),
+    reindex: inTurn(() => {
+      books.forget();
+      return reindexDocuments(repository).finally(() => changes.announce('documents'));
+    }),
     isUnsaved: drafts.isUnsaved,
     listSuggestions: inTurn(repository.listSuggestions),
     listRecentTemplateIds: inTurn(repository.listRecentTemplateIds),
@@ -167,6 +179,18 @@ export async function createWorkspace(
       return add(target, carryOver(source, target, await seedFor(target)));
     }),
 
+    markPaid: inTurn(books.markPaid),
+    setPayment: inTurn(books.setPayment),
+    balanceOffer: inTurn(books.balanceOffer),
+    rebillingsOf: inTurn(books.rebillingsOf),
+    checkBundle: inTurn(books.checkBundle),
+
+    bundle: inTurn(async (ids: string[]) => {
+      const invoice = templateFor(INVOICE);
+      const { draft, repeated } = await books.bundle(ids, await seedFor(invoice));
+      return { id: await add(invoice, draft), repeated };
+    }),
+
     rename: inTurn(async (id: string, title: string) => {
       const { template, draft } = await existing(id);
       drafts.hold(fillForm(template, editDraft(template, withTypedTitle(draft, title), now())));
@@ -201,6 +225,7 @@ export async function createWorkspace(
     },
 
     wipe: inTurn(async () => {
+      books.forget();
       await repository.wipe();
       profile.forget();
       await drafts.forgetAll();

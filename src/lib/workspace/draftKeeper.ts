@@ -24,6 +24,9 @@ export function formOf(stored: StoredDocument): FilledForm {
 /** `writeOthers` retries whatever else is waiting to be written. */
 type Hooks = { writeOthers(): Promise<void>; onChange(): void };
 
+/** `form` is null for a document that is gone. */
+type EditListener = (id: string, form: FilledForm | null) => void;
+
 export type DraftKeeper = ReturnType<typeof createDraftKeeper>;
 
 /**
@@ -37,10 +40,12 @@ export function createDraftKeeper(repository: Repository, { writeOthers, onChang
   const deleted = new Set<string>();
   // The editor and the preview hand one document back and forth, which then need not be read again.
   let lastUsed: FilledForm | null = null;
+  const editListeners: EditListener[] = [];
 
   function hold(form: FilledForm) {
     seen.add(form.draft.id);
     if (!deleted.has(form.draft.id)) unsaved.set(form.draft.id, form);
+    for (const listener of editListeners) listener(form.draft.id, form);
   }
 
   async function writeHeld(id: string) {
@@ -79,6 +84,7 @@ export function createDraftKeeper(repository: Repository, { writeOthers, onChang
     for (const id of ids) {
       unsaved.delete(id);
       deleted.add(id);
+      for (const listener of editListeners) listener(id, null);
     }
     // Deleting may have made the room that an earlier save lacked.
     await retryAndAnnounce();
@@ -86,6 +92,8 @@ export function createDraftKeeper(repository: Repository, { writeOthers, onChang
 
   return {
     hold,
+    /** Called at once, whether or not the edit can be written. */
+    onEdit: (listener: EditListener) => void editListeners.push(listener),
     /** Writes a held document, and any other that is still waiting. Rejects only for this one. */
     write: (id: string) => writeHeld(id).finally(() => retryAndAnnounce(id)),
     writeWaiting: () => retryAndAnnounce(),

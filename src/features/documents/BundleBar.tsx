@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { Bar } from '@/components/Bar';
+import { Button } from '@/components/Button';
+import { STATEMENT } from '@/lib/billing/papers';
+import { theme } from '@/theme/theme';
+import type { DocumentSummary } from '@/types/document';
+
+import { useBundleStatements } from './useBundleStatements';
+
+type Props = { rows: DocumentSummary[]; selected: DocumentSummary[]; onOpen(id: string): void };
+
+/** Under the list while selecting, so that no row moves when it comes. */
+export function BundleBar({ rows, selected, onOpen }: Props) {
+  const bundle = useBundleStatements(onOpen);
+  if (![...rows, ...selected].some(({ templateId }) => templateId === STATEMENT)) return null;
+  return (
+    <Bar style={styles.bar}>
+      <Button
+        kind="solid"
+        label="묶어서 청구하기"
+        disabled={selected.length === 0}
+        onPress={() => bundle(selected.map(({ id }) => id))}
+      />
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: theme.gap.side,
+    paddingVertical: theme.gap.snug,
+    borderTopWidth: 1,
+    borderColor: theme.color.hairline,
+  },
+});

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { AnswerRow } from '@/components/AnswerRow';
+import { Button } from '@/components/Button';
+import { Copy } from '@/components/Copy';
+import { Calendar } from '@/components/fields/Calendar';
+import { isoDate, longDate } from '@/lib/fields/dateText';
+
+type Props = { text: string; initial: Date; today: Date; onAnswer(day?: Date): void };
+
+/** Asks on which day the money came. */
+export function PaymentForm({ text, initial, today, onAnswer }: Props) {
+  const [day, setDay] = useState(initial);
+  const [picking, setPicking] = useState(false);
+  const [refused, setRefused] = useState(false);
+
+  function choose(chosen: Date) {
+    const isAhead = isoDate(chosen) > isoDate(today);
+    setRefused(isAhead);
+    setPicking(isAhead);
+    if (!isAhead) setDay(chosen);
+  }
+
+  if (picking) {
+    return (
+      <>
+        <Copy look="note" tone={refused ? 'error' : 'softInk'} aria-live="polite">
+          {refused ? '오늘보다 뒤의 날짜는 고를 수 없습니다.' : '입금된 날을 골라 주십시오.'}
+        </Copy>
+        <Calendar chosen={day} today={today} onChoose={choose} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Copy tone="softInk">{text}</Copy>
+      <Button icon="calendar-outline" label={`입금일 ${longDate(day)}`} onPress={() => setPicking(true)} />
+      <AnswerRow
+        no={{ label: '취소', onPress: () => onAnswer() }}
+        yes={{ label: '확인', onPress: () => onAnswer(day) }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button } from '@/components/Button';
+import { Copy } from '@/components/Copy';
+import { formatWon } from '@/lib/money/digits';
+import { askAboutRebilling } from '@/shell/askAboutRebilling';
+import { ask } from '@/shell/sheet';
+import { reportFailure, showToast } from '@/shell/toast';
+import { useOneAtATime } from '@/shell/useOneAtATime';
+import { useWorkspace } from '@/shell/workspaceContext';
+
+/** Makes one invoice of the chosen statements, or says why not. */
+export function useBundleStatements(onCreated: (id: string) => void) {
+  const workspace = useWorkspace();
+  const once = useOneAtATime();
+
+  async function bundle(ids: string[]) {
+    const check = await workspace.checkBundle(ids);
+    if ('refusal' in check) {
+      await ask('묶어서 청구할 수 없습니다', (answer) => (
+        <>
+          <Copy tone="softInk">{check.refusal}</Copy>
+          <Button kind="solid" label="확인" onPress={() => answer()} />
+        </>
+      ));
+      return;
+    }
+    const chosen = await askAboutRebilling(ids, check.rebillings);
+    if (chosen.length === 0) return;
+    const { id, repeated } = await workspace.bundle(chosen);
+    onCreated(id);
+    if (repeated) {
+      showToast(`입금액 ${formatWon(repeated)}은 입금 확인한 지난 청구서의 대금이어서 빼지 않았습니다.`);
+    }
+  }
+
+  return (ids: string[]) => once(() => bundle(ids).catch(reportFailure('청구서를 만들지 못했습니다.')));
+}

@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import type { BalanceOffer as Offer } from '@/lib/billing/balanceOffer';
+import { placeInBooks } from '@/lib/billing/billingFigures';
+import { INVOICE, STATEMENT } from '@/lib/billing/papers';
+import { fieldMeaning } from '@/lib/document/places';
+import { typedAt } from '@/lib/document/values';
+import { dottedDate } from '@/lib/fields/dateText';
+import { formatWon, groupDigits } from '@/lib/money/digits';
+import { useWorkspace } from '@/shell/workspaceContext';
+import type { FieldDef, Section } from '@/types/template';
+
+import { useEditor, useEditorState } from './editorContext';
+
+/** So that a name which is still being typed is not looked up at every key. */
+const TYPING_PAUSE_MS = 200;
+
+function sourceOf(offer: Offer): string {
+  const won = formatWon(offer.won);
+  if (offer.from === 'firstStatement')
+    return `첫 거래명세서의 전잔금 ${won}은 이 청구서에 들어 있지 않습니다.`;
+  if (offer.from === 'unpaidInvoices') return `입금을 확인하지 않은 지난 청구서가 ${offer.count}건 있습니다.`;
+  const { statement, paid } = offer;
+  const last = `${dottedDate(parseISO(statement.date))} 거래명세서의 잔액`;
+  if (paid === 0n) return `${last}이 ${won}입니다.`;
+  return `${last} ${formatWon(offer.won + paid)}에서 청구서로 받은 ${formatWon(paid)}을 빼면 ${won}입니다.`;
+}
+
+function OfferFor({ field: { key, label } }: { field: FieldDef }) {
+  const { balanceOffer } = useWorkspace();
+  const { documentId, store, setValues } = useEditor();
+  const { customer, date } = useEditorState(useShallow(({ form }) => placeInBooks(form)));
+  const typed = useEditorState(({ form }) => typedAt(form.draft.values, key));
+  const isNew = useEditorState(({ form: { draft } }) => draft.status === 'draft' && !draft.offersRenewal);
+  const [taken, setTaken] = useState<{ text: string; customer: string }>();
+  const wanted = isNew && typed === '' && customer !== '';
+
+  const { data: offer } = useQuery({
+    queryKey: ['balance', documentId, customer, date],
+    async queryFn({ signal }) {
+      await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+      return signal.aborted ? null : balanceOffer(store.getState().form);
+    },
+    enabled: wanted,
+    meta: { failure: '지난 잔액을 불러오지 못했습니다.' },
+  });
+
+  if (taken?.text === typed) {
+    const text =
+      taken.customer === customer
+        ? `${label}에 ${typed}원을 넣었습니다.`
+        : `${label} ${typed}원은 앞서 입력했던 거래처의 금액입니다.`;
+    return (
+      <Notice text={text}>
+        <Button label={`${label} 지우기`} onPress={() => setValues({ [key]: '' })} />
+      </Notice>
+    );
+  }
+  if (!wanted || !offer) return null;
+
+  function take(won: bigint) {
+    setTaken({ text: groupDigits(won), customer });
+    setValues({ [key]: groupDigits(won) });
+  }
+  return (
+    <Notice text={sourceOf(offer)}>
+      <Button label={`${label} ${formatWon(offer.won)} 넣기`} onPress={() => take(offer.won)} />
+    </Notice>
+  );
+}
+
+/** What a known customer owed before, under the section that names them, since its own field is folded away. */
+export function BalanceOffer({ section }: { section: Section }) {
+  const { template } = useEditor();
+  const field = fieldMeaning(template, 'owedBefore');
+  const isPlace =
+    [STATEMENT, INVOICE].includes(template.id) &&
+    section.fields.some(({ meaning }) => meaning === 'partner.name');
+  return field && isPlace ? <OfferFor field={field} /> : null;
+}

@@ -1,0 +1,392 @@
+import { item, type Typing } from '@test/logic/forms';
+import { openWorkspace } from '@test/logic/openWorkspace';
+import { seededRandom } from '@test/logic/seededRandom';
+import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
+
+import { fillForm } from '@/lib/document/fillForm';
+import { exportWarnings } from '@/lib/document/problems';
+import { previewRenewal, renewDraft } from '@/lib/document/renewDraft';
+import { summarizeRow } from '@/lib/document/rowSummary';
+import { rowsOf } from '@/lib/document/values';
+import { createSqlRepository } from '@/lib/storage/createSqlRepository';
+import type { VatMode } from '@/types/template';
+
+const CUSTOMER = '다라물산';
+
+/** Today is 2027. 1. 6. */
+async function openShop() {
+  const opened = await openWorkspace(await createSqlRepository(async () => connectNodeSqlite()));
+  const { workspace, write, open, edited } = opened;
+  const row = async (id: string) => (await workspace.list({ text: '', id, limit: 1 }))[0];
+  const edit = async (id: string, typing: Typing) => workspace.save(edited(await open(id), typing));
+
+  async function paper(templateId: string, typing: Typing, vatMode: VatMode) {
+    const { template, draft } = await write(templateId, { partnerName: CUSTOMER, ...typing });
+    await workspace.save(fillForm(template, { ...draft, vatMode }));
+    return draft.id;
+  }
+
+  return {
+    ...opened,
+    row,
+    edit,
+    /** Without VAT, so that the figures can be read off. */
+    invoice: (date: string, won: number, more: Typing = {}) =>
+      paper('invoice', { date, items: [item('1', String(won))], ...more }, 'none'),
+    statement: (date: string, won: number, more: Typing = {}, vatMode: VatMode = 'none') =>
+      paper('transaction-statement', { date, items: [item('1', String(won))], ...more }, vatMode),
+    pay: (id: string) => workspace.markPaid(id, new Date(2027, 0, 5)),
+    bill: async (...ids: string[]) => (await workspace.bundle(ids)).id,
+    state: async (id: string) => (await row(id))?.standing?.state,
+    owed: async () => Number((await workspace.tally({ text: '', status: 'unpaid' })).owed?.sum),
+    offered: async (id: string) => (await workspace.balanceOffer(await open(id)))?.won,
+    /** What a new statement of today would be offered. */
+    async balance(partnerName = CUSTOMER) {
+      const form = edited(await open(await workspace.start('transaction-statement')), { partnerName });
+      return (await workspace.balanceOffer(form))?.won;
+    },
+  };
+}
+
+test("a wholesaler's two months", async () => {
+  const { workspace, open, row, edit, statement, bill, pay, state, owed, offered, balance } =
+    await openShop();
+
+  /** Takes the 전잔금 that is offered, which must be the one worked out by hand. */
+  async function deliver(date: string, before: bigint | undefined, more: Typing, vatMode: VatMode) {
+    const id = await statement(date, 0, more, vatMode);
+    expect(await offered(id)).toBe(before);
+    if (before) await edit(id, { previous: String(before) });
+    return id;
+  }
+
+  // 123,450 + 12,345 = 135,795
+  const nov3 = await deliver('2026. 11. 3.', undefined, { items: [item('10', '12,345')] }, 'separate');
+  // 100,000 with VAT is 90,909 + 9,091, and 60,000 of rice is tax-free. 135,795 + 160,000 − 50,000 = 245,795
+  const rice = { ...item('1', '60,000', '쌀'), taxFree: true };
+  const nov17 = await deliver(
+    '2026. 11. 17.',
+    135_795n,
+    { items: [item('4', '25,000', '식용유'), rice], paid: '50,000' },
+    'included',
+  );
+  // A return: −12,345 − 1,234 = −13,579, which leaves 232,216
+  const back = { ...item('1', '12,345'), returned: true };
+  const nov24 = await deliver('2026. 11. 24.', 245_795n, { items: [back] }, 'separate');
+
+  const november = await bill(nov24, nov3, nov17);
+  await edit(november, { date: '2026. 11. 30.', dueDate: '2026. 12. 10.' });
+  const first = await open(november);
+  expect(first.pricing()).toMatchObject({
+    totals: { supply: 262_014n, vat: 20_202n, total: 282_216n },
+    due: 232_216n,
+  });
+  expect(rowsOf(first.draft.values, 'items')).toMatchObject([
+    { name: '11/3 복사용지', spec: 'No. 2027-001' },
+    { name: '11/17 식용유 외 1건', spec: 'No. 2027-002' },
+    { name: '11/24 복사용지', spec: 'No. 2027-003' },
+  ]);
+  expect(['periodStart', 'periodEnd', 'arrears'].map((key) => first.read(key).text)).toEqual([
+    '2026. 11. 3.',
+    '2026. 11. 24.',
+    '',
+  ]);
+  expect([await state(nov3), await state(nov17), await state(nov24)]).toEqual(Array(3).fill('billed'));
+  expect((await workspace.tally({ text: '', status: 'unpaid' })).owed).toEqual({
+    sum: '232216',
+    overdueCount: 1,
+    overdueSum: '232216',
+  });
+
+  // Billed is not yet paid. 232,216 + 220,000 = 452,216
+  const dec2 = await deliver('2026. 12. 2.', 232_216n, { items: [item('2', '100,000')] }, 'separate');
+  await workspace.markPaid(november, new Date(2026, 11, 12));
+  expect(await owed()).toBe(0);
+  // 452,216 − 232,216 = 220,000. Then 10% off 80,000, and VAT, is 79,200; 20,000 is paid, leaving 279,200
+  const dec15 = await deliver(
+    '2026. 12. 15.',
+    220_000n,
+    { items: [item('8', '10,000')], discountRate: '10', paid: '20,000' },
+    'separate',
+  );
+  expect(await balance()).toBe(279_200n);
+
+  const unbilled = await workspace.list({ text: '', status: 'unbilled', limit: 9 });
+  expect(unbilled.map(({ id }) => id)).toEqual([dec15, dec2]);
+  const december = await bill(dec2, dec15);
+  await edit(december, { dueDate: '2027. 1. 6.' });
+  expect((await open(december)).pricing()).toMatchObject({
+    totals: { supply: 272_000n, vat: 27_200n, total: 299_200n },
+    due: 279_200n,
+  });
+  expect(await offered(december)).toBeUndefined();
+  expect((await workspace.tally({ text: '', customer: CUSTOMER })).owed).toMatchObject({
+    sum: '279200',
+    overdueCount: 0,
+  });
+
+  await pay(december);
+  expect([await owed(), await balance()]).toEqual([0, undefined]);
+  expect((await row(november))?.standing).toMatchObject({ payment: { day: '2026-12-12' } });
+});
+
+describe('입금 확인', () => {
+  test('leaves the time of change, is not copied, outlives an edit, and can be taken back', async () => {
+    const { workspace, row, edit, invoice, pay, state, owed } = await openShop();
+    const id = await invoice('2026. 12. 1.', 100);
+    const before = await row(id);
+    await pay(id);
+    expect(await row(id)).toEqual({ ...before, standing: expect.objectContaining({ state: 'paid' }) });
+    expect(await state(await workspace.duplicate(id))).toBe('copy');
+    await edit(id, { note: '감사합니다' });
+    expect((await row(id))?.standing).toMatchObject({ state: 'paid', isChanged: false });
+    await workspace.setPayment(id, null);
+    expect(await owed()).toBe(100);
+  });
+
+  test('says so when the amount was changed afterwards', async () => {
+    const { row, edit, invoice, pay } = await openShop();
+    const id = await invoice('2026. 12. 1.', 100);
+    await pay(id);
+    await edit(id, { 'items.0.unitPrice': '900' });
+    expect((await row(id))?.standing).toMatchObject({ state: 'paid', isChanged: true });
+  });
+});
+
+describe('what is owed', () => {
+  async function chain() {
+    const shop = await openShop();
+    const october = await shop.invoice('2026. 10. 31.', 100);
+    const november = await shop.invoice('2026. 11. 30.', 200, { arrears: '100' });
+    const december = await shop.invoice('2026. 12. 31.', 50, {
+      arrears: '300',
+      partnerName: '(주)다라 물산',
+    });
+    return { ...shop, october, november, december };
+  }
+
+  test('a chain is owed once, on its last invoice, and is settled with it', async () => {
+    const { workspace, row, pay, owed, october, december } = await chain();
+    expect(await workspace.tally({ text: '', status: 'unpaid' })).toMatchObject({ count: 1 });
+    expect(await owed()).toBe(350);
+    await pay(december);
+    expect(await owed()).toBe(0);
+    expect((await row(october))?.standing).toMatchObject({ state: 'carried', isSettled: true });
+  });
+
+  test('a carried invoice that is paid by itself comes off the last', async () => {
+    const { workspace, pay, owed, october, november } = await chain();
+    await pay(october);
+    expect(await owed()).toBe(250);
+    await pay(november);
+    expect(await owed()).toBe(50);
+    await workspace.setPayment(october, null);
+    expect(await owed()).toBe(50);
+  });
+
+  test('but not if the later invoice has deducted that payment itself', async () => {
+    const { edit, pay, owed, november, december } = await chain();
+    await edit(december, { received: '300' });
+    await pay(november);
+    expect(await owed()).toBe(50);
+  });
+
+  test('deleting the later invoice, or its 전월 미수금, gives the debt back', async () => {
+    const { workspace, edit, state, owed, october, november, december } = await chain();
+    await workspace.remove(december);
+    expect([await state(november), await owed()]).toEqual(['unpaid', 300]);
+    await edit(november, { arrears: '' });
+    expect([await state(october), await owed()]).toEqual(['unpaid', 300]);
+  });
+
+  test('what a smaller 전월 미수금 leaves out stays owed, until it is marked paid', async () => {
+    const { row, edit, pay, owed, november, december } = await chain();
+    await edit(december, { arrears: '120' });
+    expect((await row(november))?.standing).toMatchObject({ state: 'unpaid', owed: '180' });
+    expect(await owed()).toBe(350);
+    await pay(november);
+    expect(await owed()).toBe(170);
+  });
+
+  test('a larger one is owed in full', async () => {
+    const { edit, owed, december } = await chain();
+    await edit(december, { arrears: '1,000' });
+    expect(await owed()).toBe(1050);
+  });
+
+  test('a 전월 미수금 is found in the invoice of that amount, and never in a paid one or another customer’s', async () => {
+    const { invoice, pay, state, owed } = await openShop();
+    const [september, october] = [await invoice('2026. 9. 30.', 70), await invoice('2026. 10. 31.', 100)];
+    await pay(await invoice('2026. 11. 1.', 70));
+    const others = await invoice('2026. 11. 2.', 70, { partnerName: '마바상회' });
+    await invoice('2026. 11. 30.', 5, { arrears: '70' });
+    expect([await state(september), await state(october), await state(others)]).toEqual([
+      'carried',
+      'unpaid',
+      'unpaid',
+    ]);
+    expect(await owed()).toBe(245);
+  });
+
+  test('a copy counts once it is another invoice, and a blank or fully prepaid one never', async () => {
+    const { workspace, write, edit, invoice, owed, december } = await chain();
+    await workspace.start('invoice');
+    await write('invoice', { partnerName: CUSTOMER });
+    await invoice('2027. 1. 2.', 80, { received: '80' });
+    const copy = await workspace.duplicate(december);
+    expect(await workspace.tally({ text: '', status: 'unpaid' })).toMatchObject({ count: 1 });
+    await edit(copy, { date: '2027. 1. 6.', arrears: '' });
+    expect(await owed()).toBe(400);
+  });
+
+  test('whatever is carried and paid, the sum is what was charged less what was paid', async () => {
+    const random = seededRandom(18);
+    const { workspace, row, edit, invoice, offered, pay, owed } = await openShop();
+    let expected = 0;
+    for (let day = 1; day <= 28; day++) {
+      const won = 1000 * (1 + Math.floor(random() * 3));
+      const id = await invoice(`2026. 12. ${day}.`, won);
+      expected += won;
+      if (random() < 0.6) await edit(id, { arrears: String((await offered(id)) ?? '') });
+      const all = await workspace.list({ text: '', limit: 99 });
+      const { id: chosen = id } = all[Math.floor(random() * random() * all.length)] ?? {};
+      const standing = (await row(chosen))?.standing;
+      const open = standing?.state === 'carried' && !standing.isSettled ? standing.left : undefined;
+      const paying = standing?.state === 'unpaid' ? standing.owed : open;
+      if (paying && random() < 0.5) {
+        await pay(chosen);
+        expected -= Number(paying);
+      }
+      expect(await owed()).toBe(expected);
+    }
+  });
+});
+
+describe('the last 잔액', () => {
+  test('is of the latest statement before this one, of this customer', async () => {
+    const { workspace, write, statement, offered, balance } = await openShop();
+    const second = await statement('2026. 12. 9.', 200, { previous: '100', paid: '30' });
+    await statement('2026. 12. 1.', 100);
+    await workspace.duplicate(second);
+    await write('transaction-statement', { partnerName: CUSTOMER });
+    expect([await offered(second), await balance('㈜다라물산'), await balance('다라')]).toEqual([
+      100n,
+      270n,
+      undefined,
+    ]);
+  });
+
+  test('is a credit where too much was paid, and unknown where the last is in doubt', async () => {
+    const { edit, statement, balance } = await openShop();
+    const id = await statement('2026. 12. 1.', 100, { paid: '150' });
+    expect(await balance()).toBe(-50n);
+    await edit(id, { paid: '많이' });
+    expect(await balance()).toBeUndefined();
+  });
+
+  test('loses nothing to an invoice whose statements it never held', async () => {
+    const { statement, bill, pay, balance } = await openShop();
+    const invoice = await bill(await statement('2026. 11. 1.', 100));
+    await statement('2026. 12. 1.', 300);
+    await pay(invoice);
+    expect(await balance()).toBe(300n);
+  });
+
+  test('keeps an older debt until an invoice has asked for it', async () => {
+    const { edit, statement, bill, pay, offered, balance } = await openShop();
+    const invoice = await bill(await statement('2026. 11. 1.', 100, { previous: '900' }));
+    expect(await offered(invoice)).toBe(900n);
+    await pay(invoice);
+    expect(await balance()).toBe(900n);
+    await edit(invoice, { arrears: '900' });
+    expect(await balance()).toBeUndefined();
+  });
+
+  test('a payment that is both marked and written on the next statement counts once', async () => {
+    const { workspace, open, statement, bill, pay, balance } = await openShop();
+    await pay(await bill(await statement('2026. 11. 1.', 100)));
+    const next = await statement('2026. 12. 1.', 300, { previous: '100', paid: '100' });
+    expect(await balance()).toBe(300n);
+    const { id, repeated } = await workspace.bundle([next]);
+    expect([(await open(id)).pricing().due, repeated]).toEqual([300n, 100n]);
+  });
+});
+
+describe('묶어서 청구하기', () => {
+  test("adds up each statement's own VAT, in lines that read well and need nothing more", async () => {
+    const { open, statement, bill } = await openShop();
+    const of = (date: string) => statement(date, 12_345, { subject: date }, 'separate');
+    const form = await open(await bill(await of('2026. 12. 1.'), await of('2026. 12. 2.')));
+    expect(form.pricing().totals).toEqual({ supply: 24_690n, vat: 2_468n, total: 27_158n });
+    expect(form.read('subject').text).toBe('');
+    expect(exportWarnings(form).filter(({ key }) => key.startsWith('items'))).toEqual([]);
+    const [, items] = form.template.sections;
+    expect(summarizeRow(form, items, 0)).toEqual({
+      title: '12/1 복사용지 · No. 2027-001',
+      detail: '세액 1,234원 · 합계 13,579원',
+      figure: '12,345원',
+    });
+  });
+
+  test('says why it cannot', async () => {
+    const { workspace, statement, invoice } = await openShop();
+    const sound = await statement('2026. 12. 1.', 100);
+    const refusalWith = async (id: string) => workspace.checkBundle([sound, id]);
+    const cases: [string, RegExp][] = [
+      [
+        await statement('2026. 12. 2.', 1, { partnerName: '마바상회' }),
+        /서로 다릅니다.*\n· 다라물산\n· 마바상회/,
+      ],
+      [await statement('2026. 12. 2.', 1, { items: [] }), /합계가 없는.*\n.*2027-003/],
+      [await statement('2026. 12. 2.', 1, { paid: '많이' }), /입금액을 읽을 수 없는/],
+      [await statement('2026. 12. 2.', 1, { partnerName: '' }), /거래처가 비어/],
+      [await invoice('2026. 12. 2.', 1), /거래명세서만/],
+    ];
+    for (const [id, message] of cases) {
+      expect(await refusalWith(id)).toEqual({ refusal: expect.stringMatching(message) });
+    }
+    expect(await workspace.checkBundle(Array(101).fill(sound))).toHaveProperty('refusal');
+  });
+
+  test('청구함 leaves the time of change, is not copied, and goes with the line or the invoice', async () => {
+    const { workspace, open, row, edit, statement, bill, state } = await openShop();
+    const [a, b] = [await statement('2026. 12. 1.', 100), await statement('2026. 12. 2.', 200)];
+    const before = await row(a);
+    const invoice = await bill(a, b);
+    expect(await row(a)).toEqual({ ...before, standing: expect.objectContaining({ isChanged: false }) });
+    expect(await state(await workspace.duplicate(a))).toBeUndefined();
+    await edit(a, { 'items.0.quantity': '2' });
+    expect((await row(a))?.standing).toMatchObject({ state: 'billed', isChanged: true });
+    await edit(invoice, { items: rowsOf((await open(invoice)).draft.values, 'items').slice(0, 1) });
+    expect([await state(a), await state(b)]).toEqual(['billed', undefined]);
+    await workspace.remove(invoice);
+    expect(await state(a)).toBeUndefined();
+  });
+
+  test('notices a statement that was billed, a copy, and one inside a billed 전잔금', async () => {
+    const { workspace, statement, state } = await openShop();
+    const a = await statement('2026. 12. 1.', 100);
+    const b = await statement('2026. 12. 2.', 200, { previous: '100' });
+    const c = await statement('2026. 12. 3.', 300, { previous: '300' });
+    const copy = await workspace.duplicate(c);
+    const invoice = { id: await workspace.carryOver(b, 'invoice') };
+    expect(await state(b)).toBe('billed');
+    expect(await workspace.rebillingsOf(b)).toHaveLength(1);
+    expect(await workspace.checkBundle([a, b, c, copy])).toMatchObject({
+      rebillings: [
+        { statement: { id: a }, as: 'arrears', invoice },
+        { statement: { id: b }, as: 'line', invoice },
+        { statement: { id: copy }, as: 'copy' },
+      ],
+    });
+  });
+
+  test("a renewed copy does not bill last month's statements again", async () => {
+    const { workspace, open, statement, bill } = await openShop();
+    const copy = await open(await workspace.duplicate(await bill(await statement('2026. 12. 1.', 100))));
+    expect(previewRenewal(copy, workspace.now()).cleared).toContain('묶어서 청구한 거래명세서');
+    const renewed = fillForm(copy.template, renewDraft(copy, await workspace.renewalSeed(copy)));
+    expect(renewed.pricing().state).toBe('empty');
+    expect(rowsOf(renewed.draft.values, 'items')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,158 @@
+import { balanceOfferFor } from '@/lib/billing/balanceOffer';
+import { placeInBooks } from '@/lib/billing/billingFigures';
+import { bundleStatements } from '@/lib/billing/bundleStatements';
+import { type Rebilling, rebillingsAmong, refusalToBundle } from '@/lib/billing/checkBundle';
+import { isOverdue, owedOn } from '@/lib/billing/ledger';
+import { distinctPapers, INVOICE, STATEMENT, sumOf } from '@/lib/billing/papers';
+import { runningBalanceOf } from '@/lib/billing/runningBalance';
+import type { FilledForm } from '@/lib/document/fillForm';
+import type { DraftSeed } from '@/lib/document/newDraft';
+import { repeatingSection } from '@/lib/document/places';
+import { ITEMS, maxRowsOf } from '@/lib/document/values';
+import { isoDate } from '@/lib/fields/dateText';
+import type { BillingFilter, Owed, Payment } from '@/types/billing';
+import type { Draft, DocumentSummary } from '@/types/document';
+import type { DocumentFilter, DocumentQuery, Repository, StatusFilter, Tally } from '@/types/repository';
+
+import { type DraftKeeper, templateFor } from './draftKeeper';
+import { createLedgerKeeper } from './ledgerKeeper';
+
+/** The repository's statuses, and those that only the ledger can tell. */
+export type ListStatus = StatusFilter | BillingFilter;
+export type ListFilter = Omit<DocumentFilter, 'status' | 'among'> & { status?: ListStatus };
+export type ListQuery = ListFilter & Pick<DocumentQuery, 'limit' | 'after'>;
+
+type BundleCheck = { refusal: string } | { rebillings: Rebilling[] };
+
+type Parts = {
+  repository: Repository;
+  drafts: DraftKeeper;
+  existing(id: string): Promise<FilledForm>;
+  now(): Date;
+  onChange(): void;
+};
+
+const isBilling = (status?: ListStatus): status is BillingFilter =>
+  status === 'unpaid' || status === 'overdue' || status === 'unbilled';
+
+/** What is billed and what is owed, across documents. Calls must not overlap. */
+export function createBookkeeper({ repository, drafts, existing, now, onChange }: Parts) {
+  const papersOf = (templateId: string, customer?: string) =>
+    repository.listBillingPapers({ templateId, customer }, drafts.unsavedDocuments());
+  const {
+    read: readLedger,
+    noteChange,
+    forget,
+  } = createLedgerKeeper((customer) => papersOf(INVOICE, customer));
+  drafts.onEdit(noteChange);
+  const statementsOf = (form: FilledForm) => papersOf(STATEMENT, placeInBooks(form).customer);
+
+  async function idsWith(status: BillingFilter): Promise<string[]> {
+    const { invoices, ofInvoice, billOf } = await readLedger();
+    const today = isoDate(now());
+    const found =
+      status === 'unbilled'
+        ? distinctPapers(await papersOf(STATEMENT)).filter(({ id, total }) => total !== '0' && !billOf(id))
+        : invoices.filter(({ id }) =>
+            status === 'overdue' ? isOverdue(ofInvoice(id), today) : ofInvoice(id)?.state === 'unpaid',
+          );
+    return found.map(({ id }) => id);
+  }
+
+  const stored = async ({ status, ...filter }: ListFilter): Promise<DocumentFilter> =>
+    isBilling(status) ? { ...filter, among: await idsWith(status) } : { ...filter, status };
+
+  async function owedUnder(filter: DocumentFilter): Promise<Owed> {
+    const among = filter.among ?? (await idsWith('unpaid'));
+    const query = { ...filter, among, limit: among.length };
+    const rows = await repository.listDocuments(query, drafts.unsavedDocuments());
+    const { ofInvoice } = await readLedger();
+    return owedOn(
+      rows.map(({ id }) => ofInvoice(id)),
+      isoDate(now()),
+    );
+  }
+
+  async function setPayment(id: string, payment: Payment | null) {
+    const form = await existing(id);
+    // The mark needs a row to be written on.
+    if (drafts.isUnsaved(id)) await drafts.write(id);
+    await repository.setPayment(id, payment);
+    noteChange(id, form);
+    onChange();
+  }
+
+  async function openAll(ids: string[]) {
+    const forms: FilledForm[] = [];
+    for (const id of ids) forms.push(await existing(id));
+    return forms;
+  }
+
+  return {
+    forget,
+    setPayment,
+
+    async list({ limit, after, ...filter }: ListQuery): Promise<DocumentSummary[]> {
+      const query = { ...(await stored(filter)), limit, after };
+      const rows = await repository.listDocuments(query, drafts.unsavedDocuments());
+      if (!rows.some(({ templateId }) => templateId === INVOICE || templateId === STATEMENT)) return rows;
+      const { ofInvoice, ofStatement } = await readLedger();
+      return rows.map((row) => {
+        const standing = row.templateId === STATEMENT ? ofStatement(row.id, row.total) : ofInvoice(row.id);
+        return standing ? { ...row, standing } : row;
+      });
+    },
+
+    /** With what is owed, where the filter is about invoices or one customer. */
+    async tally(filter: ListFilter): Promise<Tally & { owed?: Owed }> {
+      const { status, templateId, customer } = filter;
+      const query = await stored(status === 'unbilled' ? { templateId: STATEMENT, ...filter } : filter);
+      const tally = await repository.tallyDocuments(query, drafts.unsavedDocuments());
+      const asksOwed = isBilling(status) ? status !== 'unbilled' : templateId === INVOICE || customer;
+      return asksOwed ? { ...tally, owed: await owedUnder(query) } : tally;
+    },
+
+    /** Another day for a payment that is already marked leaves the time of the mark alone. */
+    async markPaid(id: string, day: Date) {
+      const invoice = (await readLedger()).invoices.find((each) => each.id === id);
+      const markedAt = invoice?.payment?.markedAt ?? now().toISOString();
+      await setPayment(id, { day: isoDate(day), markedAt, due: invoice?.due ?? null });
+    },
+
+    async balanceOffer(form: FilledForm) {
+      if (!placeInBooks(form).customer) return null;
+      return balanceOfferFor(form, await statementsOf(form), await readLedger());
+    },
+
+    /** For a paper that is about to be carried over to an invoice. */
+    async rebillingsOf(id: string): Promise<Rebilling[]> {
+      const form = await existing(id);
+      if (form.template.id !== STATEMENT) return [];
+      return rebillingsAmong([id], await statementsOf(form), await readLedger());
+    },
+
+    async checkBundle(ids: string[]): Promise<BundleCheck> {
+      const { repeat } = repeatingSection(templateFor(INVOICE), ITEMS) ?? {};
+      const room = repeat ? maxRowsOf(repeat) : 0;
+      if (ids.length > room)
+        return { refusal: `청구서 한 장에는 거래명세서를 ${room}건까지 묶을 수 있습니다.` };
+      const forms = await openAll(ids);
+      const refusal = refusalToBundle(forms);
+      if (refusal || !forms[0]) return { refusal: refusal ?? '거래명세서를 선택해 주십시오.' };
+
+      return { rebillings: rebillingsAmong(ids, await statementsOf(forms[0]), await readLedger()) };
+    },
+
+    /** For statements that `checkBundle` does not refuse. `repeated` paid an earlier invoice, so is not deducted. */
+    async bundle(ids: string[], seed: DraftSeed): Promise<{ draft: Draft; repeated: bigint }> {
+      const forms = await openAll(ids);
+      const statements = forms[0] ? await statementsOf(forms[0]) : [];
+      const { repeatPayment } = runningBalanceOf(statements, await readLedger());
+      const repeating = statements.filter(({ id }) => ids.includes(id) && repeatPayment.has(id));
+      return {
+        draft: bundleStatements(forms, repeatPayment, templateFor(INVOICE), seed),
+        repeated: sumOf(repeating.map(({ received }) => received)),
+      };
+    },
+  };
+}
