@@ -39,3 +39,28 @@ test('twenty certificates take one paste and five taps', async ({ user }) => {
     names.map((each, at) => expect.stringMatching(`-0${String(at + 1).padStart(2, '0')}호.*영업팀${each}`)),
   );
 });
+
+test('two people of one name are offered apart, and a pick replaces the other whole', async ({
+  user,
+  page,
+}) => {
+  for (const person of [
+    { 생년월일: '1970-01-02', 소속: '영업팀', 직위: '부장' },
+    { 생년월일: '1999-03-04', 소속: '총무팀' },
+  ]) {
+    await user.start('재직증명서');
+    await user.fill({ 성명: '김민수', ...person });
+    await user.back();
+  }
+  await user.start('재직증명서');
+  const offered = page.getByRole('group', { name: '전에 쓴 내용' }).getByRole('button');
+  await user.fill({ 성명: 'ㄱㅁ' });
+  await expect(offered).toHaveCount(2);
+  await offered.filter({ hasText: '영업팀 부장 · 1970. 1. 2.' }).click();
+  await expect(user.field('직위')).toHaveValue('부장');
+
+  await user.field('성명').click();
+  await offered.filter({ hasText: '총무팀' }).click();
+  await expect(user.field('생년월일')).toHaveValue('1999. 3. 4.');
+  await expect(user.field('직위')).toHaveValue('');
+});

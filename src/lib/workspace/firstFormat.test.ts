@@ -47,6 +47,13 @@ test('the list has every document, with its status, times and total', async () =
   ]);
 });
 
+test('the people of its papers are remembered', async () => {
+  const query = { kind: 'person', text: 'ㅅㅊ', exceptDocumentId: '', limit: 3 } as const;
+  expect(await (await opened).workspace.listSuggestions(query)).toContainEqual(
+    expect.objectContaining({ name: '성춘향' }),
+  );
+});
+
 test.each(Object.entries(texts))('every value of %s is read by today’s form', async (id, expected) => {
   const form = await (await opened).open(id);
   const read = Object.fromEntries(placesIn(form).map(({ key }) => [key, form.read(key).text]));
