@@ -29,7 +29,9 @@ export function BundleBar({ rows, selected, onOpen }: Props) {
 const styles = StyleSheet.create({
   bar: {
     paddingHorizontal: theme.gap.side,
-    paddingVertical: theme.gap.snug,
+    paddingTop: theme.gap.snug,
+    // Clear of the button that rises out of the tab bar.
+    paddingBottom: 28,
     borderTopWidth: 1,
     borderColor: theme.color.hairline,
   },

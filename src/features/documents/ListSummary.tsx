@@ -39,7 +39,7 @@ export function ListSummary({ filter, live }: { filter: ListFilter; live: boolea
   return (
     <View style={styles.summary}>
       <Copy aria-live="polite" look="control">
-        {parts.filter(Boolean).join(' · ')}
+        {parts.filter(Boolean).join(isAllOwed ? ' · ' : '\n')}
       </Copy>
       {owed && owed.overdueCount > 0 && filter.status !== 'overdue' && (
         <Copy look="control" tone="error">

@@ -4,7 +4,7 @@ import { formatWon } from '@/lib/money/digits';
 import { ask } from '@/shell/sheet';
 import { reportFailure, showToast } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
-import type { Payment, Standing } from '@/types/billing';
+import type { Standing } from '@/types/billing';
 import type { DocumentSummary } from '@/types/document';
 
 import { titleOf } from './describeDocument';
@@ -25,13 +25,10 @@ function questionFor(title: string, standing?: Standing): string {
   return `${later}에 이월한 ${formatWon(left)}을 따로 받은 것으로 표시합니다. 그 청구서의 미수금에도 반영됩니다.`;
 }
 
-/** 입금 확인 on an invoice, and taking it back. A toast undoes either. */
+/** 입금 확인 on an invoice, and taking it back. */
 export function usePayment() {
   const { markPaid, setPayment, now } = useWorkspace();
   const failed = reportFailure('입금 확인을 저장하지 못했습니다.');
-
-  const offerUndo = (id: string, said: string, before: Payment | null) => () =>
-    showToast(said, { label: '되돌리기', onPress: () => setPayment(id, before).catch(failed) });
 
   return {
     async confirm(document: DocumentSummary) {
@@ -45,13 +42,15 @@ export function usePayment() {
         />
       ));
       const said = before ? '입금일을 바꾸었습니다.' : '입금을 확인했습니다.';
-      if (day) await markPaid(document.id, day).then(offerUndo(document.id, said, before), failed);
+      if (day) await markPaid(document.id, day).then(() => showToast(said), failed);
     },
 
-    takeBack: (document: DocumentSummary) =>
-      setPayment(document.id, null).then(
-        offerUndo(document.id, '입금 확인을 취소했습니다.', paymentOf(document)),
+    takeBack(document: DocumentSummary) {
+      const undo = () => setPayment(document.id, paymentOf(document)).catch(failed);
+      return setPayment(document.id, null).then(
+        () => showToast('입금 확인을 취소했습니다.', { label: '되돌리기', onPress: undo }),
         failed,
-      ),
+      );
+    },
   };
 }

@@ -69,7 +69,7 @@ function OfferFor({ field: { key, label } }: { field: FieldDef }) {
   }
   return (
     <Notice text={sourceOf(offer)}>
-      <Button label={`${label} ${formatWon(offer.won)} 넣기`} onPress={() => take(offer.won)} />
+      <Button kind="solid" label={`${label} ${formatWon(offer.won)} 넣기`} onPress={() => take(offer.won)} />
     </Notice>
   );
 }

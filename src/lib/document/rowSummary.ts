@@ -77,7 +77,9 @@ export function summarizeRow(form: FilledForm, section: Section, row: number): R
     return taken?.text ?? '';
   }
 
-  const name = [take(leadOf(section)?.key), take('spec')].filter(Boolean).join(' · ');
+  // A statement's line has no quantity or price. In their place are that statement's number and total.
+  const settled = settledAt(form.draft.values, { section, row });
+  const name = [take(leadOf(section)?.key), !settled && take('spec')].filter(Boolean).join(' · ');
   const counted = cells.some(({ field }) => field.key === 'quantity' && !field.unit);
   const quantity = counted && (priced || cells.some(({ field }) => field.key === 'unit'));
   const sum = [quantity && take('quantity') + take('unit'), priced && take('unitPrice')].filter(Boolean);
@@ -92,10 +94,8 @@ export function summarizeRow(form: FilledForm, section: Section, row: number): R
     figure = `${groupDigits(countCharacters(typed))}자`;
   }
 
-  // A statement's line has no quantity or price to show, and is known by that statement's total.
-  const settled = settledAt(form.draft.values, { section, row });
-  const taxed = settled?.vat ? [`세액 ${formatWon(settled.vat)}`, `합계 ${formatWon(settled.total)}`] : [];
-  const parts = [sum.join(' × '), ...taxed, ...describeAll(cells, section)].filter(Boolean);
+  const withVat = settled?.vat ? `합계 ${formatWon(settled.total)}` : '';
+  const parts = [sum.join(' × '), ...describeAll(cells, section), withVat].filter(Boolean);
   // A row with no column of text is named by its date.
   const title = name || (leadOf(section) ? '' : (parts.shift() ?? ''));
   return {

@@ -322,8 +322,8 @@ describe('묶어서 청구하기', () => {
     expect(exportWarnings(form).filter(({ key }) => key.startsWith('items'))).toEqual([]);
     const [, items] = form.template.sections;
     expect(summarizeRow(form, items, 0)).toEqual({
-      title: '12/1 복사용지 · No. 2027-001',
-      detail: '세액 1,234원 · 합계 13,579원',
+      title: '12/1 복사용지',
+      detail: 'No. 2027-001 · 합계 13,579원',
       figure: '12,345원',
     });
   });
