@@ -34,8 +34,7 @@ export const initialRows = (section: Section, repeat: Repeat, now: Date, profile
   }));
 
 /** 2027-001 */
-export const numberText = (now: Date, serial: number) =>
-  `${now.getFullYear()}-${String(serial).padStart(3, '0')}`;
+const numberText = (now: Date, serial: number) => `${now.getFullYear()}-${String(serial).padStart(3, '0')}`;
 
 export function numberValues(template: FormTemplate, now: Date, serial: number | null): Values {
   const field = fieldMeaning(template, 'documentNumber');
