@@ -55,3 +55,16 @@ test('a screen reader hears that a field is required, its unit and what is wrong
   const { children: message } = (await sees(/숫자/)).props;
   expect(await hintOf('단가 1')).toContain(`오류: ${message}`);
 });
+
+test('a screen reader hears on each chip that a choice is required, and that it is missing', async () => {
+  const hint = async () => (await field('병가')).props.accessibilityHint;
+  await tap('뒤로');
+  await type({ '서식 검색': '휴가신청서' });
+  await tap(/^휴가신청서, /);
+  expect(await hint()).toBe('필수 항목');
+
+  await tap('미리보기');
+  await tap('수정하기');
+  await finishTransition();
+  expect(await hint()).toMatch(/^필수 항목, .*필수 항목입니다/);
+});

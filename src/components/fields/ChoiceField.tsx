@@ -5,6 +5,7 @@ import { Wrap } from '@/components/Wrap';
 import { theme } from '@/theme/theme';
 
 import { FieldFrame, type FrameProps } from './FieldFrame';
+import { spokenState } from './spokenState';
 
 type Props<Option> = FrameProps & {
   name?: string;
@@ -22,14 +23,23 @@ export function ChoiceField<Option extends string>({
   onChoose,
   ...frame
 }: Props<Option>) {
+  const { required, problem } = frame;
   return (
     <FieldFrame {...frame}>
-      <Wrap role="radiogroup" aria-label={name ?? frame.label} style={styles.options}>
+      <Wrap
+        role="radiogroup"
+        aria-label={name ?? frame.label}
+        aria-required={required || undefined}
+        aria-invalid={problem?.severity === 'error' || undefined}
+        style={styles.options}
+      >
         {options.map((option) => (
           <Chip
             key={option}
             role="radio"
             aria-checked={option === value}
+            // A phone's screen reader stops on the chips, never on their group.
+            accessibilityHint={spokenState({ required, problem })}
             label={labelOf?.(option) ?? option}
             selected={option === value}
             style={styles.option}
