@@ -11,8 +11,8 @@ const HANDOVER_MS = 1500;
 let claimed = false;
 
 /**
- * Only one tab can hold the database's files, and a worker that has once failed to get them stays broken
- * until a reload. So a tab first takes a lock, which it keeps for life, and asking again later can succeed.
+ * Only one tab can hold the database's files. A lock, which a tab keeps for life, waits for a page that is
+ * closing, and tells another tab from any other reason that the files cannot be opened.
  */
 function claimDatabase(): Promise<void> {
   return new Promise((resolve, reject) => {
