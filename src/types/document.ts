@@ -15,6 +15,8 @@ export type DocumentRecord = {
   title: string;
   /** Until then the title follows the customer or subject. */
   titleTyped: boolean;
+  /** The customer or subject that a copy began with. It stays "… 사본" for as long as that is the same. */
+  nameWhenCopied?: string;
   values: Values;
   vatMode: VatMode;
   status: 'draft' | 'exported';

@@ -1,11 +1,12 @@
-import { filled, TWO_ITEMS } from '@test/logic/forms';
+import { filled, seedOf, TWO_ITEMS } from '@test/logic/forms';
 
 import type { Draft, Values } from '@/types/document';
 
 import { copyDraft } from './copyDraft';
 import { editDraft } from './editDraft';
 import { fillForm } from './fillForm';
-import { withCopyTitleUntyped } from './title';
+import { renewDraft } from './renewDraft';
+import { withCopyTitleUntyped, withTypedTitle } from './title';
 
 const LATER = new Date(2028, 4, 5, 12);
 const { template, draft } = filled('invoice', {
@@ -26,7 +27,8 @@ test('a copy is a new draft with the same values, date and number included', () 
     ...exported,
     id: 'copy',
     title: '1월 대금 사본',
-    titleTyped: true,
+    titleTyped: false,
+    nameWhenCopied: '다라물산',
     status: 'draft',
     createdAt: LATER.toISOString(),
     updatedAt: LATER.toISOString(),
@@ -36,9 +38,23 @@ test('a copy is a new draft with the same values, date and number included', () 
   });
 });
 
-test('a title that the user typed survives an edit', () => {
+describe('a title that was typed on the original', () => {
   const copy = copyDraft(fillForm(template, exported), 'copy', LATER);
-  expect(editDraft(template, copy, LATER).title).toBe('1월 대금 사본');
+  const forAnother = (from: Draft) =>
+    editDraft(template, { ...from, values: { ...from.values, partnerName: '마바유통' } }, LATER);
+  const renewed = (from: Draft) => renewDraft(fillForm(template, from), seedOf({ now: LATER }));
+
+  test('survives an edit', () => expect(editDraft(template, copy, LATER).title).toBe('1월 대금 사본'));
+
+  test('does not go out with another customer’s paper, or a renewed one', () => {
+    expect(forAnother(copy).title).toBe('마바유통');
+    expect(JSON.stringify(forAnother(copy))).not.toContain('다라물산');
+    expect(renewed(copy).title).toBe('다라물산');
+  });
+
+  test('stays once it is typed on the copy', () => {
+    expect(renewed(forAnother(withTypedTitle(copy, '2월 대금 사본'))).title).toBe('2월 대금 사본');
+  });
 });
 
 test('a document whose title was emptied is copied under the name that the list shows', () => {
@@ -62,8 +78,15 @@ describe('a title that the user did not type', () => {
 
   test('is told from a typed one in a copy that version 1.1.0 stored', () => {
     const opened = (title: string) =>
-      withCopyTitleUntyped(template, { ...copy, title, titleTyped: true, asksWhenInDoubt: undefined });
+      withCopyTitleUntyped(template, {
+        ...copy,
+        title,
+        titleTyped: true,
+        nameWhenCopied: undefined,
+        asksWhenInDoubt: undefined,
+      });
     expect(titleAfter(opened('다라물산 사본'), { partnerName: '마바유통' })).toBe('마바유통');
-    expect(titleAfter(opened('급한 건 사본'), { partnerName: '마바유통' })).toBe('급한 건 사본');
+    expect(titleAfter(opened('급한 건 사본'), { note: '급함' })).toBe('급한 건 사본');
+    expect(titleAfter(opened('급한 건'), { partnerName: '마바유통' })).toBe('급한 건');
   });
 });

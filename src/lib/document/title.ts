@@ -7,7 +7,7 @@ import { singleFieldsOf } from './places';
 import { recipientNames } from './recipients';
 import { typedAt } from './values';
 
-export const COPY_MARK = ' 사본';
+const COPY_MARK = ' 사본';
 
 /** The recipients, or the customer and the subject, or else the form's name. */
 function followedTitle(template: FormTemplate, { values }: Draft): string {
@@ -19,27 +19,36 @@ function followedTitle(template: FormTemplate, { values }: Draft): string {
   return takeCharacters(parts.filter(Boolean).join(' '), TEXT_LIMIT) || template.name;
 }
 
-/** Whether the title is the followed one, marked as a copy once or more. */
-function hasCopyTitle(template: FormTemplate, draft: Draft): boolean {
-  if (draft.sourceDocumentId === null || !draft.title.endsWith(COPY_MARK)) return false;
-  const followed = followedTitle(template, draft);
-  return (
-    draft.title.startsWith(followed) && draft.title.slice(followed.length).replaceAll(COPY_MARK, '') === ''
-  );
+/** Until the user types a title it follows the name. */
+export function withFollowingTitle(template: FormTemplate, draft: Draft): Draft {
+  if (draft.titleTyped) return draft;
+  const title = followedTitle(template, draft);
+  const isStillCopy = draft.title.endsWith(COPY_MARK) && draft.nameWhenCopied === title;
+  return isStillCopy ? draft : { ...draft, title, nameWhenCopied: undefined };
 }
 
-/** Until the user types a title it follows the name. A copy stays "… 사본" for as long as that is the same. */
-export const withFollowingTitle = (template: FormTemplate, draft: Draft): Draft =>
-  draft.titleTyped || hasCopyTitle(template, draft)
-    ? draft
-    : { ...draft, title: followedTitle(template, draft) };
+/** A title that was typed for the original was not typed for the copy, and may name the last customer. */
+const asInheritedTitle = (template: FormTemplate, draft: Draft): Draft => ({
+  ...draft,
+  titleTyped: false,
+  nameWhenCopied: followedTitle(template, draft),
+});
+
+export const withCopyTitle = (template: FormTemplate, draft: Draft): Draft =>
+  asInheritedTitle(template, {
+    ...draft,
+    title: (draft.title.trim() ? draft.title : template.name) + COPY_MARK,
+  });
 
 /** Version 1.1.0 stored every copy's title as if the user had typed it. */
 export const withCopyTitleUntyped = (template: FormTemplate, draft: Draft): Draft =>
-  !draft.asksWhenInDoubt && hasCopyTitle(template, draft) ? { ...draft, titleTyped: false } : draft;
+  !draft.asksWhenInDoubt && draft.sourceDocumentId !== null && draft.title.endsWith(COPY_MARK)
+    ? asInheritedTitle(template, draft)
+    : draft;
 
 export const withTypedTitle = (draft: Draft, title: string): Draft => ({
   ...draft,
   title,
   titleTyped: cleanLine(title) !== '',
+  nameWhenCopied: undefined,
 });
