@@ -203,6 +203,7 @@ test.each([
   [['홍길동(영업, 기획)'], '1'],
   [['Kim, Minsu', '김, 민수', 'Kim, Min Su (CTO)', 'John Smith, Jr.'], '4'],
   [['Kim, Minsu, Lee, Jiho', 'John Smith, Mary Lee', 'Tom, 홍길동'], '6'],
+  [['John, Mary', 'Amy, Tom, Sue', 'PARK, Ji-ho', 'Tanaka, Hiro'], '7'],
   [['홍길동 외 2명', '심청'], '4'],
 ])('the cells %j name %s people', (names, people) => {
   const lines = names.map((name) => ({ name }));
