@@ -38,12 +38,13 @@ const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Sectio
     ...(repeat?.initialRows ?? []).flatMap(Object.keys),
     ...fields.flatMap(inputsOf),
     ...fields.flatMap(({ caution }) => (caution ? referencesOfRule(caution) : [])),
-    ...fields.flatMap(({ check, counter, showWhen, pickFrom }) => [
+    ...fields.flatMap(({ check, counter, showWhen, hideWhen, pickFrom }) => [
       check?.atLeast,
       check?.atMost,
       counter?.limit,
       counter?.basis,
       showWhen,
+      hideWhen,
       pickFrom,
     ]),
   ]);

@@ -129,6 +129,7 @@ const field = z.strictObject({
   pickFrom: reference.optional().describe('A column of names that the editor offers for this field'),
   folded: z.boolean().optional().describe('Rarely used, so behind 더 보기 in the editor'),
   showWhen: key.optional().describe('Shown in the editor only once that field has a value'),
+  hideWhen: key.optional().describe('Hidden in the editor while that field has a value'),
   meaning: meaning
     .optional()
     .describe('What carries over to other forms, is suggested, numbered or used as the title'),

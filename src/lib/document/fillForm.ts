@@ -51,6 +51,7 @@ export const isHidden = (
   field: FieldDef,
 ): boolean =>
   (field.showWhen !== undefined && read(field.showWhen).text === '') ||
+  (field.hideWhen !== undefined && read(field.hideWhen).text !== '') ||
   isReplacedByList(template, draft.values, field);
 
 /** Empty in a form that has no field of that meaning. */

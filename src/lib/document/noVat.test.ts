@@ -1,11 +1,12 @@
-import { seedOf, type Typing, withTyping } from '@test/logic/forms';
+import { filled, seedOf, type Typing, withTyping } from '@test/logic/forms';
 import { sampleProfile } from '@test/storage/sampleRecords';
 
 import { templateFor } from '@/lib/workspace/draftKeeper';
 import type { VatMode } from '@/types/template';
 
-import { fillForm } from './fillForm';
+import { fillForm, isHidden } from './fillForm';
 import { newDraft } from './newDraft';
+import { singleFieldsOf } from './places';
 
 describe.each<[string, Typing, string[]]>([
   ['payment-slip', { supply: '110,000' }, ['10,000', '110,000']],
@@ -26,4 +27,14 @@ describe.each<[string, Typing, string[]]>([
   test('has VAT without the tick, which is also how 1.1.0 stored it', () => {
     expect(figuresFor('separate')).toEqual(taxed);
   });
+});
+
+test('an 입금표 without VAT asks nothing else about VAT, and has its answers again without the tick', () => {
+  const slip = (noVat: boolean) => filled('payment-slip', { supply: '330,000', exempt: '110,000', noVat });
+  const hiddenIn = (form: ReturnType<typeof slip>) =>
+    singleFieldsOf(form.template).flatMap((field) => (isHidden(form, field) ? [field.key] : []));
+
+  expect(hiddenIn(slip(true))).toEqual(['vatIncluded', 'exempt', ...hiddenIn(slip(false))]);
+  expect(['net', 'vat', 'exempt'].map((key) => slip(true).read(key).text)).toEqual(['330,000', '0', '']);
+  expect(['net', 'vat'].map((key) => slip(false).read(key).text)).toEqual(['310,000', '20,000']);
 });
