@@ -7,7 +7,7 @@ import { everyPersonIn } from './personFields';
 import { repeatingSection } from './places';
 
 /** In the order in which they are joined in a shared field: 영업팀 성춘향 대리. */
-export const PERSON_DETAILS: PersonDetail[] = [
+const PERSON_DETAILS: PersonDetail[] = [
   'department',
   'name',
   'position',
