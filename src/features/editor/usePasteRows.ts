@@ -36,6 +36,7 @@ export function usePasteRows(section: Section, title = PASTE_TABLE, complete = a
       fields: section.fields.filter((field) => !isHidden(form, field)),
       room: roomIn(form, section) - complete([]).length,
       today: now(),
+      vatMode: form.draft.vatMode,
       text: boxes.get(section),
       ...start,
       onText: (text) => boxes.set(section, text),

@@ -1,5 +1,5 @@
 import { formatWon } from '@/lib/money/digits';
-import type { FieldDef } from '@/types/template';
+import type { FieldDef, VatMode } from '@/types/template';
 
 import { isSerialHeading } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
@@ -53,13 +53,23 @@ function disputedSum({ rows, skipped, refused, overflow }: Paste, fields: FieldD
   return isWhole && stated.length > 0 && !stated.includes(sum * 100n) ? sum : undefined;
 }
 
+/** 단가(VAT 포함) on a paper that adds VAT would be taxed twice. */
+function otherVatBasis({ columns, skipped }: Paste, { price }: PricedFields, vatMode?: VatMode) {
+  const heading = columns.find(({ field }) => field === price)?.heading;
+  const around = [heading, ...skipped.map(({ source }) => source).filter((line) => line.includes('단가'))];
+  const stated = /(?:vat|부가세)\s?(포함|별도)/i.exec(around.join(' '))?.[1];
+  return vatMode === (stated === '포함' ? 'separate' : 'included') ? stated : undefined;
+}
+
 /** What the user should check about a paste as a whole. */
-export function cautionsAbout(paste: Paste, fields: FieldDef[]): string[] {
+export function cautionsAbout(paste: Paste, fields: FieldDef[], vatMode?: VatMode): string[] {
   if (paste.rows.length === 0) return [];
   const priced = pricedFieldsOf(fields);
   const sum = priced && disputedSum(paste, fields);
   const order = guessedOrder(paste, fields);
+  const basis = priced && otherVatBasis(paste, priced, vatMode);
   return [
+    basis !== undefined && `붙여넣은 단가는 부가세 ${basis}입니다. 넣은 뒤에 단가 기준을 맞춰 주십시오.`,
     leavesFiguresOut(paste, fields) &&
       '숫자가 든 열이 어느 칸인지 알 수 없습니다. 그 열을 눌러 골라 주십시오.',
     order !== undefined && `머리글이 없어 숫자 열을 ${order} 칸으로 짐작했습니다. 맞는지 확인해 주십시오.`,

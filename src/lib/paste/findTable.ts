@@ -8,6 +8,7 @@ import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
 import type { PastedColumn, Reassigned } from './pasteTypes';
 import { type SourceLine, splitLines } from './splitLines';
+import { splitPeriods } from './splitPeriods';
 import { isBlank, isFigureField, mainFieldOf } from './tableFields';
 
 /** A pasted text's lines, sorted by what they are. A message has no columns. */
@@ -49,7 +50,7 @@ export function findTable(
   reassigned: Reassigned,
 ): PastedTable {
   const { lines: whole, delimiter } = splitLines(text);
-  const lines = withOnePersonEach(whole, fields).map((line) => ({
+  const lines = splitPeriods(withOnePersonEach(whole, fields), fields).map((line) => ({
     ...line,
     cells: line.cells.slice(0, MOST_COLUMNS),
   }));

@@ -32,6 +32,9 @@ const mostly = <Item>(items: Item[], holds: (item: Item) => boolean) =>
 const looksLikeFigure = (cell: string) =>
   figureIn(cell) !== undefined || /^[-(₩\\$]*\d[\d.,\s]*[원)]?$/.test(cell);
 
+const holdsDays = (column?: Column) =>
+  mostly(column?.filled ?? [], (cell) => /^(\d{4}[./-]\s?)?\d{1,2}[./월-]\s?\d{1,2}[.일]?$/.test(cell));
+
 const isSerial = ({ figures }: Column, next?: Column) =>
   next !== undefined &&
   !mostly(next.filled, (cell) => /^[\d,]+$/.test(cell)) &&
@@ -44,7 +47,7 @@ function isTypicalOf(field: FieldDef, fields: FieldDef[], cell: string, today: D
     return (
       /\d\s*[./년월-]\s*\d|^(19|20)\d\d[01]\d([0-3]\d)?$/.test(cell) &&
       suits(field, cell, today) &&
-      (field.required || !/^\d+(\.\d\d?)?$/.test(cell))
+      (field.required || field.type === 'yearMonth' || !/^\d+(\.\d\d?)?$/.test(cell))
     );
   if (field.type === 'time') return /[:시]/.test(cell) && suits(field, cell, today);
   if (field.type === 'phone') return /^[0+]|-/.test(cell) && suits(field, cell, today);
@@ -134,7 +137,9 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
     : pairFigures(lacksColumns ? withGaps : figures, figureFields);
   for (const [column, field] of pairs) assign(column, field);
 
-  const words = freeColumns().filter((column) => figureFields.length === 0 || !figures.includes(column));
+  const unplaced = freeColumns().filter((column) => figureFields.length === 0 || !figures.includes(column));
+  // Days before the names, where the table has no place for them. Further on, 1/2 may be a size.
+  const words = unplaced.slice(unplaced.length > 1 && holdsDays(unplaced[0]) ? 1 : 0);
   const wordFields = freeFields().filter((field) => isWordsField(field) && field !== unitFieldOf(fields));
   const needed = wordFields.filter((field) => field.required || field === mainFieldOf(fields));
   const optional = wordFields.filter((field) => !needed.includes(field));

@@ -1,10 +1,10 @@
-import type { FieldDef } from '@/types/template';
+import type { FieldDef, VatMode } from '@/types/template';
 
 import type { Row } from './readRow';
 import type { SourceLine } from './splitLines';
 
-/** What is pasted into: a table's fields, and how many more rows it takes. */
-export type PasteTarget = { fields: FieldDef[]; room: number; today: Date };
+/** What is pasted into: a table's fields, how many more rows it takes, and how its prices treat VAT. */
+export type PasteTarget = { fields: FieldDef[]; room: number; today: Date; vatMode?: VatMode };
 
 export type PastedColumn = { at: number; heading: string; sample: string; field?: FieldDef };
 

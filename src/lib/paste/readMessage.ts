@@ -7,19 +7,24 @@ import { names, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
+import { marksOf } from './rowMarks';
 import { figureIn, isDateField, isFigureField, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
 
 type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
 
 const LONGEST_LINE = 300;
-const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] /;
+/** As KakaoTalk copies a message, and as it exports one. */
+const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] |^\d{4}[.년][^,]+\d:\d\d, [^:]+ : /;
 const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}(?:\)\s*|\.\s+(?!\d))|[①-⑳]\s*)/;
 const DATE =
   /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
 const PHONE = /(?:^|\s)(0\d{1,3}[-. ]?\d{3,4}[-. ]?\d{4})(?=\s|$)/;
 /** The x of 1200x600, where a price is still to come. */
 const SIZE_SIGN = /(?<=\d)[x×*](?=\d[\d.x×*]{0,20} +[^= ])/gi;
-const MEASURE = /^(kg|㎏|m|㎡|톤|평|인|인분|단|개월)$/i;
+const MEASURE = /^(kg|㎏|m|㎡|톤|평|인|인분|단|개월|p)$/i;
+/** The 시간당 of 4시간 시간당 8만원, and the /kg of 3kg 9,000원/kg. Only the count's own unit: 식당 is a word. */
+const PER_UNIT_BEFORE = new RegExp(String.raw`(\d\s?(${UNIT_WORDS})[\s,]+)(1?\2당)`, 'i');
+const PER_UNIT_AFTER = new RegExp(String.raw`(\d\s?(${UNIT_WORDS})[\s,].*)/\s?\2$`, 'i');
 const ENDING = /\s*(?:씩|입니다|이요|요|주세요|부탁드립니다|부탁합니다)?[\s.,)]*$/;
 
 const BEFORE = String.raw`(?:[\s,/:(]+|^|(?<=[가-힣])(?<!\d[십백천만억])|(?=[×*@=])|(?<=\d)(?=x))`;
@@ -93,11 +98,21 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
     PHONE,
   );
 
+  for (const mark of marksOf(fields)) {
+    const last = new RegExp(`[\\s,]+[([]?${mark.label}[)\\]]?$`);
+    if (last.test(line)) texts.set(mark, mark.label);
+    line = line.replace(last, '');
+  }
+
   const priced = pricedFieldsOf(fields);
   const countField = typed.find(({ type }) => type === 'number');
   const moneyFields = typed.filter(({ type }) => type === 'won');
   // Character for character, so that a place in it is a place in the line.
-  const plain = line.replace(/[！-～￦]/g, toPlainSymbols).replace(SIZE_SIGN, '_');
+  const plain = line
+    .replace(/[！-～￦]/g, toPlainSymbols)
+    .replace(SIZE_SIGN, '_')
+    .replace(PER_UNIT_BEFORE, (_, count: string, _unit, per: string) => count + '@'.padStart(per.length))
+    .replace(PER_UNIT_AFTER, '$1');
   const figures = typed.some(isFigureField) ? endingFigures(plain.replace(ENDING, '')) : [];
   const { count, prices } = castFigures(figures, Boolean(countField), moneyFields.length > 0);
   const starts = [...prices, ...(count ? [count] : [])].map(({ start }) => start);

@@ -8,6 +8,7 @@ import { findTable, type PastedTable } from './findTable';
 import type { Paste, PasteTarget, Reassigned } from './pasteTypes';
 import { readMessage } from './readMessage';
 import { readRow, type Refusal, type Row, type RowText } from './readRow';
+import { refuseReduction, tickMarks } from './rowMarks';
 import type { SourceLine } from './splitLines';
 import { figureIn, isFigureField, mainFieldOf } from './tableFields';
 
@@ -27,10 +28,14 @@ function textsInColumns({ cells }: SourceLine, assigned: Assignment, fields: Fie
 }
 
 function textsOf(line: SourceLine, { header, assigned }: PastedTable, fields: FieldDef[]): RowText | Refusal {
-  if (!assigned) return readMessage(line.cells.join(', '), fields);
-  if (header && line.cells.slice(header.cells.length).some(Boolean))
+  if (assigned && header && line.cells.slice(header.cells.length).some(Boolean))
     return { problem: '칸이 머리글보다 많습니다.' };
-  return textsInColumns(line, assigned, fields);
+  const texts = assigned
+    ? textsInColumns(line, assigned, fields)
+    : readMessage(line.cells.join(', '), fields);
+  if ('problem' in texts) return texts;
+  const remarks = line.cells.filter((_, at) => assigned && !assigned[at]);
+  return refuseReduction(texts, fields) ?? tickMarks(texts, fields, remarks);
 }
 
 /** A table in 천원 or dollars, of which every amount would be wrong. */
@@ -94,7 +99,7 @@ export function readPaste(text: string, target: PasteTarget, reassigned: Reassig
     // A refused line may have held a new date.
     above = row && 'cells' in row ? row.cells : undefined;
   }
-  return { ...paste, cautions: cautionsAbout(paste, fields) };
+  return { ...paste, cautions: cautionsAbout(paste, fields, target.vatMode) };
 }
 
 /** What stays in the box once the rows are added, under its header. */

@@ -33,14 +33,14 @@ const LONGEST_TEXT = 100_000;
 const LEAST_PASTE = 10;
 
 export function PasteForm({ request, onDone }: { request: PasteRequest; onDone(): void }) {
-  const { fields, today, onKeepInField } = request;
+  const { fields, today, vatMode, onKeepInField } = request;
   const startsCut = request.tooLong || (request.text ?? '').length >= LONGEST_TEXT;
   const [text, setText] = useState(startsCut ? '' : (request.text ?? ''));
   const [tooLong, setTooLong] = useState(startsCut);
   const [room, setRoom] = useState(request.room);
   const [reassigned, setReassigned] = useState<Reassigned>({});
   const input = useFocusInSheet();
-  const paste = readPaste(text, { fields, room, today }, reassigned);
+  const paste = readPaste(text, { fields, room, today, vatMode }, reassigned);
   const { rows, refused, overflow, columns, cautions } = paste;
 
   function show(next: string) {

@@ -1,0 +1,69 @@
+import { TODAY } from '@test/logic/forms';
+
+import { templateFor } from '@/lib/workspace/draftKeeper';
+import type { VatMode } from '@/types/template';
+
+import { readPaste } from './readPaste';
+
+function paste(text: string, form = 'quotation', table = '품목', vatMode?: VatMode) {
+  const fields = templateFor(form).sections.find(({ title }) => title === table)?.fields ?? [];
+  return readPaste(text.replaceAll('→', '\t'), { fields, room: 100, today: TODAY, vatMode });
+}
+
+it.each([
+  ['양파 15kg 2망 18,000원', '양파 15kg', 36_000n],
+  ['대파 10단 단당 2,500', '대파', 25_000n],
+  ['촬영 4시간, 시간당 8만원', '촬영', 320_000n],
+  ['1. 삼겹살 3.5kg 21,000원/kg', '삼겹살', 73_500n],
+  ['상세페이지 3p x 20만', '상세페이지', 600_000n],
+  ['구내 식당 5,000원', '구내 식당', 5000n],
+  ['할인 쿠폰 100장 200원', '할인 쿠폰', 20_000n],
+  ['2027. 1. 5. 오후 2:33, 홍길동 : 피스 2봉 4,000원', '피스', 8000n],
+  ['1/4→양파→2→망→18,000', '양파', 36_000n],
+])('reads %j', (text, name, amount) => {
+  expect(paste(text).rows).toMatchObject([{ cells: { name }, amount }]);
+});
+
+it.each([
+  ['면세', { taxFree: true }, 116_000n],
+  ['반품', { returned: true }, -116_000n],
+])('ticks %s wherever a list says it', (word, ticked, amount) => {
+  for (const text of [
+    `품명→수량→단가→비고\n쌀→2→58000→${word}`,
+    `쌀(${word}) 2포 58,000원`,
+    `[${word}] 쌀→2→58000`,
+    `쌀 2포 58,000원 ${word}`,
+  ])
+    expect(paste(text).rows).toMatchObject([{ cells: { name: '쌀', ...ticked }, amount, notes: [] }]);
+});
+
+it('only points out a 반품 that may be part of the name', () => {
+  expect(paste('반품 배송비 1건 3,000원').rows).toMatchObject([
+    { amount: 3000n, notes: ['반품 품목이면 넣은 뒤에 반품을 선택해 주십시오.'] },
+  ]);
+});
+
+it.each(['할인 -5,000원', '특별 할인 5,000원', '품명→수량→단가→금액\n에누리→→→-5,000', '쌀→1→-58000'])(
+  'never charges for %j',
+  (text) => {
+    expect(paste(text)).toMatchObject({
+      rows: [],
+      refused: [{ problem: expect.stringContaining('금액 조정') }],
+    });
+  },
+);
+
+it('cautions when the prices treat VAT otherwise than the paper', () => {
+  const cautionsOn = (vatMode: VatMode) =>
+    paste('품명→수량→단가(VAT포함)\n식용유→1→57,200', 'quotation', '품목', vatMode).cautions;
+  expect(cautionsOn('separate')).toEqual([expect.stringContaining('부가세 포함')]);
+  expect(cautionsOn('included')).toEqual([]);
+});
+
+it.each(['', '근무 기간→근무처→직위\n'])("reads a résumé's periods under %j", (header) => {
+  const text = `${header}2015.03 ~ 2019.02→가나상사→사원\n2019.03~현재→다라물산→대리`;
+  expect(paste(text, 'resume', '경력').rows.map(({ cells }) => cells)).toEqual([
+    { from: '2015. 3.', to: '2019. 2.', company: '가나상사', position: '사원' },
+    { from: '2019. 3.', to: '', company: '다라물산', position: '대리' },
+  ]);
+});
