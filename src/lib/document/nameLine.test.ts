@@ -5,6 +5,8 @@ it.each([
   ['홍길동 심청 이몽룡', ['홍길동', '심청', '이몽룡']],
   ['영업팀 홍길동 팀장, 남궁 민수', ['영업팀 홍길동 팀장', '남궁 민수']],
   ['홍길동(영업, 기획), Minsu Kim', ['홍길동(영업, 기획)', 'Minsu Kim']],
+  ['Park, Jiho, Kim, Lee, 홍길동', ['Park, Jiho', 'Kim', 'Lee', '홍길동']],
+  ['John, Mary', ['John', 'Mary']],
 ])('finds the people in %j', (line, names) => expect(namesIn(line)).toEqual(names));
 
 const known = [
@@ -22,7 +24,7 @@ it('keeps each post with its name, through a new order or a mended spelling', ()
 
 it('leaves to the table what a line cannot hold', () => {
   expect(fitsInLine([...known, {}], 'name')).toBe(true);
-  expect(fitsInLine([{ name: 'Kim, Minsu' }], 'name')).toBe(false);
+  expect(fitsInLine([{ name: '홍길동, 심청' }], 'name')).toBe(false);
   expect(fitsInLine([{ name: '', department: '영업팀' }], 'name')).toBe(false);
 });
 

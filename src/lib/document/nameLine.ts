@@ -1,6 +1,6 @@
 // A table of people, typed as names in one line.
 import { cleanLine } from '@/lib/fields/fieldTypes';
-import { isDepartment, isPosition } from '@/lib/fields/personWords';
+import { isDepartment, isPosition, joinFamilyNames } from '@/lib/fields/personWords';
 import type { Values } from '@/types/document';
 
 import { typedAt } from './values';
@@ -17,13 +17,13 @@ function splitAtSpaces(part: string): string[] {
 }
 
 export const namesIn = (line: string): string[] =>
-  line.split(BETWEEN_NAMES).map(cleanLine).filter(Boolean).flatMap(splitAtSpaces);
+  joinFamilyNames(line.split(BETWEEN_NAMES).map(cleanLine).filter(Boolean)).flatMap(splitAtSpaces);
 
 const namesOf = (rows: Values[], column: string) => rows.map((cells) => cleanLine(typedAt(cells, column)));
 
 export const lineOf = (rows: Values[], column: string) => namesOf(rows, column).filter(Boolean).join(', ');
 
-/** False where the line would lose something: a 소속 with no name, or a name with a comma in it. */
+/** False where the line would lose something: a 소속 with no name, or two names in one cell. */
 export const fitsInLine = (rows: Values[], column: string): boolean =>
   rows.every((cells) => {
     const names = namesIn(typedAt(cells, column));

@@ -7,3 +7,23 @@ export const isPosition = (word: string): boolean => POSITION.test(word);
 /** 영업팀 or 총무부. A name of three syllables may end in 실, 과 or 국, so those endings need a longer word. */
 export const isDepartment = (word: string): boolean =>
   /.(팀|본부|센터|연구소|지점|사업부)$|^..+부$|^...+[실과국]$|^(\(주\)|㈜)./.test(word);
+
+// Only the name itself tells Kim, Minsu from John, Mary. These are Korea's commonest, and some from abroad.
+const FAMILY_NAMES = new Set(
+  `
+  kim gim lee yi rhee park pak bak choi choe jung jeong chung kang gang cho jo yoon yun jang chang lim im yim
+  han oh seo suh shin sin kwon gwon hwang ahn an song jeon jun chun hong yoo yu ryu ko koh go moon mun yang
+  son sohn bae baek paik heo hur huh nam shim sim noh no roh ha kwak gwak sung seong cha joo ju woo koo ku gu
+  min na jin ji um eom chae won cheon bang kong gong hyun ham byun byeon yeom yeo choo chu do so seok
+  wang li zhang liu chen nguyen tran le pham sato suzuki tanaka takahashi smith johnson williams brown jones`
+    .trim()
+    .split(/\s+/),
+);
+const isFamilyName = (word: string) => FAMILY_NAMES.has(word.trim().toLowerCase());
+
+/** Puts `Kim` and `Minsu` together again after a list was split at its commas. `Kim, Lee` stays two. */
+export const joinFamilyNames = (parts: string[]): string[] =>
+  parts.reduce<string[]>((names, part) => {
+    const isGivenName = /^\s*[a-zà-ɏ]/i.test(part) && !isFamilyName(part) && isFamilyName(names.at(-1) ?? '');
+    return isGivenName ? [...names.slice(0, -1), `${names.at(-1)}, ${part}`] : [...names, part];
+  }, []);
