@@ -47,6 +47,26 @@ test('a renewed report moves on a week and starts empty, which can be undone', a
   await expect(user.field('요약')).toHaveValue('지난주');
 });
 
+test('a renewed copy shows what the profile changed, and goes out under its own customer', async ({
+  user,
+}) => {
+  await user.writeQuotation();
+  await user.fill({ '문서 제목': '다라물산 급한 건' });
+  await user.showDocuments();
+  await user.setProfile({ 계좌번호: '999-9999' });
+  await user.actOn('다라물산 급한 건', '복제');
+  await user.tap('사본 열기');
+  await user.tap('오늘 날짜와 새 번호로 바꾸기');
+
+  const restore = await user.button('원래 서류의 정보로 되돌리기').boundingBox();
+  const undo = await user.button('되돌리기').boundingBox();
+  expect(undo!.y).toBeGreaterThan(restore!.y + restore!.height);
+
+  await user.fill({ 수신: '마바유통' });
+  await user.preview();
+  expect((await user.savePdf()).name).toMatch(/^견적서_마바유통_\d{8}\.pdf$/);
+});
+
 test('a pick leaves a typed address, tells sizes apart and replaces the item before it', async ({ user }) => {
   await user.start('견적서');
   await user.fill({

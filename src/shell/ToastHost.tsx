@@ -12,13 +12,13 @@ import { hideToast, useToast } from './toast';
 const BRIEF_MS = 2500;
 const MS_PER_CHARACTER = 60;
 const WITH_ACTION_MS = 8000;
-// Below any header, also at large text.
+// Past any header or foot bar, also at large text.
 const CLEAR_OF_BARS = 2 * theme.size.bar;
 
-/** At the top, where the keyboard cannot hide it. Taps go through, except on its button. */
+/** Usually at the top, where the keyboard cannot hide it. Taps go through, except on its button. */
 export function ToastHost() {
   const { toast } = useToast();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -28,9 +28,10 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
+  const { message, action, place } = toast;
+  const edge = place === 'foot' ? { bottom: bottom + CLEAR_OF_BARS } : { top: top + CLEAR_OF_BARS };
   return (
-    <Bar aria-live="polite" style={[styles.area, { top: top + CLEAR_OF_BARS }]}>
+    <Bar aria-live="polite" style={[styles.area, edge]}>
       <View style={styles.toast}>
         <View style={styles.message}>
           <Announced text={message} look="control" tone="onFill" />
