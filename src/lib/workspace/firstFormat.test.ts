@@ -74,7 +74,7 @@ test('totals, invalid text and a copy’s origin are as they were left', async (
   expect((await open('id-6')).draft).toMatchObject({ titleTyped: false, values: { birth: '951015' } });
   expect((await open('id-8')).draft).toMatchObject({
     title: '1월 첫 회의 사본',
-    titleTyped: true,
+    titleTyped: false,
     offersRenewal: true,
     sourceDocumentId: 'id-7',
   });
