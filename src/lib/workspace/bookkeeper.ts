@@ -63,14 +63,15 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     isBilling(status) ? { ...filter, among: await idsWith(status) } : { ...filter, status };
 
   async function owedUnder(filter: DocumentFilter): Promise<Owed> {
-    const among = filter.among ?? (await idsWith('unpaid'));
+    const { text, among: given, templateId = INVOICE, ...others } = filter;
+    const among = given ?? (await idsWith('unpaid'));
+    // Thousands of rows are not fetched only to learn that all of them match.
+    const takesAll =
+      !text && templateId === INVOICE && Object.values(others).every((each) => each === undefined);
     const query = { ...filter, among, limit: among.length };
-    const rows = await repository.listDocuments(query, drafts.unsavedDocuments());
+    const rows = takesAll ? undefined : await repository.listDocuments(query, drafts.unsavedDocuments());
     const { ofInvoice } = await readLedger();
-    return owedOn(
-      rows.map(({ id }) => ofInvoice(id)),
-      isoDate(now()),
-    );
+    return owedOn((rows?.map(({ id }) => id) ?? among).map(ofInvoice), isoDate(now()));
   }
 
   async function setPayment(id: string, payment: Payment | null) {
