@@ -91,6 +91,14 @@ describe('a list of recipients', () => {
     expect(listed('성춘향', '심청')).toEqual(named('성춘향', '심청'));
   });
 
+  it('does not take a namesake in the list for whoever was typed first', () => {
+    const first = { name: '심청', department: '총무팀' };
+    const namesake = { name: '심청', department: '영업팀' };
+    const { template, draft } = filled('award-certificate', first);
+    expect(withSingleRecipient(template, draft.values, [namesake])).toEqual([first, namesake]);
+    expect(withSingleRecipient(template, draft.values, [namesake, first])).toEqual([namesake, first]);
+  });
+
   it('names the document', () => {
     const { template, draft } = filled('award-certificate', {
       recipients: named('성춘향', '이몽룡', '심청'),

@@ -33,8 +33,13 @@ export const isReplacedByList = (template: FormTemplate, values: Values, field: 
 
 /** A first list, headed by whoever was typed in as the only recipient unless it has them already. */
 export function withSingleRecipient(template: FormTemplate, values: Values, rows: Values[]): Values[] {
-  const name = cleanLine(typedAt(values, 'name'));
-  const isListed = recipientNames(template, values).length > 0 || rows.some((row) => row.name === name);
-  if (name === '' || isListed) return rows;
-  return [Object.fromEntries(personalColumns(template).map((key) => [key, typedAt(values, key)])), ...rows];
+  const columns = personalColumns(template);
+  const textIn = (cells: Values, key: string) => cleanLine(typedAt(cells, key));
+  const name = textIn(values, 'name');
+  // A namesake of another 소속 is somebody else.
+  const isSamePerson = (row: Values) =>
+    textIn(row, 'name') === name &&
+    columns.every((key) => !textIn(row, key) || ['', textIn(row, key)].includes(textIn(values, key)));
+  if (name === '' || recipientNames(template, values).length > 0 || rows.some(isSamePerson)) return rows;
+  return [Object.fromEntries(columns.map((key) => [key, typedAt(values, key)])), ...rows];
 }
