@@ -15,8 +15,8 @@ const OTHERS_NOTE = '이 서류에만 남고, 서류를 고치면 지워집니�
 type Props = { line: SigningLine; profile: IssuerProfile; onDone(signature: Signature): void };
 
 function SignLine({ line, profile, onDone }: Props) {
-  const { signature: kept, representative, person } = profile;
-  const [own, setOwn] = useState(isLikelyOwn(line, [representative, person?.name]));
+  const kept = profile.signature;
+  const [own, setOwn] = useState(isLikelyOwn(line, profile));
   return (
     <>
       <ChoiceField

@@ -53,7 +53,7 @@ test('a signature in a table never ends up beside another name', () => {
 
 test("the issuer's line, the writer's and one with the user's name start as the user's own", () => {
   const guesses = (form: FilledForm) =>
-    signingLinesOf(form).map((line) => [line.role, isLikelyOwn(line, ['심청'])]);
+    signingLinesOf(form).map((line) => [line.role, isLikelyOwn(line, { representative: '심청' })]);
   expect(guesses(formOf('transaction-statement'))).toEqual([
     ['대표자', true],
     ['인수자', false],
@@ -63,4 +63,20 @@ test("the issuer's line, the writer's and one with the user's name start as the 
     ['채권자', true],
     ['채무자', false],
   ]);
+});
+
+test("a line in another person's name starts as theirs, whatever its role", () => {
+  const isOwn = (role: string, name: string) =>
+    isLikelyOwn(
+      { key: 'name', role, name, isIssuers: role === '대표자' },
+      { representative: '홍길동', person: { name: '성춘' } },
+    );
+  expect([isOwn('신청인', '이몽룡'), isOwn('신청인', '성춘향'), isOwn('대표자', '홍길동')]).not.toContain(
+    true,
+  );
+  expect([
+    isOwn('인계자', '영업팀 성춘 대리'),
+    isOwn('신청인', '성춘(영업팀)'),
+    isOwn('신청인', ''),
+  ]).not.toContain(false);
 });

@@ -1,4 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
+import type { IssuerProfile } from '@/types/document';
 
 import type { Paper } from './paper';
 import { entriesOf, type Entry, scopesOf } from './sections/entries';
@@ -25,8 +26,21 @@ export function signingLinesOf(form: FilledForm): SigningLine[] {
   return [...cells, ...signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || ISSUER))];
 }
 
-/** Only a first guess, which the pad shows and lets the user change. */
-export const isLikelyOwn = (
+const asWords = (text: string) =>
+  ` ${text
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(Boolean)
+    .join(' ')} `;
+
+/**
+ * Only a first guess, which the pad shows and lets the user change. The name counts before the role, since a
+ * clerk fills in a colleague's 휴가신청서, and hands the phone to the 대표자.
+ */
+export function isLikelyOwn(
   { role, name, isIssuers }: SigningLine,
-  ownNames: (string | undefined)[],
-): boolean => isIssuers || WRITERS.test(role) || (name !== '' && ownNames.includes(name));
+  { person, representative }: Pick<IssuerProfile, 'person' | 'representative'>,
+): boolean {
+  const ownName = person?.name?.trim();
+  if (name && ownName) return asWords(name).includes(asWords(ownName));
+  return isIssuers || WRITERS.test(role) || (name !== '' && name === representative);
+}
