@@ -36,7 +36,7 @@ writeModule('samples', {
 });
 writeAssets(
   'thumbnailAssets',
-  './thumbnails',
+  '../../../public/thumbnails',
   samples.map(({ template }) => `${template.id}.webp`),
 );
 bundleThumbnails(samples).catch((error: unknown) => {

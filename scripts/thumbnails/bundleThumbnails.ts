@@ -10,7 +10,8 @@ import { drawThumbnail } from './drawThumbnail';
 import { sampleImages } from '../samples/sampleImages';
 import { generatedFolder } from '../templates/writeGenerated';
 
-const folder = path.join(generatedFolder, 'thumbnails');
+// A browser asks for them there by name, so its first script needs no list of addresses.
+const folder = path.join(__dirname, '../../public/thumbnails');
 const hashesFile = path.join(generatedFolder, 'thumbnailHashes.json');
 
 const painter = ['drawThumbnail.ts', 'paintMarks.ts'].map((file) =>

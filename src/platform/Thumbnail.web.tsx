@@ -1,11 +1,7 @@
-import { Asset } from 'expo-asset';
-
-import { thumbnailAssets } from '@/templates/generated/thumbnailAssets';
 import { theme } from '@/theme/theme';
 
 /** The browser's own element, since `Image` would fetch every card's picture at start-up. */
 export function Thumbnail({ templateId }: { templateId: string }) {
-  const picture = thumbnailAssets[`${templateId}.webp`]?.();
   return (
     <img
       alt=""
@@ -13,7 +9,7 @@ export function Thumbnail({ templateId }: { templateId: string }) {
       decoding="async"
       fetchPriority="low"
       draggable={false}
-      src={picture ? Asset.fromModule(picture).uri : undefined}
+      src={`thumbnails/${templateId}.webp`}
       {...theme.size.thumbnail}
     />
   );
