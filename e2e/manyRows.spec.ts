@@ -124,3 +124,19 @@ test('the page beside the form follows the typing, never blank and never scrolle
   await expect(desk).toHaveJSProperty('scrollTop', 80);
   await expect(desk).not.toHaveAttribute('data-flashed');
 });
+
+test("the browser's Back closes the paste sheet and keeps its text, and then leaves", async ({
+  user,
+  page,
+}) => {
+  await user.start('견적서');
+  await user.tap('표 붙여넣기');
+  await user.fill({ '붙여넣을 내용': '볼펜 10개 500원' });
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await user.tap('표 붙여넣기');
+  await user.tap('1줄 넣기');
+  await expect(user.text('합계 5,500원')).toBeVisible();
+  await page.goBack();
+  await expect(user.tab('내 서류')).toBeVisible();
+});

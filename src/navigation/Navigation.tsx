@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, type NavigationAction, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 import { Platform } from 'react-native';
 
 import { linking } from '@/platform/linking';
 import { CatalogueScreen } from '@/screens/CatalogueScreen';
-import { dismissSheet } from '@/shell/sheet';
+import { dismissSheet, isAsking } from '@/shell/sheet';
 import { hideActionToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
@@ -37,6 +37,15 @@ function clearOverlays() {
   hideActionToast();
 }
 
+/** A browser's Back closes a sheet and stays, as Android's does. */
+const stackListeners = {
+  beforeRemove(event: { data: { action: NavigationAction }; preventDefault(): void }) {
+    if (!isAsking() || !['GO_BACK', 'RESET'].includes(event.data.action.type)) return;
+    event.preventDefault();
+    dismissSheet();
+  },
+};
+
 function Tabs() {
   // 내 서류 gets ready behind the catalogue as soon as the database is open.
   const starting = !useContext(LateScreensContext);
@@ -60,7 +69,11 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
       onStateChange={clearOverlays}
     >
-      <Stack.Navigator screenOptions={stackOptions} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        screenListeners={stackListeners}
+        screenLayout={screenLayout}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Editor" component={Editor} />
         <Stack.Screen name="Preview" component={Preview} />

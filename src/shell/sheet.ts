@@ -24,6 +24,10 @@ export const useSheet = create<SheetState>(() => ({
 export const holdSheetStill = (still: boolean) => useSheet.setState({ still });
 
 let sheetCount = 0;
+let lastAnswered = 0;
+
+/** Unlike `visible`, false from the moment of the answer. */
+export const isAsking = () => lastAnswered < sheetCount && useSheet.getState().visible;
 
 /** Shows the app's one dialog. Resolves with what the content answers, or undefined when it is dismissed. */
 export function ask<Answer>(title: string, render: (answer: (value?: Answer) => void) => ReactNode) {
@@ -32,6 +36,7 @@ export function ask<Answer>(title: string, render: (answer: (value?: Answer) => 
     const id = ++sheetCount;
     function answer(value?: Answer) {
       resolve(value);
+      lastAnswered = Math.max(lastAnswered, id);
       // iOS drops a modal presented while another is leaving, so a follow-up question reuses this one.
       setTimeout(() => id === sheetCount && useSheet.setState({ visible: false, shown: false }));
     }
