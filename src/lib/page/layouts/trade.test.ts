@@ -50,11 +50,11 @@ describe('견적서', () => {
 
   test.each([
     ['separate', ['-2,500', '-250'], ['45,000', '4,500']],
-    ['included', ['-2,273', '-227'], ['40,909', '4,091']],
+    ['included', ['-2,500', '-2,273', '-227'], ['40,909', '4,091']],
     ['none', ['-2,500'], ['45,000']],
   ])('prints a discount as a last row when VAT is %s', (vatMode, shares, sums) => {
     const lines = linesOf('quotation', { items, discount: '2500' }, { vatMode });
-    expect(after(lines, '할인', shares.length + 1)).toEqual(['-2,500', ...shares]);
+    expect(after(lines, '할인', shares.length)).toEqual(shares);
     expect(after(lines, '합계', sums.length)).toEqual(sums);
     expect(lines.includes('세액')).toBe(vatMode !== 'none');
   });

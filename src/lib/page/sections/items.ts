@@ -50,18 +50,18 @@ function basisRemark(paper: Paper, section: Section): string {
 export const priceRemark = (paper: Paper, section: Section): string =>
   [usesStar(paper, section) && '* 표시는 면세 품목', basisRemark(paper, section)].filter(Boolean).join(' · ');
 
-type AdjustmentRow = { name: string; unitPrice: string; share?: Split };
+type AdjustmentRow = { name: string; amount: string; share?: Split };
 
 function adjustmentRows(form: FilledForm): AdjustmentRow[] {
   const [discount, rate] = [readMeaning(form, 'discount'), readMeaning(form, 'discountRate')];
   const rowOf = ({ kind, amount, share }: Adjustment): AdjustmentRow => {
     const discountName = discount.hundredths ? '할인' : `할인 (${rate.text}%)`;
-    return { name: kind === 'discount' ? discountName : '단수 조정', unitPrice: groupDigits(amount), share };
+    return { name: kind === 'discount' ? discountName : '단수 조정', amount: groupDigits(amount), share };
   };
   // What cannot be read still prints as typed.
   const unread = [discount, rate].filter(({ unreadable }) => unreadable);
   return [
-    ...unread.map(({ text }) => ({ name: '할인', unitPrice: text })),
+    ...unread.map(({ text }) => ({ name: '할인', amount: text })),
     ...form.pricing().adjustments.map(rowOf),
   ];
 }
@@ -100,11 +100,16 @@ export function printItems(paper: Paper, section: Section): Block {
     const cells = [...cellsOf(before), ...moneyCells(share), ...cellsOf(after)];
     return numbered ? numberedRow(at + 1, cells) : cells;
   });
-  const adjusting = adjustmentRows(form).map(({ name, unitPrice, share }) => [
-    ...(numbered ? [''] : []),
-    ...before.map(({ key }) => (key === 'name' ? name : key === 'unitPrice' ? unitPrice : '')),
-    ...moneyCells(share),
-  ]);
+  const adjusting = adjustmentRows(form).map(({ name, amount, share }) => {
+    const figures = moneyCells(share);
+    // Where VAT splits the agreed amount in two, only 단가 can show it whole.
+    const unitPrice = amount === figures[0] ? '' : amount;
+    return [
+      ...(numbered ? [''] : []),
+      ...before.map(({ key }) => (key === 'name' ? name : key === 'unitPrice' ? unitPrice : '')),
+      ...figures,
+    ];
+  });
 
   const parts = hasTaxFree(form) ? subtotals : undefined;
   return ruledTable(paper, {
