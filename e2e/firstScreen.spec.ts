@@ -11,6 +11,21 @@ test("a quotation's customer, first item, total and 미리보기 all fit above a
   const parts = [user.field('수신'), user.field('품명 1'), user.text('합계 0원'), user.button('미리보기')];
   for (const part of [...parts, user.text(/세금계산서를 대신하지/)])
     await expect(part).toBeInViewport({ ratio: 1 });
+  // The bar begins a little above its button.
+  const [price, button] = [
+    await user.field('단가 1').boundingBox(),
+    await user.button('미리보기').boundingBox(),
+  ];
+  expect(price!.y + price!.height).toBeLessThan(button!.y - 5);
+});
+
+test('a new form says its name once, and its lone row has no arrows', async ({ user, page }) => {
+  await user.start('견적서');
+  const heading = page.getByRole('heading', { name: '견적서' });
+  await expect(heading).toHaveText('거래');
+  await expect(user.button(/위로|아래로/)).toHaveCount(0);
+  await user.fill({ 수신: '다라물산' });
+  await expect(heading).toHaveText('견적서');
 });
 
 test('an example shows only in the empty field that has the focus', async ({ user }) => {

@@ -14,7 +14,7 @@ export function Caption({ children, place = 'column' }: { children: string; plac
 }
 
 const styles = StyleSheet.create({
-  column: { marginLeft: 4, marginTop: 2, marginBottom: -4 },
+  column: { marginLeft: 4, marginBottom: -theme.gap.tight },
   list: { marginLeft: 4, marginTop: theme.gap.tight, marginBottom: theme.gap.snug },
   sheet: { marginTop: theme.gap.tight },
 });

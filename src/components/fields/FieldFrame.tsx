@@ -67,7 +67,7 @@ export function FieldFrame({ label, required, half, focused, children, ...notes 
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', paddingTop: 8 },
+  frame: { width: '100%', paddingTop: theme.gap.tight },
   half: { width: 'auto', flexBasis: '40%', flexGrow: 1 },
   control: {
     minHeight: theme.size.target,

@@ -64,9 +64,9 @@ export function EditorForm({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   disclaimer: {
-    marginBottom: -4,
+    marginBottom: -theme.gap.tight,
     paddingHorizontal: theme.gap.snug,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: theme.corner.notice,
     backgroundColor: theme.color.brandTint,
     textAlign: 'center',

@@ -5,6 +5,7 @@ import { Bar } from '@/components/Bar';
 import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { timeOfDay } from '@/lib/fields/dateText';
+import { categoryNameOf } from '@/templates/catalogue';
 import { theme } from '@/theme/theme';
 
 import { useEditor, useEditorState } from './editorContext';
@@ -24,13 +25,15 @@ function SavedMark() {
 /** The form's name over the document's title, which is typed in here so that it takes none of the form's room. */
 export function EditorHeader({ onBack, children }: { onBack(): void; children?: ReactNode }) {
   const { template } = useEditor();
+  // Until the title differs, the pair reads as the form's card did, and not as one word twice.
+  const untitled = useEditorState(({ form }) => form.draft.title === template.name);
   return (
     <Bar style={styles.header}>
       <IconButton icon="chevron-back" label="뒤로" onPress={onBack} />
       <View style={styles.names}>
         <View style={styles.captions}>
-          <Copy role="heading" look="caption" tone="brand">
-            {template.name}
+          <Copy role="heading" aria-label={template.name} look="caption" tone="brand">
+            {untitled ? categoryNameOf(template) : template.name}
           </Copy>
           <SavedMark />
         </View>

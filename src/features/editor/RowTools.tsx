@@ -40,22 +40,26 @@ export function RowTools({ section, name, row, last, onMoved, onRemove }: Props)
 
   return (
     <View style={styles.tools}>
-      <IconButton
-        icon="arrow-up-outline"
-        tone="softInk"
-        label={`${name} 위로`}
-        disabled={row === 0}
-        repeatable
-        onPress={() => moveTo(row - 1)}
-      />
-      <IconButton
-        icon="arrow-down-outline"
-        tone="softInk"
-        label={`${name} 아래로`}
-        disabled={last}
-        repeatable
-        onPress={() => moveTo(row + 1)}
-      />
+      {(row > 0 || !last) && (
+        <>
+          <IconButton
+            icon="arrow-up-outline"
+            tone="softInk"
+            label={`${name} 위로`}
+            disabled={row === 0}
+            repeatable
+            onPress={() => moveTo(row - 1)}
+          />
+          <IconButton
+            icon="arrow-down-outline"
+            tone="softInk"
+            label={`${name} 아래로`}
+            disabled={last}
+            repeatable
+            onPress={() => moveTo(row + 1)}
+          />
+        </>
+      )}
       <IconButton icon="trash-outline" tone="softInk" label={`${name} 삭제`} onPress={() => onRemove(row)} />
       <IconButton icon="ellipsis-horizontal" tone="softInk" label={`${name} 메뉴`} onPress={showMenu} />
     </View>
