@@ -10,7 +10,8 @@ async function writeStatement(user: AppUser, title: string, customer: string, un
 }
 
 test('statements run on, are billed together once, and are paid', async ({ user, page }) => {
-  await writeStatement(user, '첫 납품', '다라물산', '12345');
+  await writeStatement(user, '첫 납품', '(주)다라물산', '12345');
+  await user.fill({ 거래일: '2020. 11. 5.' });
   await user.back();
   await writeStatement(user, '둘째 납품', '다라물산', '12345');
   await user.tap('전잔금 13,579원 넣기');
@@ -34,7 +35,8 @@ test('statements run on, are billed together once, and are paid', async ({ user,
   expect(await pdfText((await user.savePdf()).bytes)).toMatch(/24,690\s+2,468\s+27,158\s+7,000\s+₩20,158/);
 
   await user.showDocuments();
-  await expect(user.documentCard('첫 납품')).toContainText('청구함');
+  await expect(user.documentCard('첫 납품')).toContainText('거래일 2020. 11. 5.청구함');
+  await expect(user.documentCard('둘째 납품')).not.toContainText('거래일');
   await user.actOn('첫 납품', '다른 서식으로 이어 쓰기');
   await user.answer('청구서');
   await expect(page.getByRole('dialog')).toContainText('두 번 청구하게 됩니다');
@@ -48,6 +50,9 @@ test('statements run on, are billed together once, and are paid', async ({ user,
   await page.reload();
   await user.showDocuments();
   await expect(user.documentCard('이달 청구')).toContainText(/내보냄입금 \d{4}\./);
+  await user.actOn('이달 청구', '삭제');
+  await expect(page.getByRole('dialog')).toContainText(/입금 확인 기록도 지워집니다.*미청구/s);
+  await user.answer('취소');
   await user.actOn('이달 청구', '입금 확인 취소');
   await expect(user.documentCard('이달 청구')).toContainText('미수');
 });

@@ -19,7 +19,8 @@ export type DocumentFilter = {
   /** Only these, whatever else matches. */
   among?: string[];
   templateId?: string;
-  customer?: string;
+  /** Any of these names, exactly as typed. */
+  customers?: string[];
   status?: StatusFilter;
   untouched?: boolean;
 };

@@ -33,13 +33,13 @@ export const isFoundBy = (text: string, searchText: string) =>
 
 const matching = (
   all: IndexedDocument[],
-  { text, id, among, templateId, customer, status, untouched }: DocumentFilter,
+  { text, id, among, templateId, customers, status, untouched }: DocumentFilter,
 ) =>
   all
     .filter(({ document }) => id === undefined || document.id === id)
     .filter(({ document }) => among?.includes(document.id) ?? true)
     .filter(({ document }) => templateId === undefined || document.templateId === templateId)
-    .filter(({ index }) => customer === undefined || index.customer === customer)
+    .filter(({ index }) => customers?.includes(index.customer) ?? true)
     .filter((each) => status === undefined || statusTests[status](each))
     .filter(({ document }) => untouched === undefined || Boolean(document.untouched) === untouched)
     .filter(({ index }) => isFoundBy(text, index.searchText));

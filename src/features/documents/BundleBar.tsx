@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
+import { useShortScreen } from '@/components/useLayout';
 import { STATEMENT } from '@/lib/billing/papers';
 import { theme } from '@/theme/theme';
 import type { DocumentSummary } from '@/types/document';
@@ -13,9 +14,10 @@ type Props = { rows: DocumentSummary[]; selected: DocumentSummary[]; onOpen(id: 
 /** Under the list while selecting, so that no row moves when it comes. */
 export function BundleBar({ rows, selected, onOpen }: Props) {
   const bundle = useBundleStatements(onOpen);
+  const short = useShortScreen();
   if (![...rows, ...selected].some(({ templateId }) => templateId === STATEMENT)) return null;
   return (
-    <Bar style={styles.bar}>
+    <Bar style={[styles.bar, short && styles.thin]}>
       <Button
         kind="solid"
         label="묶어서 청구하기"
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: theme.color.hairline,
   },
+  thin: { paddingTop: 4, paddingBottom: 4 },
 });

@@ -1,4 +1,7 @@
-import { dottedDate, longMonth, timeOfDay } from '@/lib/fields/dateText';
+import { parseISO } from 'date-fns/parseISO';
+
+import { STATEMENT } from '@/lib/billing/papers';
+import { dottedDate, isoDate, longMonth, timeOfDay } from '@/lib/fields/dateText';
 import { groupDigits } from '@/lib/money/digits';
 import { findSummary } from '@/templates/catalogue';
 import type { DocumentSummary } from '@/types/document';
@@ -12,9 +15,16 @@ export const titleOf = (document: DocumentSummary) => document.title.trim() || f
 
 export const countText = (count: number) => `${groupDigits(String(count))}건`;
 
-export function badgesOf({ status, updatedAt, lastExportedAt }: DocumentSummary): BadgeFace[] {
+/** Statements are billed by the day of the deal, which the time of the last edit does not always tell. */
+function dealBadgesOf({ templateId, documentDate, updatedAt }: DocumentSummary): BadgeFace[] {
+  if (templateId !== STATEMENT || !documentDate || documentDate === isoDate(new Date(updatedAt))) return [];
+  return [{ label: `거래일 ${dottedDate(parseISO(documentDate))}`, look: 'plain' }];
+}
+
+export function badgesOf(document: DocumentSummary): BadgeFace[] {
+  const { status, updatedAt, lastExportedAt } = document;
   const isEdited = lastExportedAt !== null && updatedAt > lastExportedAt;
-  return isEdited ? [BADGES[status], BADGES.edited] : [BADGES[status]];
+  return [BADGES[status], ...(isEdited ? [BADGES.edited] : []), ...dealBadgesOf(document)];
 }
 
 function dayOf(moment: Date, now: Date, underItsMonth: boolean): string {

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { isOverdue } from '@/lib/billing/ledger';
 import { dottedDate, isoDate } from '@/lib/fields/dateText';
 import { formatWon, groupDigits } from '@/lib/money/digits';
-import type { Owed } from '@/types/billing';
+import type { Owed, Standing } from '@/types/billing';
 import type { DocumentSummary } from '@/types/document';
 
 import type { BadgeFace } from './Badge';
@@ -37,6 +37,21 @@ export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date
     case 'billed':
       return [{ label: '청구함', look: 'done' }, ...ifChanged(standing.isChanged)];
   }
+}
+
+const UNDONE = '삭제하는 청구서에 묶거나 이월한 서류가 있으면 다시 미청구나 미수로 돌아갑니다.';
+
+const WHEN_DELETED: Partial<Record<Standing['state'], string[]>> = {
+  paid: ['입금 확인 기록도 지워집니다.', UNDONE],
+  unpaid: ['받지 않은 금액이 미수금에서 빠집니다.', UNDONE],
+  carried: ['다음 청구서에 이월한 금액은 그대로 남습니다.', UNDONE],
+  billed: ['이미 만든 청구서의 금액은 바뀌지 않습니다.'],
+};
+
+/** What deleting these papers does to the books, each thing said once. */
+export function effectsOfDeleting(documents: DocumentSummary[]): string[] {
+  const effects = documents.flatMap(({ standing }) => (standing && WHEN_DELETED[standing.state]) ?? []);
+  return [...new Set(effects)];
 }
 
 export const owedText = ({ sum }: Owed) => `미수금 ${formatWon(sum)}`;

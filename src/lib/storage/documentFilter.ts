@@ -22,12 +22,12 @@ const allOf = (conditions: string[]) => conditions.join(' AND ') || 'true';
 
 /** For a `WHERE`. `terms` are those of the filter's text. */
 export function conditionOf(filter: DocumentFilter, terms: SearchTerm[], bind: Bind): string {
-  const { id, among, templateId, customer, status, untouched } = filter;
+  const { id, among, templateId, customers, status, untouched } = filter;
   return allOf([
     ...(id === undefined ? [] : [`id = ${bind(id)}`]),
     ...(among === undefined ? [] : [`id IN (SELECT value FROM json_each(${bind(toJson(among))}))`]),
     ...(templateId === undefined ? [] : [`template_id = ${bind(templateId)}`]),
-    ...(customer === undefined ? [] : [`customer = ${bind(toJson(customer))}`]),
+    ...(customers === undefined ? [] : [`customer IN (${customers.map((name) => bind(toJson(name)))})`]),
     ...(status === undefined ? [] : [statusConditions[status]]),
     ...(untouched === undefined ? [] : [`untouched = ${Number(untouched)}`]),
     ...terms.map((term) => occursIn('search_text', term, bind)),

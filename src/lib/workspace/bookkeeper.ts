@@ -3,7 +3,7 @@ import { placeInBooks } from '@/lib/billing/billingFigures';
 import { bundleStatements } from '@/lib/billing/bundleStatements';
 import { type Rebilling, rebillingsAmong, refusalToBundle } from '@/lib/billing/checkBundle';
 import { isOverdue, owedOn } from '@/lib/billing/ledger';
-import { distinctPapers, INVOICE, STATEMENT, sumOf } from '@/lib/billing/papers';
+import { customerKeyOf, distinctPapers, INVOICE, STATEMENT, sumOf } from '@/lib/billing/papers';
 import { runningBalanceOf } from '@/lib/billing/runningBalance';
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { DraftSeed } from '@/lib/document/newDraft';
@@ -19,7 +19,11 @@ import { createLedgerKeeper } from './ledgerKeeper';
 
 /** The repository's statuses, and those that only the ledger can tell. */
 export type ListStatus = StatusFilter | BillingFilter;
-export type ListFilter = Omit<DocumentFilter, 'status' | 'among'> & { status?: ListStatus };
+export type ListFilter = Omit<DocumentFilter, 'status' | 'among' | 'customers'> & {
+  status?: ListStatus;
+  /** Stands for every spelling of the name, as it does in the books. */
+  customer?: string;
+};
 export type ListQuery = ListFilter & Pick<DocumentQuery, 'limit' | 'after'>;
 
 type BundleCheck = { refusal: string } | { rebillings: Rebilling[] };
@@ -59,8 +63,17 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     return found.map(({ id }) => id);
   }
 
-  const stored = async ({ status, ...filter }: ListFilter): Promise<DocumentFilter> =>
-    isBilling(status) ? { ...filter, among: await idsWith(status) } : { ...filter, status };
+  const storedChoices = () => repository.listFilterChoices(drafts.unsavedDocuments());
+
+  async function spellingsOf(customer: string): Promise<string[]> {
+    const key = customerKeyOf(customer);
+    return (await storedChoices()).customers.filter((name) => customerKeyOf(name) === key);
+  }
+
+  async function stored({ status, customer, ...others }: ListFilter): Promise<DocumentFilter> {
+    const filter = customer === undefined ? others : { ...others, customers: await spellingsOf(customer) };
+    return isBilling(status) ? { ...filter, among: await idsWith(status) } : { ...filter, status };
+  }
 
   async function owedUnder(filter: DocumentFilter): Promise<Owed> {
     const { text, among: given, templateId = INVOICE, ...others } = filter;
@@ -92,6 +105,17 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
   return {
     forget,
     setPayment,
+
+    /** Each customer once, in the spelling that was used last. */
+    async listFilterChoices() {
+      const { templateIds, customers } = await storedChoices();
+      const byKey = new Map<string, string>();
+      for (const name of customers) {
+        const key = customerKeyOf(name);
+        if (!byKey.has(key)) byKey.set(key, name);
+      }
+      return { templateIds, customers: [...byKey.values()] };
+    },
 
     async list({ limit, after, ...filter }: ListQuery): Promise<DocumentSummary[]> {
       const query = { ...(await stored(filter)), limit, after };

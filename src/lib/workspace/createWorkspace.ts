@@ -125,7 +125,7 @@ export async function createWorkspace(
       outrun?.aborted ? [] : books.list(query),
     ),
     tally: inTurn(books.tally),
-    listFilterChoices: inTurn(() => repository.listFilterChoices(drafts.unsavedDocuments())),
+    listFilterChoices: inTurn(books.listFilterChoices),
     findNumberTwin: inTurn(async (form: FilledForm): Promise<NumberTwin | null> => {
       const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
       return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
