@@ -56,3 +56,16 @@ test('statements run on, are billed together once, and are paid', async ({ user,
   await user.actOn('이달 청구', '입금 확인 취소');
   await expect(user.documentCard('이달 청구')).toContainText('미수');
 });
+
+test('a bundle opens with what is still owed from before in sight', async ({ user }) => {
+  await writeStatement(user, '납품', '다라물산', '10000');
+  await user.unfoldAll();
+  await user.fill({ 전잔금: '5000' });
+  await user.showDocuments();
+  await user.tap('선택');
+  await user.tick('납품');
+  await user.tap('묶어서 청구하기');
+  await expect(user.button('전월 미수금 5,000원 넣기')).toBeInViewport();
+  await user.tap('전월 미수금 5,000원 넣기');
+  await expect(user.text('청구금액 16,000원')).toBeVisible();
+});

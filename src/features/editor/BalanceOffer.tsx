@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { BalanceOffer as Offer } from '@/lib/billing/balanceOffer';
-import { placeInBooks } from '@/lib/billing/billingFigures';
+import { billedLinesIn, placeInBooks } from '@/lib/billing/billingFigures';
 import { INVOICE, STATEMENT } from '@/lib/billing/papers';
 import { fieldMeaning } from '@/lib/document/places';
 import { typedAt } from '@/lib/document/values';
@@ -74,12 +74,15 @@ function OfferFor({ field: { key, label } }: { field: FieldDef }) {
   );
 }
 
-/** What a known customer owed before, under the section that names them, since its own field is folded away. */
-export function BalanceOffer({ section }: { section: Section }) {
-  const { template } = useEditor();
+/**
+ * What a known customer owed before, under the section that names them, since its own field is folded away.
+ * A bundle opens with that section filled and longer than a screen, so there it heads the form (no `section`).
+ */
+export function BalanceOffer({ section }: { section?: Section }) {
+  const { template, store } = useEditor();
   const field = fieldMeaning(template, 'owedBefore');
-  const isPlace =
-    [STATEMENT, INVOICE].includes(template.id) &&
-    section.fields.some(({ meaning }) => meaning === 'partner.name');
-  return field && isPlace ? <OfferFor field={field} /> : null;
+  if (!field || ![STATEMENT, INVOICE].includes(template.id)) return null;
+  if (section && !section.fields.some(({ meaning }) => meaning === 'partner.name')) return null;
+  const isBundle = billedLinesIn(store.getInitialState().form.draft.values).length > 0;
+  return isBundle === (section === undefined) ? <OfferFor field={field} /> : null;
 }

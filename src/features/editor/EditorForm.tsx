@@ -48,6 +48,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
       )}
       <RenewalOffer />
       <ReplacedDetailsNotice />
+      <BalanceOffer />
       {sections.map((section, index) => (
         <Fragment key={index}>
           {cardOf(section)}

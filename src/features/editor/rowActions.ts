@@ -1,3 +1,4 @@
+import { followReceipts } from '@/lib/billing/followReceipts';
 import { initialValues } from '@/lib/document/newDraft';
 import { cellsFromAbove, endOfUsedRows, firstToType, roomIn, typedFieldsOf } from '@/lib/document/rowEdits';
 import { cellKey, maxRowsOf, rowsOf, withRows } from '@/lib/document/values';
@@ -50,7 +51,10 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
       key,
       rows.map(({ cells }) => cells),
     );
-    commit(values, { rowIds: { ...store.getState().rowIds, [key]: rows.map(({ id }) => id) }, ...state });
+    commit(followReceipts(form(), values), {
+      rowIds: { ...store.getState().rowIds, [key]: rows.map(({ id }) => id) },
+      ...state,
+    });
   }
 
   function insert(section: Section, at: number, row: Row, state = {}): boolean {

@@ -2,7 +2,7 @@ import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
 import { ITEMS, rowsOf, typedAt } from '@/lib/document/values';
 import { isoDate } from '@/lib/fields/dateText';
 import type { BilledStatement, BillingFigures } from '@/types/billing';
-import type { Draft } from '@/types/document';
+import type { Draft, Values } from '@/types/document';
 import type { Meaning } from '@/types/template';
 
 import { customerKeyOf, INVOICE, STATEMENT } from './papers';
@@ -13,12 +13,15 @@ export const BILLS = 'bills';
 export const writeBilled = ({ id, total, received }: Required<BilledStatement>) =>
   `${total} ${received} ${id}`;
 
+export const billedLinesIn = (values: Values): Required<BilledStatement>[] =>
+  rowsOf(values, ITEMS).flatMap((cells) => {
+    const [, total, received, id] = /^(-?\d+) (-?\d+) (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
+    return total && received && id ? { id, total, received } : [];
+  });
+
 /** Those with a line, and the paper that it was carried over from, which counts only if that is a statement. */
 function statementsOn({ values, sourceDocumentId }: Draft): BilledStatement[] {
-  const lines = rowsOf(values, ITEMS).flatMap((cells) => {
-    const [, total, received, id] = /^(-?\d+) (-?\d+) (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
-    return id ? { id, total, received } : [];
-  });
+  const lines = billedLinesIn(values);
   return sourceDocumentId ? [...lines, { id: sourceDocumentId }] : lines;
 }
 
