@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { drawSeal } from '@test/browser/drawSeal';
 import { expect, test } from '@test/browser/fixtures';
 import { sampleSignature } from '@test/pictures/sampleSignature';
 
@@ -46,4 +47,28 @@ test("another person's signature prints on both copies, and goes only with an ag
   await user.preview();
   expect(await user.pagesHtml()).toContain('12,000');
   await expect(printed).toHaveCount(0);
+});
+
+test('on a phone on its side the buttons are in sight, and a stray touch loses no signature', async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await user.tap('설정');
+  await user.pickPicture('도장 사진에서 고르기', await drawSeal(page));
+  await expect(user.button('이대로 쓰기')).toBeInViewport({ ratio: 1 });
+  await user.answer('이대로 쓰기');
+  await user.tap('내 서명 만들기');
+  await signWithFinger(page);
+  await user.answer('이대로 쓰기');
+  await user.back();
+
+  await user.start('휴가신청서');
+  await user.tap('서명하기');
+  await expect(user.button('보관한 내 서명 넣기')).toBeInViewport({ ratio: 1 });
+  await expect(user.button('이대로 쓰기')).toBeInViewport({ ratio: 1 });
+  await signWithFinger(page);
+  await page.touchscreen.tap(20, 300);
+  await user.answer('이대로 쓰기');
+  await expect(user.button('신청인 서명 지우기')).toBeVisible();
 });

@@ -135,6 +135,8 @@ test('a seal is kept only once it has been seen, and bare paper is refused', asy
 
   await tap('도장 사진에서 고르기');
   await tap('이대로 쓰기');
-  await button('도장 바꾸기');
+  await tap('도장 지우기');
+  await tap(/되돌리기/);
+  await field('도장 이미지');
   expect(disk.paths('/document/images')).toHaveLength(1);
 });

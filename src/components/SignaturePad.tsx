@@ -8,7 +8,6 @@ import { theme } from '@/theme/theme';
 import type { Strokes } from '@/types/signature';
 
 import { Copy } from './Copy';
-import { useShortScreen } from './useLayout';
 
 const THUMBNAIL = { width: 104, height: 48 };
 
@@ -40,7 +39,6 @@ type Props = {
 };
 
 export function SignaturePad({ strokes, onDraw, onHold }: Props) {
-  const short = useShortScreen();
   const corner = useRef({ x: 0, y: 0 });
 
   function begin({ nativeEvent: { pageX, pageY, locationX, locationY } }: GestureResponderEvent) {
@@ -64,7 +62,7 @@ export function SignaturePad({ strokes, onDraw, onHold }: Props) {
       accessible
       role="img"
       aria-label="서명하는 칸"
-      style={[styles.pad, short && styles.shortPad, styleHints.drawingSurface]}
+      style={[styles.pad, styleHints.drawingSurface]}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
@@ -90,7 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: theme.corner.field,
     backgroundColor: theme.color.chip,
   },
-  shortPad: { height: 140 },
   invitation: { alignItems: 'center', padding: theme.gap.card, pointerEvents: 'none' },
   ink: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

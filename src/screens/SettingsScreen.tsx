@@ -19,7 +19,7 @@ import { useStack } from './useStack';
 
 export function SettingsScreen() {
   const stack = useStack();
-  const { profile, change, changePerson, wipe } = useSettings();
+  const { profile, change, changePerson, clear, wipe } = useSettings();
   return (
     <Page>
       <StackHeader title="설정" onBack={stack.goBack} />
@@ -45,9 +45,13 @@ export function SettingsScreen() {
               hint="흰 종이에 찍어 촬영한 사진을 고르면 종이를 지우고 도장만 남깁니다."
               value={profile.sealImagePath ?? ''}
               target="profile"
-              onClear={() => change({ sealImagePath: null })}
+              onClear={() => clear('sealImagePath')}
             />
-            <KeptSignatureField strokes={profile.signature} onChange={(signature) => change({ signature })} />
+            <KeptSignatureField
+              strokes={profile.signature}
+              onChange={(signature) => change({ signature })}
+              onClear={() => clear('signature')}
+            />
             <PictureField
               label="로고"
               name="로고"
@@ -55,7 +59,7 @@ export function SettingsScreen() {
               hint="거래 서류와 공문의 제목 왼쪽에 들어갑니다."
               value={profile.logoImagePath ?? ''}
               target="profile"
-              onClear={() => change({ logoImagePath: null })}
+              onClear={() => clear('logoImagePath')}
             />
           </FieldGrid>
         </Card>

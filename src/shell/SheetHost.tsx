@@ -6,7 +6,7 @@ import { Copy } from '@/components/Copy';
 import { guardPress } from '@/components/doubleTap';
 import { IconButton } from '@/components/IconButton';
 import { TapShield } from '@/components/TapShield';
-import { useWideScreen } from '@/components/useLayout';
+import { useShortScreen, useWideScreen } from '@/components/useLayout';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { theme } from '@/theme/theme';
 
@@ -14,9 +14,10 @@ import { dismissSheet, useSheet } from './sheet';
 
 /** A bottom sheet on a phone, a centred dialog on a wide screen. */
 export function SheetHost() {
-  const { sheet, visible, still } = useSheet();
+  const { sheet, visible, still, drawnIn } = useSheet();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
+  const short = useShortScreen();
   if (!sheet) return null;
 
   return (
@@ -33,13 +34,18 @@ export function SheetHost() {
     >
       <View
         style={styles.scrim}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => !drawnIn}
         onResponderRelease={guardPress(dismissSheet)}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
         <View
           key={sheet.id}
-          style={[styles.panel, wide && styles.widePanel, { marginTop: top + theme.gap.wide }]}
+          style={[
+            styles.panel,
+            wide && styles.widePanel,
+            wide && short && sheet.spreads && styles.spreadPanel,
+            { marginTop: top + theme.gap.wide },
+          ]}
         >
           <Bar style={styles.heading}>
             <Copy role="heading" aria-level={2} look="heading">
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.card,
   },
   widePanel: { width: theme.size.dialog, marginBottom: theme.gap.wide, borderRadius: theme.corner.card },
+  spreadPanel: { width: theme.size.column },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { AnswerRow } from '@/components/AnswerRow';
 import { Copy } from '@/components/Copy';
+import { useShortScreen } from '@/components/useLayout';
 import { Waiting } from '@/components/Waiting';
 import { theme } from '@/theme/theme';
 
@@ -12,11 +13,12 @@ type Props = { preview: Promise<string>; onAnswer(keeps: boolean): void; onFailu
 
 function SealReview({ preview, onAnswer, onFailure }: Props) {
   const [uri, setUri] = useState<string>();
+  const short = useShortScreen();
   useEffect(() => void preview.then(setUri, onFailure), [preview, onFailure]);
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={[styles.stage, short && styles.shortStage]}>
         {uri ? (
           <Image
             accessibilityLabel="서류에 찍힐 도장"
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: theme.corner.field,
     backgroundColor: theme.color.chip,
   },
-  seal: { height: 160, marginHorizontal: theme.gap.wide },
+  shortStage: { height: 120 },
+  seal: { height: '80%', marginHorizontal: theme.gap.wide },
 });

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-type Sheet = { id: number; title: string; content: ReactNode; dismiss(): void };
+/** `spreads`: on a phone on its side the content stands in two columns, and needs the width. */
+type Shape = { spreads?: boolean };
+
+type Sheet = Shape & { id: number; title: string; content: ReactNode; dismiss(): void };
 
 type SheetState = {
   sheet: Sheet | null;
@@ -11,6 +14,8 @@ type SheetState = {
   shown: boolean;
   /** A finger is drawing in it, so it must not scroll. */
   still: boolean;
+  /** Something was drawn in it, which a palm or a stray touch beside the sheet must not throw away. */
+  drawnIn: boolean;
 };
 
 /** The last sheet stays in the store, so that it is still there to be drawn while it fades. */
@@ -19,9 +24,10 @@ export const useSheet = create<SheetState>(() => ({
   visible: false,
   shown: false,
   still: false,
+  drawnIn: false,
 }));
 
-export const holdSheetStill = (still: boolean) => useSheet.setState({ still });
+export const holdSheetStill = (still: boolean) => useSheet.setState({ still, drawnIn: true });
 
 let sheetCount = 0;
 let lastAnswered = 0;
@@ -30,7 +36,11 @@ let lastAnswered = 0;
 export const isAsking = () => lastAnswered < sheetCount && useSheet.getState().visible;
 
 /** Shows the app's one dialog. Resolves with what the content answers, or undefined when it is dismissed. */
-export function ask<Answer>(title: string, render: (answer: (value?: Answer) => void) => ReactNode) {
+export function ask<Answer>(
+  title: string,
+  render: (answer: (value?: Answer) => void) => ReactNode,
+  shape?: Shape,
+) {
   Keyboard.dismiss();
   return new Promise<Answer | undefined>((resolve) => {
     const id = ++sheetCount;
@@ -42,9 +52,10 @@ export function ask<Answer>(title: string, render: (answer: (value?: Answer) => 
     }
     dismissSheet();
     useSheet.setState({
-      sheet: { id, title, content: render(answer), dismiss: () => answer() },
+      sheet: { ...shape, id, title, content: render(answer), dismiss: () => answer() },
       visible: true,
       still: false,
+      drawnIn: false,
     });
   });
 }

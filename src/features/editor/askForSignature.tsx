@@ -17,7 +17,7 @@ type Props = { line: SigningLine; profile: IssuerProfile; onDone(signature: Sign
 function SignLine({ line, profile, onDone }: Props) {
   const kept = profile.signature;
   const [own, setOwn] = useState(isLikelyOwn(line, profile));
-  return (
+  const choices = (
     <>
       <ChoiceField
         label="서명하는 사람"
@@ -32,8 +32,14 @@ function SignLine({ line, profile, onDone }: Props) {
           onPress={() => onDone({ strokes: kept, own })}
         />
       )}
-      <SignatureForm note={own ? undefined : OTHERS_NOTE} onDone={(strokes) => onDone({ strokes, own })} />
     </>
+  );
+  return (
+    <SignatureForm
+      choices={choices}
+      note={own ? undefined : OTHERS_NOTE}
+      onDone={(strokes) => onDone({ strokes, own })}
+    />
   );
 }
 
@@ -48,8 +54,10 @@ const chooseLine = (lines: SigningLine[]) =>
 export async function askForSignature(lines: SigningLine[], profile: IssuerProfile) {
   const line = lines.length === 1 ? lines[0] : await chooseLine(lines);
   if (!line) return undefined;
-  const signature = await ask<Signature>(`${line.role} 서명`, (answer) => (
-    <SignLine line={line} profile={profile} onDone={answer} />
-  ));
+  const signature = await ask<Signature>(
+    `${line.role} 서명`,
+    (answer) => <SignLine line={line} profile={profile} onDone={answer} />,
+    { spreads: true },
+  );
   return signature && { [line.key]: signature };
 }

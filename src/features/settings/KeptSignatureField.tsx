@@ -6,21 +6,17 @@ import { SignatureThumbnail } from '@/components/SignaturePad';
 import { Wrap } from '@/components/Wrap';
 import { ask } from '@/shell/sheet';
 import { SignatureForm } from '@/shell/SignatureForm';
-import { showToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 import type { Strokes } from '@/types/signature';
 
-type Props = { strokes?: Strokes; onChange(strokes?: Strokes): void };
+type Props = { strokes?: Strokes; onChange(strokes: Strokes): void; onClear(): void };
 
-export function KeptSignatureField({ strokes, onChange }: Props) {
+export function KeptSignatureField({ strokes, onChange, onClear }: Props) {
   async function draw() {
-    const drawn = await ask<Strokes>('내 서명', (answer) => <SignatureForm onDone={answer} />);
+    const drawn = await ask<Strokes>('내 서명', (answer) => <SignatureForm onDone={answer} />, {
+      spreads: true,
+    });
     if (drawn) onChange(drawn);
-  }
-
-  function clear() {
-    onChange(undefined);
-    showToast('내 서명을 지웠습니다.', { label: '되돌리기', onPress: () => onChange(strokes) });
   }
 
   return (
@@ -33,7 +29,7 @@ export function KeptSignatureField({ strokes, onChange }: Props) {
           aria-label={`내 서명 ${strokes ? '바꾸기' : '만들기'}`}
           onPress={draw}
         />
-        {strokes && <Button kind="quiet" label="지우기" aria-label="내 서명 지우기" onPress={clear} />}
+        {strokes && <Button kind="quiet" label="지우기" aria-label="내 서명 지우기" onPress={onClear} />}
       </Wrap>
     </FieldFrame>
   );

@@ -20,6 +20,12 @@ const SECOND_QUESTION = {
   yes: '모두 삭제',
 };
 
+const CLEARED = {
+  sealImagePath: { empty: null, message: '도장을 지웠습니다.' },
+  logoImagePath: { empty: null, message: '로고를 지웠습니다.' },
+  signature: { empty: undefined, message: '내 서명을 지웠습니다.' },
+};
+
 function createSettings(workspace: Workspace) {
   const { touch, flush } = createAutosave(() => workspace.saveProfile().catch(reportUnsaved));
 
@@ -30,6 +36,12 @@ function createSettings(workspace: Workspace) {
 
   const changePerson = (changed: Person) => change({ person: { ...workspace.profile().person, ...changed } });
 
+  function clear(key: keyof typeof CLEARED) {
+    const before = workspace.profile()[key];
+    change({ [key]: CLEARED[key].empty });
+    showToast(CLEARED[key].message, { label: '되돌리기', onPress: () => change({ [key]: before }) });
+  }
+
   async function wipe() {
     if (!(await confirmLoss(FIRST_QUESTION)) || !(await confirmLoss(SECOND_QUESTION))) return;
     flush();
@@ -38,16 +50,16 @@ function createSettings(workspace: Workspace) {
       .then(() => showToast('모든 데이터를 삭제했습니다.'), reportFailure('삭제하지 못했습니다.'));
   }
 
-  return { flush, change, changePerson, wipe };
+  return { flush, change, changePerson, clear, wipe };
 }
 
 export function useSettings() {
   const workspace = useWorkspace();
-  const [{ flush, change, changePerson, wipe }] = useState(() => createSettings(workspace));
+  const [{ flush, change, changePerson, clear, wipe }] = useState(() => createSettings(workspace));
   useSaveOnLeaving(flush);
   const profile = useSyncExternalStore(
     (listener) => workspace.subscribe('profile', listener),
     workspace.profile,
   );
-  return { profile, change, changePerson, wipe };
+  return { profile, change, changePerson, clear, wipe };
 }
