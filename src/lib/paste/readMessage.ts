@@ -7,8 +7,17 @@ import { names, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
+import { readTaskLine } from './readTaskLine';
 import { marksOf } from './rowMarks';
-import { figureIn, isDateField, isFigureField, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
+import {
+  DATE,
+  figureIn,
+  isDateField,
+  isFigureField,
+  mainFieldOf,
+  pricedFieldsOf,
+  splitCount,
+} from './tableFields';
 
 type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
 
@@ -16,8 +25,6 @@ const LONGEST_LINE = 300;
 /** As KakaoTalk copies a message, and as it exports one. */
 const SENDER = /^\[[^\]]+\] \[[^\]]*\d:\d\d\] |^\d{4}[.년][^,]+\d:\d\d, [^:]+ : /;
 const BULLET = /^(?:[-*•·▪○●■□▶※]\s*(?!\d)|[-*•·]\s+|\d{1,3}(?:\)\s*|\.\s+(?!\d))|[①-⑳]\s*)/;
-const DATE =
-  /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
 const PHONE = /(?:^|\s)(0\d{1,3}[-. ]?\d{3,4}[-. ]?\d{4})(?=\s|$)/;
 /** The x of 1200x600, where a price is still to come. */
 const SIZE_SIGN = /(?<=\d)[x×*](?=\d[\d.x×*]{0,20} +[^= ])/gi;
@@ -141,6 +148,7 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   }
   const main = mainFieldOf(fields);
   if (main) texts.set(main, name);
-  for (const [field, text] of readPersonLine(name, typed)) texts.set(field, text);
+  for (const [field, text] of [...readPersonLine(name, typed), ...readTaskLine(name, typed)])
+    texts.set(field, text);
   return { texts, notes };
 }

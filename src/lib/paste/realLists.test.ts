@@ -67,3 +67,13 @@ it.each(['', '근무 기간→근무처→직위\n'])("reads a résumé's period
     { from: '2019. 3.', to: '', company: '다라물산', position: '대리' },
   ]);
 });
+
+it.each([
+  '- 견적서 재발송 (홍길동, 1/15까지)',
+  '견적서 재발송: 홍길동 ~1/15',
+  '1. 견적서 재발송 / 홍길동 / 2027-01-15',
+])('reads the task %j', (text) => {
+  expect(paste(text, 'meeting-minutes', '후속 조치').rows.map(({ cells }) => cells)).toEqual([
+    { task: '견적서 재발송', owner: '홍길동', due: '2027. 1. 15.' },
+  ]);
+});

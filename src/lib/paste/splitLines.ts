@@ -7,10 +7,11 @@ export type SourceLine = { number: number; source: string; cells: string[] };
 
 const THOUSANDS_COMMA = /(?<=\d),(?=\d{3}(?!\d))/g;
 
-/** The sign that most lines hold. The comma of 15,000 parts no cells. */
+/** The sign that most lines hold. The comma of 15,000 parts no cells, nor does one in brackets. */
 function delimiterOf(text: string): string | undefined {
   const lines = text
     .replace(/"[^"]*"/g, '""')
+    .replace(/\([^()\t\n]*\)/g, '()')
     .replace(THOUSANDS_COMMA, '')
     .split('\n')
     .filter((line) => line.trim() !== '');

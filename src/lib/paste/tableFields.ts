@@ -26,6 +26,10 @@ export function pricedFieldsOf(fields: FieldDef[]): PricedFields | undefined {
   return amount && quantity && price && { quantity, price, amount };
 }
 
+/** A day among a message's words. */
+export const DATE =
+  /(?:\d{2,4}\s*[./년-]\s*)?\d{1,2}\s*(?:월\s*\d{1,2}\s*일|[./-]\s*\d{1,2}\.?)(?:\s*\([일월화수목금토]\))?/;
+
 const COUNTED = new RegExp(`^(.*\\d) ?(${UNIT_WORDS})$`, 'i');
 
 /** 3박스 as 3 and 박스. */
