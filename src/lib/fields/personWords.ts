@@ -4,9 +4,11 @@ const POSITION =
 /** 팀장 or 대리, as opposed to a name. */
 export const isPosition = (word: string): boolean => POSITION.test(word);
 
-/** 영업팀 or 총무부. A name of three syllables may end in 실, 과 or 국, so those endings need a longer word. */
+const ORGANISATION = /^..+(학교|대학|병원|협회|재단|은행|상사|물산|\(주\)|㈜)$|^(\(주\)|㈜)./;
+
+/** 영업팀, 총무부 or 가나대학교. A name of three syllables may end in 실, 과 or 국, so those endings need a longer word. */
 export const isDepartment = (word: string): boolean =>
-  /.(팀|본부|센터|연구소|지점|사업부)$|^..+부$|^...+[실과국]$|^(\(주\)|㈜)./.test(word);
+  /.(팀|본부|센터|연구소|지점|사업부)$|^..+부$|^...+[실과국]$/.test(word) || ORGANISATION.test(word);
 
 // Only the name itself tells Kim, Minsu from John, Mary. These are Korea's commonest, and some from abroad.
 const FAMILY_NAMES = new Set(

@@ -7,6 +7,7 @@ import { type Assignment, assignByHeadings, findHeader } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
 import type { PastedColumn, Reassigned } from './pasteTypes';
+import { readPersonLine } from './readPersonLine';
 import { type SourceLine, splitLines } from './splitLines';
 import { splitPeriods } from './splitPeriods';
 import { isBlank, isFigureField, mainFieldOf } from './tableFields';
@@ -22,17 +23,27 @@ export type PastedTable = {
 
 const MOST_COLUMNS = 50;
 
-/** 홍길동, 성춘향, 이몽룡 is three people, unlike 홍길동, 영업팀, 팀장. */
+/** 홍길동, 성춘향, 이몽룡 is three people and 홍길동(영업팀), 성춘향(총무팀) two, unlike 홍길동, 영업팀, 팀장. */
 function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
   const [line, second] = lines;
   const main = mainFieldOf(fields);
   if (!line || second || findHeader(lines, fields) || !main || !names('이름', main)) return lines;
-  const people = line.cells.flatMap(namesIn);
   const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
+  const asLines = (texts: string[]) =>
+    texts.map((text, at) => ({ number: at + 1, source: text, cells: [text] }));
+  const hasDepartment = (cell: string) => readPersonLine(cell, fields).length > 0;
+  if (
+    line.cells.length > 1 &&
+    line.cells.some(hasDepartment) &&
+    line.cells.every((cell) => isName(cell) || hasDepartment(cell))
+  )
+    return asLines(line.cells);
+
+  const people = line.cells.flatMap(namesIn);
   const isPair =
     people.length === 2 && !line.source.includes('\t') && people.every(({ length }) => length === 3);
   const isList = (isPair || people.length > 2) && people.filter(isName).length * 4 > people.length * 3;
-  return isList ? people.map((name, at) => ({ number: at + 1, source: name, cells: [name] })) : lines;
+  return isList ? asLines(people) : lines;
 }
 
 function withChoices(guessed: Assignment, reassigned: Reassigned): Assignment {
@@ -50,13 +61,15 @@ export function findTable(
   reassigned: Reassigned,
 ): PastedTable {
   const { lines: whole, delimiter } = splitLines(text);
-  const lines = splitPeriods(withOnePersonEach(whole, fields), fields).map((line) => ({
+  const listed = withOnePersonEach(whole, fields);
+  const lines = splitPeriods(listed, fields).map((line) => ({
     ...line,
     cells: line.cells.slice(0, MOST_COLUMNS),
   }));
   const header = findHeader(lines, fields);
   // In 복사용지 3박스, 15,000원 the comma is punctuation.
-  const isMessage = !delimiter || (delimiter === ', ' && !header && fields.some(isFigureField));
+  const isMessage =
+    !delimiter || listed !== whole || (delimiter === ', ' && !header && fields.some(isFigureField));
 
   const isAboveRows = (line: SourceLine) =>
     header && (line.number <= header.number || line.source === header.source);

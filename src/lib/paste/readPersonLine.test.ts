@@ -25,3 +25,17 @@ it.each(['John Smith', '남궁 민수', '영업1팀', '가나상사 서울 영�
 it.each(['홍길동 성춘향', '홍길동, 성춘향'])('reads %p as two people', (line) =>
   expect(rowsOf(line)).toEqual([{ name: '홍길동' }, { name: '성춘향' }]),
 );
+
+it.each(['가나대학교', '(주)다라물산', '다라전자(주)', '마바협회'])('reads %p as a 소속', (department) =>
+  expect(rowsOf(`김병원\n홍길동 ${department}`)).toEqual([
+    { name: '김병원' },
+    { name: '홍길동', department },
+  ]),
+);
+
+it('reads one line of people who each have a 소속', () =>
+  expect(rowsOf('홍길동(영업팀), 총무팀 성춘향, 이몽룡')).toEqual([
+    { name: '홍길동', department: '영업팀' },
+    { name: '성춘향', department: '총무팀' },
+    { name: '이몽룡' },
+  ]));

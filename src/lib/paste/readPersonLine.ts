@@ -6,6 +6,9 @@ import { mainFieldOf } from './tableFields';
 
 const NAME = /^[가-힣]{2,4}$/;
 
+/** Brackets part words, except those of (주)다라물산. */
+const WORD = /(?:\(주\)|[^\s,/()])+/g;
+
 /** 영업팀 홍길동 대리 or 홍길동(영업팀), by field. Nothing unless the table is of people and every word is plain. */
 export function readPersonLine(line: string, fields: FieldDef[]): [FieldDef, string][] {
   const main = mainFieldOf(fields);
@@ -14,7 +17,7 @@ export function readPersonLine(line: string, fields: FieldDef[]): [FieldDef, str
   );
   if (!main || !names('이름', main) || !departmentField) return [];
 
-  const words = line.split(/[\s,/()]+/).filter(Boolean);
+  const words: string[] = line.match(WORD) ?? [];
   const position = words.find(isPosition);
   const department = words.find((word) => word !== position && isDepartment(word));
   const [name = '', ...others] = words.filter((word) => word !== department && word !== position);
