@@ -21,11 +21,12 @@ export const OWN_DETAILS = [
   'address',
 ] as const satisfies PersonDetail[];
 
-function writerOf(form: FilledForm): Person {
+/** Without the employer's phone or address, which would go from 설정 into a job application. */
+function writerOf(form: FilledForm, { representative, phone, email, address }: IssuerProfile): Person {
   const person = form.template.writer ? readPerson(form, form.template.writer) : {};
-  return Object.fromEntries(
-    OWN_DETAILS.flatMap((detail) => (person[detail] ? [[detail, person[detail]]] : [])),
-  );
+  const employers: Person = person.name === representative ? {} : { phone, email, address };
+  const isOwn = (detail: PersonDetail) => person[detail] && person[detail] !== employers[detail];
+  return Object.fromEntries(OWN_DETAILS.filter(isOwn).map((detail) => [detail, person[detail]]));
 }
 
 /** The parts that these sections name. Each is offered once, to a user who has not filled it in. */
@@ -58,5 +59,5 @@ export const answered = (parts: ProfilePart[]): Partial<IssuerProfile> => ({
 
 export const keptFrom = (form: FilledForm, parts: ProfilePart[], profile: IssuerProfile) => ({
   ...(parts.includes('company') && profileTypedIn(form)),
-  ...(parts.includes('person') && { person: { ...profile.person, ...writerOf(form) } }),
+  ...(parts.includes('person') && { person: { ...profile.person, ...writerOf(form, profile) } }),
 });

@@ -88,6 +88,14 @@ describe('the offer to keep the details', () => {
       person: { name: '성춘향', position: '대리', department: '영업팀', phone: ME.phone },
     });
   });
+
+  it("does not keep the office's phone as an employee's own", () => {
+    const office = { ...EMPTY_PROFILE, representative: '홍길동', phone: '02-000-1111' };
+    const keptFor = (name: string) =>
+      keptFrom(filled('leave-request', { name, phone: '020001111' }), ['person'], office).person;
+    expect(keptFor('성춘향')).toEqual({ name: '성춘향' });
+    expect(keptFor('홍길동')).toEqual({ name: '홍길동', phone: office.phone });
+  });
 });
 
 describe('a renewed copy', () => {
