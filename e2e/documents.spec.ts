@@ -13,7 +13,7 @@ test('the list is newest first, searched over every text, and renamed in place',
   await user.fill({ '문서 제목': '내 편지' });
   await user.showDocuments();
   await expect(cards(user)).toHaveText([
-    /^내 편지사직서 · 오늘\s\d\d:\d\d작성 중/,
+    /^내 편지사직서 ·오늘\s\d\d:\d\d작성 중/,
     /^다라물산견적서.*52,250원/,
   ]);
 
@@ -49,7 +49,7 @@ test('filters count and add up, and several are deleted together', async ({ user
   );
   await user.showDocuments();
   await user.filterBy('거래처', '다라물산');
-  await expect(user.text('3건')).toBeVisible();
+  await expect(user.text('3건 미수금 2,200원')).toBeVisible();
   await user.filterBy('서식', '견적서');
   await expect(user.text('2건 · 합계 4,400원')).toBeVisible();
   await user.filterBy('상태', '내보냄');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Copy } from '@/components/Copy';
+import { useFittedSize } from '@/components/fitText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Narrower } from '@/components/lineWidth';
@@ -44,8 +45,9 @@ export const DocumentCard = memo(function DocumentCard({
     detailsOf(document, now(), underItsMonth),
     [...badgesOf(document), ...standingBadgesOf(document, now())],
   ];
+  const fitted = useFittedSize(details.slice(-2), 'detail');
   const total = document.total && formatWon(document.total);
-  const spoken = [title, details, ...badges.map(({ label }) => label), total].filter(Boolean);
+  const spoken = [title, details.join(' '), ...badges.map(({ label }) => label), total].filter(Boolean);
   const selecting = ticked !== undefined;
   const state = selecting
     ? ({ role: 'checkbox', 'aria-checked': ticked } as const)
@@ -65,9 +67,13 @@ export const DocumentCard = memo(function DocumentCard({
               {title}
             </Copy>
           </Narrower>
-          <Copy look="detail" tone="softInk">
-            {details}
-          </Copy>
+          <View style={styles.details}>
+            {details.map((part) => (
+              <Copy key={part} look="detail" tone="softInk" style={fitted}>
+                {part}
+              </Copy>
+            ))}
+          </View>
         </View>
         <Wrap>
           {badges.map((badge) => (
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
   chosen: { borderColor: theme.color.sage },
   body: { gap: 3, paddingHorizontal: 12, paddingVertical: 7 },
   title: { marginRight: size.target - gap.snug },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   total: { marginLeft: 'auto' },
   corner: { position: 'absolute', top: -4, right: 0 },
   tick: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },

@@ -33,11 +33,12 @@ function dayOf(moment: Date, now: Date, underItsMonth: boolean): string {
   return isYearKnown ? `${moment.getMonth() + 1}월 ${moment.getDate()}일` : dottedDate(moment);
 }
 
-/** 견적서 2027-001 · 오늘 14:05. The day and the time stay on one line. */
-export function detailsOf(document: DocumentSummary, now: Date, underItsMonth: boolean): string {
+/** 견적서 2027-001 · 오늘 14:05, in the parts that each stay on one line. */
+export function detailsOf(document: DocumentSummary, now: Date, underItsMonth: boolean): string[] {
   const moment = new Date(document.updatedAt);
   const when = `${dayOf(moment, now, underItsMonth)} ${timeOfDay(moment)}`.replaceAll(' ', '\u00a0');
-  return `${`${formNameOf(document)} ${document.number}`.trim()} · ${when}`;
+  const form = formNameOf(document);
+  return document.number ? [form, `${document.number} ·`, when] : [`${form} ·`, when];
 }
 
 /** What a row stands under: its month, or in a search where the match is. */
