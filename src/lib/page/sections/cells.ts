@@ -108,8 +108,13 @@ export function valueCell(
   const markWidth = Math.min(wanted, Math.floor(width * 0.6));
   // A higher row lets the seal keep its size between the lines above and below.
   const sealRoom = entry.takesSeal ? roomy(paper, 0, 10) : 0;
-  return ruledRow([
-    text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' }),
-    text(entry.mark, markWidth, { ...markStyle, minHeight: (style.minHeight ?? 0) + sealRoom }),
-  ]);
+  const nameCell = (name: string) => text(name, width - markWidth, { ...cellStyle, border: 'openCell' });
+  const name = nameCell(entry.text);
+  // Beside a name of several lines it has only its own cell.
+  const withinCell: TextStyle | false = name.height > nameCell('').height && {
+    align: 'center',
+    seal: entry.seal && { ...entry.seal, size: Math.min(entry.seal.size, markWidth) },
+  };
+  const minHeight = (style.minHeight ?? 0) + sealRoom;
+  return ruledRow([name, text(entry.mark, markWidth, { ...markStyle, ...withinCell, minHeight })]);
 }
