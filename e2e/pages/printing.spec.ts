@@ -42,10 +42,10 @@ test('the seal is centred on (인) and about 15 mm wide', async ({ page }) => {
   expect(Math.abs(seal.y + seal.height / 2 - (mark.y + mark.height / 2))).toBeLessThan(1.5);
 });
 
-test('a wide photo keeps its proportions within 30 × 40 mm', async ({ page }) => {
+test('a wide photo fills 30 × 40 mm and is not stretched', async ({ page }) => {
   await page.setContent(renderSample(formWith(resume, { photo: 'wide' }), { wide: svg('', 400) }).html);
   const photo = page.getByRole('img', { name: '사진' });
-  await expect(photo).toHaveCSS('object-fit', 'contain');
+  await expect(photo).toHaveCSS('object-fit', 'cover');
   expect(await photo.boundingBox()).toMatchObject({ width: 113, height: 151 });
 });
 
