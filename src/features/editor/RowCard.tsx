@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
+import type { FilledForm } from '@/lib/document/fillForm';
 import { summarizeRow } from '@/lib/document/rowSummary';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
@@ -11,13 +12,15 @@ import type { Repeat, Section } from '@/types/template';
 import { useEditor } from './editorContext';
 import { FieldGroup } from './FieldGroup';
 import { Figure } from './Figure';
-import type { RowFace } from './rowFace';
+import { faceOf, type RowFace } from './rowFace';
 import { RowNumber } from './RowNumber';
 import { RowTools } from './RowTools';
 import { RowWords } from './RowWords';
 import { useReveal } from './useReveal';
 
-type Props = RowFace & {
+type Props = {
+  form: FilledForm;
+  checked: boolean;
   section: Section;
   repeat: Repeat;
   row: number;
@@ -47,7 +50,7 @@ function OpenName({ name, section, row }: { name: string; section: Section; row:
 /** One row of a table. Its heading is the same button open or closed, so that it keeps the focus. */
 export const RowCard = memo(function RowCard(props: Props) {
   const { section, repeat, row, last, open, takesFocus, carried, shift, onRemove } = props;
-  const { title, detail, figure, flag, wrong } = props;
+  const { title, detail, figure, flag, wrong } = faceOf(props.form, section, row, props.checked);
   const { rows } = useEditor();
   const view = useRef<ViewInstance>(null);
   const heading = useRef<ViewInstance>(null);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { rowOfKey } from '@/lib/document/values';
@@ -17,6 +17,8 @@ import { useRowDrag } from './useRowDrag';
 type Props = { section: Section; repeat: Repeat; onRemove(row: number): void };
 
 const NO_ROWS: RowId[] = [];
+// More than a phone's screen shows on either side of a row.
+const ROWS_IN_SIGHT = 12;
 
 /** A table's rows, of which one may be open and one in the hand. */
 export function RowTable({ section, repeat, onRemove }: Props) {
@@ -30,7 +32,8 @@ export function RowTable({ section, repeat, onRemove }: Props) {
   });
   const checked = useEditorState((state) => state.checked);
   const form = useFormAtRest();
-  const faces = ids.map((_, row) => faceOf(form, section, row, checked));
+  const latest = { ids, form };
+  const earlier = useDeferredValue<typeof latest | null>(latest, null);
   // The row that took a deleted one's place, so that the keyboard's focus is not lost with it.
   const [heir, setHeir] = useState<{ id?: RowId }>();
   const { drag, pickUp } = useRowDrag(table, ids.length, (from, to) => rows.move(section, from, to));
@@ -47,27 +50,41 @@ export function RowTable({ section, repeat, onRemove }: Props) {
     setHeir({ id: left?.[row] ?? left?.at(-1) });
   }
 
+  const middle = Math.max(0, ids.indexOf(wantedId ?? openId ?? heir?.id ?? ids[0]!));
+
+  // Rows out of sight follow a frame later, so that a deletion, which renumbers them all, costs no more at 100.
+  function card(id: RowId, row: number) {
+    const open = id === openId || id === wantedId;
+    const inSight = open || Math.abs(row - middle) <= ROWS_IN_SIGHT;
+    if (!inSight && !earlier) return null;
+    const shown = !inSight && earlier?.ids.includes(id) ? earlier : latest;
+    return (
+      <RowCard
+        key={id}
+        form={shown.form}
+        checked={checked}
+        section={section}
+        repeat={repeat}
+        row={shown.ids.indexOf(id)}
+        last={id === shown.ids.at(-1)}
+        open={open}
+        takesFocus={id === heir?.id ? heir : undefined}
+        carried={row === drag?.from}
+        shift={drag ? shiftOf(row, drag) : 0}
+        onRemove={remove}
+      />
+    );
+  }
+
   if (ids.length === 0) return null;
   return (
     <View ref={table} testID="rows" collapsable={false} style={styles.table}>
-      {ids.map((id, row) => (
-        <RowCard
-          key={id}
-          {...faces[row]!}
-          section={section}
-          repeat={repeat}
-          row={row}
-          last={row === ids.length - 1}
-          open={id === openId || id === wantedId}
-          takesFocus={id === heir?.id ? heir : undefined}
-          carried={row === drag?.from}
-          shift={drag ? shiftOf(row, drag) : 0}
-          onRemove={remove}
-        />
-      ))}
+      {ids.map(card)}
       {dragging && (
         <dragging.DragHandles pickUp={pickUp}>
-          {drag && <CarriedRow face={faces[drag.from]!} repeat={repeat} to={drag.to} />}
+          {drag && (
+            <CarriedRow face={faceOf(form, section, drag.from, checked)} repeat={repeat} to={drag.to} />
+          )}
         </dragging.DragHandles>
       )}
     </View>
