@@ -90,7 +90,7 @@ export const RowCard = memo(function RowCard(props: Props) {
             <OpenName name={name} section={section} row={row} />
           ) : (
             <>
-              <RowNumber row={row} movable={row > 0 || !last} />
+              <RowNumber row={row + Math.sign(shift)} movable={row > 0 || !last} />
               <RowWords {...{ title, detail, figure, flag, wrong }} blank={`${repeat.rowName} 입력`} />
             </>
           )}
