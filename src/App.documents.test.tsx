@@ -21,7 +21,9 @@ beforeEach(async () => {
 
 test('a filter gives the sum, and what is ticked is deleted', async () => {
   await tap('서식 필터, 전체');
-  await tap('견적서');
+  // The row's own words name the form too. The sheet comes last.
+  await sees('전체');
+  fireEvent.press(screen.getAllByRole('button', { name: '견적서' }).at(-1)!);
   expect(await sees('1건 · 합계 12,100원')).toBeOnTheScreen();
 
   await tap('선택');
