@@ -1,4 +1,13 @@
-import { actOn, button, killAndRelaunch, launch, showDocuments, tap, type } from '@test/phone/phoneUser';
+import {
+  actOn,
+  button,
+  killAndRelaunch,
+  launch,
+  sees,
+  showDocuments,
+  tap,
+  type,
+} from '@test/phone/phoneUser';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 beforeEach(launch);
@@ -22,4 +31,33 @@ test('a statement is billed, and the payment outlives a kill', async () => {
   await showDocuments();
   expect(await button(/^청구, .*입금 \d/)).toBeOnTheScreen();
   expect(await button(/^납품, .*청구함/)).toBeOnTheScreen();
+});
+
+test('a bundle asks about an 입금액 while an earlier invoice is owed', async () => {
+  const line = { '공급받는자 상호': '다라물산', '품명 1': '볼펜', '단가 1': '10000' };
+  async function bundle(title: RegExp) {
+    await showDocuments();
+    await button(title);
+    await tap('선택');
+    fireEvent.press(await screen.findByRole('checkbox', { name: title }));
+    await tap('묶어서 청구하기');
+  }
+  await tap(/^거래명세서, /);
+  await type({ '문서 제목': '첫 납품', ...line });
+  await bundle(/^첫 납품, /);
+  await type({ '문서 제목': '첫 청구' });
+  await showDocuments();
+
+  await killAndRelaunch();
+  await tap(/^거래명세서, /);
+  await type({ '문서 제목': '둘째 납품', ...line });
+  await tap('전잔금 11,000원 넣기');
+  await tap('잔액과 인수 펼치기');
+  await type({ 입금액: '4000' });
+  await bundle(/^둘째 납품, /);
+  expect(await sees(/4,000원: 청구서 .*의 대금일 수 있음/)).toBeOnTheScreen();
+  await tap('지난 대금이므로 빼지 않기');
+  await type({ '문서 제목': '둘째 청구' });
+  await showDocuments();
+  expect(await button(/^둘째 청구, .*미수, 11,000원/)).toBeOnTheScreen();
 });

@@ -8,7 +8,8 @@ import type { PaperName } from '@/types/billing';
 
 import { ask } from './sheet';
 
-const nameOf = (form: string, { title, number }: PaperName) => (number ? `${form} ${number}` : `‘${title}’`);
+export const nameOf = (form: string, { title, number }: PaperName) =>
+  number ? `${form} ${number}` : `‘${title}’`;
 
 function describe(rebilling: Rebilling): string {
   const statement = nameOf('거래명세서', rebilling.statement);

@@ -2,7 +2,14 @@
 type Won = string;
 
 /** A statement that an invoice asks to be paid. Only a line of its own keeps the figures as they were. */
-export type BilledStatement = { id: string; total?: Won; received?: Won };
+export type BilledStatement = {
+  id: string;
+  total?: Won;
+  /** Its 입금액, where this invoice deducts it. */
+  received?: Won;
+  /** Its 입금액, where that paid an earlier invoice. */
+  paidEarlier?: Won;
+};
 
 /** What the books need of a 거래명세서 or a 청구서. */
 export type BillingFigures = {
@@ -39,7 +46,8 @@ export type InvoiceStanding =
   | { state: 'copy' };
 
 /** `isChanged`: the paper's amount is no longer the one that was paid, or billed. */
-export type Standing = InvoiceStanding | { state: 'billed'; invoice: PaperName; isChanged: boolean };
+export type Standing =
+  InvoiceStanding | { state: 'billed'; invoice: PaperName; isChanged: boolean; isReceiptChanged: boolean };
 
 export type BillingFilter = 'unpaid' | 'overdue' | 'unbilled';
 

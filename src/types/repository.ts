@@ -43,7 +43,7 @@ export type Tally = {
 export type FilterChoices = { templateIds: string[]; customers: string[] };
 
 /** `customer` is as `BillingFigures` has it. */
-export type BillingQuery = { templateId: string; customer?: string };
+export type BillingQuery = { templateId: string; customer?: string; among?: string[] };
 
 export type NumberQuery = { templateId: string; numbers: string[]; exceptId: string };
 
@@ -104,6 +104,8 @@ export type Repository = {
     kind: Suggestion['kind'];
     text: string;
     exceptDocumentId: string;
+    /** People are then taken from papers of these forms only. */
+    templateIds?: string[];
     limit: number;
   }): Promise<Suggestion[]>;
   /** Every image that a document or the profile uses. */

@@ -152,9 +152,12 @@ export function createMemoryRepository(): Repository {
         (a, b) => descending(a.createdAt, b.createdAt) || descending(a.id, b.id),
       ),
 
-    listBillingPapers: async ({ templateId, customer }, unsaved) =>
+    listBillingPapers: async ({ templateId, customer, among }, unsaved) =>
       listed(unsaved).flatMap(({ document: { id, title, ...document }, index: { billing } }) =>
-        billing && document.templateId === templateId && billing.customer === (customer ?? billing.customer)
+        billing &&
+        document.templateId === templateId &&
+        (among?.includes(id) ?? true) &&
+        billing.customer === (customer ?? billing.customer)
           ? copy({ ...billing, id, title, payment: payments.get(id) ?? null })
           : [],
       ),
@@ -191,8 +194,12 @@ export function createMemoryRepository(): Repository {
       return taken;
     },
 
-    async listSuggestions({ kind, text, exceptDocumentId, limit }) {
+    async listSuggestions({ kind, text, exceptDocumentId, limit, templateIds }) {
       const uses = [...entries.values()]
+        .filter(
+          ({ stored: { document } }) =>
+            kind !== 'person' || (templateIds?.includes(document.templateId) ?? true),
+        )
         .flatMap((entry) => entry.uses)
         .filter(({ documentId, suggestion }) => documentId !== exceptDocumentId && suggestion.kind === kind)
         .sort(

@@ -10,8 +10,8 @@ import type { DocumentSummary } from '@/types/document';
 import type { BadgeFace } from './Badge';
 import { countText } from './describeDocument';
 
-const ifChanged = (isChanged: boolean): BadgeFace[] =>
-  isChanged ? [{ label: '그 뒤 금액 바뀜', look: 'caution' }] : [];
+const ifChanged = (isChanged: boolean, figure = '금액'): BadgeFace[] =>
+  isChanged ? [{ label: `그 뒤 ${figure} 바뀜`, look: 'caution' }] : [];
 
 /** Where an invoice or a statement stands with its money. */
 export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date): BadgeFace[] {
@@ -35,7 +35,11 @@ export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date
     case 'copy':
       return [{ label: '같은 청구서의 사본', look: 'plain' }];
     case 'billed':
-      return [{ label: '청구함', look: 'done' }, ...ifChanged(standing.isChanged)];
+      return [
+        { label: '청구함', look: 'done' },
+        ...ifChanged(standing.isChanged),
+        ...ifChanged(standing.isReceiptChanged, '입금액'),
+      ];
   }
 }
 

@@ -7,6 +7,8 @@ import { reportFailure, showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
+import { askAboutReceipts } from './askAboutReceipts';
+
 /** Makes one invoice of the chosen statements, or says why not. */
 export function useBundleStatements(onCreated: (id: string) => void) {
   const workspace = useWorkspace();
@@ -25,7 +27,11 @@ export function useBundleStatements(onCreated: (id: string) => void) {
     }
     const chosen = await askAboutRebilling(ids, check.rebillings);
     if (chosen.length === 0) return;
-    const { id, repeated } = await workspace.bundle(chosen);
+    const paidEarlier = await askAboutReceipts(
+      check.doubts.filter(({ statement }) => chosen.includes(statement.id)),
+    );
+    if (!paidEarlier) return;
+    const { id, repeated } = await workspace.bundle(chosen, paidEarlier);
     onCreated(id);
     if (repeated) {
       showToast(`입금액 ${formatWon(repeated)}은 입금 확인한 지난 청구서의 대금이어서 빼지 않았습니다.`);

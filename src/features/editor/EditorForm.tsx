@@ -19,6 +19,7 @@ import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
 import { SectionCard } from './SectionCard';
 import { Signatures } from './Signatures';
 import { TotalsCard } from './TotalsCard';
+import { WithholdingNotice } from './WithholdingNotice';
 
 const DISCLAIMERS = {
   taxInvoice: '일반 거래 문서이며 세금계산서를 대신하지 않습니다.',
@@ -48,6 +49,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
       )}
       <RenewalOffer />
       <ReplacedDetailsNotice />
+      <WithholdingNotice />
       <BalanceOffer />
       {sections.map((section, index) => (
         <Fragment key={index}>

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { MenuRow } from '@/components/MenuRow';
+import { formsToSuggestFrom } from '@/lib/document/personFields';
 import type { Place } from '@/lib/document/places';
 import { valuesFromSuggestion } from '@/lib/document/suggestions';
 import { useWorkspace } from '@/shell/workspaceContext';
@@ -18,10 +19,11 @@ type Props = { place: Place; kind: Suggestion['kind']; text: string };
 /** Customers, people or items from the user's other documents. They stay until another field is entered. */
 export function Suggestions({ place, kind, text }: Props) {
   const { listSuggestions } = useWorkspace();
-  const { store, setValues, focusOrder, detailLog } = useEditor();
+  const { template, store, setValues, focusOrder, detailLog } = useEditor();
   const documentId = useEditorState(({ form }) => form.draft.id);
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
-  const query = { kind, text, exceptDocumentId: documentId, limit: SHOWN };
+  const templateIds = formsToSuggestFrom(template);
+  const query = { kind, text, exceptDocumentId: documentId, limit: SHOWN, templateIds };
   // Without suggestions the field works as ever, so a failure is not worth a toast at every key.
   const { data: found = [] } = useQuery({
     queryKey: ['suggestions', query],

@@ -7,16 +7,17 @@ import type { Meaning } from '@/types/template';
 
 import { customerKeyOf, INVOICE, STATEMENT } from './papers';
 
-/** The unseen cell of an invoice's line: its statement's total, what was paid on it, and its id. */
+/** The unseen cell of an invoice's line: its statement's total, its 입금액 as deducted/as left out, and its id. */
 export const BILLS = 'bills';
 
-export const writeBilled = ({ id, total, received }: Required<BilledStatement>) =>
-  `${total} ${received} ${id}`;
+export const writeBilled = ({ id, total, received, paidEarlier }: Required<BilledStatement>) =>
+  `${total} ${received}/${paidEarlier} ${id}`;
 
 export const billedLinesIn = (values: Values): Required<BilledStatement>[] =>
   rowsOf(values, ITEMS).flatMap((cells) => {
-    const [, total, received, id] = /^(-?\d+) (-?\d+) (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
-    return total && received && id ? { id, total, received } : [];
+    const [, total, received, paidEarlier = '0', id] =
+      /^(-?\d+) (-?\d+)(?:\/(-?\d+))? (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
+    return total && received && id ? { id, total, received, paidEarlier } : [];
   });
 
 /** Those with a line, and the paper that it was carried over from, which counts only if that is a statement. */

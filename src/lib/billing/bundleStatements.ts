@@ -17,7 +17,7 @@ import { byDate, sumOf } from './papers';
 const dayOf = (statement: FilledForm) => readMeaning(statement, 'documentDate').day;
 
 /** 12/3 복사용지 외 2건, No. 2026-041 */
-function lineFor(statement: FilledForm, received: string): Values {
+function lineFor(statement: FilledForm, receipt: { received: string; paidEarlier: string }): Values {
   const split = splitOf(statement);
   if (!split) throw new Error('A statement with no total cannot be billed');
   const [day, number] = [dayOf(statement), readMeaning(statement, 'documentNumber').text];
@@ -27,25 +27,29 @@ function lineFor(statement: FilledForm, received: string): Values {
     spec: number && `No. ${number}`,
     date: day ? dottedDate(day) : '',
     [SETTLED]: writeSplit(split),
-    [BILLS]: writeBilled({ id: statement.draft.id, total: String(split.total), received }),
+    [BILLS]: writeBilled({ id: statement.draft.id, total: String(split.total), ...receipt }),
   };
 }
 
 /**
  * One invoice with a line for each statement. Their 전잔금 is left out, since each holds the statements before
- * it. So is the 입금액 of those in `repeatPayment`, which paid an earlier invoice.
+ * it. So is the 입금액 of those in `forEarlierInvoice`.
  */
 export function bundleStatements(
   chosen: FilledForm[],
-  repeatPayment: ReadonlySet<string>,
+  forEarlierInvoice: ReadonlySet<string>,
   invoice: FormTemplate,
   seed: DraftSeed,
 ): Draft {
   const statements = [...chosen].sort((a, b) => byDate(placeInBooks(a), placeInBooks(b)));
   const latest = statements.at(-1);
   if (!latest) throw new Error('There is no statement to bill');
-  const receivedOn = (each: FilledForm) =>
-    (!repeatPayment.has(each.draft.id) && wonIn(each, 'received')) || '0';
+  function receiptOf(each: FilledForm) {
+    const won = wonIn(each, 'received') ?? '0';
+    return forEarlierInvoice.has(each.draft.id)
+      ? { received: '0', paidEarlier: won }
+      : { received: won, paidEarlier: '0' };
+  }
 
   // The latest gives the customer's details and the terms, but nothing that was true of that delivery alone.
   const subjects = new Set(statements.map((each) => readMeaning(each, 'subject').text));
@@ -59,9 +63,10 @@ export function bundleStatements(
   const source = fillForm(latest.template, { ...latest.draft, values: Object.fromEntries(kept) });
   const carried = carryOver(source, invoice, seed);
 
-  const lines = statements.map((each) => lineFor(each, receivedOn(each)));
+  const lines = statements.map((each) => lineFor(each, receiptOf(each)));
   const values = withRows(carried.values, ITEMS, lines);
-  const [received, receivedField] = [sumOf(statements.map(receivedOn)), fieldMeaning(invoice, 'received')];
+  const received = sumOf(statements.map((each) => receiptOf(each).received));
+  const receivedField = fieldMeaning(invoice, 'received');
   if (receivedField) values[receivedField.key] = received === 0n ? '' : groupDigits(received);
   const [days, period] = [statements.flatMap((each) => dayOf(each) ?? []), invoice.renewal?.period];
   const [from, to] = [days[0], days.at(-1)];

@@ -96,6 +96,14 @@ function standingOf(invoice: BillingPaper, debt?: Debt): InvoiceStanding | undef
   return { state: 'carried', left: owed, into, isSettled: isSettled(debt) };
 }
 
+/** Whether a statement's 입금액 is no longer the one on its line, while the invoice has not made up for that. */
+function missesReceipt(debt: Debt, line: BilledStatement, received: string): boolean {
+  if (line.received === undefined || isSettled(debt)) return false;
+  const added = BigInt(received) - sumOf([line.received, line.paidEarlier ?? 0n]);
+  const onLines = sumOf(debt.invoice.statements.map((each) => each.received ?? 0n));
+  return added !== 0n && added !== BigInt(debt.invoice.received) - onLines;
+}
+
 export type Ledger = ReturnType<typeof ledgerOf>;
 
 export function ledgerOf(invoices: BillingPaper[]) {
@@ -114,17 +122,24 @@ export function ledgerOf(invoices: BillingPaper[]) {
     /** Undefined for an invoice that asks for nothing. */
     ofInvoice: (id: string) => standings.get(id),
 
-    /** `total` is the statement's as it now stands. */
-    ofStatement(id: string, total: string | null): Standing | undefined {
+    /** The figures are the statement's as it now stands. */
+    ofStatement(id: string, total: string | null, received = '0'): Standing | undefined {
       const { line, debt } = bills.get(id) ?? {};
-      const isChanged = line?.total !== undefined && line.total !== total;
-      return debt && { state: 'billed', invoice: nameOfPaper(debt.invoice), isChanged };
+      if (!line || !debt) return undefined;
+      return {
+        state: 'billed',
+        invoice: nameOfPaper(debt.invoice),
+        isChanged: line.total !== undefined && line.total !== total,
+        isReceiptChanged: missesReceipt(debt, line, received),
+      };
     },
 
     /** The invoice that bills a statement, and what has become of it. */
     billOf(id: string) {
-      const debt = bills.get(id)?.debt;
-      return debt && { invoice: debt.invoice, fromElsewhere: debt.fromElsewhere, isSettled: isSettled(debt) };
+      const { line, debt } = bills.get(id) ?? {};
+      return (
+        debt && { line, invoice: debt.invoice, fromElsewhere: debt.fromElsewhere, isSettled: isSettled(debt) }
+      );
     },
   };
 }

@@ -7,13 +7,16 @@ type RunningBalance = {
   last?: BillingPaper;
   /** The part of the last 잔액 that has been paid through an invoice. */
   paid: bigint;
-  /** The statements whose 입금액 is the very payment that 입금 확인 records on an earlier invoice. */
+  /** The statements whose 입금액 is known to be a payment of an earlier invoice. */
   repeatPayment: Set<string>;
+  /** The statements whose 전잔금 still holds what has been paid through an invoice. */
+  holdingPaid: Set<string>;
 };
 
 /** Follows one customer's statements, to tell what a 잔액 still holds that is no longer owed. */
 export function runningBalanceOf(statements: BillingPaper[], ledger: Ledger): RunningBalance {
   const repeatPayment = new Set<string>();
+  const holdingPaid = new Set<string>();
   // What each earlier invoice's statements came to, by the invoice.
   const paidOnInvoice = new Map<string, bigint>();
   let last: BillingPaper | undefined;
@@ -24,14 +27,16 @@ export function runningBalanceOf(statements: BillingPaper[], ledger: Ledger): Ru
     // A 전잔금 below the 잔액 before it has had that much taken off already.
     const takenOff = most(0n, BigInt(last?.due ?? 0) - before);
     paid = statement.owedBefore === null ? 0n : most(0n, paid - takenOff);
+    if (paid > 0n) holdingPaid.add(statement.id);
 
     const bill = ledger.billOf(statement.id);
     const [total, received] = [BigInt(statement.total), BigInt(statement.received)];
     const isInvoices = received === paid || [...paidOnInvoice.values()].at(-1) === received;
-    const repeats = received > 0n && received <= paid && received !== total && isInvoices;
+    const isExact = received <= paid && received !== total && isInvoices;
+    const repeats = received > 0n && (isExact || bill?.line?.paidEarlier === statement.received);
     if (repeats) {
       repeatPayment.add(statement.id);
-      paid -= received;
+      paid = most(0n, paid - received);
     }
 
     if (bill?.isSettled) {
@@ -44,5 +49,5 @@ export function runningBalanceOf(statements: BillingPaper[], ledger: Ledger): Ru
     }
     last = statement;
   }
-  return { last, paid, repeatPayment };
+  return { last, paid, repeatPayment, holdingPaid };
 }

@@ -7,7 +7,7 @@ import { templateFor } from '@/lib/workspace/draftKeeper';
 import { formSummaries } from '@/templates/catalogue';
 import type { FormTemplate } from '@/types/template';
 
-import { canCarryOver, carryOver } from './carryOver';
+import { canCarryOver, carryOver, hidesWithholding } from './carryOver';
 import { type FilledForm, fillForm } from './fillForm';
 import { imageNamesHeldBy } from './imageNames';
 import { fieldMeaning } from './places';
@@ -230,3 +230,21 @@ test('any chain of offered forms keeps the totals and leaves each source as it w
     500,
   );
 });
+
+test.each(['quotation', 'invoice'])(
+  "%s's withholding is shown by the next paper, or known to be missing",
+  (id) => {
+    const sourceWith = (withholds: boolean) =>
+      filled(id, { items: TWO_ITEMS, withholds, withholdingRate: '3' }, 'none');
+    const source = sourceWith(true);
+    const targets = formSummaries
+      .map((form) => templateFor(form.id))
+      .filter((it) => canCarryOver(source, it));
+    expect(targets.length).toBeGreaterThan(4);
+    for (const target of targets) {
+      const next = carried(source, target);
+      expect([target.id, hidesWithholding(next)]).toEqual([target.id, !next.pricing().withholding]);
+      expect(hidesWithholding(carried(sourceWith(false), target))).toBe(false);
+    }
+  },
+);

@@ -33,3 +33,9 @@ export const everyPersonIn = (template: FormTemplate, rowsIn: (table: string) =>
     const table = tableOf(fields);
     return table ? rowsIn(table).map((row) => inRow(fields, row)) : [fields];
   });
+
+const JOB_APPLICATIONS = ['resume', 'self-introduction', 'career-description'];
+
+/** Undefined for all forms. A phone or e-mail on any paper but a job application may be the employer's. */
+export const formsToSuggestFrom = ({ id }: FormTemplate) =>
+  JOB_APPLICATIONS.includes(id) ? JOB_APPLICATIONS : undefined;

@@ -1,3 +1,4 @@
+import { billedTwice } from '@/lib/billing/billedTwice';
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
 import { cautionOf, errorOf, type Problem, type Reading } from '@/lib/fields/reading';
 import { formatWon } from '@/lib/money/digits';
@@ -78,6 +79,7 @@ export function problemAt(
     reading.problem ??
     overCount(form, place) ??
     sharedNumber(form, place, twin) ??
+    billedTwice(form, place) ??
     cautionAt(form, place)
   );
 }

@@ -17,18 +17,19 @@ type Row = [id: string, title: string, figures: BillingFigures, payment: Payment
 
 export async function listBillingPapers(
   db: SqlDriver,
-  { templateId, customer }: BillingQuery,
+  { templateId, customer, among }: BillingQuery,
   unsaved: IndexedDocument[] = [],
 ): Promise<BillingPaper[]> {
   const { params, bind } = createParams();
   const ofCustomer = customer === undefined ? 'true' : `billing -> 'customer' = ${bind(toJson(customer))}`;
+  const isAmong = among ? `id IN (SELECT value FROM json_each(${bind(toJson(among))}))` : 'true';
   // One text, because a row for each of a thousand papers is slow to cross from SQLite's thread.
   const [found] = await db.query<{ rows: string | null }>(
     `SELECT group_concat(concat(
        '[', json_quote(id), ',', iif(json_valid(title), title, '""'), ',', billing, ',',
        iif(json_valid(payment), payment, 'null'), ']')) AS rows
      FROM ${listedDocuments(unsaved, bind)}
-     WHERE template_id = ${bind(templateId)} AND billing IS NOT NULL
+     WHERE template_id = ${bind(templateId)} AND ${isAmong} AND billing IS NOT NULL
        AND iif(json_valid(billing), ${ofCustomer}, false)`,
     params,
   );

@@ -390,3 +390,84 @@ describe('묶어서 청구하기', () => {
     expect(rowsOf(renewed.draft.values, 'items')).toHaveLength(1);
   });
 });
+
+describe('an 입금액 that may have paid an earlier invoice', () => {
+  /** November's 100 is billed, and 40 comes in with December's delivery of 300. */
+  async function partPaid(more: Typing = {}, won = 300) {
+    const shop = await openShop();
+    const november = await shop.bill(await shop.statement('2026. 11. 1.', 100));
+    const next = await shop.statement('2026. 12. 1.', won, { previous: '100', paid: '40', ...more });
+    const doubts = async () => {
+      const check = await shop.workspace.checkBundle([next]);
+      return 'doubts' in check ? check.doubts : undefined;
+    };
+    return { ...shop, november, next, doubts };
+  }
+
+  test('is asked about while that invoice is open, and once it is marked paid', async () => {
+    const { workspace, pay, november, next, doubts } = await partPaid();
+    const asked = [{ statement: { id: next }, invoice: { id: november }, received: '40' }];
+    expect(await doubts()).toMatchObject(asked);
+    await pay(november);
+    expect(await doubts()).toMatchObject(asked);
+    // Paid before the delivery, but the 전잔금 still holds it.
+    await workspace.markPaid(november, new Date(2026, 10, 20));
+    expect(await doubts()).toMatchObject(asked);
+  });
+
+  test('is deducted or not as the user says, and the next 전잔금 agrees', async () => {
+    const { workspace, open, row, pay, balance, november, next } = await partPaid();
+    await pay(november);
+    const deducted = await workspace.bundle([next]);
+    expect([(await open(deducted.id)).pricing().due, await balance()]).toEqual([260n, 260n]);
+    await workspace.remove(deducted.id);
+    const { id } = await workspace.bundle([next], [next]);
+    expect([(await open(id)).pricing().due, await balance()]).toEqual([300n, 300n]);
+    expect((await row(next))?.standing).toMatchObject({ isReceiptChanged: false });
+    await pay(id);
+    expect(await balance()).toBeUndefined();
+  });
+
+  test('is not asked about where it can mean one thing only', async () => {
+    const onTheSpot = await partPaid({ paid: '300' });
+    expect(await onTheSpot.doubts()).toEqual([]);
+    const repeat = await partPaid({ paid: '100' });
+    await repeat.pay(repeat.november);
+    expect(await repeat.doubts()).toEqual([]);
+    const afresh = await partPaid({ previous: '' });
+    await afresh.workspace.markPaid(afresh.november, new Date(2026, 10, 20));
+    expect(await afresh.doubts()).toEqual([]);
+  });
+
+  test('is asked about where each month comes to the same', async () => {
+    const { doubts } = await partPaid({ paid: '100' }, 100);
+    expect(await doubts()).toHaveLength(1);
+  });
+});
+
+test('an 입금액 typed after billing is flagged until the invoice deducts it or is paid', async () => {
+  const { row, edit, statement, bill, pay } = await openShop();
+  const id = await statement('2026. 12. 1.', 100, { paid: '10' });
+  const invoice = await bill(id, await statement('2026. 12. 2.', 200, { paid: '5' }));
+  const isFlagged = async (isReceiptChanged: boolean) =>
+    expect((await row(id))?.standing).toMatchObject({ isChanged: false, isReceiptChanged });
+  await isFlagged(false);
+  await edit(id, { paid: '40' });
+  await isFlagged(true);
+  await edit(invoice, { received: '45' });
+  await isFlagged(false);
+  await edit(id, { paid: '' });
+  await isFlagged(true);
+  await pay(invoice);
+  await isFlagged(false);
+});
+
+test("a statement's second line in one invoice is cautioned", async () => {
+  const { open, edit, statement, bill } = await openShop();
+  const invoice = await bill(await statement('2026. 12. 1.', 100), await statement('2026. 12. 2.', 100));
+  const rows = rowsOf((await open(invoice)).draft.values, 'items');
+  await edit(invoice, { items: [...rows, { ...rows[0], name: '다른 이름' }] });
+  expect(exportWarnings(await open(invoice)).filter(({ key }) => key.startsWith('items'))).toMatchObject([
+    { key: 'items.2.name', caution: true, message: expect.stringMatching(/1번.*두 번 청구/) },
+  ]);
+});

@@ -4,6 +4,7 @@ import { bundleStatements } from '@/lib/billing/bundleStatements';
 import { type Rebilling, rebillingsAmong, refusalToBundle } from '@/lib/billing/checkBundle';
 import { isOverdue, owedOn } from '@/lib/billing/ledger';
 import { customerKeyOf, distinctPapers, INVOICE, STATEMENT, sumOf } from '@/lib/billing/papers';
+import { type ReceiptDoubt, receiptDoubtsAmong } from '@/lib/billing/receiptDoubts';
 import { runningBalanceOf } from '@/lib/billing/runningBalance';
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { DraftSeed } from '@/lib/document/newDraft';
@@ -26,7 +27,7 @@ export type ListFilter = Omit<DocumentFilter, 'status' | 'among' | 'customers'> 
 };
 export type ListQuery = ListFilter & Pick<DocumentQuery, 'limit' | 'after'>;
 
-type BundleCheck = { refusal: string } | { rebillings: Rebilling[] };
+type BundleCheck = { refusal: string } | { rebillings: Rebilling[]; doubts: ReceiptDoubt[] };
 
 type Parts = {
   repository: Repository;
@@ -96,6 +97,14 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     onChange();
   }
 
+  /** The 입금액 of these statements, by id. */
+  async function receiptsOn(among: string[]) {
+    const query = { templateId: STATEMENT, among };
+    const papers =
+      among.length > 0 ? await repository.listBillingPapers(query, drafts.unsavedDocuments()) : [];
+    return new Map(papers.map(({ id, received }) => [id, received]));
+  }
+
   async function openAll(ids: string[]) {
     const forms: FilledForm[] = [];
     for (const id of ids) forms.push(await existing(id));
@@ -121,9 +130,13 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       const query = { ...(await stored(filter)), limit, after };
       const rows = await repository.listDocuments(query, drafts.unsavedDocuments());
       if (!rows.some(({ templateId }) => templateId === INVOICE || templateId === STATEMENT)) return rows;
-      const { ofInvoice, ofStatement } = await readLedger();
+      const { ofInvoice, ofStatement, billOf } = await readLedger();
+      const receipts = await receiptsOn(rows.flatMap(({ id }) => (billOf(id)?.line?.total ? id : [])));
       return rows.map((row) => {
-        const standing = row.templateId === STATEMENT ? ofStatement(row.id, row.total) : ofInvoice(row.id);
+        const standing =
+          row.templateId === STATEMENT
+            ? ofStatement(row.id, row.total, receipts.get(row.id))
+            : ofInvoice(row.id);
         return standing ? { ...row, standing } : row;
       });
     },
@@ -165,17 +178,33 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       const refusal = refusalToBundle(forms);
       if (refusal || !forms[0]) return { refusal: refusal ?? '거래명세서를 선택해 주십시오.' };
 
-      return { rebillings: rebillingsAmong(ids, await statementsOf(forms[0]), await readLedger()) };
+      const [statements, ledger] = [await statementsOf(forms[0]), await readLedger()];
+      return {
+        rebillings: rebillingsAmong(ids, statements, ledger),
+        doubts: receiptDoubtsAmong(ids, statements, ledger),
+      };
     },
 
-    /** For statements that `checkBundle` does not refuse. `repeated` paid an earlier invoice, so is not deducted. */
-    async bundle(ids: string[], seed: DraftSeed): Promise<{ draft: Draft; repeated: bigint }> {
+    /**
+     * For statements that `checkBundle` does not refuse. An 입금액 that paid an earlier invoice is not deducted:
+     * the user names those in `paidEarlier`, and `repeated` is the sum of those that the books can tell.
+     */
+    async bundle(
+      ids: string[],
+      paidEarlier: string[],
+      seed: DraftSeed,
+    ): Promise<{ draft: Draft; repeated: bigint }> {
       const forms = await openAll(ids);
       const statements = forms[0] ? await statementsOf(forms[0]) : [];
       const { repeatPayment } = runningBalanceOf(statements, await readLedger());
       const repeating = statements.filter(({ id }) => ids.includes(id) && repeatPayment.has(id));
       return {
-        draft: bundleStatements(forms, repeatPayment, templateFor(INVOICE), seed),
+        draft: bundleStatements(
+          forms,
+          new Set([...repeatPayment, ...paidEarlier]),
+          templateFor(INVOICE),
+          seed,
+        ),
         repeated: sumOf(repeating.map(({ received }) => received)),
       };
     },

@@ -185,9 +185,9 @@ export async function createWorkspace(
     rebillingsOf: inTurn(books.rebillingsOf),
     checkBundle: inTurn(books.checkBundle),
 
-    bundle: inTurn(async (ids: string[]) => {
+    bundle: inTurn(async (ids: string[], paidEarlier: string[] = []) => {
       const invoice = templateFor(INVOICE);
-      const { draft, repeated } = await books.bundle(ids, await seedFor(invoice));
+      const { draft, repeated } = await books.bundle(ids, paidEarlier, await seedFor(invoice));
       return { id: await add(invoice, draft), repeated };
     }),
 

@@ -4,6 +4,7 @@ import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContra
 
 import { createDetailLog } from '@/lib/document/detailLog';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
+import { formsToSuggestFrom } from '@/lib/document/personFields';
 import { locate } from '@/lib/document/places';
 import { valuesFromSuggestion } from '@/lib/document/suggestions';
 import { personSuggestion } from '@/lib/storage/suggestionUses';
@@ -57,6 +58,22 @@ describe.each(repositoriesUnderContract)('people remembered on %s', (_, openRepo
     );
     expect(await suggested('김')).toEqual([unknown, YOUNGER, ELDER]);
   });
+
+  test.each(['resume', 'self-introduction', 'career-description'])(
+    "never bring an employer's records into %s",
+    async (id) => {
+      const own = { name, birth: ELDER.birth, phone: '010-0000-1111' };
+      const { workspace, suggested } = await after(
+        ['resume', own],
+        ['personnel-record', { ...ELDER, phone: '02-000-0000', email: 'kim@work.example' }],
+        ['leave-request', { name: '김철수', phone: '02-000-0001' }],
+      );
+      const templateIds = formsToSuggestFrom(filled(id).template);
+      const query = { kind: 'person', text: '김', exceptDocumentId: '', limit: 1, templateIds } as const;
+      expect(await workspace.listSuggestions(query)).toEqual([personSuggestion(own)]);
+      expect(await suggested('김민')).toMatchObject([{ email: 'kim@work.example' }]);
+    },
+  );
 
   test('come from rows too, and without the 직위 that follows a name', async () => {
     const recipients = ['영업팀', '총무팀'].map((department) => ({ name, department }));
