@@ -50,7 +50,8 @@ export function RowTable({ section, repeat, onRemove }: Props) {
     setHeir({ id: left?.[row] ?? left?.at(-1) });
   }
 
-  const middle = Math.max(0, ids.indexOf(wantedId ?? openId ?? heir?.id ?? ids[0]!));
+  const atHand = [wantedId, openId, heir?.id].map((wanted) => ids.findIndex((id) => id === wanted));
+  const middle = atHand.find((row) => row >= 0) ?? 0;
 
   // Rows out of sight follow a frame later, so that a deletion, which renumbers them all, costs no more at 100.
   function card(id: RowId, row: number) {
