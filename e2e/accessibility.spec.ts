@@ -137,7 +137,7 @@ test('Tab never reaches a screen that another one covers', async ({ user, page }
   expect(await reachesSearch()).toBe(false);
 });
 
-test('the catalogue and the thirteen deep editors fit at 357% text', async ({ user, page }) => {
+test('the catalogue and the featured editors fit at 357% text', async ({ user, page }) => {
   test.slow();
   await setTextScale(page, 3.57);
   await expect(user.text('견적서')).toHaveCSS('font-size', '54px');
