@@ -1,4 +1,3 @@
-import { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
 
 import { Caption } from '@/components/Caption';
@@ -12,6 +11,7 @@ import { ListFailure, NoDocuments } from './NoDocuments';
 import { StaleNotice } from './StaleNotice';
 import { type DocumentList, isSearching } from './useDocumentList';
 import type { Selection } from './useSelection';
+import { useTally } from './useTally';
 
 type Props = {
   list: DocumentList;
@@ -25,10 +25,7 @@ type Props = {
 
 export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrowse }: Props) {
   const { rows, answered, live } = list;
-  const scroller = useRef<FlatList<DocumentSummary>>(null);
-  // New results start at the best match.
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [answered]);
-
+  const tally = useTally(list);
   const searching = answered !== undefined && isSearching(answered);
 
   function renderRow({ item, index }: { item: DocumentSummary; index: number }) {
@@ -51,7 +48,8 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
   return (
     <FlatList
       {...tabListProps}
-      ref={scroller}
+      // New results start at the best match, and only those in sight are drawn at first.
+      key={JSON.stringify(answered)}
       data={rows}
       initialNumToRender={7}
       onEndReached={list.loadMore}
@@ -59,7 +57,7 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
       ListHeaderComponent={
         <>
           <StaleNotice live={live} />
-          {answered && rows.length > 0 && <ListSummary filter={answered} live={live} />}
+          {answered && rows.length > 0 && <ListSummary filter={answered} tally={tally} />}
         </>
       }
       ListEmptyComponent={<NoDocuments list={list} onBrowse={onBrowse} />}

@@ -1,17 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { Copy } from '@/components/Copy';
 import { formatWon } from '@/lib/money/digits';
 import type { ListFilter } from '@/lib/workspace/bookkeeper';
-import { useWorkspace } from '@/shell/workspaceContext';
 import type { Tally } from '@/types/repository';
 
 import { countText } from './describeDocument';
 import { overdueText, owedText } from './describeStanding';
-import { isSearching } from './useDocumentList';
-
-const TYPING_PAUSE_MS = 250;
+import type { useTally } from './useTally';
 
 function summaryOf({ count, sum, differsFromListed }: Tally): string {
   if (sum === null) return countText(count);
@@ -19,23 +15,13 @@ function summaryOf({ count, sum, differsFromListed }: Tally): string {
 }
 
 /** How many documents the filter finds and, for one form, what they come to; and what is owed on them. */
-export function ListSummary({ filter, live }: { filter: ListFilter; live: boolean }) {
-  const { tally } = useWorkspace();
-  const { data } = useQuery({
-    queryKey: ['documents', 'tally', filter],
-    async queryFn({ signal }) {
-      // Counting is a second search, which the next key must not have to wait behind.
-      if (isSearching(filter)) await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
-      return signal.aborted ? null : tally(filter);
-    },
-    placeholderData: keepPreviousData,
-    enabled: live,
-    meta: { failure: '건수와 합계를 불러오지 못했습니다.' },
-  });
-  const owed = data?.owed?.sum === '0' ? undefined : data?.owed;
+export function ListSummary({ filter, tally }: { filter: ListFilter; tally: ReturnType<typeof useTally> }) {
+  const owed = tally?.owed?.sum === '0' ? undefined : tally?.owed;
   // Beside a list of what is owed, the papers' own totals would only be a second figure to mistake for it.
   const isAllOwed = filter.status === 'unpaid' || filter.status === 'overdue';
-  const parts = data ? [isAllOwed ? countText(data.count) : summaryOf(data), owed && owedText(owed)] : [' '];
+  const parts = tally
+    ? [isAllOwed ? countText(tally.count) : summaryOf(tally), owed && owedText(owed)]
+    : [' '];
   return (
     <View style={styles.summary}>
       <Copy aria-live="polite" look="control">
