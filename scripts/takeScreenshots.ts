@@ -22,10 +22,9 @@ async function takeScreenshots(profile: string) {
   await user.back();
   await user.writeQuotation();
   await user.fill({ '규격 1': '80g 2,500매', '단위 1': '박스' });
-  await user.field('품명 1').evaluate((input) => input.scrollIntoView({ block: 'start' }));
+  await user.tap('품목 1 접기');
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, -100);
-  await user.field('단위 1').blur();
+  await page.mouse.wheel(0, -1000);
   await shoot('editor');
 
   await user.preview();
