@@ -36,6 +36,29 @@ test('the next key writes fifteen rows, which then read on about one screen', as
   expect(last!.y + last!.height - first!.y).toBeLessThanOrEqual(1000);
 });
 
+test('a key that comes before any timer replaces the proposed quantity, as after a tap', async ({
+  user,
+  page,
+}) => {
+  await user.start('견적서');
+  await user.field('수량 1').evaluate((box) => {
+    box.focus();
+    document.execCommand('insertText', false, '3');
+  });
+  await page.waitForTimeout(50);
+  await page.keyboard.type('0');
+  await expect(user.field('수량 1')).toHaveValue('30');
+
+  await user.tap('품목 추가');
+  await user.field('수량 2').click({ position: { x: 4, y: 20 }, delay: 60 });
+  await page.keyboard.type('7');
+  await expect(user.field('수량 2')).toHaveValue('7');
+  await user.tap('품목 추가');
+  await user.field('수량 3').click();
+  await page.keyboard.type('5');
+  await expect(user.field('수량 3')).toHaveValue('5');
+});
+
 test('a syllable that is still being composed stays in its row when another is opened', async ({
   user,
   page,
@@ -114,8 +137,9 @@ test('a row is dragged by its number, and the table scrolls at the edge', async 
   expect((await user.rowTitles('품목')).slice(0, 4)).toEqual(['부품 2', '부품 3', '부품 1', '부품 4']);
 
   await hold('품목 1', () => 790);
-  // The row in the hand shows the number that it would get.
-  await expect(user.text('30')).toHaveCount(2);
+  // The row in the hand shows the number that it would get, and the last row gives that up.
+  await expect(user.row('품목 30')).toHaveText(/^29부품 30/);
+  await expect(user.text('30')).toHaveCount(1);
   await page.mouse.up();
   expect((await user.rowTitles('품목')).slice(-2)).toEqual(['부품 30', '부품 2']);
 });

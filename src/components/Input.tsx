@@ -1,6 +1,7 @@
 import { type Ref, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextInputInstance } from 'react-native';
 
+import { selectFocusedText } from '@/platform/selectFocusedText';
 import { styleHints } from '@/platform/styleHints';
 import { theme, type TypeStyle } from '@/theme/theme';
 
@@ -16,7 +17,7 @@ type Props = TextInputProps & { look?: TypeStyle; ref?: Ref<TextInputInstance> }
 export const PASTE_CEILING = 30_000;
 
 /** The bare, borderless text box. */
-export function Input({ look = 'input', multiline, style, onFocus, ...props }: Props) {
+export function Input({ look = 'input', multiline, style, onFocus, selectTextOnFocus, ...props }: Props) {
   const lastTap = useRef<Tap>(null);
   return (
     <TextInput
@@ -28,6 +29,7 @@ export function Input({ look = 'input', multiline, style, onFocus, ...props }: P
       maxLength={PASTE_CEILING}
       multiline={multiline}
       scrollEnabled={multiline ? false : undefined}
+      selectTextOnFocus={selectTextOnFocus && !selectFocusedText}
       placeholderTextColor={theme.color.hint}
       style={[
         useTypeStyle(look, 'ink'),
@@ -45,6 +47,7 @@ export function Input({ look = 'input', multiline, style, onFocus, ...props }: P
         if (lastTap.current) shieldIfMoved(lastTap.current);
         lastTap.current = null;
         onFocus?.(event);
+        if (selectTextOnFocus) selectFocusedText?.();
       }}
       {...props}
     />
