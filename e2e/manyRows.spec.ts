@@ -107,6 +107,13 @@ test('the page beside the form follows the typing, never blank and never scrolle
   ];
   const shows = (text: string) => expect(sheets.last().contentFrame().locator('body')).toContainText(text);
   await shows('견적합니다');
+  // The very first sheet has no earlier one to load behind.
+  await sheets.evaluate(async ({ contentDocument, contentWindow }: HTMLIFrameElement) => {
+    if (contentDocument.readyState !== 'complete')
+      await new Promise((resolve) => contentWindow.addEventListener('load', resolve));
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    await contentDocument.fonts.ready;
+  });
   await desk.evaluate((view) => {
     view.scrollTop = 80;
     // At every frame, the sheet in front must have its text and its fonts.

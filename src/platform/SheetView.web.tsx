@@ -11,7 +11,10 @@ export function SheetView({ html, width, height, scale, onDrawn }: SheetViewProp
       scrolling="no"
       onLoad={({ currentTarget: { contentDocument } }) =>
         // A font is asked for only once text that needs it has been laid out.
-        requestAnimationFrame(() => void contentDocument?.fonts.ready.then(onDrawn))
+        requestAnimationFrame(() => {
+          contentDocument?.body.getBoundingClientRect();
+          void contentDocument?.fonts.ready.then(onDrawn);
+        })
       }
       style={{
         position: 'absolute',
