@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -5,22 +7,28 @@ const expoConfig = require('eslint-config-expo/flat');
 const layers = [
   ['navigation'],
   ['screens'],
-  ['features'],
+  readdirSync(`${__dirname}/src/features`).map((feature) => `features/${feature}`),
+  ['sharedFeatures'],
   ['shell'],
-  ['components', 'platform'],
+  ['components'],
+  ['platform'],
   ['lib'],
   ['templates', 'theme'],
   ['types'],
+  ['schema'],
 ];
-const pureFolders = ['lib', 'templates', 'types'];
+const pureFolders = ['lib', 'templates', 'types', 'schema'];
 const frameworks = ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*', 'zustand', 'zustand/*'];
 
 const importRules = layers.flatMap((folders, depth) =>
   folders.map((folder) => {
-    const above = [...layers.slice(0, depth).flat(), ...(folder === 'features' ? ['features'] : [])];
+    const outOfReach = layers
+      .slice(0, depth + 1)
+      .flat()
+      .filter((name) => name !== folder);
     const patterns = [
       { group: ['../*'], message: 'Reach another folder through @/.' },
-      { group: ['@/App', ...above.map((name) => `@/${name}/*`)], message: 'Imports run one way.' },
+      { group: ['@/App', ...outOfReach.map((name) => `@/${name}/*`)], message: 'Imports run one way.' },
     ];
     if (pureFolders.includes(folder)) {
       patterns.push({ group: [...frameworks, '@/theme/*'], message: 'This folder is pure TypeScript.' });

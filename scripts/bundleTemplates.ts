@@ -4,9 +4,9 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { templateSourceSchema } from '@/schema/templateSchema';
 import categories from '@/templates/categories.json';
 import type { FormSummary, FormTemplate } from '@/types/template';
-import { templateSourceSchema } from '@/types/templateSchema';
 
 import { bundleFonts } from './fonts/bundleFonts';
 import { readTemplates, templatesFolder } from './templates/readTemplates';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { chromiumLaunchOptions } from '@test/browser/chromium';
 
-import { exportWarnings } from '@/lib/document/problems';
+import { exportWarnings } from '@/lib/checks/problems';
 import type { FormTemplate } from '@/types/template';
 
 import { pictureFaults, samplePdf, textFaults } from './samples/inspectPdf';

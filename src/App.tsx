@@ -4,13 +4,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { TapShield } from '@/components/TapShield';
 import { ResumeButtonContext } from '@/features/catalogue/resumeButtonContext';
+import { StorageError, type StorageFault } from '@/lib/errors';
 import { LateScreensContext } from '@/navigation/lateScreens';
 import { Navigation } from '@/navigation/Navigation';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { StartFailureScreen } from '@/screens/StartFailureScreen';
 import { CrashBoundary } from '@/shell/CrashBoundary';
 import { WorkspaceContext } from '@/shell/workspaceContext';
-import { StorageError, type StorageFault } from '@/types/errors';
 
 import type { finishStartUp } from './finishStartUp';
 

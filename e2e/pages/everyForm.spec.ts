@@ -1,6 +1,6 @@
 import { expect, test } from '@test/browser/fixtures';
 
-import { exportWarnings } from '@/lib/document/problems';
+import { exportWarnings } from '@/lib/checks/problems';
 
 import { pictureFaults, samplePdf, textFaults } from '../../scripts/samples/inspectPdf';
 import { inspectSheets } from '../../scripts/samples/inspectSheets';

@@ -1,5 +1,5 @@
+import { exportWarnings, problemAt, waitsForExport } from '@/lib/checks/problems';
 import { placesIn } from '@/lib/document/fillForm';
-import { exportWarnings, problemAt, waitsForExport } from '@/lib/document/problems';
 import { templateFor } from '@/lib/workspace/draftKeeper';
 import { formSummaries } from '@/templates/catalogue';
 

@@ -4,9 +4,9 @@ import path from 'node:path';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { initialValues, newDraft } from '@/lib/document/newDraft';
 import { locate, repeatingSection } from '@/lib/document/places';
-import { isAdjustment } from '@/lib/document/priceItems';
 import { cellKey, maxRowsOf, withRows } from '@/lib/document/values';
 import { limitOf } from '@/lib/fields/fieldTypes';
+import { isAdjustment } from '@/lib/pricing/priceItems';
 import type { IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, VatMode } from '@/types/template';
 

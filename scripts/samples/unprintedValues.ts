@@ -29,10 +29,10 @@ export function unprintedValues(template: FormTemplate): string[] {
     .filter(({ field }) => !['checkbox', 'image'].includes(field.type))
     .filter(({ field }) => field.type !== 'choice' || field.printed !== 'elsewhere')
     .filter(({ key, field }) => {
-      const reading = form.read(key);
-      const { text, day } = reading;
+      const parsed = form.read(key);
+      const { text, day } = parsed;
       const dates = day
-        ? [field.type === 'yearMonth' ? longMonth(day) : longDate(day), formats.monthDay(reading, field)]
+        ? [field.type === 'yearMonth' ? longMonth(day) : longDate(day), formats.monthDay(parsed, field)]
         : [];
       return ![text, ...dates].some((written) => page.includes(squeezed(written)));
     })

@@ -1,7 +1,7 @@
-import { peopleOf, tableOf } from '@/lib/document/personFields';
 import { locate } from '@/lib/document/places';
-import { recipientsSection } from '@/lib/document/recipients';
 import { fieldReferredTo } from '@/lib/page/wording/slots';
+import { peopleOf, tableOf } from '@/lib/people/personFields';
+import { recipientsSection } from '@/lib/people/recipients';
 import type { FormTemplate } from '@/types/template';
 
 function sheetEachFaults(template: FormTemplate): string[] {

@@ -1,12 +1,12 @@
 import { madeUpTemplate } from '@test/logic/forms';
 
-import { copyDraft } from '@/lib/document/copyDraft';
+import { exportWarnings } from '@/lib/checks/problems';
 import { fillForm, placesIn } from '@/lib/document/fillForm';
-import { ownDetailOf } from '@/lib/document/ownDetails';
 import { singleFieldsOf } from '@/lib/document/places';
-import { exportWarnings } from '@/lib/document/problems';
-import { profileTypedIn } from '@/lib/document/profile';
-import { renewDraft } from '@/lib/document/renewDraft';
+import { ownDetailOf } from '@/lib/profile/ownDetails';
+import { profileTypedIn } from '@/lib/profile/profile';
+import { copyDraft } from '@/lib/reuse/copyDraft';
+import { renewDraft } from '@/lib/reuse/renewDraft';
 import { templateFor } from '@/lib/workspace/draftKeeper';
 import { formSummaries } from '@/templates/catalogue';
 

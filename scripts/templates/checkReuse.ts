@@ -1,6 +1,6 @@
-import { SIDE_NAMES } from '@/lib/document/carryOver';
 import { fieldMeaning, repeatingSection } from '@/lib/document/places';
 import { fieldReferredTo } from '@/lib/page/wording/slots';
+import { SIDE_NAMES } from '@/lib/reuse/carryOver';
 import type { FieldType, FormTemplate } from '@/types/template';
 
 function renewalFaults(template: FormTemplate): string[] {

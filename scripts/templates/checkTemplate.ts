@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { referencesOfRule } from '@/lib/document/cautions';
+import { referencesOfRule } from '@/lib/checks/cautions';
 import { repeatingSection } from '@/lib/document/places';
 import { isFormatName } from '@/lib/page/wording/formats';
 import { isParticle } from '@/lib/page/wording/particles';

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { sectionSchema, templateSchema, templateSourceSchema } from '@/schema/templateSchema';
 import type { FormTemplate, Section } from '@/types/template';
-import { sectionSchema, templateSchema, templateSourceSchema } from '@/types/templateSchema';
 
 import { checkPeople } from './checkPeople';
 import { checkReuse } from './checkReuse';

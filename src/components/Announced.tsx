@@ -3,14 +3,14 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Tone, TypeStyle } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 
 /** Text that a screen reader speaks when it appears: by its role in a browser, by the call on a phone. */
 export function Announced({ text, look, tone }: { text: string; look: TypeStyle; tone: Tone }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <Copy role="alert" look={look} tone={tone}>
+    <AppText role="alert" look={look} tone={tone}>
       {text}
-    </Copy>
+    </AppText>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
 
@@ -16,9 +16,9 @@ export function Button({ label, kind = 'soft', icon, style, ...props }: Props) {
   return (
     <Touch aria-label={label} style={[styles.pill, styles[kind], style]} {...props}>
       {icon && <Icon name={icon} tone={TONES[kind]} size={18} />}
-      <Copy look="control" tone={TONES[kind]} style={styles.label}>
+      <AppText look="control" tone={TONES[kind]} style={styles.label}>
         {label}
-      </Copy>
+      </AppText>
     </Touch>
   );
 }

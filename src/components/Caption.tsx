@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 
 /** The small heading above a list or a card. */
 export function Caption({ children, place = 'column' }: { children: string; place?: keyof typeof styles }) {
   return (
-    <Copy role="heading" aria-level={2} look="caption" tone="softInk" style={styles[place]}>
+    <AppText role="heading" aria-level={2} look="caption" tone="softInk" style={styles[place]}>
       {children}
-    </Copy>
+    </AppText>
   );
 }
 

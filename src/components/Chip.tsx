@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
 
@@ -15,9 +15,9 @@ export function Chip({ label, selected = false, icon, style, ...props }: Props) 
       style={[styles.chip, icon && styles.withIcon, selected && styles.selected, style]}
       {...props}
     >
-      <Copy look="control" tone={selected ? 'onFill' : 'ink'}>
+      <AppText look="control" tone={selected ? 'onFill' : 'ink'}>
         {label}
-      </Copy>
+      </AppText>
       {icon && <Icon name={icon} tone={selected ? 'onFill' : 'softInk'} size={14} />}
     </Touch>
   );

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
-import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
 
 type Props = { icon: IconName; title: string; text: string; action?: { label: string; onPress(): void } };
@@ -15,12 +15,12 @@ export function EmptyState({ icon, title, text, action }: Props) {
       <View style={styles.medallion}>
         <Icon name={icon} tone="brand" size={28} />
       </View>
-      <Copy role="heading" aria-level={2} look="heading" style={styles.centred}>
+      <AppText role="heading" aria-level={2} look="heading" style={styles.centred}>
         {title}
-      </Copy>
-      <Copy tone="softInk" style={styles.centred}>
+      </AppText>
+      <AppText tone="softInk" style={styles.centred}>
         {text}
-      </Copy>
+      </AppText>
       {action && <Button kind="solid" style={styles.action} {...action} />}
     </View>
   );

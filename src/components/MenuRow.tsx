@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Narrower } from './lineWidth';
 import { Touch, type TouchProps } from './Touch';
@@ -15,11 +15,11 @@ export function MenuRow({ label, detail, icon = 'chevron-forward', style, ...pro
     <Touch aria-label={label} accessibilityHint={detail} style={[styles.row, style]} {...props}>
       <View style={styles.words}>
         <Narrower by={theme.size.target}>
-          <Copy look="title">{label}</Copy>
+          <AppText look="title">{label}</AppText>
           {detail ? (
-            <Copy look="note" tone="softInk">
+            <AppText look="note" tone="softInk">
               {detail}
-            </Copy>
+            </AppText>
           ) : null}
         </Narrower>
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Wrap } from './Wrap';
 
 type Props = { text: string; /** Its buttons. */ children?: ReactNode };
@@ -11,7 +11,7 @@ type Props = { text: string; /** Its buttons. */ children?: ReactNode };
 export function Notice({ text, children }: Props) {
   return (
     <View style={styles.notice}>
-      <Copy look="note">{text}</Copy>
+      <AppText look="note">{text}</AppText>
       {children && <Wrap>{children}</Wrap>}
     </View>
   );

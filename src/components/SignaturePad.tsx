@@ -7,7 +7,7 @@ import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
 import type { Strokes } from '@/types/signature';
 
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 
 const THUMBNAIL = { width: 104, height: 48 };
 
@@ -72,7 +72,7 @@ export function SignaturePad({ strokes, onDraw, onHold }: Props) {
     >
       {strokes.length === 0 && (
         <View style={styles.invitation}>
-          <Copy tone="softInk">여기에 손가락으로 서명하십시오</Copy>
+          <AppText tone="softInk">여기에 손가락으로 서명하십시오</AppText>
         </View>
       )}
       <Ink strokes={strokes} width={3} />

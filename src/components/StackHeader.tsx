@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
+import { AppText } from './AppText';
 import { Bar } from './Bar';
-import { Copy } from './Copy';
 import { IconButton } from './IconButton';
 
 type Props = { title: string; onBack(): void; /** The action at the right. */ children?: ReactNode };
@@ -15,9 +15,9 @@ export function StackHeader({ title, onBack, children }: Props) {
       <View style={styles.start}>
         <IconButton icon="chevron-back" label="뒤로" onPress={onBack} />
       </View>
-      <Copy role="heading" look="title" style={styles.title}>
+      <AppText role="heading" look="title" style={styles.title}>
         {title}
-      </Copy>
+      </AppText>
       <View style={styles.end}>{children}</View>
     </Bar>
   );

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
+import { AppText } from './AppText';
 import { Bar } from './Bar';
-import { Copy } from './Copy';
 import { IconButton } from './IconButton';
 import { useShortScreen } from './useLayout';
 
@@ -23,9 +23,9 @@ export function TabHeader({ title, aside, onSettings, children }: Props) {
   return (
     <Bar style={[styles.header, short && styles.oneLine]}>
       <View style={[styles.title, !short && styles.titleLine, !short && styles.besideSettings]}>
-        <Copy role="heading" look="display" tone="brand" style={styles.name}>
+        <AppText role="heading" look="display" tone="brand" style={styles.name}>
           {title}
-        </Copy>
+        </AppText>
         {aside}
       </View>
       <View style={[styles.settings, !short && styles.titleLine]}>

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
-import { Copy } from '@/components/Copy';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Touch } from '@/components/Touch';
@@ -37,9 +37,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={() => navigation.navigate(route)}
             >
               <Icon name={current ? icon : `${icon}-outline`} tone={tone} />
-              <Copy look="caption" tone={tone}>
+              <AppText look="caption" tone={tone}>
                 {label}
-              </Copy>
+              </AppText>
             </Touch>
           );
         })}

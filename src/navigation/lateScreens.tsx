@@ -1,6 +1,6 @@
 import { type ComponentType, createContext, useContext } from 'react';
 
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { Waiting } from '@/components/Waiting';
 
 export type LateScreens = Record<'Documents' | 'Editor' | 'Preview' | 'Sample' | 'Settings', ComponentType>;
@@ -14,9 +14,9 @@ export function lateScreen(name: keyof LateScreens) {
     const Screen = useContext(LateScreensContext)?.[name];
     if (Screen) return <Screen />;
     return (
-      <Page>
+      <ScreenFrame>
         <Waiting />
-      </Page>
+      </ScreenFrame>
     );
   };
 }

@@ -1,5 +1,5 @@
+import { StorageError } from '@/lib/errors';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
-import { StorageError } from '@/types/errors';
 import type { Repository } from '@/types/repository';
 
 import { connectSqlite } from './connectSqlite';

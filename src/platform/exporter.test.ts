@@ -2,7 +2,7 @@ import { disk, folderPicker, pdfRenderer, printDialog, shareSheet } from '@test/
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
 
 import { exporter } from './exporter';
 

@@ -3,8 +3,8 @@ import { Orientation, printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { StorageError } from '@/lib/errors';
 import type { ExportAction } from '@/types/document';
-import { StorageError } from '@/types/errors';
 import type { Exporter, ExportJob, ExportOutcome } from '@/types/ports';
 
 import { failedOnFullDisk } from './diskFull';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { ImageError } from '@/lib/errors';
 import { SEAL_SIDE } from '@/lib/seal/cutOutSeal';
 import { type PixelSize, shrunkTo } from '@/lib/seal/pixels';
-import { ImageError } from '@/types/errors';
 import type { PictureKind } from '@/types/template';
 
 export const imagesFolder = 'images';

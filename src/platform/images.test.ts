@@ -1,7 +1,7 @@
 import { disk, photoLibrary, photoPicker } from '@test/phone';
 
+import { ImageError, StorageError } from '@/lib/errors';
 import { fromPng } from '@/lib/seal/png';
-import { ImageError, StorageError } from '@/types/errors';
 
 import { images } from './images';
 

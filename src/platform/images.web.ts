@@ -1,7 +1,7 @@
 import { isImageName } from '@/lib/document/imageNames';
+import { ImageError, StorageError } from '@/lib/errors';
 import { cutOutSeal } from '@/lib/seal/cutOutSeal';
 import type { Photo, PixelSize } from '@/lib/seal/pixels';
-import { ImageError, StorageError } from '@/types/errors';
 import type { ChosenPicture, ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
 

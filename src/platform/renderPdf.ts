@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
-import { createTurns } from '@/lib/turns';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { ExportJob } from '@/types/ports';
 
 import { removeIfPresent } from './removeIfPresent';
@@ -9,7 +9,7 @@ import { removeIfPresent } from './removeIfPresent';
 /** A4 in whole points. Without a size, both platforms make US Letter. */
 const a4 = { short: 595, long: 842 };
 /** Neither platform notices a dead renderer. */
-const patienceMs = 30_000;
+const RENDER_TIMEOUT_MS = 30_000;
 
 async function printToFile({ html, landscape }: ExportJob): Promise<File> {
   const { uri } = await printToFileAsync({
@@ -31,10 +31,10 @@ function printToFileInTime(job: ExportJob): Promise<File> {
     const timer = setTimeout(() => {
       reject(new Error('The PDF took too long'));
       printing.then(removeIfPresent).catch(() => undefined);
-    }, patienceMs);
+    }, RENDER_TIMEOUT_MS);
     printing.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
 
 /** One at a time, because parallel renders hang on Android. */
-export const renderPdf = createTurns()(printToFileInTime);
+export const renderPdf = createTaskQueue()(printToFileInTime);

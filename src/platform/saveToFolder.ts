@@ -9,12 +9,13 @@ import { unlessCancelled } from './unlessCancelled';
 /** iOS lists names decomposed, and shared storage ignores case. */
 const comparable = (name: string) => name.normalize('NFC').toLowerCase();
 
-function freeName(folder: Directory, wanted: string): string {
+function freeName(folder: Directory, fileName: string): string {
   // Android numbers a taken name itself, and its listing blocks the app with a query for each entry.
-  if (Platform.OS === 'android') return wanted;
+  if (Platform.OS === 'android') return fileName;
   const taken = new Set(folder.list().map((entry) => comparable(entry.name)));
-  let name = wanted;
-  for (let copy = 2; taken.has(comparable(name)); copy++) name = wanted.replace(/(\.pdf)?$/, ` (${copy})$1`);
+  let name = fileName;
+  for (let copy = 2; taken.has(comparable(name)); copy++)
+    name = fileName.replace(/(\.pdf)?$/, ` (${copy})$1`);
   return name;
 }
 

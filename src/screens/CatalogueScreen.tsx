@@ -1,7 +1,7 @@
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
 import { createElement, useContext } from 'react';
 
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
 import { FilterChips } from '@/features/catalogue/FilterChips';
@@ -28,7 +28,7 @@ export function CatalogueScreen() {
   const start = useStartDocument(open);
 
   return (
-    <Page>
+    <ScreenFrame>
       <TabHeader
         title="서류뚝딱"
         aside={<Resume onOpen={open} />}
@@ -53,6 +53,6 @@ export function CatalogueScreen() {
         onSample={(templateId) => stack.navigate('Sample', { templateId })}
         onStar={catalogue.setFavourite}
       />
-    </Page>
+    </ScreenFrame>
   );
 }

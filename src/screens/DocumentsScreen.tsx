@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Narrower } from '@/components/lineWidth';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
 import { useLargeText, useWideScreen } from '@/components/useLayout';
@@ -40,7 +40,7 @@ export function DocumentsScreen() {
   const split = wide && hasDocuments;
 
   return (
-    <Page>
+    <ScreenFrame>
       <View style={styles.split}>
         <View style={split && !largeText ? styles.sidebar : styles.whole}>
           <TabHeader title="내 서류" onSettings={() => stack.navigate('Settings')}>
@@ -75,7 +75,7 @@ export function DocumentsScreen() {
           />
         )}
       </View>
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -3,19 +3,19 @@ import { useEffect } from 'react';
 
 import { Button } from '@/components/Button';
 import { FootBar } from '@/components/FootBar';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { StackHeader } from '@/components/StackHeader';
 import { useShortScreen } from '@/components/useLayout';
-import { BesidePage } from '@/features/editor/BesidePage';
+import { BesidePage } from '@/features/editor/besidePage/BesidePage';
 import { EditorActions } from '@/features/editor/EditorActions';
-import { EditorContext } from '@/features/editor/editorContext';
 import { EditorForm } from '@/features/editor/EditorForm';
 import { EditorHeader } from '@/features/editor/EditorHeader';
-import { useEditorSession } from '@/features/editor/useEditorSession';
+import { EditorContext } from '@/features/editor/state/editorContext';
+import { useEditorSession } from '@/features/editor/state/useEditorSession';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { GestureRoot } from '@/platform/GestureRoot';
+import { CARRY_OVER, useCarryOver } from '@/sharedFeatures/carryOver/useCarryOver';
 import { DocumentGate } from '@/shell/DocumentGate';
-import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
 import type { StackRoutes } from '@/types/routes';
 
 import { useArrived } from './useArrived';
@@ -63,14 +63,14 @@ export function EditorScreen() {
   const stack = useStack();
   const { id, field } = useRoute<RouteProp<StackRoutes, 'Editor'>>().params;
   // Asked here, because the transition may end before the document has loaded.
-  const wanted = useArrived() ? field : undefined;
+  const keyToShow = useArrived() ? field : undefined;
   return (
     <GestureRoot>
-      <Page>
+      <ScreenFrame>
         <DocumentGate key={id} id={id} header={<StackHeader title="서류" onBack={stack.goBack} />}>
-          {(form) => <OpenEditor opened={form} field={wanted} />}
+          {(form) => <OpenEditor opened={form} field={keyToShow} />}
         </DocumentGate>
-      </Page>
+      </ScreenFrame>
     </GestureRoot>
   );
 }

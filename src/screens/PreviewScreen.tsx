@@ -2,7 +2,7 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { StackHeader } from '@/components/StackHeader';
 import { Waiting } from '@/components/Waiting';
 import { ExportBar } from '@/features/preview/ExportBar';
@@ -11,9 +11,9 @@ import { OfferInPreview } from '@/features/preview/OfferInPreview';
 import { useExportWarnings } from '@/features/preview/useExportWarnings';
 import { useMarkUsed } from '@/features/preview/useMarkUsed';
 import type { FilledForm } from '@/lib/document/fillForm';
+import { CARRY_OVER, useCarryOver } from '@/sharedFeatures/carryOver/useCarryOver';
+import { PagesPane } from '@/sharedFeatures/pages/PagesPane';
 import { DocumentGate } from '@/shell/DocumentGate';
-import { PagesPane } from '@/shell/PagesPane';
-import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
 import type { StackRoutes } from '@/types/routes';
 
 import { useStack } from './useStack';
@@ -61,11 +61,11 @@ export function PreviewScreen() {
   const stack = useStack();
   const { id } = useRoute<RouteProp<StackRoutes, 'Preview'>>().params;
   return (
-    <Page>
+    <ScreenFrame>
       <StackHeader title="PDF 미리보기" onBack={stack.goBack} />
       <DocumentGate key={id} id={id}>
         {(form) => <OpenPreview form={form} />}
       </DocumentGate>
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { StackHeader } from '@/components/StackHeader';
 import { SamplePaper } from '@/features/catalogue/SamplePaper';
 import { useStartDocument } from '@/features/catalogue/useStartDocument';
@@ -14,9 +14,9 @@ export function SampleScreen() {
   const { templateId } = useRoute<RouteProp<StackRoutes, 'Sample'>>().params;
   const start = useStartDocument((id) => stack.replace('Editor', { id }));
   return (
-    <Page>
+    <ScreenFrame>
       <StackHeader title={`${findSummary(templateId)?.name ?? '서식'} 예시`} onBack={stack.goBack} />
       <SamplePaper templateId={templateId} onStart={() => start(templateId)} />
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -1,19 +1,19 @@
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
-import { Copy } from '@/components/Copy';
 import { FieldGrid } from '@/components/fields/FieldGrid';
 import { VatModeField } from '@/components/fields/VatModeField';
 import { Notice } from '@/components/Notice';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { StackHeader } from '@/components/StackHeader';
 import { KeptSignatureField } from '@/features/settings/KeptSignatureField';
 import { ProfileCard } from '@/features/settings/ProfileCard';
 import { ACCOUNT_FIELDS, COMPANY_FIELDS, PERSON_FIELDS } from '@/features/settings/profileFields';
 import { StorageNotice } from '@/features/settings/StorageNotice';
 import { useSettings } from '@/features/settings/useSettings';
-import { PictureField } from '@/shell/PictureField';
+import { PictureField } from '@/sharedFeatures/pictures/PictureField';
 
 import { useStack } from './useStack';
 
@@ -21,7 +21,7 @@ export function SettingsScreen() {
   const stack = useStack();
   const { profile, change, changePerson, clear, wipe } = useSettings();
   return (
-    <Page>
+    <ScreenFrame>
       <StackHeader title="설정" onBack={stack.goBack} />
       <Column>
         <Notice text="여기에 적은 내용은 자동으로 저장되고, 새로 만드는 서류에 미리 채워집니다. 이미 만든 서류는 바뀌지 않습니다." />
@@ -30,10 +30,10 @@ export function SettingsScreen() {
         <Caption>입금계좌</Caption>
         <ProfileCard fields={ACCOUNT_FIELDS} profile={profile} onChange={change} />
         <Caption>내 인적사항</Caption>
-        <Copy look="note" tone="softInk">
+        <AppText look="note" tone="softInk">
           휴가신청서, 보고서, 이력서처럼 내 이름으로 쓰는 서류에 채웁니다. 입사 지원 서류에는 소속, 직위와
           회사 정보를 넣지 않습니다.
-        </Copy>
+        </AppText>
         <ProfileCard fields={PERSON_FIELDS} profile={profile.person ?? {}} onChange={changePerson} />
         <Caption>도장 · 서명 · 로고</Caption>
         <Card>
@@ -76,11 +76,11 @@ export function SettingsScreen() {
         <Caption>데이터 보관</Caption>
         <StorageNotice />
         <Button kind="danger" icon="trash-outline" label="모든 데이터 삭제" onPress={wipe} />
-        <Copy look="note" tone="softInk">
+        <AppText look="note" tone="softInk">
           서류 글꼴은 Noto Sans KR(© Adobe)과 나눔명조(© NHN)로 SIL Open Font License 1.1을 따르며, 아이콘은
           Ionicons(© Ionic, MIT License)입니다.
-        </Copy>
+        </AppText>
       </Column>
-    </Page>
+    </ScreenFrame>
   );
 }

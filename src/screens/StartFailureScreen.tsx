@@ -1,7 +1,7 @@
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
-import type { StorageFault } from '@/types/errors';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import type { StorageFault } from '@/lib/errors';
 
 const UNTOUCHED = '저장된 데이터는 지우거나 바꾸지 않았습니다.';
 const UNKNOWN = { title: '저장소를 열지 못했습니다', text: `${UNTOUCHED} 앱을 닫았다가 다시 열어 주십시오.` };
@@ -26,7 +26,7 @@ const EXPLANATIONS: Record<StorageFault, { title: string; text: string }> = {
 
 export function StartFailureScreen({ fault, onRetry }: { fault: StorageFault; onRetry(): void }) {
   return (
-    <Page>
+    <ScreenFrame>
       <Column>
         <EmptyState
           icon="alert-circle-outline"
@@ -34,6 +34,6 @@ export function StartFailureScreen({ fault, onRetry }: { fault: StorageFault; on
           action={{ label: '다시 시도', onPress: onRetry }}
         />
       </Column>
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -1,9 +1,9 @@
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Column';
-import { Copy } from '@/components/Copy';
 import { EmptyState } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { groupDigits } from '@/lib/money/digits';
 import type { Progress } from '@/lib/workspace/reindexDocuments';
 import { theme } from '@/theme/theme';
@@ -12,7 +12,7 @@ import { theme } from '@/theme/theme';
 export function UpgradeScreen({ done, total }: Progress) {
   return (
     <Modal aria-label="서류 정리" supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}>
-      <Page>
+      <ScreenFrame>
         <Column>
           <EmptyState
             icon="folder-open-outline"
@@ -30,11 +30,11 @@ export function UpgradeScreen({ done, total }: Progress) {
           >
             <View style={[styles.filled, { width: `${(100 * done) / total}%` }]} />
           </View>
-          <Copy look="detail" tone="softInk" style={styles.count}>
+          <AppText look="detail" tone="softInk" style={styles.count}>
             {`${groupDigits(String(done))} / ${groupDigits(String(total))}건`}
-          </Copy>
+          </AppText>
         </Column>
-      </Page>
+      </ScreenFrame>
     </Modal>
   );
 }

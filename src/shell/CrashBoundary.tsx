@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
+import { ScreenFrame } from '@/components/ScreenFrame';
 
 /** The broken screens are unmounted, which saves an open draft; the way back mounts them afresh. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
@@ -13,7 +13,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
   render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Page>
+      <ScreenFrame>
         <Column>
           <EmptyState
             icon="alert-circle-outline"
@@ -22,7 +22,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
             action={{ label: '처음 화면으로', onPress: () => this.setState({ crashed: false }) }}
           />
         </Column>
-      </Page>
+      </ScreenFrame>
     );
   }
 }

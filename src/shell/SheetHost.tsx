@@ -1,8 +1,8 @@
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
-import { Copy } from '@/components/Copy';
 import { guardPress } from '@/components/doubleTap';
 import { IconButton } from '@/components/IconButton';
 import { TapShield } from '@/components/TapShield';
@@ -48,9 +48,9 @@ export function SheetHost() {
           ]}
         >
           <Bar style={styles.heading}>
-            <Copy role="heading" aria-level={2} look="heading">
+            <AppText role="heading" aria-level={2} look="heading">
               {sheet.title}
-            </Copy>
+            </AppText>
             <IconButton icon="close" tone="softInk" label="닫기" onPress={dismissSheet} />
           </Bar>
           <ScrollView

@@ -1,5 +1,5 @@
 import { AnswerRow } from '@/components/AnswerRow';
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 
 import { ask } from './sheet';
 
@@ -7,7 +7,7 @@ import { ask } from './sheet';
 export async function confirmLoss(question: { title: string; text: string; yes: string }): Promise<boolean> {
   const answer = await ask<true>(question.title, (reply) => (
     <>
-      <Copy tone="softInk">{question.text}</Copy>
+      <AppText tone="softInk">{question.text}</AppText>
       <AnswerRow
         no={{ label: '취소', onPress: () => reply() }}
         yes={{ label: question.yes, kind: 'danger', onPress: () => reply(true) }}

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { ImageError, StorageError } from '@/types/errors';
+import { ImageError, StorageError } from '@/lib/errors';
 
 type Toast = {
   message: string;

@@ -1,6 +1,6 @@
 import { after, formOf, linesOf } from '@test/pages/paperOf';
 
-import { exportWarnings } from '@/lib/document/problems';
+import { exportWarnings } from '@/lib/checks/problems';
 
 const warnedAt = (id, typed) => exportWarnings(formOf(id, typed)).map(({ key }) => key);
 

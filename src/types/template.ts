@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { templateSchema } from './templateSchema';
+import type { templateSchema } from '@/schema/templateSchema';
 
 export type FormTemplate = z.output<typeof templateSchema>;
 export type Section = FormTemplate['sections'][number];

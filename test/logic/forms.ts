@@ -2,9 +2,9 @@ import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { withRows } from '@/lib/document/values';
 import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateSchema } from '@/schema/templateSchema';
 import type { Values } from '@/types/document';
 import type { FormTemplate, VatMode } from '@/types/template';
-import { templateSchema } from '@/types/templateSchema';
 
 /** Local time, so that it is 6 January in every zone. */
 export const TODAY = new Date(2027, 0, 6, 9, 30);

@@ -27,7 +27,7 @@ function taxOn(amount: number, mode: VatMode): [supply: number, vat: number] {
 }
 
 /** Undefined where there is to be no total. */
-export function priceByHand({ mode, rows, statements, discount, total: wanted, ...payment }: Deal) {
+export function priceByHand({ mode, rows, statements, discount, total: target, ...payment }: Deal) {
   const amountOf = (row: Row) => halfUp((row.hundredths * row.unitPrice) / 100) * (row.returned ? -1 : 1);
   const isExempt = (row: Row) => row.taxFree && mode !== 'none';
   let exempt = sum([...rows.filter(isExempt).map(amountOf), ...statements.map((figures) => figures[2])]);
@@ -47,9 +47,9 @@ export function priceByHand({ mode, rows, statements, discount, total: wanted, .
   if (discount && 'won' in discount && discount.won > Math.max(items, 0)) return undefined;
   if (discount) takeOff('won' in discount ? discount.won : halfUp((items * discount.percent) / 100), mode);
   const reached = taxed + exempt + vat;
-  if (wanted) {
-    const goal = 'fixedAt' in wanted ? wanted.fixedAt : down(reached / wanted.cutBelow) * wanted.cutBelow;
-    if ('fixedAt' in wanted && goal > reached) return undefined;
+  if (target) {
+    const goal = 'fixedAt' in target ? target.fixedAt : down(reached / target.cutBelow) * target.cutBelow;
+    if ('fixedAt' in target && goal > reached) return undefined;
     takeOff(reached - goal, mode === 'none' ? 'none' : 'included');
   }
 

@@ -1,6 +1,6 @@
 import { readField } from '@/lib/fields/fieldTypes';
+import type { ParsedValue } from '@/lib/fields/parsedValue';
 import { plainField } from '@/lib/fields/plainField';
-import type { Reading } from '@/lib/fields/reading';
 import { fixMeaning } from '@/lib/fields/typing';
 import type { FieldDef } from '@/types/template';
 
@@ -20,7 +20,8 @@ export const refusal = (typed: string, cause: string) => ({
 });
 
 /** What the chips under the field would put into it. */
-export const answersTo = ({ problem }: Pick<Reading, 'problem'>) => problem?.answers?.map(({ text }) => text);
+export const answersTo = ({ problem }: Pick<ParsedValue, 'problem'>) =>
+  problem?.answers?.map(({ text }) => text);
 
 export const toFullWidth = (text: string) =>
   text.replace(/[!-~]/g, (narrow) => String.fromCharCode(narrow.charCodeAt(0) + 0xfee0));

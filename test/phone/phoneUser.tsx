@@ -5,11 +5,11 @@ import { Dimensions, type ScaledSize } from 'react-native';
 import { App } from '@/App';
 import { useToast } from '@/shell/toast';
 
-const PATIENCE = { timeout: 15_000 };
+const WAIT_OPTIONS = { timeout: 15_000 };
 
-export const button = (name: string | RegExp) => screen.findByRole('button', { name }, PATIENCE);
-export const sees = (text: string | RegExp) => screen.findByText(text, {}, PATIENCE);
-export const field = (name: string) => screen.findByLabelText(name, {}, PATIENCE);
+export const button = (name: string | RegExp) => screen.findByRole('button', { name }, WAIT_OPTIONS);
+export const sees = (text: string | RegExp) => screen.findByText(text, {}, WAIT_OPTIONS);
+export const field = (name: string) => screen.findByLabelText(name, {}, WAIT_OPTIONS);
 
 export const pause = (ms: number) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 

@@ -107,9 +107,9 @@ export function createMemoryRepository(): Repository {
       customers: unique(summaries(unsaved).map(({ customer }) => customer)).filter(Boolean),
     }),
 
-    async findNumbered({ templateId, numbers: wanted, exceptId }, unsaved) {
+    async findNumbered({ templateId, numbers: sought, exceptId }, unsaved) {
       const found = printedNumbers(templateId, unsaved).find(
-        ({ id, number }) => wanted.includes(number) && id !== exceptId,
+        ({ id, number }) => sought.includes(number) && id !== exceptId,
       );
       return found ? { title: found.title, number: found.number } : null;
     },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { toggleState } from '@/components/toggleState';
 import { Touch } from '@/components/Touch';
@@ -35,7 +35,7 @@ export function Calendar({ chosen, today, onChoose }: Props) {
         repeatable={false}
         onPress={() => onChoose(day)}
       >
-        <Copy tone={isChosen ? 'onFill' : day.getDay() === 0 ? 'error' : 'ink'}>{day.getDate()}</Copy>
+        <AppText tone={isChosen ? 'onFill' : day.getDay() === 0 ? 'error' : 'ink'}>{day.getDate()}</AppText>
       </Touch>
     );
   }
@@ -45,9 +45,9 @@ export function Calendar({ chosen, today, onChoose }: Props) {
       <View style={styles.line}>
         <IconButton icon="play-back-outline" tone="softInk" label="이전 해" repeatable onPress={move(-12)} />
         <IconButton icon="chevron-back" label="이전 달" repeatable onPress={move(-1)} />
-        <Copy look="title" aria-live="polite" style={styles.centred}>
+        <AppText look="title" aria-live="polite" style={styles.centred}>
           {longMonth(first)}
-        </Copy>
+        </AppText>
         <IconButton icon="chevron-forward" label="다음 달" repeatable onPress={move(1)} />
         <IconButton
           icon="play-forward-outline"
@@ -59,9 +59,9 @@ export function Calendar({ chosen, today, onChoose }: Props) {
       </View>
       <View aria-hidden style={styles.line}>
         {WEEKDAYS.map((weekday) => (
-          <Copy key={weekday} look="caption" tone="softInk" style={styles.centred}>
+          <AppText key={weekday} look="caption" tone="softInk" style={styles.centred}>
             {weekday}
-          </Copy>
+          </AppText>
         ))}
       </View>
       {WEEKS.map((week) => (

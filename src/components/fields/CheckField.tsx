@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { theme } from '@/theme/theme';
@@ -20,7 +20,7 @@ export function CheckField({ label, name, hint, problem, checked, onChange }: Pr
         onPress={() => onChange(!checked)}
       >
         <Icon name={checked ? 'checkbox' : 'square-outline'} tone={checked ? 'brand' : 'softInk'} />
-        <Copy>{label}</Copy>
+        <AppText>{label}</AppText>
       </Touch>
       <FieldNotes problem={problem} hint={hint} />
     </View>

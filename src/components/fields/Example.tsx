@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { theme } from '@/theme/theme';
 
 /**
@@ -10,9 +10,9 @@ import { theme } from '@/theme/theme';
 export function Example({ text, shown, atTop }: { text: string; shown: boolean; atTop: boolean }) {
   return (
     <View aria-hidden style={[styles.over, atTop && styles.atTop, !shown && styles.unseen]}>
-      <Copy look="note" tone="hint">
+      <AppText look="note" tone="hint">
         {text}
-      </Copy>
+      </AppText>
     </View>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Announced } from '@/components/Announced';
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
-import { Copy } from '@/components/Copy';
 import { Wrap } from '@/components/Wrap';
-import type { Answer, Problem } from '@/lib/fields/reading';
+import type { Answer, Problem } from '@/lib/fields/parsedValue';
 import { theme } from '@/theme/theme';
 
 export type FrameProps = {
@@ -39,9 +39,9 @@ export function FieldNotes({ problem, hint, onAnswer }: Pick<FrameProps, 'proble
         </Wrap>
       )}
       {hint && (
-        <Copy look="note" tone="softInk">
+        <AppText look="note" tone="softInk">
           {hint}
-        </Copy>
+        </AppText>
       )}
     </>
   );
@@ -52,14 +52,14 @@ export function FieldFrame({ label, required, half, focused, children, ...notes 
   const wrong = notes.problem?.severity === 'error';
   return (
     <View style={[styles.frame, half && styles.half]}>
-      <Copy look="caption" tone={focused ? 'brand' : 'softInk'}>
+      <AppText look="caption" tone={focused ? 'brand' : 'softInk'}>
         {label}
         {required && (
-          <Copy aria-hidden look="caption" tone="error">
+          <AppText aria-hidden look="caption" tone="error">
             {' *'}
-          </Copy>
+          </AppText>
         )}
-      </Copy>
+      </AppText>
       <View style={[styles.control, wrong && styles.wrong, focused && styles.focused]}>{children}</View>
       <FieldNotes {...notes} />
     </View>

@@ -1,12 +1,12 @@
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { Platform, StyleSheet, type TextInputProps, type TextInputInstance, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { Input, PASTE_CEILING } from '@/components/Input';
 import { capEdit } from '@/lib/fields/characters';
 import { limitOf, unitOf } from '@/lib/fields/fieldTypes';
 import { keyboardOf } from '@/lib/fields/keyboards';
-import { warningOf } from '@/lib/fields/reading';
+import { warningOf } from '@/lib/fields/parsedValue';
 import { groupDigits } from '@/lib/money/digits';
 import { styleHints } from '@/platform/styleHints';
 import type { FieldDef } from '@/types/template';
@@ -142,9 +142,9 @@ export function TypedField({ field, name, value, proposed, problem, children, re
         {example && box.shown === '' && <Example text={example} shown={focused} atTop={multiline} />}
       </View>
       {unit !== '' && (
-        <Copy aria-hidden tone="softInk" style={fitted}>
+        <AppText aria-hidden tone="softInk" style={fitted}>
           {unit}
-        </Copy>
+        </AppText>
       )}
       {children}
     </FieldFrame>

@@ -1,4 +1,4 @@
-import type { Problem } from '@/lib/fields/reading';
+import type { Problem } from '@/lib/fields/parsedValue';
 
 type State = { example?: string; required?: boolean; unit?: string; problem?: Problem };
 

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { toggleState } from '@/components/toggleState';
 import { Touch } from '@/components/Touch';
@@ -38,15 +38,15 @@ export const FormCard = memo(function FormCard(props: Props) {
           style={[styles.body, !stacked && styles.afterPaper]}
           onPress={() => onStart(form.id)}
         >
-          <Copy look="caption" tone="brand" style={[styles.besideStar, stacked && styles.starLine]}>
+          <AppText look="caption" tone="brand" style={[styles.besideStar, stacked && styles.starLine]}>
             {category}
-          </Copy>
-          <Copy look="heading" style={!stacked && styles.besideStar}>
+          </AppText>
+          <AppText look="heading" style={!stacked && styles.besideStar}>
             {form.name}
-          </Copy>
-          <Copy look="note" tone="softInk">
+          </AppText>
+          <AppText look="note" tone="softInk">
             {form.description}
-          </Copy>
+          </AppText>
         </Touch>
         <IconButton
           icon={starred ? 'star' : 'star-outline'}

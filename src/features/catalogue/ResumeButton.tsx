@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { useLargeText } from '@/components/useLayout';
@@ -21,13 +21,13 @@ export function ResumeButton({ onOpen }: { onOpen(id: string): void }) {
   return (
     <Touch aria-label={`쓰던 서류 열기: ${draft.title}`} style={styles.pill} onPress={() => onOpen(draft.id)}>
       <View style={styles.words}>
-        <Copy look="caption" tone="brand">
+        <AppText look="caption" tone="brand">
           쓰던 서류
-        </Copy>
+        </AppText>
         {!largeText && (
-          <Copy look="caption" numberOfLines={1}>
+          <AppText look="caption" numberOfLines={1}>
             {draft.title}
-          </Copy>
+          </AppText>
         )}
       </View>
       {!largeText && <Icon name="chevron-forward" tone="brand" size={16} />}

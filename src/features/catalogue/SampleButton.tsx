@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { Thumbnail } from '@/platform/Thumbnail';
@@ -19,9 +19,9 @@ export function SampleButton({ form, captioned, onPress }: Props) {
     >
       <Thumbnail templateId={form.id} />
       {captioned ? (
-        <Copy look="control" tone="brand">
+        <AppText look="control" tone="brand">
           예시 보기
-        </Copy>
+        </AppText>
       ) : (
         <View style={styles.lens}>
           <Icon name="search" tone="brand" size={12} />

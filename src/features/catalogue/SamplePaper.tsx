@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { EmptyState } from '@/components/EmptyState';
 import { useShortScreen } from '@/components/useLayout';
 import { Waiting } from '@/components/Waiting';
-import { PagesPane } from '@/shell/PagesPane';
+import { PagesPane } from '@/sharedFeatures/pages/PagesPane';
 import { theme } from '@/theme/theme';
 
 import { loadSample } from './loadSample';
@@ -38,9 +38,9 @@ export function SamplePaper({ templateId, onStart }: { templateId: string; onSta
     <>
       <Sheets templateId={templateId} />
       <Bar style={[styles.bar, short && styles.oneLine, { paddingBottom: bottom + theme.gap.snug }]}>
-        <Copy look="note" tone="softInk">
+        <AppText look="note" tone="softInk">
           예시의 내용은 새 서류에 들어가지 않습니다.
-        </Copy>
+        </AppText>
         <Button kind="solid" label="이 서식으로 쓰기" style={!short && styles.wide} onPress={onStart} />
       </Bar>
     </>

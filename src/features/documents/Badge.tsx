@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { theme } from '@/theme/theme';
 
 const TONES = { plain: 'softInk', done: 'brand', caution: 'caution', error: 'error' } as const;
@@ -16,9 +16,9 @@ export const BADGES = {
 export function Badge({ label, look }: BadgeFace) {
   return (
     <View style={[styles.badge, styles[look]]}>
-      <Copy look="caption" tone={TONES[look]}>
+      <AppText look="caption" tone={TONES[look]}>
         {label}
-      </Copy>
+      </AppText>
     </View>
   );
 }

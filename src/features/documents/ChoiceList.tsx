@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { MenuRow } from '@/components/MenuRow';
 import { SearchBox } from '@/components/SearchBox';
 import { toggleState } from '@/components/toggleState';
@@ -51,11 +51,11 @@ export function ChoiceList<Value extends string>({ name, choices, chosen, onChoo
         />
       ))}
       {(found.length === 0 || found.length > SHOWN) && (
-        <Copy look="note" tone="softInk">
+        <AppText look="note" tone="softInk">
           {found.length === 0
             ? '고를 항목이 없습니다.'
             : `최근에 쓴 ${SHOWN}개입니다. 나머지는 이름으로 찾아 주십시오.`}
-        </Copy>
+        </AppText>
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Copy } from '@/components/Copy';
 import { useFittedSize } from '@/components/fitText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -63,15 +63,15 @@ export const DocumentCard = memo(function DocumentCard({
       <Touch aria-label={spoken.join(', ')} {...state} style={styles.body} onPress={() => onPress(document)}>
         <View>
           <Narrower by={theme.size.target}>
-            <Copy look="title" style={styles.title}>
+            <AppText look="title" style={styles.title}>
               {title}
-            </Copy>
+            </AppText>
           </Narrower>
           <View style={styles.details}>
             {details.map((part) => (
-              <Copy key={part} look="detail" tone="softInk" style={fitted}>
+              <AppText key={part} look="detail" tone="softInk" style={fitted}>
                 {part}
-              </Copy>
+              </AppText>
             ))}
           </View>
         </View>
@@ -80,9 +80,9 @@ export const DocumentCard = memo(function DocumentCard({
             <Badge key={badge.label} {...badge} />
           ))}
           {total && (
-            <Copy look="title" tone="brand" style={styles.total}>
+            <AppText look="title" tone="brand" style={styles.total}>
               {total}
-            </Copy>
+            </AppText>
           )}
         </Wrap>
         {selecting && (

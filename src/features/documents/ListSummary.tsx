@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '@/components/Copy';
+import { AppText } from '@/components/AppText';
 import { formatWon } from '@/lib/money/digits';
 import type { ListFilter } from '@/lib/workspace/bookkeeper';
 import type { Tally } from '@/types/repository';
@@ -24,13 +24,13 @@ export function ListSummary({ filter, tally }: { filter: ListFilter; tally: Retu
     : [' '];
   return (
     <View style={styles.summary}>
-      <Copy aria-live="polite" look="control">
+      <AppText aria-live="polite" look="control">
         {parts.filter(Boolean).join(isAllOwed ? ' · ' : '\n')}
-      </Copy>
+      </AppText>
       {owed && owed.overdueCount > 0 && filter.status !== 'overdue' && (
-        <Copy look="control" tone="error">
+        <AppText look="control" tone="error">
           {overdueText(owed)}
-        </Copy>
+        </AppText>
       )}
     </View>
   );

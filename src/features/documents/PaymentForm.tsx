@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { AnswerRow } from '@/components/AnswerRow';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { Calendar } from '@/components/fields/Calendar';
 import { isoDate, longDate } from '@/lib/fields/dateText';
 
@@ -24,16 +24,16 @@ export function PaymentForm({ text, initial, today, onAnswer }: Props) {
   if (picking) {
     return (
       <>
-        <Copy look="note" tone={refused ? 'error' : 'softInk'} aria-live="polite">
+        <AppText look="note" tone={refused ? 'error' : 'softInk'} aria-live="polite">
           {refused ? '오늘보다 뒤의 날짜는 고를 수 없습니다.' : '입금된 날을 골라 주십시오.'}
-        </Copy>
+        </AppText>
         <Calendar chosen={day} today={today} onChoose={choose} />
       </>
     );
   }
   return (
     <>
-      <Copy tone="softInk">{text}</Copy>
+      <AppText tone="softInk">{text}</AppText>
       <Button icon="calendar-outline" label={`입금일 ${longDate(day)}`} onPress={() => setPicking(true)} />
       <AnswerRow
         no={{ label: '취소', onPress: () => onAnswer() }}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
+import { PagesPane } from '@/sharedFeatures/pages/PagesPane';
 import { DocumentGate } from '@/shell/DocumentGate';
-import { PagesPane } from '@/shell/PagesPane';
 import { theme } from '@/theme/theme';
 import type { DocumentSummary } from '@/types/document';
 

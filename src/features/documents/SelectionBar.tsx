@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { Wrap } from '@/components/Wrap';
 import { theme } from '@/theme/theme';
 
@@ -16,9 +16,9 @@ export function SelectionBar({ selection: { selected, selectAll, end } }: { sele
   return (
     <Bar style={styles.bar}>
       <Wrap style={styles.line}>
-        <Copy aria-live="polite" look="control" style={styles.count}>
+        <AppText aria-live="polite" look="control" style={styles.count}>
           {`${countText(selected.length)} 선택`}
-        </Copy>
+        </AppText>
         <Button kind="plain" label="모두 선택" onPress={selectAll} />
         <Button
           kind="danger"

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { listOf } from '@/lib/billing/checkBundle';
 import type { ReceiptDoubt } from '@/lib/billing/receiptDoubts';
 import { formatWon } from '@/lib/money/digits';
-import { nameOf } from '@/shell/askAboutRebilling';
+import { nameOf } from '@/sharedFeatures/carryOver/askAboutRebilling';
 import { ask } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
 
@@ -17,12 +17,12 @@ export async function askAboutReceipts(doubts: ReceiptDoubt[]): Promise<string[]
   if (doubts.length === 0) return [];
   return ask<string[]>('입금액이 지난 청구서의 대금입니까?', (answer) => (
     <>
-      <Copy tone="softInk">
+      <AppText tone="softInk">
         {`지난 청구서의 대금을 이번 청구서에서도 빼면 그만큼 덜 청구하게 됩니다.\n${listOf(doubts.map(describe))}`}
-      </Copy>
-      <Copy look="note" tone="softInk">
+      </AppText>
+      <AppText look="note" tone="softInk">
         빼지 않은 금액은 지난 청구서에 기수령액이나 입금 확인으로 남겨 주십시오.
-      </Copy>
+      </AppText>
       <View style={styles.answers}>
         <Button
           label="지난 대금이므로 빼지 않기"

@@ -1,7 +1,7 @@
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { formatWon } from '@/lib/money/digits';
-import { askAboutRebilling } from '@/shell/askAboutRebilling';
+import { askAboutRebilling } from '@/sharedFeatures/carryOver/askAboutRebilling';
 import { ask } from '@/shell/sheet';
 import { reportFailure, showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
@@ -19,7 +19,7 @@ export function useBundleStatements(onCreated: (id: string) => void) {
     if ('refusal' in check) {
       await ask('묶어서 청구할 수 없습니다', (answer) => (
         <>
-          <Copy tone="softInk">{check.refusal}</Copy>
+          <AppText tone="softInk">{check.refusal}</AppText>
           <Button kind="solid" label="확인" onPress={() => answer()} />
         </>
       ));

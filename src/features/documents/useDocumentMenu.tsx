@@ -1,8 +1,8 @@
 import type { IconName } from '@/components/Icon';
 import { MenuRow } from '@/components/MenuRow';
+import { CARRY_OVER, useCarryOver } from '@/sharedFeatures/carryOver/useCarryOver';
 import { ask } from '@/shell/sheet';
 import { reportFailure, showToast } from '@/shell/toast';
-import { CARRY_OVER, useCarryOver } from '@/shell/useCarryOver';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { findSummary } from '@/templates/catalogue';
 import type { DocumentSummary } from '@/types/document';

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Wrap } from '@/components/Wrap';
+import { keyAtFault } from '@/lib/checks/keyAtFault';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { headlineOf } from '@/lib/document/headline';
-import { keyAtFault } from '@/lib/document/keyAtFault';
 import { formatWon } from '@/lib/money/digits';
+import { headlineOf } from '@/lib/pricing/headline';
 import { theme } from '@/theme/theme';
 
-import { useEditor, useEditorState } from './editorContext';
-import { Figure } from './Figure';
+import { Figure } from './money/Figure';
+import { useEditor, useEditorState } from './state/editorContext';
 
 function totalOf(form: FilledForm): string {
   const { label, won = 0n } = headlineOf(form);
@@ -27,7 +27,7 @@ function RunningTotal() {
       kind="danger"
       icon="alert-circle-outline"
       label="합계 확인 필요"
-      onPress={() => store.setState(({ form }) => ({ wanted: keyAtFault(form) }))}
+      onPress={() => store.setState(({ form }) => ({ keyToShow: keyAtFault(form) }))}
     />
   );
 }

@@ -1,25 +1,25 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Column';
-import { Copy } from '@/components/Copy';
-import { isPriced } from '@/lib/document/keyAtFault';
-import { isAdjustment } from '@/lib/document/priceItems';
-import { recipientsSection } from '@/lib/document/recipients';
+import { isPriced } from '@/lib/checks/keyAtFault';
+import { recipientsSection } from '@/lib/people/recipients';
+import { isAdjustment } from '@/lib/pricing/priceItems';
 import { theme } from '@/theme/theme';
 import type { Section } from '@/types/template';
 
-import { AdjustmentsCard } from './AdjustmentsCard';
-import { BalanceOffer } from './BalanceOffer';
-import { useEditor } from './editorContext';
-import { OfferInEditor } from './OfferInEditor';
-import { RecipientList } from './RecipientList';
-import { RenewalOffer } from './RenewalOffer';
-import { ReplacedDetailsNotice } from './ReplacedDetailsNotice';
+import { AdjustmentsCard } from './money/AdjustmentsCard';
+import { BalanceOffer } from './money/BalanceOffer';
+import { TotalsCard } from './money/TotalsCard';
+import { WithholdingNotice } from './money/WithholdingNotice';
+import { OfferInEditor } from './offers/OfferInEditor';
+import { RenewalOffer } from './offers/RenewalOffer';
+import { ReplacedDetailsNotice } from './offers/ReplacedDetailsNotice';
+import { RecipientList } from './people/RecipientList';
 import { SectionCard } from './SectionCard';
-import { Signatures } from './Signatures';
-import { TotalsCard } from './TotalsCard';
-import { WithholdingNotice } from './WithholdingNotice';
+import { Signatures } from './signatures/Signatures';
+import { useEditor } from './state/editorContext';
 
 const DISCLAIMERS = {
   taxInvoice: '일반 거래 문서이며 세금계산서를 대신하지 않습니다.',
@@ -43,9 +43,9 @@ export function EditorForm({ children }: { children?: ReactNode }) {
   return (
     <Column>
       {disclaimer && (
-        <Copy look="note" tone="softInk" style={styles.disclaimer}>
+        <AppText look="note" tone="softInk" style={styles.disclaimer}>
           {DISCLAIMERS[disclaimer]}
-        </Copy>
+        </AppText>
       )}
       <RenewalOffer />
       <ReplacedDetailsNotice />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
-import { Copy } from '@/components/Copy';
 import { IconButton } from '@/components/IconButton';
 import { timeOfDay } from '@/lib/fields/dateText';
 import { categoryNameOf } from '@/templates/catalogue';
 import { theme } from '@/theme/theme';
 
-import { useEditor, useEditorState } from './editorContext';
+import { useEditor, useEditorState } from './state/editorContext';
 import { TitleField } from './TitleField';
 
 const UNSAVED = { pending: '저장 중…', failed: '저장 안 됨' } as const;
@@ -16,9 +16,9 @@ const UNSAVED = { pending: '저장 중…', failed: '저장 안 됨' } as const;
 function SavedMark() {
   const saved = useEditorState((state) => state.saved);
   return (
-    <Copy look="caption" tone={saved === 'failed' ? 'error' : 'softInk'}>
+    <AppText look="caption" tone={saved === 'failed' ? 'error' : 'softInk'}>
       {typeof saved === 'string' ? UNSAVED[saved] : `저장됨 ${timeOfDay(saved)}`}
-    </Copy>
+    </AppText>
   );
 }
 
@@ -32,9 +32,9 @@ export function EditorHeader({ onBack, children }: { onBack(): void; children?: 
       <IconButton icon="chevron-back" label="뒤로" onPress={onBack} />
       <View style={styles.names}>
         <View style={styles.captions}>
-          <Copy role="heading" aria-label={template.name} look="caption" tone="brand">
+          <AppText role="heading" aria-label={template.name} look="caption" tone="brand">
             {untitled ? categoryNameOf(template) : template.name}
-          </Copy>
+          </AppText>
           <SavedMark />
         </View>
         <TitleField />

@@ -1,22 +1,22 @@
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
-import { Copy } from '@/components/Copy';
 import { MenuRow } from '@/components/MenuRow';
-import { isSettlement } from '@/lib/document/carryOver';
+import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
-import { problemAt } from '@/lib/document/problems';
 import { takeCharacters } from '@/lib/fields/characters';
 import { cleanLine, holdsWords, unitOf } from '@/lib/fields/fieldTypes';
+import { isSettlement } from '@/lib/reuse/carryOver';
 import type { Section } from '@/types/template';
 
-import { useEditor, useEditorState } from './editorContext';
-import { FieldGroup } from './FieldGroup';
-import { PeopleList } from './PeopleList';
-import { RowList } from './RowList';
-import { useFold } from './useWanted';
+import { FieldGroup } from './fields/FieldGroup';
+import { PeopleList } from './people/PeopleList';
+import { RowList } from './rows/RowList';
+import { useEditor, useEditorState } from './state/editorContext';
+import { useFold } from './state/useKeyToShow';
 
 const SUMMARY_VALUES = 3;
 const SUMMARY_CHARACTERS = 30;
@@ -73,9 +73,9 @@ export function SectionCard({ section }: { section: Section }) {
     <>
       <Caption>{section.title}</Caption>
       {section.hint && (
-        <Copy look="note" tone="softInk" style={styles.hint}>
+        <AppText look="note" tone="softInk" style={styles.hint}>
           {section.hint}
-        </Copy>
+        </AppText>
       )}
       {section.repeat && nameField ? (
         <PeopleList section={section} repeat={section.repeat} nameField={nameField} />

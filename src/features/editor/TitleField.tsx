@@ -10,7 +10,7 @@ import { styleHints } from '@/platform/styleHints';
 import { showToast } from '@/shell/toast';
 import { theme } from '@/theme/theme';
 
-import { useEditor, useEditorState } from './editorContext';
+import { useEditor, useEditorState } from './state/editorContext';
 
 // A longer title scrolls, or it would leave the form no room.
 const MOST_LINES = 3;

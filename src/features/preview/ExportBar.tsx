@@ -3,9 +3,9 @@ import { StyleSheet, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Announced } from '@/components/Announced';
+import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
-import { Copy } from '@/components/Copy';
 import { Wrap } from '@/components/Wrap';
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { Pages } from '@/lib/workspace/loadPages';
@@ -69,9 +69,9 @@ export function ExportBar({
         </Wrap>
       ) : (
         <Wrap style={styles.line}>
-          <Copy look="detail" tone="softInk">
+          <AppText look="detail" tone="softInk">
             {busy ? 'PDF를 만들고 있습니다…' : `A4 ${pages.pageCount}쪽`}
-          </Copy>
+          </AppText>
           {children}
         </Wrap>
       )}
@@ -81,9 +81,9 @@ export function ExportBar({
         ))}
       </Wrap>
       {hint && (
-        <Copy look="caption" tone="softInk" style={styles.width}>
+        <AppText look="caption" tone="softInk" style={styles.width}>
           {hint}
-        </Copy>
+        </AppText>
       )}
     </Bar>
   );

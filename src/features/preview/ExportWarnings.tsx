@@ -1,10 +1,10 @@
 import { Announced } from '@/components/Announced';
 import { AnswerRow } from '@/components/AnswerRow';
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
-import { Copy } from '@/components/Copy';
 import { MenuRow } from '@/components/MenuRow';
-import type { ExportWarning } from '@/lib/document/problems';
+import type { ExportWarning } from '@/lib/checks/problems';
 
 // More would push the two answers out of sight.
 const LISTED = 6;
@@ -18,7 +18,7 @@ function WarningGroup({ about, warnings, onFix }: GroupProps) {
   if (warnings.length === 0) return null;
   return (
     <>
-      <Copy tone="softInk">{about}</Copy>
+      <AppText tone="softInk">{about}</AppText>
       <Card>
         {warnings.map(({ key, name, message }) => (
           <MenuRow
@@ -53,10 +53,10 @@ export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
         yes={{ label: '수정하기', onPress: () => listed[0] && onFix(listed[0].key) }}
       />
       {unlisted.length > 0 && (
-        <Copy
+        <AppText
           look="note"
           tone="softInk"
-        >{`그 밖의 항목: ${unlisted.map(({ name }) => name).join(', ')}`}</Copy>
+        >{`그 밖의 항목: ${unlisted.map(({ name }) => name).join(', ')}`}</AppText>
       )}
     </Column>
   );

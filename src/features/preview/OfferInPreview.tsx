@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { answered, partsToOffer } from '@/lib/document/profileOffer';
-import { ProfileOffer } from '@/shell/ProfileOffer';
+import { answered, partsToOffer } from '@/lib/profile/profileOffer';
+import { ProfileOffer } from '@/sharedFeatures/profileOffer/ProfileOffer';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 

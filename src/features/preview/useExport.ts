@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { exportFileName } from '@/lib/document/exportFileName';
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { Pages } from '@/lib/workspace/loadPages';
-import { PDF_FAILED } from '@/shell/PagesPane';
+import { PDF_FAILED } from '@/sharedFeatures/pages/PagesPane';
 import { DISK_FULL, isDiskFull, reportFailure, showToast } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { ExportAction } from '@/types/document';

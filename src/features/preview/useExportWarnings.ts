@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { NUMBER_UNCHECKED } from '@/lib/checks/numberTwin';
+import { exportWarnings } from '@/lib/checks/problems';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { NUMBER_UNCHECKED } from '@/lib/document/numberTwin';
-import { exportWarnings } from '@/lib/document/problems';
 import { missingPictures } from '@/lib/workspace/missingPictures';
 import { keyOf } from '@/shell/queryClient';
 import { reportFailure } from '@/shell/toast';

@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { SignatureThumbnail } from '@/components/SignaturePad';
 import { Wrap } from '@/components/Wrap';
+import { SignatureForm } from '@/sharedFeatures/signature/SignatureForm';
 import { ask } from '@/shell/sheet';
-import { SignatureForm } from '@/shell/SignatureForm';
 import { theme } from '@/theme/theme';
 import type { Strokes } from '@/types/signature';
 

@@ -1,5 +1,5 @@
-import type { OWN_DETAILS } from '@/lib/document/profileOffer';
 import { plainField } from '@/lib/fields/plainField';
+import type { OWN_DETAILS } from '@/lib/profile/profileOffer';
 import type { ProfileTextKey } from '@/types/document';
 import type { FieldDef } from '@/types/template';
 

@@ -1,7 +1,7 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
 import { cellKey, ITEMS, typedAt } from '@/lib/document/values';
-import { cautionOf, type Problem } from '@/lib/fields/reading';
+import { cautionOf, type Problem } from '@/lib/fields/parsedValue';
 
 import { BILLS } from './billingFigures';
 

@@ -1,13 +1,13 @@
-import { carryOver } from '@/lib/document/carryOver';
 import { type FilledForm, fillForm, readMeaning } from '@/lib/document/fillForm';
 import type { DraftSeed } from '@/lib/document/newDraft';
-import { itemsInBrief } from '@/lib/document/paymentSlip';
 import { fieldMeaning } from '@/lib/document/places';
-import { REDUCTIONS } from '@/lib/document/priceItems';
 import { SETTLED, splitOf, writeSplit } from '@/lib/document/settled';
 import { ITEMS, withRows } from '@/lib/document/values';
 import { dottedDate } from '@/lib/fields/dateText';
 import { groupDigits } from '@/lib/money/digits';
+import { REDUCTIONS } from '@/lib/pricing/priceItems';
+import { carryOver } from '@/lib/reuse/carryOver';
+import { itemsInBrief } from '@/lib/reuse/paymentSlip';
 import type { Draft, Values } from '@/types/document';
 import type { FormTemplate, Meaning } from '@/types/template';
 

@@ -1,6 +1,6 @@
 import { filled, item, madeUpTemplate, TWO_ITEMS, type Typing } from '@test/logic/forms';
 
-import { UNKNOWN } from '@/lib/fields/reading';
+import { UNKNOWN } from '@/lib/fields/parsedValue';
 import type { Derivation, FieldType } from '@/types/template';
 
 import { columnSum } from './fillForm';

@@ -1,50 +1,50 @@
 import { addDays } from 'date-fns/addDays';
 
-import { dateReading, isInCalendar } from '@/lib/fields/readDate';
-import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
-import { numberReading } from '@/lib/fields/readNumber';
+import { EMPTY, type ParsedValue, UNKNOWN } from '@/lib/fields/parsedValue';
+import { parsedDate, isInCalendar } from '@/lib/fields/readDate';
+import { parsedNumber } from '@/lib/fields/readNumber';
 import { type Line, price, type Split } from '@/lib/money/price';
 import { divideHalfUp, productInWon } from '@/lib/money/rounding';
 import { addUp } from '@/lib/money/totals';
+import { headcountOf } from '@/lib/people/headcount';
 import type { Derivation, FieldDef } from '@/types/template';
 
-import { headcountOf } from './headcount';
 import { ageText, careerText, daysCountingBothEnds, minutesFromTo, tenureText } from './periods';
 
 type Inputs = {
   /** One reading for a field, one per used row for a column. */
-  lookUp(reference: string): Reading[];
+  lookUp(reference: string): ParsedValue[];
   /** The same column in the used row above. */
-  above(): Reading | undefined;
+  above(): ParsedValue | undefined;
   /** The figures of the paper that this one was made from. */
   settled?(): Split | undefined;
 };
 
-const numbersIn = (readings: Reading[]) => readings.flatMap(({ hundredths }) => hundredths ?? []);
+const numbersIn = (parsedValues: ParsedValue[]) => parsedValues.flatMap(({ hundredths }) => hundredths ?? []);
 
-const counted = (count: number) => (count > 0 ? numberReading(BigInt(count * 100)) : EMPTY);
+const counted = (count: number) => (count > 0 ? parsedNumber(BigInt(count * 100)) : EMPTY);
 
-const hoursReading = (exactHours: bigint): Reading => ({
-  ...numberReading(divideHalfUp(exactHours, 60n)),
+const parsedHours = (exactHours: bigint): ParsedValue => ({
+  ...parsedNumber(divideHalfUp(exactHours, 60n)),
   exactHours,
 });
 
-const exactHoursIn = (readings: Reading[]) =>
-  addUp(readings.map(({ exactHours, hundredths = 0n }) => exactHours ?? hundredths * 60n));
+const exactHoursIn = (parsedValues: ParsedValue[]) =>
+  addUp(parsedValues.map(({ exactHours, hundredths = 0n }) => exactHours ?? hundredths * 60n));
 
-function net(added: Reading[], taken: Reading[]): Reading {
+function net(added: ParsedValue[], taken: ParsedValue[]): ParsedValue {
   // Three times 1 hour 20 is 4 hours, although each of them shows as 1.33.
-  if ([added, taken].some((readings) => readings.some(({ exactHours }) => exactHours !== undefined)))
-    return hoursReading(exactHoursIn(added) - exactHoursIn(taken));
+  if ([added, taken].some((parsedValues) => parsedValues.some(({ exactHours }) => exactHours !== undefined)))
+    return parsedHours(exactHoursIn(added) - exactHoursIn(taken));
   const [plus, minus] = [numbersIn(added), numbersIn(taken)];
-  return plus.length + minus.length === 0 ? EMPTY : numberReading(addUp(plus) - addUp(minus));
+  return plus.length + minus.length === 0 ? EMPTY : parsedNumber(addUp(plus) - addUp(minus));
 }
 
-function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: Inputs): Reading {
+function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: Inputs): ParsedValue {
   const all = (references: string[]) => references.flatMap(lookUp);
   const one = (reference?: string) => (reference && lookUp(reference)[0]) || EMPTY;
   const number = (reference: string) => net(lookUp(reference), []).hundredths;
-  const between = (from: string, to: string, describe: (from: Date, to: Date) => Reading) => {
+  const between = (from: string, to: string, describe: (from: Date, to: Date) => ParsedValue) => {
     const [start, end] = [one(from).day, one(to).day];
     if (!start || !end) return EMPTY;
     return start <= end ? describe(start, end) : UNKNOWN;
@@ -62,12 +62,12 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
     case 'product': {
       const [a, b] = [number(rule.of), number(rule.by)];
       if (a === undefined || b === undefined) return b === undefined ? EMPTY : UNKNOWN;
-      return numberReading(field.type === 'won' ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
+      return parsedNumber(field.type === 'won' ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
     }
     case 'ratio': {
       const [part, whole] = [number(rule.of), number(rule.over)];
       if (part === undefined || whole === undefined || whole <= 0n) return EMPTY;
-      return numberReading(divideHalfUp(part * 1000n, whole) * 10n);
+      return parsedNumber(divideHalfUp(part * 1000n, whole) * 10n);
     }
     case 'count':
       return counted(lookUp(rule.of).filter(({ text }) => text).length);
@@ -85,23 +85,23 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
       const lines: Line[] = isAsMade
         ? [{ settled: own }]
         : [{ amount: (sum - exempt) / 100n }, { amount: exempt / 100n, taxFree: true }];
-      return numberReading(price(lines, mode).totals[rule.op] * 100n);
+      return parsedNumber(price(lines, mode).totals[rule.op] * 100n);
     }
     case 'addDays': {
       const [day, days] = [one(rule.date).day, number(rule.days)];
       if (!day || days === undefined) return EMPTY;
       const later = addDays(day, Number(days / 100n));
-      return days % 100n === 0n && isInCalendar(later.getFullYear()) ? dateReading(later) : UNKNOWN;
+      return days % 100n === 0n && isInCalendar(later.getFullYear()) ? parsedDate(later) : UNKNOWN;
     }
     case 'days':
       return between(rule.from, rule.to, (from, to) =>
-        numberReading(BigInt(daysCountingBothEnds(from, to) * 100)),
+        parsedNumber(BigInt(daysCountingBothEnds(from, to) * 100)),
       );
     case 'hours': {
       const [from, to] = [one(rule.from).minutes, one(rule.to).minutes];
       if (from === undefined || to === undefined) return EMPTY;
       const worked = BigInt(minutesFromTo(from, to) * 100) - (one(rule.breakMinutes).hundredths ?? 0n);
-      return worked < 0n ? UNKNOWN : hoursReading(worked);
+      return worked < 0n ? UNKNOWN : parsedHours(worked);
     }
     case 'age':
       return between(rule.birth, rule.on, (birth, on) => ({ text: ageText(birth, on) }));
@@ -128,11 +128,11 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
 }
 
 /** A derived value. It is unknown, never a partial figure, when anything it reads is unreadable. */
-export function derive(rule: Derivation, field: FieldDef, inputs: Inputs): Reading {
+export function derive(rule: Derivation, field: FieldDef, inputs: Inputs): ParsedValue {
   let unreadable = false;
-  const watch = <Found extends Reading | undefined>(reading: Found) => {
-    unreadable ||= Boolean(reading?.unreadable);
-    return reading;
+  const watch = <Found extends ParsedValue | undefined>(parsed: Found) => {
+    unreadable ||= Boolean(parsed?.unreadable);
+    return parsed;
   };
   const result = compute(rule, field, {
     ...inputs,

@@ -1,14 +1,14 @@
 import { readField } from '@/lib/fields/fieldTypes';
-import { EMPTY, type Reading } from '@/lib/fields/reading';
-import { numberReading } from '@/lib/fields/readNumber';
+import { EMPTY, type ParsedValue } from '@/lib/fields/parsedValue';
+import { parsedNumber } from '@/lib/fields/readNumber';
 import { amountOn } from '@/lib/money/price';
+import { isReplacedByList } from '@/lib/people/recipients';
+import { priceItems, type Pricing, readFigure } from '@/lib/pricing/priceItems';
 import type { Draft } from '@/types/document';
 import type { Derivation, FieldDef, FormTemplate, Meaning, Repeat, Section } from '@/types/template';
 
 import { derive } from './derive';
 import { fieldMeaning, locate, type Place, placeOf, repeatingSection } from './places';
-import { priceItems, type Pricing, readFigure } from './priceItems';
-import { isReplacedByList } from './recipients';
 import { isSettledCell, settledAt, settledIn } from './settled';
 import { cellKey, ITEMS, rowCountOf, typedAt } from './values';
 
@@ -22,9 +22,9 @@ export type FilledForm = {
   template: FormTemplate;
   draft: Draft;
   /** A field's key or a cell's key, typed or derived. A key that the template lacks is empty. */
-  read(key: string): Reading;
+  read(key: string): ParsedValue;
   /** A template's reference, seen from a row or from outside: one reading, or one per used row. */
-  lookUp(reference: string, scope?: Scope): Reading[];
+  lookUp(reference: string, scope?: Scope): ParsedValue[];
   /** The rows that hold more than their initial values. The others are neither checked nor printed. */
   usedRows(section: Section): number[];
   pricing(): Pricing;
@@ -62,7 +62,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
   // Only for messages and their answers: typing has already fixed whatever the day decides.
   const today = new Date(draft.updatedAt);
   /** By field, and then by row. */
-  const readingsOf = remember((_: FieldDef): (Reading | undefined)[] => []);
+  const parsedValuesOf = remember((_: FieldDef): (ParsedValue | undefined)[] => []);
 
   const isUsed = (section: Section, row: number) =>
     section.fields.some((field) => {
@@ -75,24 +75,24 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });
 
-  function readTyped(place: Place): Reading {
+  function readTyped(place: Place): ParsedValue {
     const { key, field } = place;
     const typed = typedAt(draft.values, key);
     // What was typed before its field was hidden is kept, but must not be printed or added in.
-    const reading =
+    const parsed =
       isHidden({ template, draft, read }, field) || isSettledCell(draft.values, place)
         ? EMPTY
         : readField(field, typed, today);
-    if (!reading.unreadable || field.type !== 'number' || field.unit) return reading;
+    if (!parsed.unreadable || field.type !== 'number' || field.unit) return parsed;
     // 3포 is 3 where the row, or a ledger of one item, counts in 포.
     return readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today);
   }
 
-  function compute(place: Place): Reading {
+  function compute(place: Place): ParsedValue {
     const { field, section, row } = place;
     if (!field.derive) return readTyped(place);
     if (row !== undefined && !isUsed(section, row)) return EMPTY;
-    const reading = derive(field.derive, field, {
+    const parsed = derive(field.derive, field, {
       lookUp: (reference) => lookUp(reference, place),
       above() {
         const previous = usedRows(section)[usedRows(section).indexOf(row ?? 0) - 1];
@@ -101,22 +101,22 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
       settled: () => settledIn(draft.values),
     });
     const isLine = section.repeat?.key === ITEMS && field.key === 'amount';
-    return isLine ? lineAmount(place, reading) : reading;
+    return isLine ? lineAmount(place, parsed) : parsed;
   }
 
   /** A return counts negative, and a row made from another paper holds that paper's figure. */
-  function lineAmount(place: Place, product: Reading): Reading {
+  function lineAmount(place: Place, product: ParsedValue): ParsedValue {
     const settled = settledAt(draft.values, place);
-    if (settled) return numberReading(amountOn(settled, draft.vatMode) * 100n);
+    if (settled) return parsedNumber(amountOn(settled, draft.vatMode) * 100n);
     const returned = read(cellKey(ITEMS, place.row ?? 0, 'returned')).text !== '';
-    return returned && product.hundredths ? numberReading(-product.hundredths) : product;
+    return returned && product.hundredths ? parsedNumber(-product.hundredths) : product;
   }
 
-  function readAt(section: Section, field: FieldDef, row?: number): Reading {
-    return (readingsOf(field)[row ?? 0] ??= compute(placeOf(section, field, row)));
+  function readAt(section: Section, field: FieldDef, row?: number): ParsedValue {
+    return (parsedValuesOf(field)[row ?? 0] ??= compute(placeOf(section, field, row)));
   }
 
-  function read(key: string): Reading {
+  function read(key: string): ParsedValue {
     const place = locate(template, key);
     return place ? readAt(place.section, place.field, place.row) : EMPTY;
   }
@@ -124,7 +124,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
   let priced: Pricing | undefined;
   const pricing = () => (priced ??= priceItems({ template, draft, read, usedRows }));
 
-  function lookUp(reference: string, scope?: Scope): Reading[] {
+  function lookUp(reference: string, scope?: Scope): ParsedValue[] {
     const [head = '', column] = reference.split('.');
     if (column !== undefined) {
       if (head === 'totals') return [readFigure(pricing(), column)];
@@ -148,7 +148,7 @@ export const placesIn = (form: FilledForm, sections = form.template.sections): P
   );
 
 /** The figure in a table's last row; unknown if a cell is unreadable. */
-export function columnSum(form: FilledForm, { key }: Repeat, field: FieldDef): Reading {
+export function columnSum(form: FilledForm, { key }: Repeat, field: FieldDef): ParsedValue {
   const column = `${key}.${field.key}`;
   // A running balance already holds the rows above it.
   if (field.derive?.op === 'balance') return form.lookUp(column).at(-1) ?? EMPTY;

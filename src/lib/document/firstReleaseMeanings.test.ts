@@ -14,7 +14,7 @@ const AUGUST = new Date(2027, 7, 20);
 
 describe.each(repositoriesUnderContract)('in %s', (_, openRepository) => {
   /** A value as it reads on opening, and in August after a rename, in a copy and after another edit. */
-  async function readingsOf(
+  async function parsedValuesOf(
     templateId: string,
     typing: Typing,
     key: string,
@@ -56,12 +56,12 @@ describe.each(repositoriesUnderContract)('in %s', (_, openRepository) => {
     ['payment-slip', 'supply', '500\n700', 'in doubt'],
     ['payment-slip', 'supply', '1,5', 'in doubt'],
   ])('a %s of 1.1.0 whose %s is %j keeps its meaning: %s', async (id, key, typed, meaning) => {
-    expect(await readingsOf(id, { [key]: typed }, key, DECEMBER)).toEqual([meaning]);
+    expect(await parsedValuesOf(id, { [key]: typed }, key, DECEMBER)).toEqual([meaning]);
   });
 
   test('and its total', async () => {
     const typing = { items: [item('2', '500 700')] };
-    expect(await readingsOf('quotation', typing, 'items.0.amount', DECEMBER)).toEqual(['1,001,400']);
+    expect(await parsedValuesOf('quotation', typing, 'items.0.amount', DECEMBER)).toEqual(['1,001,400']);
   });
 
   test.each([
@@ -69,11 +69,17 @@ describe.each(repositoriesUnderContract)('in %s', (_, openRepository) => {
     ['January', JANUARY, 'in doubt'],
   ])('12/28, typed in %s and left in its field, never changes', async (_month, day, meaning) => {
     const date = fixMeaning(plainField({ key: 'date', label: '날짜', type: 'date' }), '12/28', day);
-    expect(await readingsOf('quotation', { date }, 'date', day, false)).toEqual([meaning]);
+    expect(await parsedValuesOf('quotation', { date }, 'date', day, false)).toEqual([meaning]);
   });
 
   test('a time that was left unanswered is still asked', async () => {
-    const readings = await readingsOf('employment-contract', { endTime: '600' }, 'endTime', DECEMBER, false);
-    expect(readings).toEqual(['in doubt']);
+    const parsedValues = await parsedValuesOf(
+      'employment-contract',
+      { endTime: '600' },
+      'endTime',
+      DECEMBER,
+      false,
+    );
+    expect(parsedValues).toEqual(['in doubt']);
   });
 });

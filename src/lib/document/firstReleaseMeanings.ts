@@ -1,5 +1,5 @@
 import { readField } from '@/lib/fields/fieldTypes';
-import { toPlainSymbols } from '@/lib/fields/reading';
+import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { fixMeaning } from '@/lib/fields/typing';
 import type { Draft } from '@/types/document';
 import type { FieldDef, FieldType, FormTemplate } from '@/types/template';

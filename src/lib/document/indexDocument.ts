@@ -1,14 +1,14 @@
 import { billingFiguresOf } from '@/lib/billing/billingFigures';
+import { numberOf } from '@/lib/checks/numberTwin';
 import { isoDate } from '@/lib/fields/dateText';
+import { numbersOf } from '@/lib/people/sheetForms';
+import { headlineOf } from '@/lib/pricing/headline';
+import { suggestionsFrom } from '@/lib/suggestions/suggestions';
 import type { DocumentIndex } from '@/types/document';
 
 import { type FilledForm, readMeaning } from './fillForm';
-import { headlineOf } from './headline';
 import { imageNamesHeldBy } from './imageNames';
-import { numberOf } from './numberTwin';
 import { searchTextOf } from './searchText';
-import { numbersOf } from './sheetForms';
-import { suggestionsFrom } from './suggestions';
 
 /** What is added here reaches older documents through a migration that marks them stale (docs/storage.md). */
 export function indexDocument(form: FilledForm): DocumentIndex {

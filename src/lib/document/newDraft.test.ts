@@ -1,12 +1,12 @@
 import { filled, madeUpTemplate, seedOf, TODAY } from '@test/logic/forms';
 import { sampleProfile } from '@test/storage/sampleRecords';
 
+import { profileTypedIn } from '@/lib/profile/profile';
 import { templateFor } from '@/lib/workspace/draftKeeper';
 import { formSummaries } from '@/templates/catalogue';
 
 import { placesIn } from './fillForm';
 import { newDraft } from './newDraft';
-import { profileTypedIn } from './profile';
 
 const quotation = templateFor('quotation');
 

@@ -1,8 +1,8 @@
 import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
+import { knownTexts } from '@/lib/people/people';
 import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Repeat, Section, VatMode } from '@/types/template';
 
-import { knownTexts } from './people';
 import { fieldMeaning } from './places';
 import { withFollowingTitle } from './title';
 import { withRows } from './values';

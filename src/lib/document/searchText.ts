@@ -1,14 +1,14 @@
 import { dottedMonth, longDate, longMonth } from '@/lib/fields/dateText';
 import { holdsWords, unitOf } from '@/lib/fields/fieldTypes';
 import { formatWon } from '@/lib/money/digits';
+import { numbersOf } from '@/lib/people/sheetForms';
+import { ownDetailOf } from '@/lib/profile/ownDetails';
 import { foldForSearch } from '@/lib/search/foldForSearch';
 import { END_OF_NAMES } from '@/lib/search/searchTerms';
 import type { FormTemplate } from '@/types/template';
 
 import { type FilledForm, placesIn } from './fillForm';
-import { ownDetailOf } from './ownDetails';
 import type { Place } from './places';
-import { numbersOf } from './sheetForms';
 import { ITEMS } from './values';
 
 const isName = ({ field, section }: Place) =>

@@ -3,13 +3,13 @@ import { holds } from '@test/logic/holds';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 import * as fc from 'fast-check';
 
+import { totalProblem } from '@/lib/checks/problems';
 import { templateFor } from '@/lib/workspace/draftKeeper';
 import type { Values } from '@/types/document';
 
 import { editDraft } from './editDraft';
 import { type FilledForm, fillForm, placesIn } from './fillForm';
 import { indexDocument } from './indexDocument';
-import { totalProblem } from './problems';
 import { fromStored, toStored } from './storedDocument';
 import { rowsOf, withRows } from './values';
 

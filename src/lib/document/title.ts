@@ -1,10 +1,10 @@
 import { takeCharacters } from '@/lib/fields/characters';
 import { cleanLine, TEXT_LIMIT } from '@/lib/fields/fieldTypes';
+import { recipientNames } from '@/lib/people/recipients';
 import type { Draft } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
 
 import { singleFieldsOf } from './places';
-import { recipientNames } from './recipients';
 import { typedAt } from './values';
 
 const COPY_MARK = ' 사본';

@@ -22,10 +22,10 @@ test.each(types)('%s: any text is read, or kept with a message, and a clean form
   const read = readAs({ type, signed: true });
   holds(
     fc.property(anyTyping, (typed) => {
-      const reading = read(typed);
-      if (reading.unreadable) expect(reading).toEqual(refusal(typed, ''));
-      else expect(read(reading.text)).toEqual(reading);
-      if (reading.problem) expect(reading.problem.message).toMatch(/(니다|십시오)\./);
+      const parsed = read(typed);
+      if (parsed.unreadable) expect(parsed).toEqual(refusal(typed, ''));
+      else expect(read(parsed.text)).toEqual(parsed);
+      if (parsed.problem) expect(parsed.problem.message).toMatch(/(니다|십시오)\./);
     }),
     1500,
   );

@@ -1,9 +1,9 @@
 import type { FieldDef, FieldType } from '@/types/template';
 
+import { EMPTY, type ParsedValue, refuse, toPlainSymbols, withoutInvisibles } from './parsedValue';
 import { unprintableSymbolIn, withStandardSymbols } from './pastedSymbols';
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
-import { EMPTY, type Reading, refuse, toPlainSymbols, withoutInvisibles } from './reading';
 import { readNumber, withoutCommas } from './readNumber';
 import { readPhone, regroupPhone } from './readPhone';
 import { readTime, regroupTime } from './readTime';
@@ -13,7 +13,7 @@ export const TEXT_LIMIT = 200;
 const MULTILINE_LIMIT = 5000;
 
 type FieldKind = {
-  read(typed: string, field: FieldDef, today: Date): Reading;
+  read(typed: string, field: FieldDef, today: Date): ParsedValue;
   control: 'input' | 'calendar' | 'checkbox' | 'choice' | 'image';
   keyboard?: 'numeric' | 'decimal' | 'tel' | 'email';
   example?: string;
@@ -33,22 +33,22 @@ export const cleanLine = (typed: string) =>
     .replace(/[\n\t]+/g, ' ')
     .trim();
 
-function wordsReading(text: string): Reading {
+function parsedWords(text: string): ParsedValue {
   const problem = unprintableSymbolIn(text);
   return problem ? { text, problem } : { text };
 }
 
-const readLine = (typed: string) => wordsReading(cleanLine(typed));
+const readLine = (typed: string) => parsedWords(cleanLine(typed));
 
 // A first line's indent is part of the text.
 const readLines = (typed: string) =>
-  wordsReading(
+  parsedWords(
     cleanLines(typed)
       .replace(/^\s*\n/, '')
       .trimEnd(),
   );
 
-function readEmail(typed: string): Reading {
+function readEmail(typed: string): ParsedValue {
   // Mail apps copy an address as a link, or as 홍길동 <hong@example.com>.
   const text = toPlainSymbols(typed).replace(/^mailto:|^[^<@]*<(.*)>$/i, '$1');
   return /^\w[\w.+'%=&-]*@[a-z\d가-힣-]+(\.[a-z\d가-힣-]+)+$/i.test(text)
@@ -56,8 +56,9 @@ function readEmail(typed: string): Reading {
     : refuse(typed, '이메일은 이름@주소 꼴로 입력해 주십시오. 예: hong@example.com');
 }
 
-const dated = (read: (typed: string, today: Date) => Reading) => (typed: string, _: FieldDef, today: Date) =>
-  read(typed, today);
+const dated =
+  (read: (typed: string, today: Date) => ParsedValue) => (typed: string, _: FieldDef, today: Date) =>
+    read(typed, today);
 
 /** Everything that depends on a field's type. */
 export const fieldTypes: Record<FieldType, FieldKind> = {
@@ -101,7 +102,7 @@ export const fieldTypes: Record<FieldType, FieldKind> = {
   image: { read: readLine, control: 'image' },
 };
 
-export const readField = (field: FieldDef, typed: string, today: Date): Reading =>
+export const readField = (field: FieldDef, typed: string, today: Date): ParsedValue =>
   cleanLine(typed) === '' ? EMPTY : fieldTypes[field.type].read(typed, field, today);
 
 /** Whether a value reads as words, unlike a picture's name or a tick. */

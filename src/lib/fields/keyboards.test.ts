@@ -47,8 +47,8 @@ test('every example comes out of its digits alone', () => {
   const faulty = padFields.filter(({ field }) => {
     const example = exampleOf(field) ?? '';
     const typed = [...example].filter((key) => /\d/.test(key) || keysOf(field)?.includes(key)).join('');
-    const reading = readField(field, typed, TODAY);
-    return reading.unreadable || ![typed, reading.text].includes(example);
+    const parsed = readField(field, typed, TODAY);
+    return parsed.unreadable || ![typed, parsed.text].includes(example);
   });
   expect(faulty.map(({ name }) => name)).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { formOf, linesOf } from '@test/pages/paperOf';
 
-import { exportWarnings } from '@/lib/document/problems';
+import { exportWarnings } from '@/lib/checks/problems';
 
 import { unprintableSymbolIn, withStandardSymbols } from './pastedSymbols';
 

@@ -1,6 +1,6 @@
 // 한글 and Word keep some symbols as private-use characters, which only their own fonts can draw.
 import { charactersOf } from './characters';
-import { cautionOf, type Problem } from './reading';
+import { cautionOf, type Problem } from './parsedValue';
 
 const CIRCLED = '①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳';
 const FILLED = '❶❷❸❹❺❻❼❽❾❿';

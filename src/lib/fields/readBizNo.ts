@@ -1,4 +1,4 @@
-import { type Reading, toPlainSymbols, warningOf } from './reading';
+import { type ParsedValue, toPlainSymbols, warningOf } from './parsedValue';
 
 const WEIGHTS = [1, 3, 7, 1, 3, 7, 1, 3, 5];
 
@@ -8,7 +8,7 @@ function hasValidCheckDigit(digits: string): boolean {
   return (10 - (sum % 10)) % 10 === Number(digits[9]);
 }
 
-export function readBizNo(typed: string): Reading {
+export function readBizNo(typed: string): ParsedValue {
   const digits = toPlainSymbols(typed).replace(/[\s.-]/g, '');
   if (!/^\d{10}$/.test(digits)) {
     return { text: typed, problem: warningOf('사업자등록번호는 숫자 10자리입니다.') };

@@ -1,13 +1,13 @@
 import { isExists } from 'date-fns/isExists';
 
 import { dottedDate, dottedMonth, WEEKDAYS } from './dateText';
-import { askWhich, type Reading, refuse, toPlainSymbols } from './reading';
+import { askWhich, type ParsedValue, refuse, toPlainSymbols } from './parsedValue';
 
 const YEARS_AHEAD = 20;
 
 export const isInCalendar = (year: number) => year >= 1900 && year < 2200;
 
-export const dateReading = (day: Date): Reading => ({ text: dottedDate(day), day });
+export const parsedDate = (day: Date): ParsedValue => ({ text: dottedDate(day), day });
 
 // A bare 월 or 일 after a number is that number's unit.
 const WEEKDAY =
@@ -35,7 +35,7 @@ function toDay([year = '', month = '', date = '1']: string[], latest: Date): Dat
 const startsWithYear = ([year = '']: string[]) => year.length === 2 || year.length === 4;
 const yearsAhead = (today: Date) => new Date(today.getFullYear() + YEARS_AHEAD, 0, 1);
 
-function readDay(typed: string, latest: Date): Reading {
+function readDay(typed: string, latest: Date): ParsedValue {
   const plain = toPlainSymbols(typed);
   if (/[:~]|(\d+\D+){3}\d/.test(plain))
     return refuse(typed, '시각이나 기간 없이 날짜 하나만 입력해 주십시오.');
@@ -51,13 +51,13 @@ function readDay(typed: string, latest: Date): Reading {
   const [weekday, typedWeekday] = [WEEKDAYS[day.getDay()], WEEKDAY.exec(plain)?.slice(1).find(Boolean)];
   return typedWeekday && typedWeekday !== weekday
     ? refuse(typed, `날짜와 요일이 맞지 않습니다. 이 날은 ${weekday}요일입니다.`)
-    : dateReading(day);
+    : parsedDate(day);
 }
 
 const nearestFirst = (days: Date[], today: Date) =>
   [...days].sort((a, b) => Math.abs(+a - +today) - Math.abs(+b - +today));
 
-const askWhichDay = (typed: string, message: string, days: Date[]): Reading =>
+const askWhichDay = (typed: string, message: string, days: Date[]): ParsedValue =>
   askWhich(
     typed,
     message,
@@ -68,7 +68,7 @@ const MONTH_AND_DATE = /^(0?[1-9]|1[0-2])\s*[월./-]\s*(\d{1,2})\s*[일.]?\s*$/;
 const HALF_A_YEAR_MS = 182 * 24 * 60 * 60 * 1000;
 
 /** A date with no year is presumed to be this year's where that is also the nearest. 12/28 in January is not. */
-function readWithoutYear(typed: string, [month, date]: number[], today: Date): Reading {
+function readWithoutYear(typed: string, [month, date]: number[], today: Date): ParsedValue {
   const year = today.getFullYear();
   const inYear = (offset: number) => readDay(`${year + offset}. ${toPlainSymbols(typed)}`, today);
   const thisYear = inYear(0);
@@ -85,7 +85,7 @@ function readWithoutYear(typed: string, [month, date]: number[], today: Date): R
 const YEAR_MAY_BE_LAST = /^(\d{1,2})[\s./-]+(\d{1,2})[\s./-]+(\d{4}|\d{2})[\s.]*$/;
 
 /** 12/11/26 is three days: the year comes last in American and European order. */
-function readInAnyOrder(typed: string, today: Date, latest: Date): Reading {
+function readInAnyOrder(typed: string, today: Date, latest: Date): ParsedValue {
   const yearFirst = readDay(typed, latest);
   const plain = toPlainSymbols(typed);
   const numbers = plain.replace(WEEKDAY, '');
@@ -102,26 +102,26 @@ function readInAnyOrder(typed: string, today: Date, latest: Date): Reading {
   return days[0] === yearFirst.day ? { ...asked, presumed: yearFirst.text } : asked;
 }
 
-export function readDate(typed: string, today: Date): Reading {
+export function readDate(typed: string, today: Date): ParsedValue {
   const monthAndDate = MONTH_AND_DATE.exec(toPlainSymbols(typed).replace(WEEKDAY, ''));
   return monthAndDate
     ? readWithoutYear(typed, monthAndDate.slice(1).map(Number), today)
     : readInAnyOrder(typed, today, yearsAhead(today));
 }
 
-export function readBirthDate(typed: string, today: Date): Reading {
+export function readBirthDate(typed: string, today: Date): ParsedValue {
   const plain = toPlainSymbols(typed);
   if (/^\d{6}\s*-\s*\d|^\d{13}$/.test(plain)) {
     return refuse(typed, '주민등록번호 뒷자리는 빼고 생년월일만 입력해 주십시오.');
   }
   // 05.10.15 is how an ID card has it, and that a birthday is the nearest one makes it no likelier.
-  const reading = plain.includes('/')
+  const parsed = plain.includes('/')
     ? { ...readInAnyOrder(typed, today, today), presumed: undefined }
     : readDay(typed, today);
-  return reading.day && reading.day > today ? refuse(typed, '생년월일이 오늘보다 뒤입니다.') : reading;
+  return parsed.day && parsed.day > today ? refuse(typed, '생년월일이 오늘보다 뒤입니다.') : parsed;
 }
 
-export function readYearMonth(typed: string, today: Date): Reading {
+export function readYearMonth(typed: string, today: Date): ParsedValue {
   const plain = toPlainSymbols(typed);
   // An open period, as résumés word it.
   if (/^(현재|재[직학] ?중)$/.test(plain)) return { text: plain };

@@ -3,7 +3,7 @@ import { MAX_TOTAL } from '@/lib/money/totals';
 import type { FieldDef } from '@/types/template';
 
 import { dropsItsLastUnit, readKoreanNumeral, SCALE, scaleDecimal } from './koreanNumerals';
-import { askWhich, type Reading, refuse, toPlainSymbols } from './reading';
+import { askWhich, type ParsedValue, refuse, toPlainSymbols } from './parsedValue';
 
 type NumberField = Pick<FieldDef, 'type' | 'unit' | 'max' | 'signed'>;
 
@@ -13,7 +13,7 @@ const MOST_ANSWERS = 4;
 const DECIMALS_MESSAGE = '소수는 둘째 자리까지만 입력할 수 있습니다.';
 const WHOLE_WON_MESSAGE = '1원 미만은 입력할 수 없습니다.';
 
-export const numberReading = (hundredths: bigint): Reading => ({
+export const parsedNumber = (hundredths: bigint): ParsedValue => ({
   text: formatHundredths(hundredths),
   hundredths,
 });
@@ -88,7 +88,7 @@ function readMagnitude(spaced: string, isWon: boolean, spelledInFull: boolean): 
 }
 
 /** A guess is offered only if the field would take it. */
-function askWhichNumber(typed: string, field: NumberField, message: string, guesses: string[]): Reading {
+function askWhichNumber(typed: string, field: NumberField, message: string, guesses: string[]): ParsedValue {
   const readable = guesses
     .filter((guess) => guess !== typed)
     .slice(0, MOST_ANSWERS)
@@ -103,7 +103,7 @@ function askWhichNumber(typed: string, field: NumberField, message: string, gues
 }
 
 /** Reads a number or a won amount as people type it. */
-export function readNumber(typed: string, field: NumberField): Reading {
+export function readNumber(typed: string, field: NumberField): ParsedValue {
   const isWon = field.type === 'won';
   const plain = toPlainSymbols(typed);
   const signedText = withoutUnit(plain, field).trim();
@@ -128,7 +128,7 @@ export function readNumber(typed: string, field: NumberField): Reading {
 
   const hundredths = (scaled * 100n) / SCALE;
   const max = field.max === undefined ? MAX_TOTAL * 100n : BigInt(Math.round(field.max * 100));
-  if (hundredths <= max) return numberReading(negative ? -hundredths : hundredths);
+  if (hundredths <= max) return parsedNumber(negative ? -hundredths : hundredths);
   const bound = negative ? `${formatHundredths(-max)} 이상으로` : `${formatHundredths(max)} 이하로`;
   return refuse(typed, `${bound} 입력해 주십시오.`);
 }

@@ -1,4 +1,4 @@
-import { type Reading, refuse, toPlainSymbols, warningOf } from './reading';
+import { type ParsedValue, refuse, toPlainSymbols, warningOf } from './parsedValue';
 
 const NUMBER_PLANS = [
   /^(02)-?(\d{3,4})-?(\d{4})$/,
@@ -11,7 +11,7 @@ const NUMBER_PLANS = [
 // 02-123-4567~8 is a number and its neighbours.
 const RANGE = /\s*[~∼〜]\s*(\d{1,4})$/;
 
-export function readPhone(typed: string): Reading {
+export function readPhone(typed: string): ParsedValue {
   const plain = toPlainSymbols(typed);
   const lastOfRange = RANGE.exec(plain)?.[1];
   const range = lastOfRange ? `~${lastOfRange}` : '';

@@ -1,5 +1,5 @@
 import { clockText } from './dateText';
-import { type Answer, askWhich, type Reading, refuse, toPlainSymbols } from './reading';
+import { type Answer, askWhich, type ParsedValue, refuse, toPlainSymbols } from './parsedValue';
 
 const TIME = /^(오전|오후|am|pm)?(\d{1,2}?)(?:[:.]?(\d{2})|시(?:(\d{1,2})분?|(반))?)?(am|pm)?$/;
 
@@ -11,7 +11,7 @@ export const timeAnswer = (minutes: number): Answer => ({
   text: clockText(minutes),
 });
 
-export function readTime(typed: string): Reading {
+export function readTime(typed: string): ParsedValue {
   const text = toPlainSymbols(typed)
     .toLowerCase()
     .replace(/(\d)\s+(?=\d)/g, '$1:')

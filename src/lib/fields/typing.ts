@@ -22,8 +22,8 @@ export function fixMeaning(field: FieldDef, typed: string, today: Date): string 
 }
 
 export function startTyping(field: FieldDef, value: string, today: Date): Typing {
-  const reading = fieldTypes[field.type].regroup && readField(field, value, today);
-  return { shown: value, stored: value, formatted: reading?.text === value && !reading.unreadable };
+  const parsed = fieldTypes[field.type].regroup && readField(field, value, today);
+  return { shown: value, stored: value, formatted: parsed?.text === value && !parsed.unreadable };
 }
 
 function keepsFormatting({ type }: FieldDef, before: string, after: string): boolean {

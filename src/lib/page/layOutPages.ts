@@ -1,5 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
-import { sheetForms } from '@/lib/document/sheetForms';
+import { sheetForms } from '@/lib/people/sheetForms';
 import type { Layout, Mark } from '@/types/marks';
 import type { FormTemplate } from '@/types/template';
 

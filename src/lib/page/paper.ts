@@ -14,7 +14,7 @@ export type Paper = {
   compact?: boolean;
 };
 
-export const roomy = ({ spare }: Paper, tight: number, loose: number) =>
+export const stretchBetween = ({ spare }: Paper, tight: number, loose: number) =>
   Math.round(tight + (loose - tight) * spare);
 
 /** The least height and the padding of a small copy's row. It is squeezed only when nothing else is left to give. */

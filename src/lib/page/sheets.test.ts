@@ -3,7 +3,7 @@ import { blankCanvas } from './blocks/canvas';
 import { row } from './blocks/row';
 import { framed, stack } from './blocks/stack';
 import { text } from './blocks/text';
-import { flow, paginate, roomiest } from './sheets';
+import { flow, paginate, fitToHeight } from './sheets';
 
 // Every line is 10 px tall.
 const lines = (content) => text([...content].join('\n'), 100, { size: 10, leading: 1 });
@@ -45,7 +45,7 @@ test('numbers sheets only when there are several', () => {
 
 test('gives up only as much spare room as the sheet demands', () => {
   const arrange = ({ spare }) => blank(10, 100 + 320 * spare);
-  expect([500, 305, 50].map((height) => roomiest({}, height, arrange).height)).toEqual([420, 300, 100]);
+  expect([500, 305, 50].map((height) => fitToHeight({}, height, arrange).height)).toEqual([420, 300, 100]);
 });
 
 test('spreads out over a second sheet that it needs anyway, but not on to a third', () => {

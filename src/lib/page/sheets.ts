@@ -38,7 +38,7 @@ const HALVINGS = 5;
 const FEW_SHEETS = 3;
 
 /** Searches by halves for the most spare room at which an arrangement still fits. */
-function loosest<Result>(tightest: Result, ifFits: (spare: number) => Result | undefined): Result {
+function stretchToFill<Result>(tightest: Result, ifFits: (spare: number) => Result | undefined): Result {
   let [best, spare] = [tightest, 0];
   for (let tries = 0, step = 1; tries <= HALVINGS && spare < 1; tries++, step /= 2) {
     const looser = ifFits(spare + step);
@@ -48,10 +48,10 @@ function loosest<Result>(tightest: Result, ifFits: (spare: number) => Result | u
 }
 
 /** The most spacious arrangement within the height, or else the tightest: blank rows never cost a page. */
-export function roomiest(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
+export function fitToHeight(paper: Paper, height: number, arrange: (paper: Paper) => Block): Block {
   const tightest = arrange({ ...paper, spare: 0 });
   if (tightest.height > height) return tightest;
-  return loosest(tightest, (spare) => {
+  return stretchToFill(tightest, (spare) => {
     const body = arrange({ ...paper, spare });
     return body.height <= height ? body : undefined;
   });
@@ -78,10 +78,10 @@ export function paginate(body: Block, height: number): Sheet[] {
 /** Arranges a body and lets it run over as many sheets as it needs. */
 export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
   const { height } = printableAreaOf(paper.form.template);
-  const sheets = paginate(roomiest(paper, height, arrange), height);
+  const sheets = paginate(fitToHeight(paper, height, arrange), height);
   if (sheets.length === 1 || sheets.length > FEW_SHEETS) return sheets;
   // A contract that needs a second sheet anyway need not be set as tightly as one that is saving it.
-  return loosest(sheets, (spare) => {
+  return stretchToFill(sheets, (spare) => {
     const relaxed = paginate(arrange({ ...paper, spare }), height);
     return relaxed.length === sheets.length ? relaxed : undefined;
   });

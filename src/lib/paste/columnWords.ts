@@ -1,4 +1,4 @@
-import { toPlainSymbols } from '@/lib/fields/reading';
+import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import type { FieldDef } from '@/types/template';
 
 /** Words that head the same column. Where a table has two of them, the earlier one wins. */

@@ -1,5 +1,5 @@
-import { namesIn } from '@/lib/document/nameLine';
 import { isDepartment, isPosition } from '@/lib/fields/personWords';
+import { namesIn } from '@/lib/people/nameLine';
 import type { FieldDef } from '@/types/template';
 
 import { names } from './columnWords';

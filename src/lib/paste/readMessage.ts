@@ -1,5 +1,5 @@
 // A line as people write it in a message: 복사용지 3박스 15,000원, or - 볼펜 500원 x 10.
-import { toPlainSymbols } from '@/lib/fields/reading';
+import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { particleAfter } from '@/lib/page/wording/particles';
 import type { FieldDef } from '@/types/template';
 

@@ -1,6 +1,6 @@
 import { TODAY } from '@test/logic/forms';
 
-import { recipientsSection } from '@/lib/document/recipients';
+import { recipientsSection } from '@/lib/people/recipients';
 import { templateFor } from '@/lib/workspace/draftKeeper';
 
 import { readPaste } from './readPaste';

@@ -1,6 +1,6 @@
 import { countCharacters } from '@/lib/fields/characters';
 import { limitOf, readField } from '@/lib/fields/fieldTypes';
-import { toPlainSymbols } from '@/lib/fields/reading';
+import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { fixMeaning } from '@/lib/fields/typing';
 import { formatHundredths, formatWon } from '@/lib/money/digits';
 import { productInWon } from '@/lib/money/rounding';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { withoutInvisibles } from '@/lib/fields/reading';
+import { withoutInvisibles } from '@/lib/fields/parsedValue';
 
 /** One record of the pasted text. A quoted cell can make it longer than one line. */
 export type SourceLine = { number: number; source: string; cells: string[] };

@@ -1,5 +1,5 @@
 import { readField } from '@/lib/fields/fieldTypes';
-import { toPlainSymbols } from '@/lib/fields/reading';
+import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { readNumber } from '@/lib/fields/readNumber';
 import type { FieldDef } from '@/types/template';
 

@@ -1,4 +1,4 @@
-import { ImageError } from '@/types/errors';
+import { ImageError } from '@/lib/errors';
 
 import { evenLight } from './evenLight';
 import { findMark } from './findMark';

@@ -1,4 +1,4 @@
-import { ImageError } from '@/types/errors';
+import { ImageError } from '@/lib/errors';
 
 import { type InkKind, inkMapOf, levelAt } from './inkMap';
 import type { PixelBox, Pixels } from './pixels';

@@ -91,7 +91,7 @@ function matches(forms: readonly FormSummary[], text: string): readonly FormSumm
 export function searchForms(forms: readonly FormSummary[], text: string): readonly FormSummary[] {
   // Spelling loads the Hangul library, which start-up can do without.
   if (text === '') return forms;
-  const wanted = text.normalize('NFC').replace(ANY_FILLER, ' ').trim();
-  const found = matches(forms, wanted);
-  return found.length > 0 ? found : matches(forms, withoutBegunFiller(wanted));
+  const query = text.normalize('NFC').replace(ANY_FILLER, ' ').trim();
+  const found = matches(forms, query);
+  return found.length > 0 ? found : matches(forms, withoutBegunFiller(query));
 }

@@ -1,4 +1,4 @@
-import { createTurns } from '@/lib/turns';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { Repository } from '@/types/repository';
 
 import { listBillingPapers, setPayment } from './billingPapers';
@@ -29,11 +29,13 @@ export async function createSqlRepository(
   room?: SpareRoom,
 ): Promise<Repository> {
   const db = await openPrepared(connect);
-  const inTurn = createTurns();
+  const inQueue = createTaskQueue();
 
   // With one connection, a call that ran beside another would land inside that one's transaction.
   const queued = <Args extends unknown[], Result>(operation: Operation<Args, Result>) =>
-    inTurn((...args: Args) => operation(db, ...args).catch((error) => Promise.reject(toStorageError(error))));
+    inQueue((...args: Args) =>
+      operation(db, ...args).catch((error) => Promise.reject(toStorageError(error))),
+    );
   const atomic = <Args extends unknown[]>(operation: Operation<Args, void>) =>
     queued((_, ...args: Args) => inTransaction(db, () => operation(db, ...args)));
   const deleting = (deletion: () => Promise<void>) =>

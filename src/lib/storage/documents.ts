@@ -1,5 +1,5 @@
+import { StorageError } from '@/lib/errors';
 import type { DocumentIndex, DocumentRecord, IndexedDocument, StoredDocument } from '@/types/document';
-import { StorageError } from '@/types/errors';
 
 import { savedColumns, savedValuesOf } from './documentRow';
 import type { SqlDriver } from './driver';

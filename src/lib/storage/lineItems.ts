@@ -1,5 +1,5 @@
+import { StorageError } from '@/lib/errors';
 import type { LineItem } from '@/types/document';
-import { StorageError } from '@/types/errors';
 
 import type { SqlDriver } from './driver';
 import { fromJson, isRecord, toJson } from './storedText';

@@ -1,4 +1,4 @@
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
 
 import type { SqlDriver } from './driver';
 import { inTransaction } from './inTransaction';

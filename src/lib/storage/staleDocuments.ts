@@ -1,4 +1,4 @@
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
 import type { Indexer } from '@/types/repository';
 
 import { indexColumns, valuesOf } from './documentRow';

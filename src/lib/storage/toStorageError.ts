@@ -1,4 +1,4 @@
-import { StorageError, type StorageFault } from '@/types/errors';
+import { StorageError, type StorageFault } from '@/lib/errors';
 
 // No platform passes SQLite's result code on, so its words are all there is to go by.
 const wordings: [StorageFault, RegExp][] = [

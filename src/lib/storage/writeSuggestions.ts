@@ -30,9 +30,9 @@ export async function writeSuggestions(
   );
   for (const use of stored) {
     const identity = identityOf(use.kind, textFromJson(use.name), textFromJson(use.spec));
-    const [wanted, details] = [changed.get(identity), fromJson(use.details)];
-    if (!wanted) droppedIds.push(use.id);
-    else if (isRecord(details) && isSameUse(details, wanted.details)) changed.delete(identity);
+    const [latest, details] = [changed.get(identity), fromJson(use.details)];
+    if (!latest) droppedIds.push(use.id);
+    else if (isRecord(details) && isSameUse(details, latest.details)) changed.delete(identity);
   }
 
   if (droppedIds.length > 0) await dropUses(db, documentId, droppedIds);

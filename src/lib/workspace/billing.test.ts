@@ -3,11 +3,11 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { seededRandom } from '@test/logic/seededRandom';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 
+import { exportWarnings } from '@/lib/checks/problems';
 import { fillForm } from '@/lib/document/fillForm';
-import { exportWarnings } from '@/lib/document/problems';
-import { previewRenewal, renewDraft } from '@/lib/document/renewDraft';
 import { summarizeRow } from '@/lib/document/rowSummary';
 import { rowsOf } from '@/lib/document/values';
+import { previewRenewal, renewDraft } from '@/lib/reuse/renewDraft';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
 import type { VatMode } from '@/types/template';
 

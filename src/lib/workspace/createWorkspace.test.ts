@@ -2,8 +2,8 @@ import { TWO_ITEMS } from '@test/logic/forms';
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
-import { EMPTY_PROFILE } from '@/lib/document/profile';
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
+import { EMPTY_PROFILE } from '@/lib/profile/profile';
 
 describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
   async function setUp() {

@@ -1,17 +1,17 @@
 import { INVOICE } from '@/lib/billing/papers';
-import { canCarryOver, carryOver } from '@/lib/document/carryOver';
-import { copyDraft } from '@/lib/document/copyDraft';
+import type { NumberTwin } from '@/lib/checks/numberTwin';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
-import type { NumberTwin } from '@/lib/document/numberTwin';
-import type { RenewalSeed } from '@/lib/document/renewDraft';
-import { numbersOf } from '@/lib/document/sheetForms';
 import { withTypedTitle } from '@/lib/document/title';
-import { createTurns } from '@/lib/turns';
+import { StorageError } from '@/lib/errors';
+import { numbersOf } from '@/lib/people/sheetForms';
+import { canCarryOver, carryOver } from '@/lib/reuse/carryOver';
+import { copyDraft } from '@/lib/reuse/copyDraft';
+import type { RenewalSeed } from '@/lib/reuse/renewDraft';
+import { createTaskQueue } from '@/lib/taskQueue';
 import { formSummaries } from '@/templates/catalogue';
 import type { Draft, ExportRecord, IssuerProfile } from '@/types/document';
-import { StorageError } from '@/types/errors';
 import type { Ports } from '@/types/ports';
 import type { FormTemplate } from '@/types/template';
 
@@ -50,7 +50,7 @@ export async function createWorkspace(
   await drafts.writeWaiting();
 
   // Most jobs read before they write. Side by side, a copy could outlive a wipe or a rename undo an edit.
-  const inTurn = createTurns();
+  const queued = createTaskQueue();
 
   const untouched = createUntouchedDrafts(repository, drafts);
 
@@ -97,7 +97,7 @@ export async function createWorkspace(
     onChange: () => changes.announce('documents'),
   });
 
-  const saveProfile = inTurn(() => profile.write().then(drafts.writeWaiting));
+  const saveProfile = queued(() => profile.write().then(drafts.writeWaiting));
 
   /** Only for moments when no editor is open, since one may hold a picture that no saved document has. */
   async function removeUnusedImages() {
@@ -114,52 +114,52 @@ export async function createWorkspace(
     images,
     now,
     subscribe: changes.subscribe,
-    removeUnusedImages: inTurn(removeUnusedImages),
-    ...createPicturePicker({ images, drafts, profile, inTurn, now }),
+    removeUnusedImages: queued(removeUnusedImages),
+    ...createPicturePicker({ images, drafts, profile, queued, now }),
 
-    open: inTurn(drafts.open),
+    open: queued(drafts.open),
     keepOpen: untouched.keepOpen,
-    markUsed: inTurn(used),
+    markUsed: queued(used),
     /** A search that the typing has outrun by the time of its turn is not made. */
-    list: inTurn(async (query: ListQuery, outrun?: { aborted: boolean }) =>
+    list: queued(async (query: ListQuery, outrun?: { aborted: boolean }) =>
       outrun?.aborted ? [] : books.list(query),
     ),
-    tally: inTurn(books.tally),
-    listFilterChoices: inTurn(books.listFilterChoices),
-    findNumberTwin: inTurn(async (form: FilledForm): Promise<NumberTwin | null> => {
+    tally: queued(books.tally),
+    listFilterChoices: queued(books.listFilterChoices),
+    findNumberTwin: queued(async (form: FilledForm): Promise<NumberTwin | null> => {
       const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
       return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
     }),
-    countStale: inTurn(repository.countStale),
-    reindex: inTurn(() => {
+    countStale: queued(repository.countStale),
+    reindex: queued(() => {
       books.forget();
       return reindexDocuments(repository).finally(() => changes.announce('documents'));
     }),
     isUnsaved: drafts.isUnsaved,
-    listSuggestions: inTurn(repository.listSuggestions),
-    listRecentTemplateIds: inTurn(repository.listRecentTemplateIds),
+    listSuggestions: queued(repository.listSuggestions),
+    listRecentTemplateIds: queued(repository.listRecentTemplateIds),
     listFavourites: repository.listFavourites,
 
     save(form: FilledForm) {
       // An editor's copy may be from before a preview.
       drafts.hold(asUsed(form));
       keepRescueCopy();
-      return inTurn(drafts.write)(form.draft.id);
+      return queued(drafts.write)(form.draft.id);
     },
 
-    start: inTurn(async (templateId: string) => {
+    start: queued(async (templateId: string) => {
       const template = templateFor(templateId);
       const fresh = newDraft(template, await seedFor(template));
       const known = { repository, drafts, profile: profile.current() };
       return add(template, { ...(await withEarlierPaper(known, template, fresh)), untouched: true });
     }),
 
-    duplicate: inTurn(async (id: string) => {
+    duplicate: queued(async (id: string) => {
       const source = await used(id);
       return add(source.template, copyDraft(source, newId(), now()));
     }),
 
-    renewalSeed: inTurn(async ({ template, draft }: FilledForm): Promise<RenewalSeed> => {
+    renewalSeed: queued(async ({ template, draft }: FilledForm): Promise<RenewalSeed> => {
       // A copy can be renewed without its original, which only tells what has been typed since.
       const source = await drafts.open(draft.sourceDocumentId ?? '').catch(() => null);
       const original = source && source.draft.updatedAt <= draft.createdAt ? source : undefined;
@@ -169,41 +169,41 @@ export async function createWorkspace(
       return { ...seed, original };
     }),
 
-    carryOverTargets: inTurn(async (id: string) => {
+    carryOverTargets: queued(async (id: string) => {
       const source = await existing(id);
       return formSummaries.filter((form) => canCarryOver(source, templateFor(form.id)));
     }),
 
-    carryOver: inTurn(async (id: string, templateId: string) => {
+    carryOver: queued(async (id: string, templateId: string) => {
       const [source, target] = [await used(id), templateFor(templateId)];
       return add(target, carryOver(source, target, await seedFor(target)));
     }),
 
-    markPaid: inTurn(books.markPaid),
-    setPayment: inTurn(books.setPayment),
-    balanceOffer: inTurn(books.balanceOffer),
-    rebillingsOf: inTurn(books.rebillingsOf),
-    checkBundle: inTurn(books.checkBundle),
+    markPaid: queued(books.markPaid),
+    setPayment: queued(books.setPayment),
+    balanceOffer: queued(books.balanceOffer),
+    rebillingsOf: queued(books.rebillingsOf),
+    checkBundle: queued(books.checkBundle),
 
-    bundle: inTurn(async (ids: string[], paidEarlier: string[] = []) => {
+    bundle: queued(async (ids: string[], paidEarlier: string[] = []) => {
       const invoice = templateFor(INVOICE);
       const { draft, repeated } = await books.bundle(ids, paidEarlier, await seedFor(invoice));
       return { id: await add(invoice, draft), repeated };
     }),
 
-    rename: inTurn(async (id: string, title: string) => {
+    rename: queued(async (id: string, title: string) => {
       const { template, draft } = await existing(id);
       drafts.hold(fillForm(template, editDraft(template, withTypedTitle(draft, title), now())));
       await drafts.write(id);
     }),
 
-    remove: inTurn(async (...ids: string[]) => {
+    remove: queued(async (...ids: string[]) => {
       await drafts.remove(...ids);
       // The documents are gone whatever becomes of their files, which the next start sweeps.
       await Promise.allSettled([...ids.map((id) => exporter.forget(id)), removeUnusedImages()]);
     }),
 
-    recordExport: inTurn((record: Omit<ExportRecord, 'id' | 'createdAt'>) =>
+    recordExport: queued((record: Omit<ExportRecord, 'id' | 'createdAt'>) =>
       drafts.recordExport({ ...record, id: newId(), createdAt: now().toISOString() }),
     ),
 
@@ -224,7 +224,7 @@ export async function createWorkspace(
       return saveProfile();
     },
 
-    wipe: inTurn(async () => {
+    wipe: queued(async () => {
       books.forget();
       await repository.wipe();
       profile.forget();

@@ -4,9 +4,9 @@ import { imageNamesHeldBy } from '@/lib/document/imageNames';
 import { indexDocument } from '@/lib/document/indexDocument';
 import { fromStored, toStored } from '@/lib/document/storedDocument';
 import { withCopyTitleUntyped } from '@/lib/document/title';
+import { StorageError } from '@/lib/errors';
 import { findTemplate } from '@/templates/findTemplate';
 import type { ExportRecord, IndexedDocument, StoredDocument } from '@/types/document';
-import { StorageError } from '@/types/errors';
 import type { Repository } from '@/types/repository';
 
 export function templateFor(id: string) {

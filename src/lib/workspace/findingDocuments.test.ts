@@ -2,8 +2,8 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 import { unreliableRepositories } from '@test/storage/unreliableRepositories';
 
-import { numberOf } from '@/lib/document/numberTwin';
-import { StorageError } from '@/types/errors';
+import { numberOf } from '@/lib/checks/numberTwin';
+import { StorageError } from '@/lib/errors';
 
 const priced = (unitPrice: string, name = '볼펜') => [{ name, quantity: '1', unitPrice }];
 

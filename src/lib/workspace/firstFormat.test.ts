@@ -7,8 +7,8 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 import texts from '@test/storage/fixtures/format-1.json';
 
+import { exportWarnings } from '@/lib/checks/problems';
 import { placesIn } from '@/lib/document/fillForm';
-import { exportWarnings } from '@/lib/document/problems';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'first-format-'));

@@ -1,8 +1,8 @@
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
+import { exportWarnings } from '@/lib/checks/problems';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { exportWarnings } from '@/lib/document/problems';
 
 const AWARD = 'award-certificate';
 const recipients = Array.from({ length: 20 }, (_, at) => ({ name: `수상자${at + 1}` }));

@@ -1,8 +1,8 @@
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 
+import { StorageError } from '@/lib/errors';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
-import { StorageError } from '@/types/errors';
 import type { Repository } from '@/types/repository';
 
 import { missingPictures } from './missingPictures';

@@ -1,6 +1,6 @@
+import type { ExportWarning } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { nameOf } from '@/lib/document/places';
-import type { ExportWarning } from '@/lib/document/problems';
 import type { ImageStore } from '@/types/ports';
 
 const MISSING = '이미지를 찾을 수 없어 빈 채로 인쇄됩니다. 다시 골라 주십시오.';

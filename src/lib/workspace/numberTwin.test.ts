@@ -2,7 +2,7 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 import { unreliableRepositories } from '@test/storage/unreliableRepositories';
 
-import { exportWarnings } from '@/lib/document/problems';
+import { exportWarnings } from '@/lib/checks/problems';
 
 describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
   test('a copy left as it is shares its number until it gets another, or its original goes', async () => {

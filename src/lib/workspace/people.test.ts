@@ -2,12 +2,12 @@ import { filled, type Typing } from '@test/logic/forms';
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
-import { createDetailLog } from '@/lib/document/detailLog';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
-import { formsToSuggestFrom } from '@/lib/document/personFields';
 import { locate } from '@/lib/document/places';
-import { valuesFromSuggestion } from '@/lib/document/suggestions';
+import { formsToSuggestFrom } from '@/lib/people/personFields';
 import { personSuggestion } from '@/lib/storage/suggestionUses';
+import { createDetailLog } from '@/lib/suggestions/detailLog';
+import { valuesFromSuggestion } from '@/lib/suggestions/suggestions';
 import type { Person } from '@/types/person';
 
 const name = '김민수';

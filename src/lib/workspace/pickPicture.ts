@@ -1,7 +1,7 @@
 import { editDraft } from '@/lib/document/editDraft';
 import { fillForm } from '@/lib/document/fillForm';
 import { isSignedByOthers } from '@/lib/signature/signedPaper';
-import type { createTurns } from '@/lib/turns';
+import type { createTaskQueue } from '@/lib/taskQueue';
 import type { ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
 
@@ -21,7 +21,7 @@ type Parts = {
   images: ImageStore;
   drafts: DraftKeeper;
   profile: ProfileKeeper;
-  inTurn: ReturnType<typeof createTurns>;
+  queued: ReturnType<typeof createTaskQueue>;
   now(): Date;
 };
 
@@ -29,7 +29,7 @@ type Parts = {
  * A chosen picture is stored and put in its place as one job, whatever becomes of the screen that asked for
  * it. So no sweep finds it unused, and a paper that is started or previewed meanwhile waits for it.
  */
-export function createPicturePicker({ images, drafts, profile, inTurn, now }: Parts) {
+export function createPicturePicker({ images, drafts, profile, queued, now }: Parts) {
   const listeners = new Set<Listener>();
 
   async function placeInDocument({ documentId, key }: DocumentField, name: string) {
@@ -48,7 +48,7 @@ export function createPicturePicker({ images, drafts, profile, inTurn, now }: Pa
     async pickPicture(kind: PictureKind, target: PictureTarget, approve?: Approve) {
       const chosen = await images.choose(kind);
       if (!chosen || (chosen.preview && !(await approve?.(chosen.preview)))) return;
-      await inTurn(async () => {
+      await queued(async () => {
         const name = await chosen.store();
         if (target === 'profile')
           profile.hold(kind === 'logo' ? { logoImagePath: name } : { sealImagePath: name });

@@ -1,4 +1,4 @@
-import { EMPTY_PROFILE } from '@/lib/document/profile';
+import { EMPTY_PROFILE } from '@/lib/profile/profile';
 import type { IssuerProfile } from '@/types/document';
 import type { Repository } from '@/types/repository';
 

@@ -1,5 +1,5 @@
 import { indexDocument } from '@/lib/document/indexDocument';
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
 import type { Indexer, Repository } from '@/types/repository';
 
 import { formOf } from './draftKeeper';

@@ -7,9 +7,9 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 import documents from '@test/storage/fixtures/format-2.json';
 
+import { numberOf } from '@/lib/checks/numberTwin';
 import { placesIn } from '@/lib/document/fillForm';
-import { headlineOf } from '@/lib/document/headline';
-import { numberOf } from '@/lib/document/numberTwin';
+import { headlineOf } from '@/lib/pricing/headline';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
 import type { SqlDriver } from '@/lib/storage/driver';
 

@@ -1,5 +1,5 @@
 import { fieldMeaning } from '@/lib/document/places';
-import { StorageError } from '@/types/errors';
+import { StorageError } from '@/lib/errors';
 import type { Replaced, Repository } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';
 

@@ -1,4 +1,4 @@
-import { startFrom } from '@/lib/document/startFrom';
+import { startFrom } from '@/lib/reuse/startFrom';
 import type { Draft, IssuerProfile } from '@/types/document';
 import type { Repository } from '@/types/repository';
 import type { FormTemplate } from '@/types/template';

@@ -7,20 +7,20 @@ export type FontLoader = (files: string[]) => Promise<Fonts>;
  * and tried again next time: its few characters are then drawn in a font of the system.
  */
 export function createFontLoader(read: (file: string) => Promise<string>): FontLoader {
-  const readings = new Map<string, Promise<[file: string, font: string][]>>();
+  const parsedValues = new Map<string, Promise<[file: string, font: string][]>>();
 
   function load(file: string) {
-    const reading =
-      readings.get(file) ??
+    const parsed =
+      parsedValues.get(file) ??
       read(file).then(
         (font): [string, string][] => [[file, font]],
         () => {
-          readings.delete(file);
+          parsedValues.delete(file);
           return [];
         },
       );
-    readings.set(file, reading);
-    return reading;
+    parsedValues.set(file, parsed);
+    return parsed;
   }
 
   return async (files) => Object.fromEntries((await Promise.all(files.map(load))).flat());

@@ -14,7 +14,7 @@ import {
   disclaimerOf,
   paginate,
   printableAreaOf,
-  roomiest,
+  fitToHeight,
   type Sheet,
   sheetSizeOf,
 } from '@/lib/page/sheets';
@@ -70,7 +70,7 @@ function printCopyBody(paper: Paper): Block {
 function printCopies(paper: Paper, height: number): Block[] {
   const gap = paper.compact ? 5 : 14;
   const room = height - printCopyHead(paper, '').height - gap;
-  const body = below(gap, tied(roomiest(paper, room, printCopyBody)));
+  const body = below(gap, tied(fitToHeight(paper, room, printCopyBody)));
   return labelsOf(paper).map((label, at) =>
     stack([printCopyHead(paper, label), body], { ink: COPY_INKS[at] }),
   );

@@ -2,7 +2,7 @@ import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/blo
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
+import { type Paper, stretchBetween, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { entriesOf } from '@/lib/page/sections/entries';
 import { besideLogo } from '@/lib/page/sections/logo';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
@@ -42,7 +42,7 @@ function printHead(paper: Paper, section: Section): Block {
         fit: { lines: 1, smallest: 18 },
       }),
     ),
-    below(roomy(paper, 20, 40), stack(lines)),
+    below(stretchBetween(paper, 20, 40), stack(lines)),
     tied(blank(width, 8, 'underline')),
   ]);
 }
@@ -56,7 +56,7 @@ function printBody(paper: Paper, body: string, ending: string): Block[] {
       blank(indent),
       text(words, paper.width - indent, { ...BODY, align: centred ? 'center' : 'justify' }),
     ]);
-    return { ...block, gap: opensParagraph ? roomy(paper, 6, 14) : 0, tied: lines[at - 1]?.centred };
+    return { ...block, gap: opensParagraph ? stretchBetween(paper, 6, 14) : 0, tied: lines[at - 1]?.centred };
   });
 }
 
@@ -96,7 +96,10 @@ export const letterLayout = (blankPaper: Paper): Sheet[] =>
     const ending = [body, ...attachments].some(hasEndMark) ? '' : END_MARK;
     const letter = stack([
       ...sectionsOf(paper, 'list').map((section) => printHead(paper, section)),
-      below(roomy(paper, 14, 24), tied(stack(printBody(paper, body, attachments.length > 0 ? '' : ending)))),
+      below(
+        stretchBetween(paper, 14, 24),
+        tied(stack(printBody(paper, body, attachments.length > 0 ? '' : ending))),
+      ),
       printAttachments(paper, attachments, ending),
     ]);
     const foot = stack(sectionsOf(paper, 'signature').map((section) => printFoot(paper, section)));

@@ -1,6 +1,6 @@
 import { below, blank } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { printClosing } from '@/lib/page/sections/closing';
 import { printHead } from '@/lib/page/sections/head';
 import { printSections } from '@/lib/page/sections/printSections';
@@ -16,7 +16,10 @@ export const standardLayout = (blankPaper: Paper): Sheet[] =>
 export const certificateLayout = (blankPaper: Paper): Sheet[] =>
   flow(blankPaper, (paper) => {
     const { template } = paper.form;
-    const head = stack([printHead(paper, 36, roomy(paper, 8, 30)), blank(0, roomy(paper, 0, 20))]);
+    const head = stack([
+      printHead(paper, 36, stretchBetween(paper, 8, 30)),
+      blank(0, stretchBetween(paper, 0, 20)),
+    ]);
     const body = stack([head, ...printSections(paper, template.sections)]);
     const closing = printClosing(paper, true);
     // A short certificate lets its closing down the page rather than leave the lower half bare.

@@ -1,9 +1,9 @@
 import { seedOf } from '@test/logic/forms';
 import { after, formOf, linesOf, sheetsOf, timesIn } from '@test/pages/paperOf';
 
-import { carryOver } from '@/lib/document/carryOver';
+import { exportWarnings } from '@/lib/checks/problems';
 import { fillForm } from '@/lib/document/fillForm';
-import { exportWarnings } from '@/lib/document/problems';
+import { carryOver } from '@/lib/reuse/carryOver';
 import { findTemplate } from '@/templates/findTemplate';
 
 const item = (quantity, unitPrice, name = '용지') => ({ name, quantity, unitPrice });

@@ -3,7 +3,7 @@ import type { Block } from '@/lib/page/blocks/block';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -23,7 +23,7 @@ export function printBand(paper: Paper, { label, of }: NonNullable<Section['band
   const { form, compact } = paper;
   const name = [say(form, label), taxRemark(paper, of)].join(compact ? ' ' : '\n').trim();
   const labelWidth = compact ? 150 : labelWidthOf(paper);
-  const minHeight = compact ? 28 : roomy(paper, 42, 48);
+  const minHeight = compact ? 28 : stretchBetween(paper, 42, 48);
   return framed([
     ruledRow([
       text(name, labelWidth, {

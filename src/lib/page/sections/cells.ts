@@ -4,7 +4,7 @@ import { ruledRow } from '@/lib/page/blocks/row';
 import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
-import { compactRow, type Paper, roomy, SEAL_SIZES } from '@/lib/page/paper';
+import { compactRow, type Paper, stretchBetween, SEAL_SIZES } from '@/lib/page/paper';
 import type { Face } from '@/types/marks';
 
 import type { Entry } from './entries';
@@ -18,7 +18,7 @@ export const SMALLEST_SIZE = 9;
 export const gridStyle = (paper: Paper): TextStyle =>
   paper.compact
     ? { size: 11, leading: 1.3, padX: 5, ...compactRow(paper, 22) }
-    : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: roomy(paper, 30, 38) };
+    : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: stretchBetween(paper, 30, 38) };
 
 /** The letter spacing that spreads a short label of syllables to a width in ems, as on printed forms. */
 export const spreadTo = (label: string, ems: number, face?: Face): number =>
@@ -68,7 +68,7 @@ export function valueCell(
   const heightOf = (count: number) => Math.round(count * size * PROSE_LEADING) + 2 * padY;
   if (entry.image) return picture(entry.image, entry.label, width, heightOf(lines));
 
-  const room = lines > 1 ? roomy(paper, heightOf(Math.ceil(lines / 3)), heightOf(lines)) : 0;
+  const room = lines > 1 ? stretchBetween(paper, heightOf(Math.ceil(lines / 3)), heightOf(lines)) : 0;
   const cellStyle: TextStyle = {
     ...style,
     ...(isProse &&
@@ -88,7 +88,9 @@ export function valueCell(
 
   if (entry.signature) {
     const markWidth = Math.min(SIGNATURE.width, Math.floor(width * 0.55));
-    const minHeight = paper.compact ? roomy(paper, 22, 32) : roomy(paper, 32, SIGNATURE.height);
+    const minHeight = paper.compact
+      ? stretchBetween(paper, 22, 32)
+      : stretchBetween(paper, 32, SIGNATURE.height);
     const name = text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' });
     return ruledRow([name, signed(blank(markWidth, minHeight, 'cell'), entry.signature)]);
   }
@@ -102,12 +104,12 @@ export function valueCell(
   };
   const ownWidth = widthFor(entry.mark, markStyle);
   // A seal may lie over the end of the name, but not over the rule at its right.
-  const wanted = entry.takesSeal
+  const idealWidth = entry.takesSeal
     ? Math.max(ownWidth, Math.ceil((ownWidth + SEAL_SIZES.boxed) / 2))
     : ownWidth;
-  const markWidth = Math.min(wanted, Math.floor(width * 0.6));
+  const markWidth = Math.min(idealWidth, Math.floor(width * 0.6));
   // A higher row lets the seal keep its size between the lines above and below.
-  const sealRoom = entry.takesSeal ? roomy(paper, 0, 10) : 0;
+  const sealRoom = entry.takesSeal ? stretchBetween(paper, 0, 10) : 0;
   const nameCell = (name: string) => text(name, width - markWidth, { ...cellStyle, border: 'openCell' });
   const name = nameCell(entry.text);
   // Beside a name of several lines it has only its own cell.

@@ -2,7 +2,7 @@ import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/blo
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { numbered } from '@/lib/page/wording/numbering';
 import { say, sayRows } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
@@ -48,14 +48,17 @@ export function printClauses(paper: Paper, section: Section): Block | undefined 
   const blocks = clausesOf(paper, section).map((clause) => {
     count(clause);
     if (!clause.title)
-      return below(roomy(paper, 6, 12), text(numbered(item, clause.text), paper.width, CLAUSE));
+      return below(stretchBetween(paper, 6, 12), text(numbered(item, clause.text), paper.width, CLAUSE));
     const title = text(`제${article}조 (${clause.title})`, paper.width, {
       ...CLAUSE,
       face: 'sansBold',
       role: 'heading',
     });
     const body = row([blank(INDENT), text(clause.text, paper.width - INDENT, CLAUSE)]);
-    return below(roomy(paper, 9, 14), keptWhole(stack([title, tied(body)]), TALLEST_UNBROKEN_ARTICLE));
+    return below(
+      stretchBetween(paper, 9, 14),
+      keptWhole(stack([title, tied(body)]), TALLEST_UNBROKEN_ARTICLE),
+    );
   });
   return blocks.length > 0 ? stack(blocks) : undefined;
 }

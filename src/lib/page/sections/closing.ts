@@ -1,7 +1,7 @@
 import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, roomy, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
+import { type Paper, stretchBetween, SEAL_SIZES, sectionsOf } from '@/lib/page/paper';
 import { say } from '@/lib/page/wording/sentence';
 
 import { hasOwnCell } from './entries';
@@ -25,7 +25,7 @@ export function printClosing(paper: Paper, formal = false): Block | undefined {
   const signers = signersOf(paper, formal ? SEAL_SIZES.large : SEAL_SIZES.plain);
   const [issuer] = signers;
   const size = formal ? 17 : 14.5;
-  const gap = roomy(paper, 12, formal ? 44 : 28);
+  const gap = stretchBetween(paper, 12, formal ? 44 : 28);
   const align = statement?.align ?? 'center';
 
   const parts = [
@@ -36,5 +36,5 @@ export function printClosing(paper: Paper, formal = false): Block | undefined {
   ].flatMap((part) => (part ? below(gap, part) : []));
   if (parts.length === 0) return undefined;
   const closing = keptWhole(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_CLOSING);
-  return below(roomy(paper, 20, formal ? 60 : 40), tied(closing));
+  return below(stretchBetween(paper, 20, formal ? 60 : 40), tied(closing));
 }

@@ -1,9 +1,9 @@
-import { isOnlyForBusiness } from '@/lib/document/ownName';
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
+import { isOnlyForBusiness } from '@/lib/profile/ownName';
 import type { Strokes } from '@/types/signature';
 import type { FieldDef, Section } from '@/types/template';
 

@@ -3,7 +3,7 @@ import { portrait } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import type { TextStyle } from '@/lib/page/blocks/text';
-import { imageNamed, type Paper, roomy } from '@/lib/page/paper';
+import { imageNamed, type Paper, stretchBetween } from '@/lib/page/paper';
 import { say } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -64,7 +64,7 @@ function partyRow(paper: Paper, section: Section): Block {
   const base = gridStyle(paper);
   const small = paper.compact
     ? base
-    : { size: 12, leading: 1.3, padX: 6, padY: 3, minHeight: roomy(paper, 28, 32) };
+    : { size: 12, leading: 1.3, padX: 6, padY: 3, minHeight: stretchBetween(paper, 28, 32) };
   const style = narrow
     ? { ...small, fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 10.5 } }
     : base;

@@ -3,7 +3,7 @@ import { below, blank, type Block } from '@/lib/page/blocks/block';
 import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, roomy, sectionsOf } from '@/lib/page/paper';
+import { type Paper, stretchBetween, sectionsOf } from '@/lib/page/paper';
 import { isWordedNumber } from '@/lib/page/wording/numbering';
 import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
 import type { Face } from '@/types/marks';
@@ -70,6 +70,6 @@ export function printHead(paper: Paper, size = 30, gap = 4): Block {
   return stack([
     number ? text(number, paper.width, { size: 12.5, align: logoOf(paper) ? 'right' : 'left' }) : undefined,
     below(gap, approval ? row([blank(inset), titles, approval]) : titles),
-    blank(paper.width, roomy(paper, 4, 12)),
+    blank(paper.width, stretchBetween(paper, 4, 12)),
   ]);
 }

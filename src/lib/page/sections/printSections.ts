@@ -1,7 +1,7 @@
 import { below, type Block, tied } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { hasValueIn, say, sayIfFilled } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
@@ -20,7 +20,7 @@ type Printer = (paper: Paper, section: Section) => Block | undefined;
 const printList: Printer = (paper, section) => {
   const entries = entriesOf(paper, { section });
   return entries.length > 0
-    ? alignedList(entries, paper.width, { size: 14, padY: roomy(paper, 2, 4) })
+    ? alignedList(entries, paper.width, { size: 14, padY: stretchBetween(paper, 2, 4) })
     : undefined;
 };
 
@@ -96,7 +96,11 @@ export function printSections(paper: Paper, sections: readonly Section[]): Block
     const block = paired
       ? printParties(paper, [section, ...waiting.splice(0, 1)])
       : printSection(paper, section);
-    const gap = paper.compact ? 5 : section.print === 'clauses' ? roomy(paper, 10, 14) : roomy(paper, 12, 18);
+    const gap = paper.compact
+      ? 5
+      : section.print === 'clauses'
+        ? stretchBetween(paper, 10, 14)
+        : stretchBetween(paper, 12, 18);
     // The title never stands alone on a first sheet.
     if (block) blocks.push({ ...block, gap, tied: blocks.length === 0 });
   }

@@ -1,7 +1,7 @@
 import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
-import { type Paper, roomy } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { isNumberedAsTyped } from '@/lib/page/wording/numbering';
 import type { Section } from '@/types/template';
 
@@ -62,7 +62,7 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
   if (section.repeat) {
     const boxes = scopesOf(paper, section).map((scope, at) =>
       below(
-        roomy(paper, 10, 14),
+        stretchBetween(paper, 10, 14),
         rowBox(paper, entriesOf(paper, scope), section.numbered ? at + 1 : undefined),
       ),
     );
@@ -78,11 +78,11 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
 export function printText(paper: Paper, section: Section): Block | undefined {
   const entries = scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope));
   const paragraphs = entries.map(({ label, text: content, field, lines = 1, align = PARAGRAPH.align }) => {
-    const minHeight = roomy(paper, 0, lines * 24);
+    const minHeight = stretchBetween(paper, 0, lines * 24);
     const body = text(content, paper.width, { ...PARAGRAPH, minHeight, align, top: true });
     const headed = label !== '' && (!field || field.printLabel !== undefined);
     return below(
-      roomy(paper, 10, 18),
+      stretchBetween(paper, 10, 18),
       headed ? stack([heading(label, paper.width), below(2, tied(body))]) : body,
     );
   });

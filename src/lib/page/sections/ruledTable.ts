@@ -2,7 +2,7 @@ import { blank, type Block, keptWhole, shareOut, tied, totalOf } from '@/lib/pag
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { compactRow, type Paper, roomy } from '@/lib/page/paper';
+import { compactRow, type Paper, stretchBetween } from '@/lib/page/paper';
 
 import { labelCell, SMALLEST_SIZE } from './cells';
 
@@ -102,9 +102,9 @@ export function ruledTable(paper: Paper, table: Table): Block {
   const { columns, rows, ruledRows, lines = 1 } = table;
   const style = paper.compact
     ? { size: 11, leading: 1.3, padX: 4, ...compactRow(paper, 21) }
-    : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: roomy(paper, 27, 29) };
+    : { size: 12.5, leading: 1.4, padX: 6, padY: 4, minHeight: stretchBetween(paper, 27, 29) };
   const widths = columnWidths(table, paper.width, style);
-  const minHeight = style.minHeight + (lines - 1) * roomy(paper, 6, 14);
+  const minHeight = style.minHeight + (lines - 1) * stretchBetween(paper, 6, 14);
   const styles = columns.map(({ align, unbroken, strong }, at): TextStyle => {
     const shrinks = unbroken || (widths[at] ?? 0) < NARROW_COLUMN;
     const fit = shrinks ? { lines: unbroken ? 1 : 2, smallest: SMALLEST_SIZE } : undefined;
@@ -123,9 +123,9 @@ export function ruledTable(paper: Paper, table: Table): Block {
       cells[at] ? text(cells[at], width, styles[at]) : blank(width, minHeight, 'cell'),
     );
 
-  const wanted = Math.max(0, ruledRows - rows.length);
-  const fewest = rows.length === 0 ? Math.min(wanted, FEWEST_ROWS_FOR_THE_PEN) : 0;
-  const blanks = Array.from({ length: roomy(paper, fewest, wanted) }, () => cellsOf([]));
+  const unusedRows = Math.max(0, ruledRows - rows.length);
+  const fewest = rows.length === 0 ? Math.min(unusedRows, FEWEST_ROWS_FOR_THE_PEN) : 0;
+  const blanks = Array.from({ length: stretchBetween(paper, fewest, unusedRows) }, () => cellsOf([]));
   if (table.endMark && rows.length > 0 && blanks[0]) {
     const named = columns.findIndex(({ namesRow }) => namesRow);
     const at = named < 0 ? columns.findIndex(({ unbroken }) => !unbroken) : named;

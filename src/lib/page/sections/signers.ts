@@ -3,7 +3,7 @@ import { row } from '@/lib/page/blocks/row';
 import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
-import { holdsSeal, type Paper, roomy, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
+import { holdsSeal, type Paper, stretchBetween, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import { say, sayIfFilled } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
@@ -66,7 +66,7 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
   if (signers.every(({ details }) => details.length === 0)) {
     const lines = signers.map(({ role, line }) => ({ ...line, label: role }));
     const width = Math.min(paper.width, listWidthFor(lines, 15));
-    return atRight(paper, alignedList(lines, width, { size: 15, padY: roomy(paper, 6, 9) }));
+    return atRight(paper, alignedList(lines, width, { size: 15, padY: stretchBetween(paper, 6, 9) }));
   }
   const width = Math.floor((paper.width - BETWEEN_PARTIES) / 2);
   const parties = signers.map((signer) => party(signer, width));
@@ -116,7 +116,7 @@ export function printIssuer(paper: Paper, signer: Signer): Block {
   ]);
   return stack([
     details,
-    below(roomy(paper, 26, 40), printIssuerName(signer, paper.width, 24)),
+    below(stretchBetween(paper, 26, 40), printIssuerName(signer, paper.width, 24)),
     blank(0, 24),
   ]);
 }

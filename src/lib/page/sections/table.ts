@@ -51,12 +51,12 @@ const inPaperOrder = ({ fields, paperRows }: Section): FieldDef[] =>
 /** The fields that have a column: an optional one only if some row fills it, or if none is left otherwise. */
 export function columnFields(paper: Paper, section: Section): FieldDef[] {
   const fields = inPaperOrder(section).filter(hasOwnCell);
-  const wanted = fields.filter(
+  const shown = fields.filter(
     (field) =>
       field.printed !== 'whenFilled' ||
       paper.form.usedRows(section).some((row) => cellText(paper, field, { section, row })),
   );
-  return wanted.length > 0 ? wanted : fields;
+  return shown.length > 0 ? shown : fields;
 }
 
 /** What a running balance starts from, as a first row. */

@@ -1,11 +1,11 @@
 import { dottedDate, longDate, longMonth, WEEKDAYS } from '@/lib/fields/dateText';
 import { unitOf } from '@/lib/fields/fieldTypes';
-import type { Reading } from '@/lib/fields/reading';
+import type { ParsedValue } from '@/lib/fields/parsedValue';
 import { amountInWords, numberInWords } from '@/lib/money/amountInWords';
 import { formatWon, groupDigits } from '@/lib/money/digits';
 import type { FieldDef } from '@/types/template';
 
-type Format = (reading: Reading, field: FieldDef) => string;
+type Format = (parsed: ParsedValue, field: FieldDef) => string;
 
 const PEN_LINE = '__________';
 // Most of a clause's width, so that two of them never share a line.
@@ -15,8 +15,8 @@ export const penSpace = (ems: number) => '\u3000'.repeat(ems);
 
 const box = (ticked: boolean) => (ticked ? '■' : '□');
 const bare: Format = ({ text }, field) => (field.type === 'checkbox' ? box(text !== '') : text);
-const withUnit: Format = (reading, field) =>
-  bare(reading, field) + (reading.hundredths === undefined ? '' : unitOf(field));
+const withUnit: Format = (parsed, field) =>
+  bare(parsed, field) + (parsed.hundredths === undefined ? '' : unitOf(field));
 
 const ofDay =
   (write: (day: Date, field: FieldDef) => string): Format =>

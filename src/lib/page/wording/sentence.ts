@@ -1,7 +1,7 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { repeatingSection } from '@/lib/document/places';
-import { EMPTY, type Reading, UNKNOWN } from '@/lib/fields/reading';
-import { numberReading } from '@/lib/fields/readNumber';
+import { EMPTY, type ParsedValue, UNKNOWN } from '@/lib/fields/parsedValue';
+import { parsedNumber } from '@/lib/fields/readNumber';
 import { addUp } from '@/lib/money/totals';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -23,11 +23,11 @@ const OPTIONAL_PART = /\[\[([^]*?)\]\](?!\])/;
 export const isFigure = ({ type }: FieldDef) => type === 'won' || type === 'number';
 
 /** A whole column as one value: figures added up, anything else listed. */
-function readTogether(readings: Reading[], field: FieldDef): Reading {
-  if (!isFigure(field)) return { text: readings.flatMap(({ text }) => text || []).join(', ') };
-  if (readings.some(({ unreadable }) => unreadable)) return UNKNOWN;
-  const figures = readings.flatMap(({ hundredths }) => hundredths ?? []);
-  return figures.length > 0 ? numberReading(addUp(figures)) : EMPTY;
+function readTogether(parsedValues: ParsedValue[], field: FieldDef): ParsedValue {
+  if (!isFigure(field)) return { text: parsedValues.flatMap(({ text }) => text || []).join(', ') };
+  if (parsedValues.some(({ unreadable }) => unreadable)) return UNKNOWN;
+  const figures = parsedValues.flatMap(({ hundredths }) => hundredths ?? []);
+  return figures.length > 0 ? parsedNumber(addUp(figures)) : EMPTY;
 }
 
 function sayValue(form: FilledForm, reference: string, formatName: string, scope?: Scope): Said {
@@ -42,14 +42,14 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
     return { text: formatName === 'if' ? '' : phrases.join(', '), filled: phrases.length > 0 };
   }
   const format = isFormatName(formatName) ? formatName : 'plain';
-  const readings = form.lookUp(reference, scope);
-  const reading = reference.includes('.') ? readTogether(readings, field) : (readings[0] ?? EMPTY);
-  if (isParticle(formatName)) return { text: particleAfter(reading.text, formatName), filled: true };
+  const parsedValues = form.lookUp(reference, scope);
+  const parsed = reference.includes('.') ? readTogether(parsedValues, field) : (parsedValues[0] ?? EMPTY);
+  if (isParticle(formatName)) return { text: particleAfter(parsed.text, formatName), filled: true };
   // A paper without VAT has none to mention, although a figure that it must print is 0.
   const isUntaxed = reference === 'totals.vat' && form.draft.vatMode === 'none';
-  const empty = reading.text === '' || (isUntaxed && (format === 'if' || format === 'unless'));
+  const empty = parsed.text === '' || (isUntaxed && (format === 'if' || format === 'unless'));
   return {
-    text: empty ? blankFor(field, format) : formats[format](reading, field),
+    text: empty ? blankFor(field, format) : formats[format](parsed, field),
     field,
     filled: format === 'boxes' || empty === (format === 'unless'),
   };

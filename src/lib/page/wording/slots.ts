@@ -1,6 +1,6 @@
 import { locate, repeatingSection } from '@/lib/document/places';
-import { isFigureName } from '@/lib/document/priceItems';
 import { plainField } from '@/lib/fields/plainField';
+import { isFigureName } from '@/lib/pricing/priceItems';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 
 /** `{from~to:format|fallback}`, of which only the first name is needed. */

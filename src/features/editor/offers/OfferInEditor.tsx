@@ -1,0 +1,37 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
+import { keptFrom, partsToOffer, type ProfilePart } from '@/lib/profile/profileOffer';
+import { ProfileOffer } from '@/sharedFeatures/profileOffer/ProfileOffer';
+import { reportFailure } from '@/shell/toast';
+import { useWorkspace } from '@/shell/workspaceContext';
+import type { Section } from '@/types/template';
+
+/** The profile offer, under the section that names the company or the writer. */
+export function OfferInEditor({ section }: { section: Section }) {
+  const { profile, updateProfile, subscribe } = useWorkspace();
+  const { store } = useEditor();
+  const current = useSyncExternalStore((listener) => subscribe('profile', listener), profile);
+  const parts = useEditorState(useShallow(({ form }) => partsToOffer(form, current, [section])));
+  const [kept, setKept] = useState<ProfilePart[]>([]);
+
+  // The address or account that is typed after saying yes is kept too.
+  useEffect(() => {
+    if (kept.length === 0) return;
+    return () => {
+      updateProfile(keptFrom(store.getState().form, kept, profile())).catch(
+        reportFailure('내 정보를 저장하지 못했습니다.'),
+      );
+    };
+  }, [kept, store, profile, updateProfile]);
+
+  if (parts.length === 0) return null;
+  return (
+    <ProfileOffer
+      parts={parts}
+      form={() => store.getState().form}
+      onAnswer={(yes) => yes && setKept([...kept, ...parts])}
+    />
+  );
+}

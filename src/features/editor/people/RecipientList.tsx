@@ -1,0 +1,36 @@
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { usePasteRows } from '@/features/editor/paste/usePasteRows';
+import { SectionCard } from '@/features/editor/SectionCard';
+import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
+import type { FilledForm } from '@/lib/document/fillForm';
+import { withSingleRecipient } from '@/lib/people/recipients';
+import { numbersOf, recipientRows } from '@/lib/people/sheetForms';
+import type { Section } from '@/types/template';
+
+const FOR_MANY = '여러 명에게 주기';
+
+function describeSheets(form: FilledForm): string {
+  const [count, numbers] = [recipientRows(form).length, numbersOf(form)];
+  if (count < 2) return '';
+  const range = numbers.length > 0 ? `\n번호: ${numbers[0]} ~ ${numbers.at(-1)}` : '';
+  return `${count}명에게 한 장씩, 모두 PDF 하나에 담습니다.${range}`;
+}
+
+/** A certificate's list of recipients, which is only a button until it has some. */
+export function RecipientList({ section }: { section: Section }) {
+  const { template, store } = useEditor();
+  const hasRows = useEditorState(({ rowIds }) => Boolean(rowIds[section.repeat?.key ?? '']?.length));
+  const sheets = useEditorState(({ form }) => describeSheets(form));
+  const pasteRows = usePasteRows(section, FOR_MANY, (rows) =>
+    withSingleRecipient(template, store.getState().form.draft.values, rows),
+  );
+
+  if (!hasRows) return <Button icon="people-outline" label={FOR_MANY} onPress={() => pasteRows()} />;
+  return (
+    <>
+      {sheets !== '' && <Notice text={sheets} />}
+      <SectionCard section={section} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { type FilledForm, placesIn } from '@/lib/document/fillForm';
+import { ITEMS } from '@/lib/document/values';
+import { isAdjustment } from '@/lib/pricing/priceItems';
+import { isSettlement } from '@/lib/reuse/carryOver';
+import type { Section } from '@/types/template';
+
+import { problemAt, TOTAL_KEY, waitsForExport } from './problems';
+
+/** The items, and what is taken off them. */
+export const isPriced = ({ repeat, fields }: Section) => repeat?.key === ITEMS || fields.some(isAdjustment);
+
+/** The first field that keeps a paper from having a total or an amount due, or else the totals, which say why. */
+export function keyAtFault(form: FilledForm): string {
+  const sections = form.template.sections.filter(
+    (section) => isPriced(section) || section.fields.some(({ meaning }) => isSettlement(meaning)),
+  );
+  const found = placesIn(form, sections).find((place) => {
+    const { type, derive } = place.field;
+    const problem = derive || type === 'text' || type === 'date' ? undefined : problemAt(form, place);
+    return problem?.severity === 'error' && !waitsForExport(problem);
+  });
+  return found?.key ?? TOTAL_KEY;
+}

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { AnswerRow } from '@/components/AnswerRow';
+import { AppText } from '@/components/AppText';
+import { useShortScreen } from '@/components/useLayout';
+import { Waiting } from '@/components/Waiting';
+import { ask } from '@/shell/sheet';
+import { theme } from '@/theme/theme';
+
+type Props = { preview: Promise<string>; onAnswer(keeps: boolean): void; onFailure(error: unknown): void };
+
+function SealReview({ preview, onAnswer, onFailure }: Props) {
+  const [uri, setUri] = useState<string>();
+  const short = useShortScreen();
+  useEffect(() => void preview.then(setUri, onFailure), [preview, onFailure]);
+
+  return (
+    <>
+      <View style={[styles.stage, short && styles.shortStage]}>
+        {uri ? (
+          <Image
+            accessibilityLabel="서류에 찍힐 도장"
+            source={{ uri }}
+            resizeMode="contain"
+            style={styles.seal}
+          />
+        ) : (
+          <Waiting />
+        )}
+      </View>
+      <AppText tone="softInk">
+        {uri
+          ? '서류에 이렇게 찍힙니다. 흐리거나 기울었으면 밝은 곳에서 바로 위에서 다시 촬영해 주십시오.'
+          : '사진에서 도장을 찾고 있습니다.'}
+      </AppText>
+      {uri && (
+        <AnswerRow
+          no={{ label: '취소', onPress: () => onAnswer(false) }}
+          yes={{ label: '이대로 쓰기', onPress: () => onAnswer(true) }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shows a seal as it will print, and says whether to keep it. Rejects if its preview does. */
+export const approveSeal = (preview: Promise<string>) =>
+  new Promise<boolean>((resolve, reject) => {
+    void ask<boolean>('도장 확인', (answer) => (
+      <SealReview
+        preview={preview}
+        onAnswer={answer}
+        onFailure={(error) => {
+          reject(error);
+          answer();
+        }}
+      />
+    )).then((keeps = false) => resolve(keeps));
+  });
+
+const styles = StyleSheet.create({
+  // Not white, so that any paper left in the picture would show.
+  stage: {
+    height: 200,
+    justifyContent: 'center',
+    marginBottom: theme.gap.tight,
+    borderRadius: theme.corner.field,
+    backgroundColor: theme.color.chip,
+  },
+  shortStage: { height: 120 },
+  seal: { height: '80%', marginHorizontal: theme.gap.wide },
+});
