@@ -164,10 +164,8 @@ test('11. a wide screen has a split view, and the largest text one column of ful
   await user.writeQuotation();
   await user.showDocuments();
   await expect(user.paper()).toContainText('일금 오만이천이백오십원정');
-  const [card, pages] = [
-    await user.documentCard('다라물산').boundingBox(),
-    await user.pagesFrame().boundingBox(),
-  ];
+  const card = await user.documentCard('다라물산').boundingBox();
+  const pages = await user.pagesFrame().boundingBox();
   expect(pages!.x).toBeGreaterThan(card!.x + card!.width);
 
   await user.tab('서식').click();

@@ -18,7 +18,8 @@ for (const pointer of ['finger', 'mouse']) {
       await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
       for (let tap = 0; tap < times; tap++) {
         // A finger never lands twice on the same point.
-        const [x, y] = [box.x + box.width / 2 + 3 * tap, box.y + box.height / 2 + 3 * tap];
+        const x = box.x + box.width / 2 + 3 * tap;
+        const y = box.y + box.height / 2 + 3 * tap;
         await (pointer === 'finger' ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
         await page.clock.runFor(GAP_MS);
         await between?.();

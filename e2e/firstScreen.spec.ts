@@ -12,10 +12,8 @@ test("a quotation's customer, first item, total and 미리보기 all fit above a
   for (const part of [...parts, user.text(/세금계산서를 대신하지/)])
     await expect(part).toBeInViewport({ ratio: 1 });
   // The bar begins a little above its button.
-  const [price, button] = [
-    await user.field('단가 1').boundingBox(),
-    await user.button('미리보기').boundingBox(),
-  ];
+  const price = await user.field('단가 1').boundingBox();
+  const button = await user.button('미리보기').boundingBox();
   expect(price!.y + price!.height).toBeLessThan(button!.y - 5);
 });
 

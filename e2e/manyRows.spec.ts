@@ -101,10 +101,8 @@ test('the page beside the form follows the typing, never blank and never scrolle
 }) => {
   await page.setViewportSize({ width: 1180, height: 800 });
   await user.start('견적서');
-  const [desk, sheets] = [
-    page.getByRole('group', { name: '작성 중인 서류' }),
-    page.getByTitle('작성 중인 쪽'),
-  ];
+  const desk = page.getByRole('group', { name: '작성 중인 서류' });
+  const sheets = page.getByTitle('작성 중인 쪽');
   const shows = (text: string) => expect(sheets.last().contentFrame().locator('body')).toContainText(text);
   await shows('견적합니다');
   // The very first sheet has no earlier one to load behind.

@@ -100,7 +100,8 @@ test('a phone on its side gives the lists most of its height, and keeps the sear
   page,
 }) => {
   const between = async (above: Locator) => {
-    const [top, bottom] = [await above.boundingBox(), await user.button('새 서류').boundingBox()];
+    const top = await above.boundingBox();
+    const bottom = await user.button('새 서류').boundingBox();
     return (bottom?.y ?? 0) - (top?.y ?? 0) - (top?.height ?? 0);
   };
   await user.field('서식 검색').click();

@@ -33,10 +33,8 @@ for (const [name, seal] of [
 
 test('the seal is centred on (인) and about 15 mm wide', async ({ page }) => {
   await page.setContent(renderSample(formWith(quotation, {}), { seal: svg('') }).html);
-  const [mark, seal] = [
-    await page.getByText('(인)').boundingBox(),
-    await page.getByRole('img').boundingBox(),
-  ];
+  const mark = await page.getByText('(인)').boundingBox();
+  const seal = await page.getByRole('img').boundingBox();
   expect(seal.width).toBe(58);
   expect(Math.abs(seal.x + seal.width / 2 - (mark.x + mark.width / 2))).toBeLessThan(1);
   expect(Math.abs(seal.y + seal.height / 2 - (mark.y + mark.height / 2))).toBeLessThan(1.5);

@@ -64,7 +64,8 @@ function bundleFace({ family, weight }: (typeof FACES)[Face]): FaceMetrics {
 /** Fills public/fonts from the font packages, and returns each face's metrics. */
 export function bundleFonts(): Record<Face, FaceMetrics> {
   mkdirSync(fontsFolder, { recursive: true });
-  const [sans, sansBold] = [bundleFace(FACES.sans), bundleFace(FACES.sansBold)];
+  const sans = bundleFace(FACES.sans);
+  const sansBold = bundleFace(FACES.sansBold);
   writeFileSync(path.join(fontsFolder, 'interface.css'), interfaceCss({ 400: sans, 700: sansBold }));
   return { sans, sansBold, serif: bundleFace(FACES.serif) };
 }

@@ -29,7 +29,8 @@ function cellColors({ data, width, channels, dotsPerPixel }: Picture, columns: n
 export function largestDifference(first: Picture, second: Picture): { share: number; x: number; y: number } {
   const cellsIn = (side: 'width' | 'height') =>
     Math.floor(Math.min(first[side] / first.dotsPerPixel, second[side] / second.dotsPerPixel) / CELL);
-  const [columns, rows] = [cellsIn('width'), cellsIn('height')];
+  const columns = cellsIn('width');
+  const rows = cellsIn('height');
   const others = cellColors(second, columns, rows);
   const cells = cellColors(first, columns, rows).map((mean, at) => mean - (others[at] ?? 0));
   let largest = { share: 0, x: 0, y: 0 };

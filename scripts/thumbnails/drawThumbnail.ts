@@ -19,8 +19,10 @@ export async function drawThumbnail(layout: Layout): Promise<Buffer> {
     (canvas.width - 2 * margin) / layout.width,
     (canvas.height - 2 * margin) / layout.height,
   );
-  const [across, down] = [Math.round(layout.width * scale), Math.round(layout.height * scale)];
-  const [left, top] = [Math.round((canvas.width - across) / 2), Math.round((canvas.height - down) / 2)];
+  const across = Math.round(layout.width * scale);
+  const down = Math.round(layout.height * scale);
+  const left = Math.round((canvas.width - across) / 2);
+  const top = Math.round((canvas.height - down) / 2);
 
   context.save();
   context.shadowColor = 'rgba(23,34,27,0.18)';

@@ -51,7 +51,8 @@ function paintPath(context: Context, { d, transform, fill, stroke }: PathMark) {
 async function paintPicture(context: Context, { uri, blends, fit, x, y, width, height }: PictureMark) {
   const picture = await loadImage(uri);
   const scale = (fit === 'cover' ? Math.max : Math.min)(width / picture.width, height / picture.height);
-  const [across, down] = [picture.width * scale, picture.height * scale];
+  const across = picture.width * scale;
+  const down = picture.height * scale;
   if (blends) context.globalCompositeOperation = 'multiply';
   context.beginPath();
   context.rect(x, y, width, height);

@@ -31,7 +31,8 @@ export const figuresIn = (text: string): string[] => text.match(FIGURE) ?? [];
  * Enlarged text gives way only as far as it must, and never below its ordinary size.
  */
 export function useFittedSize(pieces: string[], look: TypeStyle, reserved = 0): TextStyle | undefined {
-  const [room, scale] = [useLineWidth() - reserved, useLimitedTextScale()];
+  const room = useLineWidth() - reserved;
+  const scale = useLimitedTextScale();
   if (scale <= 1) return undefined;
   const widest = Math.max(0, ...pieces.map((piece) => widthOf(piece, look, scale)));
   if (widest <= room) return undefined;

@@ -106,7 +106,8 @@ it('reports a full disk', async () => {
 });
 
 it('gives each pick a name of its own, to read, list and remove', async () => {
-  const [first, second] = [await pick('seal'), await pick('photo')];
+  const first = await pick('seal');
+  const second = await pick('photo');
   const base64 = (name) => disk.bytes(`/document/images/${name}`).toString('base64');
   expect(await images.read(first)).toBe(`data:image/png;base64,${base64(first)}`);
   expect(await images.read(second)).toBe(`data:image/jpeg;base64,${base64(second)}`);

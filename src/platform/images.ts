@@ -86,7 +86,8 @@ function chosenSeal(picked: ImagePickerAsset): ChosenPicture {
   return {
     preview: png.then((bytes) => imageDataUri(name, base64Of(bytes))),
     async store() {
-      const [bytes, file] = [await png, new File(Paths.cache, name)];
+      const bytes = await png;
+      const file = new File(Paths.cache, name);
       try {
         await file.write(bytes);
         return await store(file, name);

@@ -24,7 +24,9 @@ const SIDEBAR = 360;
 
 export function DocumentsScreen() {
   const stack = useStack();
-  const [wide, largeText, visible] = [useWideScreen(), useLargeText(), useIsFocused()];
+  const wide = useWideScreen();
+  const largeText = useLargeText();
+  const visible = useIsFocused();
   const list = useDocumentList(useTabsInSight());
   const selection = useSelection(list.filter, visible);
   const { shown, choose, search } = useShownDocument(list, wide);

@@ -63,7 +63,8 @@ export class AppUser {
 
   /** Opens the closed row that holds a field such as `단가 3`, in whichever table that is. */
   async reach(name: string) {
-    const [field, number] = [this.field(name), / \d+$/.exec(name)?.[0]];
+    const field = this.field(name);
+    const number = / \d+$/.exec(name)?.[0];
     if (!number) return field;
     const rows = this.button(new RegExp(`^[^,]+${number}, `)).and(this.page.locator('[aria-expanded]'));
     await field.or(rows).first().waitFor();

@@ -36,7 +36,8 @@ async function inspect(user: AppUser, url: string): Promise<number> {
   const listed = await user.documentCard('다라물산').innerText();
   await user.openDocument('다라물산');
   const typed = async (name: string) => Number((await user.field(name).inputValue()).replaceAll(',', ''));
-  const [price, note] = [await typed('단가 1'), await typed('특기사항')];
+  const price = await typed('단가 1');
+  const note = await typed('특기사항');
   expect(Math.abs(price - note)).toBe(1);
   expect(listed.replaceAll(',', '')).toContain(`\n${price + Math.floor(price / 10)}원`);
 

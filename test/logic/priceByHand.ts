@@ -18,7 +18,8 @@ export type Deal = {
 
 const mirrored = (round: (value: number) => number) => (value: number) =>
   value < 0 ? 0 - round(-value) : round(value) + 0;
-const [halfUp, down] = [mirrored(Math.round), mirrored(Math.floor)];
+const halfUp = mirrored(Math.round);
+const down = mirrored(Math.floor);
 const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
 
 function taxOn(amount: number, mode: VatMode): [supply: number, vat: number] {

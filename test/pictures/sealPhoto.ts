@@ -47,7 +47,8 @@ export function drawScene(
   const { ink = RED_INK, paper = [245, 243, 238], diameter = 0.5, centre = [0.5, 0.5], turn = 0 } = scene;
   const { shadow = 0, desk, ruled, grain = 0, cutOut } = scene;
   const radius = (diameter * min(whole.width, whole.height)) / 2;
-  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
+  const cos = Math.cos(turn);
+  const sin = Math.sin(turn);
   const data = new Uint8ClampedArray(width * height * 4);
   let seed = 1;
   for (let at = 0; at < width * height; at++) {

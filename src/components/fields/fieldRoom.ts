@@ -35,7 +35,9 @@ export function placeholderOf(field: FieldDef): string | undefined {
 
 /** A field shares its line only where a long value of its type fits the half, so typing seldom moves it. */
 export function useSharesLine(field: FieldDef, value: string): boolean {
-  const [line, scale, largeText] = [useLineWidth(), useLimitedTextScale(), useLargeText()];
+  const line = useLineWidth();
+  const scale = useLimitedTextScale();
+  const largeText = useLargeText();
   if (!field.half || field.options || largeText) return false;
   const room = (line - theme.gap.card) / 2 - reservedIn(field);
   const texts = isFigure(field) ? [LONG_FIGURES[field.type], value] : [placeholderOf(field)];

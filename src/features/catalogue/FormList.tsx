@@ -19,7 +19,8 @@ type Props = FormActions & {
 };
 
 export function FormList({ forms, request, caption, favourites, empty, ...actions }: Props) {
-  const [wide, largeText] = [useWideScreen(), useLargeText()];
+  const wide = useWideScreen();
+  const largeText = useLargeText();
   const grid = wide && !largeText;
   const list = useRef<FlatList<FormSummary>>(null);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [request]);

@@ -40,11 +40,9 @@ export const DocumentCard = memo(function DocumentCard({
   onMenu,
 }: Props) {
   const { now } = useWorkspace();
-  const [title, details, badges] = [
-    titleOf(document),
-    detailsOf(document, now(), underItsMonth),
-    [...badgesOf(document), ...standingBadgesOf(document, now())],
-  ];
+  const title = titleOf(document);
+  const details = detailsOf(document, now(), underItsMonth);
+  const badges = [...badgesOf(document), ...standingBadgesOf(document, now())];
   const fitted = useFittedSize(details.slice(-2), 'detail');
   const total = document.total && formatWon(document.total);
   const spoken = [title, details.join(' '), ...badges.map(({ label }) => label), total].filter(Boolean);

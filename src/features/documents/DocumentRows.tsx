@@ -29,7 +29,8 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
   const searching = answered !== undefined && isSearching(answered);
 
   function renderRow({ item, index }: { item: DocumentSummary; index: number }) {
-    const [heading, above] = [headingOf(item, searching), rows[index - 1]];
+    const heading = headingOf(item, searching);
+    const above = rows[index - 1];
     return (
       <>
         {(!above || headingOf(above, searching) !== heading) && <Caption place="list">{heading}</Caption>}

@@ -20,7 +20,8 @@ const dayOf = (statement: FilledForm) => readMeaning(statement, 'documentDate').
 function lineFor(statement: FilledForm, receipt: { received: string; paidEarlier: string }): Values {
   const split = splitOf(statement);
   if (!split) throw new Error('A statement with no total cannot be billed');
-  const [day, number] = [dayOf(statement), readMeaning(statement, 'documentNumber').text];
+  const day = dayOf(statement);
+  const number = readMeaning(statement, 'documentNumber').text;
   const items = itemsInBrief(statement) || statement.template.name;
   return {
     name: day ? `${day.getMonth() + 1}/${day.getDate()} ${items}` : items,
@@ -68,8 +69,10 @@ export function bundleStatements(
   const received = sumOf(statements.map((each) => receiptOf(each).received));
   const receivedField = fieldMeaning(invoice, 'received');
   if (receivedField) values[receivedField.key] = received === 0n ? '' : groupDigits(received);
-  const [days, period] = [statements.flatMap((each) => dayOf(each) ?? []), invoice.renewal?.period];
-  const [from, to] = [days[0], days.at(-1)];
+  const days = statements.flatMap((each) => dayOf(each) ?? []);
+  const period = invoice.renewal?.period;
+  const from = days[0];
+  const to = days.at(-1);
   if (period?.to && from && to) {
     Object.assign(values, { [period.from]: dottedDate(from), [period.to]: dottedDate(to) });
   }

@@ -71,7 +71,8 @@ export function rebillingsAmong(ids: string[], statements: BillingPaper[], ledge
 
   return inOrder.flatMap((each, at): Rebilling | [] => {
     if (!isChosen(each)) return [];
-    const [statement, billedIn] = [nameOfPaper(each), ledger.billOf(each.id)?.invoice];
+    const statement = nameOfPaper(each);
+    const billedIn = ledger.billOf(each.id)?.invoice;
     if (billedIn) return { statement, as: 'line', invoice: nameOfPaper(billedIn) };
     if (!distinct.includes(each)) return { statement, as: 'copy' };
     const carrier = carrierOf(at);

@@ -15,7 +15,8 @@ const receivedOnLines = (values: Values) => sumOf(billedLinesIn(values).map(({ r
 export function followReceipts(form: FilledForm, values: Values): Values {
   const field = form.template.id === INVOICE && fieldMeaning(form.template, 'received');
   if (!field || form.read(field.key).unreadable) return values;
-  const [before, after] = [receivedOnLines(form.draft.values), receivedOnLines(values)];
+  const before = receivedOnLines(form.draft.values);
+  const after = receivedOnLines(values);
   const typed = BigInt(wonIn(form, 'received') ?? 0);
   // A lower figure is the user's own, and no longer says which lines it holds.
   if (before === after || typed < before) return values;

@@ -30,7 +30,8 @@ export function runningBalanceOf(statements: BillingPaper[], ledger: Ledger): Ru
     if (paid > 0n) holdingPaid.add(statement.id);
 
     const bill = ledger.billOf(statement.id);
-    const [total, received] = [BigInt(statement.total), BigInt(statement.received)];
+    const total = BigInt(statement.total);
+    const received = BigInt(statement.received);
     const isInvoices = received === paid || [...paidOnInvoice.values()].at(-1) === received;
     const isExact = received <= paid && received !== total && isInvoices;
     const repeats = received > 0n && (isExact || bill?.line?.paidEarlier === statement.received);

@@ -35,7 +35,8 @@ function leaveDays(
   end: ParsedValue,
   kind: ParsedValue,
 ) {
-  const [from, to] = [start.day, end.text === '' ? start.day : end.day];
+  const from = start.day;
+  const to = end.text === '' ? start.day : end.day;
   if (!from || !to || from > to) return undefined;
   const days = daysCountingBothEnds(from, to);
   const weekdays = differenceInBusinessDays(addDays(to, 1), from);
@@ -158,7 +159,8 @@ export function cautionAt(form: FilledForm, place: Place): Problem | undefined {
       return short && other(rule.unless).text === '' ? cautionOf(rule.message) : undefined;
     }
     case 'endTime': {
-      const [first, last] = [other(rule.firstDay).day, other(rule.lastDay).day];
+      const first = other(rule.firstDay).day;
+      const last = other(rule.lastDay).day;
       return first && last && first < last ? undefined : longNight(other(rule.start), own, rule.hours);
     }
     case 'wholeShares':

@@ -36,7 +36,8 @@ function net(added: ParsedValue[], taken: ParsedValue[]): ParsedValue {
   // Three times 1 hour 20 is 4 hours, although each of them shows as 1.33.
   if ([added, taken].some((parsedValues) => parsedValues.some(({ exactHours }) => exactHours !== undefined)))
     return parsedHours(exactHoursIn(added) - exactHoursIn(taken));
-  const [plus, minus] = [numbersIn(added), numbersIn(taken)];
+  const plus = numbersIn(added);
+  const minus = numbersIn(taken);
   return plus.length + minus.length === 0 ? EMPTY : parsedNumber(addUp(plus) - addUp(minus));
 }
 
@@ -45,7 +46,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
   const one = (reference?: string) => (reference && lookUp(reference)[0]) || EMPTY;
   const number = (reference: string) => net(lookUp(reference), []).hundredths;
   const between = (from: string, to: string, describe: (from: Date, to: Date) => ParsedValue) => {
-    const [start, end] = [one(from).day, one(to).day];
+    const start = one(from).day;
+    const end = one(to).day;
     if (!start || !end) return EMPTY;
     return start <= end ? describe(start, end) : UNKNOWN;
   };
@@ -60,12 +62,14 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
     case 'balance':
       return net([above() ?? one(rule.opening), ...all(rule.of)], all(rule.minus));
     case 'product': {
-      const [a, b] = [number(rule.of), number(rule.by)];
+      const a = number(rule.of);
+      const b = number(rule.by);
       if (a === undefined || b === undefined) return b === undefined ? EMPTY : UNKNOWN;
       return parsedNumber(field.type === 'won' ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
     }
     case 'ratio': {
-      const [part, whole] = [number(rule.of), number(rule.over)];
+      const part = number(rule.of);
+      const whole = number(rule.over);
       if (part === undefined || whole === undefined || whole <= 0n) return EMPTY;
       return parsedNumber(divideHalfUp(part * 1000n, whole) * 10n);
     }
@@ -75,7 +79,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
       return counted(lookUp(rule.of).reduce((people, { text }) => people + headcountOf(text), 0));
     case 'vat':
     case 'supply': {
-      const [sum, exempt = 0n] = [net(all(rule.of), []).hundredths, one(rule.exempt).hundredths];
+      const sum = net(all(rule.of), []).hundredths;
+      const exempt = one(rule.exempt).hundredths ?? 0n;
       if (sum === undefined) return EMPTY;
       if (exempt > sum) return UNKNOWN;
       const charged = one(rule.includedIf).text ? 'included' : 'separate';
@@ -88,7 +93,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
       return parsedNumber(price(lines, mode).totals[rule.op] * 100n);
     }
     case 'addDays': {
-      const [day, days] = [one(rule.date).day, number(rule.days)];
+      const day = one(rule.date).day;
+      const days = number(rule.days);
       if (!day || days === undefined) return EMPTY;
       const later = addDays(day, Number(days / 100n));
       return days % 100n === 0n && isInCalendar(later.getFullYear()) ? parsedDate(later) : UNKNOWN;
@@ -98,7 +104,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
         parsedNumber(BigInt(daysCountingBothEnds(from, to) * 100)),
       );
     case 'hours': {
-      const [from, to] = [one(rule.from).minutes, one(rule.to).minutes];
+      const from = one(rule.from).minutes;
+      const to = one(rule.to).minutes;
       if (from === undefined || to === undefined) return EMPTY;
       const worked = BigInt(minutesFromTo(from, to) * 100) - (one(rule.breakMinutes).hundredths ?? 0n);
       return worked < 0n ? UNKNOWN : parsedHours(worked);
@@ -108,7 +115,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
     case 'tenure':
       return between(rule.from, rule.to, (from, to) => ({ text: tenureText(from, to) }));
     case 'career': {
-      const [ends, on] = [lookUp(rule.to), one(rule.on).day];
+      const ends = lookUp(rule.to);
+      const on = one(rule.on).day;
       const periods: [Date, Date][] = [];
       for (const [row, { day: from, text }] of lookUp(rule.from).entries()) {
         if (!text && !ends[row]?.text) continue;

@@ -77,7 +77,8 @@ describe.each(repositoriesUnderContract)('through %s', (_, openRepository) => {
             version: number,
           },
         );
-      const [older, newer] = [version(1, { key: 'old' }), version(2, { key: 'added', initial: '처음 값' })];
+      const older = version(1, { key: 'old' });
+      const newer = version(2, { key: 'added', initial: '처음 값' });
       const cells = [{ name: '첫째', old: '옛 칸 1' }, { name: '둘째', old: '옛 칸 2' }, { old: '옛 칸 3' }];
 
       const form = await reopened(filled(older, { old: '옛 값', [rows]: cells }), newer);

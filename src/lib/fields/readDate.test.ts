@@ -96,8 +96,12 @@ describe('a date', () => {
         fc.constantFrom(String, toFullWidth, (text: string) => `\t${text.normalize('NFD')}\n`),
         (offset, pattern, wrap) => {
           const day = new Date(1950, 0, 1 + offset);
-          const [Y, m, d] = [`${day.getFullYear()}`, `${day.getMonth() + 1}`, `${day.getDate()}`];
-          const [M, D, W] = [m.padStart(2, '0'), d.padStart(2, '0'), '일월화수목금토'.charAt(day.getDay())];
+          const Y = `${day.getFullYear()}`;
+          const m = `${day.getMonth() + 1}`;
+          const d = `${day.getDate()}`;
+          const M = m.padStart(2, '0');
+          const D = d.padStart(2, '0');
+          const W = '일월화수목금토'.charAt(day.getDay());
           const parts: Record<string, string> = { Y, m, d, M, D, W };
           const typed = wrap(pattern.replace(/[a-z]/gi, (letter) => parts[letter]!));
           expect(date(typed)).toEqual({ text: `${Y}. ${m}. ${d}.`, day });

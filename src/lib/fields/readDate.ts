@@ -48,7 +48,8 @@ function readDay(typed: string, latest: Date): ParsedValue {
   const day = toDay(parts, latest);
   if (!day) return refuse(typed, '달력에 없는 날짜입니다.');
 
-  const [weekday, typedWeekday] = [WEEKDAYS[day.getDay()], WEEKDAY.exec(plain)?.slice(1).find(Boolean)];
+  const weekday = WEEKDAYS[day.getDay()];
+  const typedWeekday = WEEKDAY.exec(plain)?.slice(1).find(Boolean);
   return typedWeekday && typedWeekday !== weekday
     ? refuse(typed, `날짜와 요일이 맞지 않습니다. 이 날은 ${weekday}요일입니다.`)
     : parsedDate(day);

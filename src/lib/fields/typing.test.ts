@@ -100,7 +100,8 @@ test('what is stored for a date means the same, or stays in doubt, on every late
       fc.nat(365),
       fc.nat(20 * 365),
       (type, numbers, separator, typedOn, daysLater) => {
-        const [field, today] = [fieldOf(type), new Date(2026, 0, 1 + typedOn)];
+        const field = fieldOf(type);
+        const today = new Date(2026, 0, 1 + typedOn);
         const stored = fixMeaning(field, numbers.join(separator), today);
         const later = new Date(2026, 0, 1 + typedOn + daysLater);
         expect(readField(field, stored, later).day).toEqual(readField(field, stored, today).day);

@@ -36,7 +36,8 @@ const bare = (word: string) =>
 
 /** How far a heading is from a field's own label: 0 for the label itself, and Infinity for another column. */
 export function distanceOf(heading: string, { label }: FieldDef): number {
-  const [word, own] = [bare(heading), bare(label)];
+  const word = bare(heading);
+  const own = bare(label);
   if (word === own) return 0;
   const words = SAME_COLUMN.find(([first]) => first === own) ?? SAME_COLUMN.find((all) => all.includes(own));
   return words?.includes(word) ? words.indexOf(word) + 1 : Infinity;

@@ -59,7 +59,8 @@ function isTypicalOf(field: FieldDef, fields: FieldDef[], cell: string, today: D
 
 function multiplyOut(a: Column, b: Column, product: Column): boolean {
   return mostly([...product.figures.entries()], ([row, figure]) => {
-    const [first, second] = [a.figures[row], b.figures[row]];
+    const first = a.figures[row];
+    const second = b.figures[row];
     return first !== undefined && second !== undefined && productInWon(first, second) * 100n === figure;
   });
 }

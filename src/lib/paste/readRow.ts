@@ -55,7 +55,8 @@ function readCell(
 
 /** Moves the 박스 of 3박스 to the unit's column, and the minus of a returned quantity to its tick. */
 function spreadQuantity(texts: RowText['texts'], fields: FieldDef[]) {
-  const [unitField, returned] = [unitFieldOf(fields), fields.find(({ label }) => label === '반품')];
+  const unitField = unitFieldOf(fields);
+  const returned = fields.find(({ label }) => label === '반품');
   for (const [field, cell] of [...texts].filter(([{ type, unit }]) => type === 'number' && !unit)) {
     const [figure, unit] = splitCount(toPlainSymbols(cell));
     if (unitField && unit && (texts.get(unitField) || unit) !== unit) continue;
@@ -71,7 +72,9 @@ function settleAmount(row: Row, stated: string, fields: FieldDef[], priced: Pric
   const { cells, notes } = row;
   const figureOf = ({ key, initial }: FieldDef) => figureIn(String(cells[key] ?? initial ?? ''));
   const sign = fields.some(({ key, label }) => label === '반품' && cells[key]) ? -1n : 1n;
-  const [quantity, price, given] = [figureOf(priced.quantity), figureOf(priced.price), figureIn(stated)];
+  const quantity = figureOf(priced.quantity);
+  const price = figureOf(priced.price);
+  const given = figureIn(stated);
   if (stated && given === undefined)
     return { problem: `금액 ‘${stated.slice(0, 20)}’: 숫자로 읽을 수 없습니다.` };
   // A returned row's amount is written with or without its minus.

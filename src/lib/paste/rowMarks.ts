@@ -31,7 +31,8 @@ export function tickMarks({ texts, notes }: RowText, fields: FieldDef[], remarks
 
 /** As a row, a discount would be charged for. So would a negative price with its minus taken off. */
 export function refuseReduction({ texts }: RowText, fields: FieldDef[]): Refusal | undefined {
-  const [main, priced] = [mainFieldOf(fields), pricedFieldsOf(fields)];
+  const main = mainFieldOf(fields);
+  const priced = pricedFieldsOf(fields);
   const returned = marksOf(fields).find(({ label }) => label === '반품');
   if (!main || !priced || !returned) return undefined;
   if (REDUCTION.test(texts.get(main) ?? ''))

@@ -26,7 +26,9 @@ function delimiterOf(text: string): string | undefined {
 
 function parse(text: string, delimiter: string, ignoresQuotes = false): SourceLine[] {
   const lines: SourceLine[] = [];
-  let [start, number, hasStrayQuote] = [0, 1, false];
+  let start = 0;
+  let number = 1;
+  let hasStrayQuote = false;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',

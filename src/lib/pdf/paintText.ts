@@ -47,7 +47,9 @@ function showRuns(pdf: Pdf, runs: Run[], { baseline, size, spacing, color }: Tex
 async function showSystemRun(pdf: Pdf, { text, x, width }: Run, mark: TextMark, tools: TextTools) {
   const { baseline, size, color, face } = mark;
   if (width > 0) {
-    const [above, below, beside] = [Math.ceil(size * 1.4), Math.ceil(size * 0.6), Math.ceil(size * 0.3)];
+    const above = Math.ceil(size * 1.4);
+    const below = Math.ceil(size * 0.6);
+    const beside = Math.ceil(size * 0.3);
     const bold = face !== 'sans';
     const uri = await tools.drawSystemText({ text, size, bold, color, width, above, below, beside });
     pdf.image(uri, x - beside, baseline - above, { width: width + 2 * beside, height: above + below });

@@ -46,7 +46,8 @@ export function rowsFromLine(line: string, known: Values[], column: string): Val
   return names
     .map((name) => take(free.indexOf(name)))
     .map((cells, at) => {
-      const [name = '', old] = [names[at], free[at]];
+      const name = names[at] ?? '';
+      const old = free[at];
       return { ...(cells ?? (old && isRespelling(old, name) ? take(at) : {})), [column]: name };
     });
 }

@@ -25,11 +25,13 @@ export const numbersOf = (form: FilledForm): string[] =>
 /** The document as one single paper for each recipient, so that a sheet prints exactly as that paper would. */
 export function sheetForms(form: FilledForm): FilledForm[] {
   const { template, draft } = form;
-  const [section, rows] = [recipientsSection(template), recipientRows(form)];
+  const section = recipientsSection(template);
+  const rows = recipientRows(form);
   if (!section?.repeat || rows.length === 0) return [form];
 
   const common = withRows(draft.values, section.repeat.key, []);
-  const [personal, numbers] = [personalColumns(template), numbersOf(form)];
+  const personal = personalColumns(template);
+  const numbers = numbersOf(form);
   const numberKey = fieldMeaning(template, 'documentNumber')?.key;
   return rows.map((row, sheet) => {
     const values = { ...common, ...(numberKey && { [numberKey]: numbers[sheet] ?? '' }) };

@@ -96,7 +96,8 @@ const numberIn = (text = '') => Number(text.replace(/[,원]|면세/g, ''));
 test('any mix has the figures that are worked out by hand, in the editor, the list and the page', () =>
   holds(
     fc.property(anyDeal, (deal) => {
-      const [form, expected] = [invoiceFor(deal), priceByHand(deal)];
+      const form = invoiceFor(deal);
+      const expected = priceByHand(deal);
       const { totals, subtotals, due } = form.pricing();
       if (!expected)
         return expect([totals, due, indexDocument(form).total]).toEqual([undefined, undefined, null]);

@@ -63,8 +63,10 @@ function lineAt({ draft, read }: Readable, row: number): Line | undefined {
 
 /** A fixed total says exactly what it is to be, so it goes before 절사. */
 function reductionsOf(of: ReadMeaning): Reductions {
-  const [won, rate] = [wonOf(of('discount')), of('discountRate').hundredths];
-  const [fixedAt, cutBelow] = [wonOf(of('fixedTotal')), CUTS.get(of('cutBelow').text)];
+  const won = wonOf(of('discount'));
+  const rate = of('discountRate').hundredths;
+  const fixedAt = wonOf(of('fixedTotal'));
+  const cutBelow = CUTS.get(of('cutBelow').text);
   return {
     discount: won ? { won } : rate ? { rate } : undefined,
     total: fixedAt !== undefined ? { fixedAt } : cutBelow ? { cutBelow } : undefined,
@@ -72,7 +74,8 @@ function reductionsOf(of: ReadMeaning): Reductions {
 }
 
 function dueOn(payable: bigint | undefined, of: ReadMeaning): bigint | undefined {
-  const [before, received] = [of('owedBefore'), of('received')];
+  const before = of('owedBefore');
+  const received = of('received');
   if (before.unreadable || received.unreadable) return undefined;
   if (payable === undefined && !before.text && !received.text) return undefined;
   return (payable ?? 0n) + (wonOf(before) ?? 0n) - (wonOf(received) ?? 0n);

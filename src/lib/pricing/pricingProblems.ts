@@ -51,7 +51,8 @@ export const misplacedFigure = (form: FilledForm, place: Place): Problem | undef
   returnOffer(form, place) ?? rateOffer(form, place);
 
 function eitherDiscount(form: FilledForm): Answer[] {
-  const [won, rate] = [readMeaning(form, 'discount').text, readMeaning(form, 'discountRate').text];
+  const won = readMeaning(form, 'discount').text;
+  const rate = readMeaning(form, 'discountRate').text;
   return [
     { label: `${rate}%만 할인`, text: rate, alsoSets: { [keyOf(form, 'discount')]: '' } },
     { label: `${won}원만 할인`, text: '' },

@@ -10,7 +10,8 @@ export function setWithholding(
   { template, draft }: FilledForm,
   on: boolean,
 ): Pick<Draft, 'values' | 'vatMode'> {
-  const [tick, rate] = [fieldMeaning(template, 'withholds'), fieldMeaning(template, 'withholdingRate')];
+  const tick = fieldMeaning(template, 'withholds');
+  const rate = fieldMeaning(template, 'withholdingRate');
   if (!tick || !rate) return draft;
   const values = { ...draft.values, [tick.key]: on, [MODE_BEFORE]: on ? draft.vatMode : null };
   // A paper from before the form had a rate has none stored.

@@ -15,7 +15,8 @@ const PICTURES: ProfileKey[] = ['sealImagePath', 'logoImagePath'];
 
 /** What has changed about the user since. A paper in another's name, and a field left blank, stay as they are. */
 function writersChanges(template: FormTemplate, draft: Draft, profile: IssuerProfile | null) {
-  const [{ writer }, person] = [template, profile?.person];
+  const { writer } = template;
+  const person = profile?.person;
   const form = fillForm(template, draft);
   if (!writer || !person?.name || readPerson(form, writer).name !== person.name.trim()) return [];
   const known = Object.fromEntries(Object.entries(person).filter(([, text]) => text));

@@ -220,7 +220,8 @@ test('any chain of offered forms keeps the totals and leaves each source as it w
         const pricing = form.pricing();
         for (const target of chain) {
           if (!canCarryOver(form, target)) continue;
-          const [source, before] = [form.draft, JSON.stringify(form.draft)];
+          const source = form.draft;
+          const before = JSON.stringify(form.draft);
           form = carried(form, target);
           expect(JSON.stringify(source)).toBe(before);
           expect(form.pricing()).toEqual(pricing);

@@ -33,7 +33,8 @@ export function renewDraft(copy: FilledForm, { now, serial, profile, original }:
 export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; cleared: string[] } {
   const { template, draft } = copy;
   const next = fillForm(template, { ...draft, values: renewedValues(copy, now) });
-  const [moved, cleared] = [new Set<string>(), new Set<string>()];
+  const moved = new Set<string>();
+  const cleared = new Set<string>();
   const billsStatements = rowsOf(draft.values, ITEMS).some((row) => row[SETTLED]);
   for (const place of placesIn(copy)) {
     const { key, field, section } = place;

@@ -79,7 +79,8 @@ function movedOn(original: FilledForm, now: Date): Values {
 
 function clearedRows(copy: FilledForm, original: FilledForm, section: Section, repeat: Repeat, now: Date) {
   const { template } = copy;
-  const [rows, before] = [rowsOf(copy.draft.values, repeat.key), rowsOf(original.draft.values, repeat.key)];
+  const rows = rowsOf(copy.draft.values, repeat.key);
+  const before = rowsOf(original.draft.values, repeat.key);
   const isSame = (a: Values, b: Values) => (field: FieldDef) =>
     typedAt(a, field.key) === typedAt(b, field.key);
 

@@ -31,7 +31,8 @@ function spread({ columns, rows, values }: Grid, reach: number, sign: 1 | -1): G
 
 /** One channel of the paper as it would be with no ink: a morphological closing, which keeps a shadow's edge. */
 function paperOf({ width, height, data }: Pixels, channel: number, cell: number): Grid {
-  const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
+  const columns = Math.ceil(width / cell);
+  const rows = Math.ceil(height / cell);
   const values = new Uint8Array(columns * rows);
   for (let y = 0; y < height; y++) {
     const start = floor(y / cell) * columns;

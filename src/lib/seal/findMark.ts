@@ -26,7 +26,11 @@ function blotsOf({ width, height, levels, threshold }: InkMap): Blot[] {
   for (let start = 0; start < levels.length; start++) {
     visit(start);
     if (waiting.length === 0) continue;
-    let [left, top, right, bottom, area] = [width, height, 0, 0, 0];
+    let left = width;
+    let top = height;
+    let right = 0;
+    let bottom = 0;
+    let area = 0;
     for (let at = waiting.pop(); at !== undefined; at = waiting.pop()) {
       const x = at % width;
       const y = (at - x) / width;
@@ -46,8 +50,10 @@ function blotsOf({ width, height, levels, threshold }: InkMap): Blot[] {
 }
 
 function joined(a: Blot, b: Blot): Blot {
-  const [x, y] = [Math.min(a.x, b.x), Math.min(a.y, b.y)];
-  const [right, bottom] = [Math.max(a.x + a.width, b.x + b.width), Math.max(a.y + a.height, b.y + b.height)];
+  const x = Math.min(a.x, b.x);
+  const y = Math.min(a.y, b.y);
+  const right = Math.max(a.x + a.width, b.x + b.width);
+  const bottom = Math.max(a.y + a.height, b.y + b.height);
   return { x, y, width: right - x, height: bottom - y, area: a.area + b.area };
 }
 

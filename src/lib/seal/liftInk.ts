@@ -6,12 +6,14 @@ import type { PixelBox, Pixels } from './pixels';
 /** A pale impression is deepened until its darkest channel is this share of white. */
 const FULL_STRENGTH = 0.14;
 /** As shares of the strokes' usual level: where a pixel begins to show, and where it is opaque. */
-const [CLEAR, OPAQUE] = [0.35, 0.85];
+const CLEAR = 0.35;
+const OPAQUE = 0.85;
 
 /** The mean colour of the strokes' cores, at full strength. */
 function inkColourOf({ data }: Pixels, levels: Uint8ClampedArray, core: number): number[] {
   const shares = [0, 1, 2].map((channel) => {
-    let [sum, count] = [0, 0];
+    let sum = 0;
+    let count = 0;
     for (let at = 0; at < levels.length; at++) {
       if (levels[at]! < core) continue;
       sum += data[at * 4 + channel]!;
@@ -30,7 +32,8 @@ function trimmed(box: PixelBox, shows: (x: number, y: number) => boolean): Pixel
   const rows = Array.from({ length: box.height }, (_, at) => box.y + at);
   const isInkedColumn = (x: number) => rows.some((y) => shows(x, y));
   const isInkedRow = (y: number) => columns.some((x) => shows(x, y));
-  const [x, y] = [columns.find(isInkedColumn), rows.find(isInkedRow)];
+  const x = columns.find(isInkedColumn);
+  const y = rows.find(isInkedRow);
   if (x === undefined || y === undefined) throw new ImageError('noMark');
   return {
     x,

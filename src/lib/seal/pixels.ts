@@ -19,7 +19,8 @@ export function shrunkTo(longestSide: number, size: PixelSize): PixelSize {
 
 /** A box in a picture of one size as whole pixels of the same picture at another, with a margin where it fits. */
 export function rescaled(box: PixelBox, from: PixelSize, to: PixelSize, margin = 0): PixelBox {
-  const [across, down] = [to.width / from.width, to.height / from.height];
+  const across = to.width / from.width;
+  const down = to.height / from.height;
   const x = Math.max(0, Math.floor((box.x - margin) * across));
   const y = Math.max(0, Math.floor((box.y - margin) * down));
   const right = Math.min(to.width, Math.ceil((box.x + box.width + margin) * across));

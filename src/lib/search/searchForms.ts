@@ -58,7 +58,8 @@ const categoryDistance = (form: FormSummary, query: Spelling) =>
   categoryWordsOf(form).includes(query.folded) ? CATEGORY_PENALTY : Infinity;
 
 function ranked(forms: readonly FormSummary[], words: string[]): FormSummary[] {
-  const [whole, each] = [spell(words.join(' ')), words.map(spell)];
+  const whole = spell(words.join(' '));
+  const each = words.map(spell);
   return forms
     .map((form) => {
       const distanceTo = (query: Spelling) => Math.min(distance(form, query), categoryDistance(form, query));

@@ -38,7 +38,8 @@ const patternOf = (word: string): string =>
 
 /** 저 may yet become 적, and the ㄴ of 간 may be the start of the 나 in 가나. */
 function halfTypedPatternsOf(word: string): string[] {
-  const [stem, last] = [word.slice(0, -1), word.slice(-1)];
+  const stem = word.slice(0, -1);
+  const last = word.slice(-1);
   if (!/[가-힣]/.test(last)) return [patternOf(word)];
   const keys = disassemble(last);
   const grown = syllablesAfter(keys.charAt(0)).filter((each) => disassemble(each).startsWith(keys));

@@ -26,7 +26,8 @@ function boundsOf(strokes: Strokes): Box {
   const points = strokes.flat();
   const extreme = (pick: typeof Math.min, axis: 0 | 1) =>
     points.reduce((best, point) => pick(best, point[axis]), points[0]?.[axis] ?? 0);
-  const [x, y] = [extreme(Math.min, 0), extreme(Math.min, 1)];
+  const x = extreme(Math.min, 0);
+  const y = extreme(Math.min, 1);
   return { x, y, width: extreme(Math.max, 0) - x, height: extreme(Math.max, 1) - y };
 }
 
@@ -54,7 +55,8 @@ function strokePath(stroke: Point[]): string {
   const curves = stroke.map((point, at) => {
     const towards = ([x, y]: Point = point, share: number) =>
       written([point[0] + (x - point[0]) * share, point[1] + (y - point[1]) * share]);
-    const [before, after] = [stroke[at - 1], stroke[at + 1]];
+    const before = stroke[at - 1];
+    const after = stroke[at + 1];
     if (!before) return `M${written(point)}L${towards(after, 1 / 2)}`;
     return `C${towards(before, 1 / 6)} ${towards(after, 1 / 6)} ${towards(after, 1 / 2)}`;
   });

@@ -7,7 +7,8 @@ import { textFromJson, toJson } from './storedText';
 
 /** For a `FROM`: a row for each number that one of the form's documents prints. */
 function printedNumbers(templateId: string, unsaved: IndexedDocument[], bind: Bind): string {
-  const [documents, form] = [listedDocuments(unsaved, bind), bind(templateId)];
+  const documents = listedDocuments(unsaved, bind);
+  const form = bind(templateId);
   return `(
     SELECT id, title, updated_at, number FROM ${documents} WHERE template_id = ${form}
     UNION ALL
@@ -42,7 +43,8 @@ export async function takeNumber(
   replaced: Replaced = { id: '', number: '' },
 ): Promise<number> {
   const { params, bind } = createParams();
-  const [form, start] = [bind(templateId), bind(`"${year}-`)];
+  const form = bind(templateId);
+  const start = bind(`"${year}-`);
   const inSeries = SERIALS.map((serial) => `number GLOB ${bind(`"${year}-${serial}"`)}`).join(' OR ');
   const lastIsFreed = `printf('%d-%03d', year, last_number) = ${bind(replaced.number)}`;
   const [taken] = await db.query<{ last_number: number }>(

@@ -60,7 +60,8 @@ describe.each(repositoriesUnderContract)('suggestions from %s', (_, open) => {
   });
 
   it('tell the sizes of an item apart, also within one paper', async () => {
-    const [a3, a4] = [sampleItem('복사용지', '30,000', 'A3'), sampleItem('복사용지', '15,000', 'A4')];
+    const a3 = sampleItem('복사용지', '30,000', 'A3');
+    const a4 = sampleItem('복사용지', '15,000', 'A4');
     await save('a', { suggestions: [a4, a3] });
     expect(await suggest('복')).toEqual([a3, a4]);
     expect(await suggest('복사용지 a4')).toEqual([a4]);

@@ -30,7 +30,8 @@ export async function writeSuggestions(
   );
   for (const use of stored) {
     const identity = identityOf(use.kind, textFromJson(use.name), textFromJson(use.spec));
-    const [latest, details] = [changed.get(identity), fromJson(use.details)];
+    const latest = changed.get(identity);
+    const details = fromJson(use.details);
     if (!latest) droppedIds.push(use.id);
     else if (isRecord(details) && isSameUse(details, latest.details)) changed.delete(identity);
   }

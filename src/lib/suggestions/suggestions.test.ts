@@ -68,7 +68,8 @@ function editing(typing: Typing = {}) {
       return editor;
     },
     pick(suggestion: Suggestion) {
-      const [before, place] = [form, at(suggestion.kind === 'item' ? 'items.0.name' : 'partnerName')];
+      const before = form;
+      const place = at(suggestion.kind === 'item' ? 'items.0.name' : 'partnerName');
       put(valuesFromSuggestion(form, place, suggestion, (key) => log.standingOf(form, key, suggestion)));
       log.noteReplaced(form, before);
       return editor;

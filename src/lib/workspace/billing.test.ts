@@ -216,7 +216,8 @@ describe('what is owed', () => {
 
   test('a 전월 미수금 is found in the invoice of that amount, and never in a paid one or another customer’s', async () => {
     const { invoice, pay, state, owed } = await openShop();
-    const [september, october] = [await invoice('2026. 9. 30.', 70), await invoice('2026. 10. 31.', 100)];
+    const september = await invoice('2026. 9. 30.', 70);
+    const october = await invoice('2026. 10. 31.', 100);
     await pay(await invoice('2026. 11. 1.', 70));
     const others = await invoice('2026. 11. 2.', 70, { partnerName: '마바상회' });
     await invoice('2026. 11. 30.', 5, { arrears: '70' });
@@ -350,7 +351,8 @@ describe('묶어서 청구하기', () => {
 
   test('청구함 leaves the time of change, is not copied, and goes with the line or the invoice', async () => {
     const { workspace, open, row, edit, statement, bill, state } = await openShop();
-    const [a, b] = [await statement('2026. 12. 1.', 100), await statement('2026. 12. 2.', 200)];
+    const a = await statement('2026. 12. 1.', 100);
+    const b = await statement('2026. 12. 2.', 200);
     const before = await row(a);
     const invoice = await bill(a, b);
     expect(await row(a)).toEqual({ ...before, standing: expect.objectContaining({ isChanged: false }) });

@@ -178,7 +178,8 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       const refusal = refusalToBundle(forms);
       if (refusal || !forms[0]) return { refusal: refusal ?? '거래명세서를 선택해 주십시오.' };
 
-      const [statements, ledger] = [await statementsOf(forms[0]), await readLedger()];
+      const statements = await statementsOf(forms[0]);
+      const ledger = await readLedger();
       return {
         rebillings: rebillingsAmong(ids, statements, ledger),
         doubts: receiptDoubtsAmong(ids, statements, ledger),

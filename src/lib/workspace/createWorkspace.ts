@@ -175,7 +175,8 @@ export async function createWorkspace(
     }),
 
     carryOver: queued(async (id: string, templateId: string) => {
-      const [source, target] = [await used(id), templateFor(templateId)];
+      const source = await used(id);
+      const target = templateFor(templateId);
       return add(target, carryOver(source, target, await seedFor(target)));
     }),
 

@@ -41,7 +41,8 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
 test.each(unreliableRepositories)('a number that a full disk kept from %s counts', async (_, open) => {
   let full = false;
   const { workspace, write, edited } = await openWorkspace((await open(() => full)).repository);
-  const [first, second] = [await write('quotation', { number: '가' }), await write('quotation')];
+  const first = await write('quotation', { number: '가' });
+  const second = await write('quotation');
   full = true;
   await expect(workspace.save(edited(first, { number: '나' }))).rejects.toThrow();
   expect(await workspace.findNumberTwin(edited(second, { number: '가' }))).toBeNull();

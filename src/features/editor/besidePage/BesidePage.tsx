@@ -70,7 +70,8 @@ function LivePages() {
 /** The form, with its page beside it where there is room for both. */
 export function BesidePage({ children }: { children: ReactNode }) {
   const { width } = useWindowDimensions();
-  const [isLarge, isShort] = [useLargeText(), useShortScreen()];
+  const isLarge = useLargeText();
+  const isShort = useShortScreen();
   const hasRoom = width >= LEAST_WINDOW * (isLarge ? 1.5 : 1) && !isShort;
   const formWidth = Math.min(theme.size.column, width * FORM_SHARE);
   return (

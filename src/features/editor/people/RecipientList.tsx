@@ -11,7 +11,8 @@ import type { Section } from '@/types/template';
 const FOR_MANY = '여러 명에게 주기';
 
 function describeSheets(form: FilledForm): string {
-  const [count, numbers] = [recipientRows(form).length, numbersOf(form)];
+  const count = recipientRows(form).length;
+  const numbers = numbersOf(form);
   if (count < 2) return '';
   const range = numbers.length > 0 ? `\n번호: ${numbers[0]} ~ ${numbers.at(-1)}` : '';
   return `${count}명에게 한 장씩, 모두 PDF 하나에 담습니다.${range}`;

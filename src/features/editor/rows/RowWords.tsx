@@ -14,7 +14,9 @@ const FIGURE_SHARE = 0.5;
 
 /** What a closed row says, to the right of its number. `blank` stands in for a missing title. */
 export function RowWords({ title, detail, figure, flag, wrong, blank }: RowFace & { blank: string }) {
-  const [line, scale, largeText] = [useLineWidth(), useLimitedTextScale(), useLargeText()];
+  const line = useLineWidth();
+  const scale = useLimitedTextScale();
+  const largeText = useLargeText();
   const stacked = largeText || widthOf(figure, 'control', scale) > line * FIGURE_SHARE;
   const amount = figure !== '' && (
     <AppText look="control" tone="brand" style={!stacked && styles.figure}>

@@ -12,8 +12,10 @@ export function useReveal(card: RefObject<ViewInstance | null>) {
   return () =>
     void requestAnimationFrame(() => {
       if (!card.current) return;
-      const [{ top, bottom }, edges] = [card.current.getBoundingClientRect(), viewport.edges()];
-      const [above, below] = [top - edges.top - theme.gap.snug, bottom - edges.bottom + theme.gap.snug];
+      const { top, bottom } = card.current.getBoundingClientRect();
+      const edges = viewport.edges();
+      const above = top - edges.top - theme.gap.snug;
+      const below = bottom - edges.bottom + theme.gap.snug;
       // In a row that is taller than the screen, the field with the focus has the say.
       if (below > above && store.getState().active) return;
       if (above < 0 || below > 0) viewport.scrollBy(Math.min(above, Math.max(below, 0)));

@@ -33,7 +33,8 @@ export function useRowDrag(
       return { top: top - origin, bottom: bottom - origin };
     });
     const from = rows.findIndex(({ bottom }) => y < bottom);
-    const [held, end] = [rows[from], rows.at(-1)?.bottom ?? 0];
+    const held = rows[from];
+    const end = rows.at(-1)?.bottom ?? 0;
     if (!held) return undefined;
 
     const height = held.bottom - held.top;

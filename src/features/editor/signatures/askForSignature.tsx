@@ -9,7 +9,8 @@ import { ask } from '@/shell/sheet';
 import type { IssuerProfile } from '@/types/document';
 import type { Signature } from '@/types/signature';
 
-const [OWN, OTHERS] = ['내 서명', '다른 사람의 서명'];
+const OWN = '내 서명';
+const OTHERS = '다른 사람의 서명';
 const OTHERS_NOTE = '이 서류에만 남고, 서류를 고치면 지워집니다.';
 
 type Props = { line: SigningLine; profile: IssuerProfile; onDone(signature: Signature): void };

@@ -72,7 +72,8 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
 
   function replaceFrom(section: Section, at: number, replacement: Values[], said?: string) {
     leaveField();
-    const [before, wasOpen] = [rowsIn(section), openIn(section)];
+    const before = rowsIn(section);
+    const wasOpen = openIn(section);
     const undo = () =>
       change(section, (rows) => rows.splice(0, rows.length, ...before), opening(section, wasOpen));
     const initial = initialValues(section, now());
@@ -109,7 +110,8 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
 
     /** No row has been opened, added, moved or deleted since the editor opened. */
     isAsFound(section: Section): boolean {
-      const [{ key }, { openRows, rowIds }] = [repeatOf(section), store.getInitialState()];
+      const { key } = repeatOf(section);
+      const { openRows, rowIds } = store.getInitialState();
       return openIn(section) === openRows[key] && idsIn(section) === rowIds[key];
     },
 
@@ -131,7 +133,8 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     add(section: Section, at = idsIn(section).length): boolean {
       leaveField();
       const cells = { ...initialValues(section, now()), ...cellsFromAbove(form(), section, at) };
-      const [id, field] = [newRowId(), firstToType(form(), section, cells)];
+      const id = newRowId();
+      const field = firstToType(form(), section, cells);
       added.set(id, { section, cells });
       const state = field
         ? { keyToShow: cellKey(repeatOf(section).key, at, field.key) }

@@ -11,7 +11,8 @@ export const newRowId = (): RowId => ++lastId;
 export function fitRowIds({ template, draft }: FilledForm, known: EditorState['rowIds'] = {}) {
   const tables = template.sections.flatMap(({ repeat }) => repeat?.key ?? []);
   return tables.reduce((fitted, table) => {
-    const [ids, length] = [known[table], rowCountOf(draft.values, table)];
+    const ids = known[table];
+    const length = rowCountOf(draft.values, table);
     if (ids?.length === length) return fitted;
     return { ...fitted, [table]: Array.from({ length }, (_, row) => ids?.[row] ?? newRowId()) };
   }, known);
