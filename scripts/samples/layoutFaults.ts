@@ -1,4 +1,4 @@
-import { inkOf } from '@/lib/page/blocks/clearOfText';
+import { inkedAreaOf } from '@/lib/page/blocks/moveClearOfText';
 import { CUT_SHEET_MARGIN, MARGINS } from '@/lib/page/sheets';
 import type { Layout, Mark, Rect, TextMark } from '@/types/marks';
 
@@ -21,11 +21,11 @@ function spills(sheet: Mark[], { width, height }: Layout): string[] {
   const rules = sheet.filter((mark) => mark.kind === 'box').filter(({ opacity }) => opacity === 1);
   const lines = bodyOf(sheet);
   return lines.flatMap((line, at) => {
-    const ink = inkOf(line);
+    const ink = inkedAreaOf(line);
     if (line.baseline > height - CUT_SHEET_MARGIN) return `overflows with ${quoted(line)}`;
     const isOutside = Math.min(ink.x, width - ink.x - ink.width) < MARGINS.side - OVERLAP;
     if (isOutside || rules.some((rule) => meet(rule, ink))) return `spills ${quoted(line)}`;
-    const under = lines.slice(at + 1).find((other) => meet(inkOf(other), ink));
+    const under = lines.slice(at + 1).find((other) => meet(inkedAreaOf(other), ink));
     return under ? `prints ${quoted(under)} over ${quoted(line)}` : [];
   });
 }
@@ -35,7 +35,7 @@ function sealFaults(sheet: Mark[], { width }: Layout): string[] {
   return seals.flatMap((seal) => {
     if (seal.x + seal.width > width - MARGINS.side) return 'has a seal over the edge';
     if (seal.width < SMALLEST_SEAL) return `has a seal of ${seal.width} px`;
-    const covered = bodyOf(sheet).filter((line) => meet(inkOf(line), seal));
+    const covered = bodyOf(sheet).filter((line) => meet(inkedAreaOf(line), seal));
     const other = covered.find(
       ({ baseline, size }) => Math.abs(baseline - (covered[0]?.baseline ?? 0)) > size * 0.8,
     );

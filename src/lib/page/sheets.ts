@@ -39,10 +39,14 @@ const FEW_SHEETS = 3;
 
 /** Searches by halves for the most spare room at which an arrangement still fits. */
 function stretchToFill<Result>(tightest: Result, ifFits: (spare: number) => Result | undefined): Result {
-  let [best, spare] = [tightest, 0];
+  let best = tightest;
+  let spare = 0;
   for (let tries = 0, step = 1; tries <= HALVINGS && spare < 1; tries++, step /= 2) {
     const looser = ifFits(spare + step);
-    if (looser) [best, spare] = [looser, spare + step];
+    if (looser) {
+      best = looser;
+      spare += step;
+    }
   }
   return best;
 }
@@ -64,8 +68,9 @@ export function paginate(body: Block, height: number): Sheet[] {
   while (rest.height > height) {
     const halves = rest.split?.(height, false) ?? rest.split?.(height, true);
     if (!halves) break;
-    bodies.push(halves[0]);
-    rest = halves[1];
+    const [head, tail] = halves;
+    bodies.push(head);
+    rest = tail;
   }
   bodies.push(rest);
   return bodies.map((part, at) => ({
@@ -76,7 +81,7 @@ export function paginate(body: Block, height: number): Sheet[] {
 }
 
 /** Arranges a body and lets it run over as many sheets as it needs. */
-export function flow(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
+export function flowOverSheets(paper: Paper, arrange: (paper: Paper) => Block): Sheet[] {
   const { height } = printableAreaOf(paper.form.template);
   const sheets = paginate(fitToHeight(paper, height, arrange), height);
   if (sheets.length === 1 || sheets.length > FEW_SHEETS) return sheets;

@@ -15,9 +15,9 @@ export type Block = {
   /** Space above it in a stack, dropped at the top of a sheet. */
   gap?: number;
   /** No sheet starts with it: it stays with the end of what comes before. */
-  tied?: boolean;
+  keepWithPrevious?: boolean;
   /** A label, printed again beside the rest of a row that broke. */
-  repeats?: boolean;
+  repeatsAfterBreak?: boolean;
 };
 
 export const blank = (width: number, height = 0, border?: Border): Block => ({
@@ -26,12 +26,12 @@ export const blank = (width: number, height = 0, border?: Border): Block => ({
   draw: (canvas, x, y, filled) => drawBox(canvas, { x, y, width, height: filled }, { border }),
 });
 
-export const below = (gap: number, block: Block): Block => ({ ...block, gap });
+export const withGap = (gap: number, block: Block): Block => ({ ...block, gap });
 
-export const tied = (block: Block): Block => ({ ...block, tied: true });
+export const keepWithPrevious = (block: Block): Block => ({ ...block, keepWithPrevious: true });
 
 /** Moves to the next sheet in one piece, unless it is taller than the limit. */
-export const keptWhole = (block: Block, limit = Infinity): Block =>
+export const keepTogether = (block: Block, limit = Infinity): Block =>
   block.height > limit
     ? block
     : { ...block, split: (room, forced) => (forced ? block.split?.(room, forced) : undefined) };
@@ -39,7 +39,7 @@ export const keptWhole = (block: Block, limit = Infinity): Block =>
 export const totalOf = (lengths: readonly number[]) => lengths.reduce((sum, length) => sum + length, 0);
 
 /** Whole pixels in the given proportions that add up to the length. */
-export function shareOut(length: number, weights: readonly number[]): number[] {
+export function divideByWeights(length: number, weights: readonly number[]): number[] {
   const whole = totalOf(weights);
   let before = 0;
   return weights.map((weight) => {
@@ -49,5 +49,5 @@ export function shareOut(length: number, weights: readonly number[]): number[] {
   });
 }
 
-export const shareEqually = (length: number, count: number): number[] =>
-  shareOut(length, Array<number>(count).fill(1));
+export const divideEqually = (length: number, count: number): number[] =>
+  divideByWeights(length, Array<number>(count).fill(1));

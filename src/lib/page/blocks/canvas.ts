@@ -1,6 +1,6 @@
 import type { BoxMark, Mark, PictureMark, Rect, TextMark } from '@/types/marks';
 
-import { clearOfText } from './clearOfText';
+import { moveClearOfText } from './moveClearOfText';
 
 /** The colours of one copy of a paper. */
 export type Ink = { rule: string; border: string; label: string; shade: string; shadeOpacity: number };
@@ -31,7 +31,7 @@ export const blankCanvas = (): Canvas => ({
 });
 
 export const marksOn = ({ layers: { seals, fills, rules, borders, texts } }: Canvas): Mark[] => [
-  ...seals.map((seal) => clearOfText(seal, texts)),
+  ...seals.map((seal) => moveClearOfText(seal, texts)),
   ...fills,
   ...rules,
   ...borders,
@@ -40,8 +40,10 @@ export const marksOn = ({ layers: { seals, fills, rules, borders, texts } }: Can
 
 /** The rules of neighbouring cells join into one, which is fewer marks and leaves no seam. */
 export function drawRule({ ink, layers, lastRules }: Canvas, rect: Rect): void {
-  const [along, length] = rect.height === 1 ? (['x', 'width'] as const) : (['y', 'height'] as const);
-  const line = along === 'x' ? `y${rect.y}` : `x${rect.x}`;
+  const isHorizontal = rect.height === 1;
+  const along = isHorizontal ? 'x' : 'y';
+  const length = isHorizontal ? 'width' : 'height';
+  const line = isHorizontal ? `y${rect.y}` : `x${rect.x}`;
   const last = lastRules.get(line);
   if (last && last[along] + last[length] === rect[along]) {
     last[length] += rect[length];

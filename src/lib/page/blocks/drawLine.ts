@@ -1,5 +1,5 @@
 import { charactersOf } from '@/lib/fields/characters';
-import { emsOf, runsOf, SPACES, type Type } from '@/lib/page/fonts/measureText';
+import { emsOf, runsOf, SPACES, type Font } from '@/lib/page/fonts/measureText';
 import type { Face, Rect, TextMark } from '@/types/marks';
 
 import type { Canvas } from './canvas';
@@ -8,7 +8,7 @@ import type { Line } from './wrapText';
 /** The user's own seal, centred on the last few characters of a text. */
 export type Seal = { uri: string; size: number; characters: number };
 
-export type LineStyle = Required<Type> & {
+export type LineStyle = Required<Font> & {
   size: number;
   /** `justify` spreads the words of a line that wrapped out to the right edge. */
   align: 'left' | 'center' | 'right' | 'justify';
@@ -20,6 +20,8 @@ export type LineStyle = Required<Type> & {
 const BASELINE_DROP: Record<Face, number> = { sans: 0.38, sansBold: 0.38, serif: 0.32 };
 /** Ems. A line that would need more in each space looks better short. */
 const WIDEST_WORD_SPACING = 0.45;
+/** The share of a line's unused width that lies before it. */
+const SLACK_AT_LEFT: Record<LineStyle['align'], number> = { left: 0, justify: 0, center: 0.5, right: 1 };
 
 function wordSpacingFor(words: string, slack: number): number {
   const each = slack / (words.match(SPACES)?.length ?? 0);
@@ -34,7 +36,7 @@ export function drawLine(canvas: Canvas, line: Line, rect: Rect, style: LineStyl
   const ems = Math.max(0, emsOf(text, style) - spacing);
   const slack = rect.width / size - indent - ems;
   const wordSpacing = align === 'justify' && line.wraps ? wordSpacingFor(text, slack) : 0;
-  const x = rect.x + size * (indent + (align === 'center' ? slack / 2 : align === 'right' ? slack : 0));
+  const x = rect.x + size * (indent + slack * SLACK_AT_LEFT[align]);
   const width = size * (wordSpacing ? ems + slack : ems);
   const middle = rect.y + rect.height / 2;
   const runs = runsOf(text, style, wordSpacing);

@@ -14,11 +14,12 @@ export function row(cells: readonly Block[], border?: Border): Block {
       }
     },
     split(room, forced) {
-      const [heads, tails]: [Block[], Block[]] = [[], []];
+      const heads: Block[] = [];
+      const tails: Block[] = [];
       for (const cell of cells) {
         const parts =
           cell.height <= room
-            ? ([cell, cell.repeats ? cell : blank(cell.width, 0, border)] as const)
+            ? ([cell, cell.repeatsAfterBreak ? cell : blank(cell.width, 0, border)] as const)
             : cell.split?.(room, forced);
         if (!parts) return undefined;
         heads.push(parts[0]);

@@ -1,4 +1,4 @@
-import { type Block, shareEqually } from './block';
+import { type Block, divideEqually } from './block';
 import { drawFrame } from './boxStyle';
 import type { Canvas } from './canvas';
 
@@ -10,7 +10,7 @@ type StackStyle = Partial<Pick<Canvas, 'ink' | 'role'>> & {
   stretches?: boolean;
 };
 
-/** Blocks one under another. It breaks at the last place that parts no tied blocks. */
+/** Blocks one under another. It breaks at the last place that `keepWithPrevious` allows. */
 export function stack(parts: readonly (Block | undefined)[], style: StackStyle = {}): Block {
   const { header, hasFrame, stretches } = style;
   const blocks = parts.filter((block) => block !== undefined);
@@ -28,7 +28,7 @@ export function stack(parts: readonly (Block | undefined)[], style: StackStyle =
     height,
     draw(outer, x, y, filled) {
       const canvas = { ...outer, ink: style.ink ?? outer.ink, role: style.role ?? outer.role };
-      const extras = stretches ? shareEqually(filled - height, blocks.length) : [];
+      const extras = stretches ? divideEqually(filled - height, blocks.length) : [];
       header?.draw(canvas, x, y, header.height);
       let start = y;
       blocks.forEach((block, at) => {
@@ -41,15 +41,18 @@ export function stack(parts: readonly (Block | undefined)[], style: StackStyle =
     split(room, forced) {
       const over = blocks.findIndex((block, at) => (tops[at] ?? 0) + block.height > room);
       for (let at = over; at >= 0; at--) {
-        const [block, before, after] = [blocks[at], blocks.slice(0, at), blocks.slice(at + 1)];
+        const block = blocks[at];
         if (!block) break;
+        const before = blocks.slice(0, at);
+        const after = blocks.slice(at + 1);
         const left = Math.min(room - (tops[at] ?? 0), block.height - 1);
         const halves = left > 0 ? block.split?.(left, forced) : undefined;
         if (halves) {
-          const head = { ...halves[0], gap: block.gap, tied: block.tied };
+          const head = { ...halves[0], gap: block.gap, keepWithPrevious: block.keepWithPrevious };
           return [stack([...before, head], style), stack([halves[1], ...after], style)];
         }
-        if (at > 0 && (forced || !block.tied)) return [stack(before, style), stack([block, ...after], style)];
+        if (at > 0 && (forced || !block.keepWithPrevious))
+          return [stack(before, style), stack([block, ...after], style)];
       }
       return undefined;
     },

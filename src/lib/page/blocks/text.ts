@@ -1,4 +1,4 @@
-import { emsOf, type Type } from '@/lib/page/fonts/measureText';
+import { emsOf, type Font } from '@/lib/page/fonts/measureText';
 
 import type { Block } from './block';
 import { type BoxStyle, drawBox, RULE } from './boxStyle';
@@ -6,7 +6,7 @@ import { drawLine, type LineStyle, type Seal } from './drawLine';
 import { type Line, wrapText } from './wrapText';
 
 export type TextStyle = BoxStyle &
-  Type & {
+  Font & {
     size?: number;
     /** Line height over size. */
     leading?: number;
@@ -18,7 +18,7 @@ export type TextStyle = BoxStyle &
     padY?: number;
     minHeight?: number;
     /** Starts at the top of a taller box, not in its middle. */
-    top?: boolean;
+    alignTop?: boolean;
     /** Wrapped lines hang under a typed bullet or number. */
     hanging?: boolean;
     /** Shrinks, no further than the smallest size, to keep to that many lines. */
@@ -48,7 +48,7 @@ function linesBlock(lines: Line[], width: number, size: number, style: TextStyle
       const { face = 'sans', spacing = 0, align = 'left', tone = 'plain', role } = style;
       const color = tone === 'label' ? canvas.ink.label : COLORS[tone];
       const lineStyle = { face, size, spacing, align, color, role };
-      const top = y + (style.top ? padY : Math.floor((height - textHeight) / 2));
+      const top = y + (style.alignTop ? padY : Math.floor((height - textHeight) / 2));
       drawBox(canvas, { x, y, width, height }, style);
       lines.forEach((line, at) => {
         const rect = {

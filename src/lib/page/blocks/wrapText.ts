@@ -1,5 +1,5 @@
 import { charactersOf } from '@/lib/fields/characters';
-import { emsOf, type Type } from '@/lib/page/fonts/measureText';
+import { emsOf, type Font } from '@/lib/page/fonts/measureText';
 import { markerOf } from '@/lib/page/wording/markers';
 
 /** `lead` is a paragraph's indent and bullet; it and the lines hanging under it take `indent` ems. */
@@ -23,10 +23,10 @@ function leadOf(paragraph: string): string {
   return bullet ? paragraph.slice(0, -words.length) + bullet : '';
 }
 
-function breakLines(paragraph: string, ems: number, type: Type): string[] {
+function breakLines(paragraph: string, ems: number, font: Font): string[] {
   // The spacing after a line's last letter takes no room.
-  const room = ems + (type.spacing ?? 0);
-  if (emsOf(paragraph, type) <= room) return [paragraph];
+  const room = ems + (font.spacing ?? 0);
+  if (emsOf(paragraph, font) <= room) return [paragraph];
 
   const lines: string[] = [];
   let [line, used] = ['', 0];
@@ -40,10 +40,10 @@ function breakLines(paragraph: string, ems: number, type: Type): string[] {
     used += width;
   }
   function addWord(word: string) {
-    const width = emsOf(word, type);
+    const width = emsOf(word, font);
     if (width <= room || word === ' ') add(word, width);
     else if (word.includes(' ')) word.split(/( )/).forEach(addWord);
-    else for (const character of charactersOf(word)) add(character, emsOf(character, type));
+    else for (const character of charactersOf(word)) add(character, emsOf(character, font));
   }
   paragraph.match(WORD_OR_SPACE)?.forEach(addWord);
   return line === '' ? lines : [...lines, line];
@@ -53,13 +53,13 @@ function breakLines(paragraph: string, ems: number, type: Type): string[] {
  * Breaks between words, and inside one only when it is longer than a line. The page prints these lines
  * as they are, so that every engine and font gives the same pages.
  */
-export function wrapText(text: string, ems: number, type: Type = {}, hanging = false): Line[] {
+export function wrapText(text: string, ems: number, font: Font = {}, hanging = false): Line[] {
   return text.split('\n').flatMap((typed) => {
     const paragraph = typed.replace(/\t/g, '    ');
     const bullet = hanging ? leadOf(paragraph) : '';
-    const lead = emsOf(bullet, type) < ems / 2 ? bullet : '';
-    const indent = emsOf(lead, type);
-    return breakLines(paragraph.slice(lead.length), ems - indent, type).map((line, at, all) => ({
+    const lead = emsOf(bullet, font) < ems / 2 ? bullet : '';
+    const indent = emsOf(lead, font);
+    return breakLines(paragraph.slice(lead.length), ems - indent, font).map((line, at, all) => ({
       text: line,
       lead: at === 0 ? lead : '',
       indent,

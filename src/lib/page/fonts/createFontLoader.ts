@@ -7,20 +7,20 @@ export type FontLoader = (files: string[]) => Promise<Fonts>;
  * and tried again next time: its few characters are then drawn in a font of the system.
  */
 export function createFontLoader(read: (file: string) => Promise<string>): FontLoader {
-  const parsedValues = new Map<string, Promise<[file: string, font: string][]>>();
+  const loads = new Map<string, Promise<[file: string, font: string][]>>();
 
   function load(file: string) {
-    const parsed =
-      parsedValues.get(file) ??
+    const loading =
+      loads.get(file) ??
       read(file).then(
         (font): [string, string][] => [[file, font]],
         () => {
-          parsedValues.delete(file);
+          loads.delete(file);
           return [];
         },
       );
-    parsedValues.set(file, parsed);
-    return parsed;
+    loads.set(file, loading);
+    return loading;
   }
 
   return async (files) => Object.fromEntries((await Promise.all(files.map(load))).flat());

@@ -20,7 +20,7 @@ export const metricsOf = onceForEachFace<FaceMetrics>((face) =>
 );
 
 /** The serif has no Hanja or accented letters, and takes them from the bold sans. */
-const facesBehind = (face: Face): Face[] => (face === 'serif' ? ['serif', 'sansBold'] : [face]);
+const faceAndFallbacks = (face: Face): Face[] => (face === 'serif' ? ['serif', 'sansBold'] : [face]);
 
 export const glyphsOf = onceForEachFace<Glyphs>((face) => {
   const glyphs: Glyphs = {
@@ -28,7 +28,7 @@ export const glyphsOf = onceForEachFace<Glyphs>((face) => {
     files: new Uint16Array(CODES),
     names: [undefined],
   };
-  for (const { name, widths } of facesBehind(face).reverse().flatMap(metricsOf)) {
+  for (const { name, widths } of faceAndFallbacks(face).reverse().flatMap(metricsOf)) {
     const place = glyphs.names.push(name) - 1;
     for (const { ems, characters } of widths) {
       for (let at = 0; at < characters.length; at++) {

@@ -5,7 +5,7 @@ import { glyphsOf } from './faces';
 import { reservedEms } from './reservedEms';
 
 /** `spacing` is the ems between letters. */
-export type Type = { face?: Face; spacing?: number };
+export type Font = { face?: Face; spacing?: number };
 
 export const SPACES = /[ \u00a0]/g;
 
@@ -18,7 +18,7 @@ function isInFace(text: string, face: Face): boolean {
 }
 
 /** A line's runs, in ems from its start. `wordSpacing` is the ems added to each space. */
-export function runsOf(line: string, { face = 'sans', spacing = 0 }: Type, wordSpacing = 0): Run[] {
+export function runsOf(line: string, { face = 'sans', spacing = 0 }: Font, wordSpacing = 0): Run[] {
   const { advances, files, names } = glyphsOf(face);
   const characters = isInFace(line, face)
     ? line.split('')
@@ -43,16 +43,19 @@ export function runsOf(line: string, { face = 'sans', spacing = 0 }: Type, wordS
     open.text += character;
     open.width += ems;
     x += ems;
-    if (wordSpacing > 0 && file && isSpace(character)) [open, x] = [undefined, x + wordSpacing];
+    if (wordSpacing > 0 && file && isSpace(character)) {
+      open = undefined;
+      x += wordSpacing;
+    }
   });
   return runs;
 }
 
 /** A text's advance in ems, with the spacing after each letter, the last one too. */
-export function emsOf(text: string, type: Type = {}): number {
-  const { face = 'sans', spacing = 0 } = type;
+export function emsOf(text: string, font: Font = {}): number {
+  const { face = 'sans', spacing = 0 } = font;
   if (!isInFace(text, face)) {
-    const last = runsOf(text, type).at(-1);
+    const last = runsOf(text, font).at(-1);
     return last ? last.x + last.width + (last.file ? 0 : spacing) : 0;
   }
   const { advances } = glyphsOf(face);

@@ -3,27 +3,27 @@ import type { Run, TextMark } from '@/types/marks';
 import { type Markup, markup } from './markup';
 
 // WebKit on Linux rounds each advance to a pixel. Over a few characters that does not show.
-const LONGEST_UNHELD = 8;
+const LONGEST_WITHOUT_FIXED_LENGTH = 8;
 
 const pixels = (length: number) => Math.round(length * 100) / 100;
 
 /** The browser picks among the bundled files by itself, so runs that touch and have files are one. */
-function joined(runs: Run[]): Run[] {
-  const stretches: Run[] = [];
+function joinTouchingRuns(runs: Run[]): Run[] {
+  const joined: Run[] = [];
   for (const run of runs) {
-    const last = stretches.at(-1);
+    const last = joined.at(-1);
     if (last?.file && run.file && run.x - (last.x + last.width) < 0.001) {
       last.text += run.text;
       last.width += run.width;
-    } else stretches.push({ ...run });
+    } else joined.push({ ...run });
   }
-  return stretches;
+  return joined;
 }
 
 /** Engines disagree on whether `textLength` counts letter spacing, so a text has one or the other. */
 function paintRun({ text, x, width, file }: Run, { baseline, face, size, spacing, color }: TextMark): Markup {
-  const isHeld = !file || (spacing === 0 && text.length > LONGEST_UNHELD);
-  const length = isHeld ? markup` textLength="${pixels(width)}"` : '';
+  const hasFixedLength = !file || (spacing === 0 && text.length > LONGEST_WITHOUT_FIXED_LENGTH);
+  const length = hasFixedLength ? markup` textLength="${pixels(width)}"` : '';
   const font = file
     ? markup`class="${face}"`
     : markup`class="${face} system" lengthAdjust="spacingAndGlyphs"`;
@@ -42,11 +42,13 @@ function paintWords(words: Run[], { baseline, face, size, color }: TextMark): Ma
  * and is not held to a browser's smallest font size.
  */
 export function paintText(mark: TextMark): Markup {
-  const runs = joined(mark.runs);
+  const runs = joinTouchingRuns(mark.runs);
   if (runs.length === 0) return markup``;
   const isJustified = mark.wordSpacing > 0 && runs.every(({ file }) => file);
   const parts = isJustified ? [paintWords(runs, mark)] : runs.map((run) => paintRun(run, mark));
-  const level = mark.role === 'title' ? 1 : mark.role === 'heading' ? 2 : 0;
-  if (level) return markup`<g role="heading" aria-level="${level}">${parts}</g>\n`;
+  if (mark.role === 'title' || mark.role === 'heading') {
+    const level = mark.role === 'title' ? 1 : 2;
+    return markup`<g role="heading" aria-level="${level}">${parts}</g>\n`;
+  }
   return parts.length > 1 ? markup`<g>${parts}</g>\n` : markup`${parts}\n`;
 }

@@ -1,5 +1,5 @@
 import { locate } from '@/lib/document/places';
-import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
@@ -10,7 +10,7 @@ import { numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
 import { alignedList } from '@/lib/page/sections/list';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { printableAreaOf, type Sheet, sheetSizeOf } from '@/lib/page/sheets';
-import { sayIfFilled } from '@/lib/page/wording/sentence';
+import { fillOrEmpty } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 import { ornamentalFrame } from './ornament';
@@ -26,10 +26,11 @@ type Scale = (size: number) => number;
 
 /** The prize at the left, and who receives it at the right, the last line largest. */
 function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
-  const prize = sayIfFilled(paper.form, section.heading);
+  const prize = fillOrEmpty(paper.form, section.heading);
   const lines = entriesOf(paper, { section }).map(({ text: line }, at, all) => {
     const isName = at === all.length - 1;
-    const [size, spacing] = isName ? [scaled(32), line.length <= 4 ? 0.4 : 0] : [scaled(21), 0];
+    const size = scaled(isName ? 32 : 21);
+    const spacing = isName && line.length <= 4 ? 0.4 : 0;
     return text(line, paper.width, {
       face,
       size,
@@ -42,7 +43,7 @@ function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
 }
 
 /** Centred lines of about the same length: as narrow as they can be without taking another. */
-function balanced(content: string, width: number, size: number): Block {
+function balancedLines(content: string, width: number, size: number): Block {
   const within = (padX: number) => text(content, width, { face, size, padX, leading: 1.95, align: 'center' });
   const { height } = within(0);
   let padX = 0;
@@ -59,7 +60,7 @@ function printPart(paper: Paper, section: Section, scaled: Scale): Block[] {
   return entries.map(({ text: citation }) => {
     // Line breaks typed to fill a page would otherwise push the certificate on to a second.
     const content = scaled(100) < 60 ? citation.replace(/\s*\n\s*/g, ' ') : citation;
-    return balanced(content, paper.width, scaled(27));
+    return balancedLines(content, paper.width, scaled(27));
   });
 }
 
@@ -70,18 +71,18 @@ function arrange(paper: Paper, height: number, scale: number): Block {
   const blocks = [
     stack([
       text(numberOf(paper), width, { face, size: Math.max(10, scaled(16)), padX: 14 }),
-      below(scaled(36), titleBlock(titleOf(paper), width, Math.max(44, scaled(68)), face)),
+      withGap(scaled(36), titleBlock(titleOf(paper), width, Math.max(44, scaled(68)), face)),
     ]),
     ...parts,
     stack([
       text(signingDateOf(paper), width, { face, size: Math.max(12, scaled(23)), align: 'center' }),
       ...signersOf(paper, SEAL_SIZES.large).map((signer) =>
-        below(scaled(44), printIssuerName(signer, width, Math.max(16, scaled(32)), face)),
+        withGap(scaled(44), printIssuerName(signer, width, Math.max(16, scaled(32)), face)),
       ),
     ]),
   ];
   const gap = Math.floor((height - stack(blocks).height) / (blocks.length - 1));
-  return stack(blocks.map((block) => below(Math.max(scaled(26), gap), block)));
+  return stack(blocks.map((block) => withGap(Math.max(scaled(26), gap), block)));
 }
 
 /** One framed sheet in serif type, which shrinks as far as it must: there is never a second. */

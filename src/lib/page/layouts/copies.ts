@@ -1,10 +1,10 @@
 import { fieldMeaning } from '@/lib/document/places';
-import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block, keepWithPrevious } from '@/lib/page/blocks/block';
 import { INKS } from '@/lib/page/blocks/canvas';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { holdsSeal, type Paper } from '@/lib/page/paper';
+import { holdsSeal, type Paper, sectionsOf } from '@/lib/page/paper';
 import { printAddressee } from '@/lib/page/sections/addressee';
 import { dateLineOf, numberOf, titleBlock, titleOf } from '@/lib/page/sections/head';
 import { besideLogo, printLogo } from '@/lib/page/sections/logo';
@@ -18,7 +18,6 @@ import {
   type Sheet,
   sheetSizeOf,
 } from '@/lib/page/sheets';
-import type { Section } from '@/types/template';
 
 const COPY_INKS = [INKS.blue, INKS.red];
 // 190 mm, and the space on each side of a cut.
@@ -40,7 +39,7 @@ function printCopyHead(paper: Paper, label: string): Block {
   if (fieldMeaning(form.template, 'partner.name')?.printed === 'elsewhere') {
     const left = Math.round(width * 0.38);
     const line = row([text(numberOf(paper), left, { size }), printAddressee(paper, width - left, size + 4)]);
-    return stack([besideLogo(paper, width, titled), below(8, line), blank(0, 2)]);
+    return stack([besideLogo(paper, width, titled), withGap(8, line), blank(0, 2)]);
   }
   const side = Math.round(width * 0.29);
   const logo = printLogo(paper, Math.round(side * 0.7));
@@ -55,13 +54,15 @@ function printCopyHead(paper: Paper, label: string): Block {
 /** The parties come first, the issuer's at the left, wherever the editor has them. */
 function printCopyBody(paper: Paper): Block {
   const { template } = paper.form;
-  const rank = (section: Section) => (section.print !== 'party' ? 2 : holdsSeal(section) ? 0 : 1);
-  const ordered = [0, 1, 2].flatMap((place) =>
-    template.sections.filter((section) => rank(section) === place),
-  );
+  const parties = sectionsOf(paper, 'party');
+  const ordered = [
+    ...parties.filter(holdsSeal),
+    ...parties.filter((party) => !holdsSeal(party)),
+    ...template.sections.filter(({ print }) => print !== 'party'),
+  ];
   // A copy that is cut from its sheet takes the disclaimer with it.
   const disclaimer = paper.compact
-    ? below(4, text(disclaimerOf(template), paper.width, { size: 9.5, tone: 'muted' }))
+    ? withGap(4, text(disclaimerOf(template), paper.width, { size: 9.5, tone: 'muted' }))
     : undefined;
   return stack([...printSections(paper, ordered), disclaimer]);
 }
@@ -70,7 +71,7 @@ function printCopyBody(paper: Paper): Block {
 function printCopies(paper: Paper, height: number): Block[] {
   const gap = paper.compact ? 5 : 14;
   const room = height - printCopyHead(paper, '').height - gap;
-  const body = below(gap, tied(fitToHeight(paper, room, printCopyBody)));
+  const body = withGap(gap, keepWithPrevious(fitToHeight(paper, room, printCopyBody)));
   return labelsOf(paper).map((label, at) =>
     stack([printCopyHead(paper, label), body], { ink: COPY_INKS[at] }),
   );
@@ -89,7 +90,7 @@ export function halvesLayout(paper: Paper): Sheet[] {
   const room = half - CUT_MARGIN.across;
   const [upper, lower] = printCopies({ ...paper, compact: true }, room);
   if (!upper || !lower || upper.height > room) return wholeSheets(paper);
-  const cut = below(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cutAcross'));
+  const cut = withGap(half - upper.height, blank(paper.width, CUT_MARGIN.across, 'cutAcross'));
   return [{ body: stack([upper, cut, lower]), toBeCut: true }];
 }
 

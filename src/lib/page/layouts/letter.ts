@@ -1,4 +1,4 @@
-import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block, keepTogether, keepWithPrevious } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
@@ -6,14 +6,14 @@ import { type Paper, stretchBetween, SEAL_SIZES, sectionsOf } from '@/lib/page/p
 import { entriesOf } from '@/lib/page/sections/entries';
 import { besideLogo } from '@/lib/page/sections/logo';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
-import { flow, printableAreaOf, type Sheet } from '@/lib/page/sheets';
-import { numbered } from '@/lib/page/wording/numbering';
-import { hasEndMark, outline } from '@/lib/page/wording/outline';
-import { sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
+import { flowOverSheets, printableAreaOf, type Sheet } from '@/lib/page/sheets';
+import { numberedItem } from '@/lib/page/wording/numbering';
+import { hasEndMark, outlineOf } from '@/lib/page/wording/outline';
+import { fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 const SIZE = 15;
-const BODY: TextStyle = { size: SIZE, leading: 1.75, hanging: true, top: true };
+const BODY: TextStyle = { size: SIZE, leading: 1.75, hanging: true, alignTop: true };
 const LABEL_WIDTH = 46;
 // No-break spaces keep the mark on the line of the words before it.
 const END_MARK = '\u00a0\u00a0끝.';
@@ -25,7 +25,7 @@ const labelled = (label: string, content: Block, style: TextStyle = BODY) =>
 /** The company's name, then 수신, 참조 and 제목 without colons, over a rule. */
 function printHead(paper: Paper, section: Section): Block {
   const { form, width } = paper;
-  const company = sayIfFilled(form, form.template.paperTitle);
+  const company = fillOrEmpty(form, form.template.paperTitle);
   const lines = entriesOf(paper, { section }).map(({ label, text: content, field }) => {
     const style: TextStyle = { ...BODY, padY: 2, face: field?.meaning === 'subject' ? 'sansBold' : 'sans' };
     return labelled(label, text(content, width - LABEL_WIDTH, style), style);
@@ -42,13 +42,13 @@ function printHead(paper: Paper, section: Section): Block {
         fit: { lines: 1, smallest: 18 },
       }),
     ),
-    below(stretchBetween(paper, 20, 40), stack(lines)),
-    tied(blank(width, 8, 'underline')),
+    withGap(stretchBetween(paper, 20, 40), stack(lines)),
+    keepWithPrevious(blank(width, 8, 'underline')),
   ]);
 }
 
 function printBody(paper: Paper, body: string, ending: string): Block[] {
-  const lines = outline(body);
+  const lines = outlineOf(body);
   return lines.map(({ text: content, depth, under, opensParagraph, centred }, at) => {
     const indent = depth * SIZE + widthFor(under, BODY) - widthFor('', BODY);
     const words = content + (at === lines.length - 1 && content ? ending : '');
@@ -56,15 +56,19 @@ function printBody(paper: Paper, body: string, ending: string): Block[] {
       blank(indent),
       text(words, paper.width - indent, { ...BODY, align: centred ? 'center' : 'justify' }),
     ]);
-    return { ...block, gap: opensParagraph ? stretchBetween(paper, 6, 14) : 0, tied: lines[at - 1]?.centred };
+    return {
+      ...block,
+      gap: opensParagraph ? stretchBetween(paper, 6, 14) : 0,
+      keepWithPrevious: lines[at - 1]?.centred,
+    };
   });
 }
 
 /** Numbered only when there are two or more. */
 function printAttachments(paper: Paper, attachments: string[], ending: string): Block | undefined {
   if (attachments.length === 0) return undefined;
-  const lines = attachments.map((name, at) => (attachments.length > 1 ? numbered(at + 1, name) : name));
-  return below(24, labelled('붙임', text(lines.join('\n') + ending, paper.width - LABEL_WIDTH, BODY)));
+  const lines = attachments.map((name, at) => (attachments.length > 1 ? numberedItem(at + 1, name) : name));
+  return withGap(24, labelled('붙임', text(lines.join('\n') + ending, paper.width - LABEL_WIDTH, BODY)));
 }
 
 /** The sender under the seal, then the small type that a reply will quote. */
@@ -74,35 +78,35 @@ function printFoot(paper: Paper, section: Section): Block {
   const senders = signersOf(paper, SEAL_SIZES.large).map((signer) =>
     printIssuerName(omitsSeal ? { ...signer, line: { ...signer.line, seal: undefined } } : signer, width, 27),
   );
-  const recipients = sayIfFilled(form, section.text);
+  const recipients = fillOrEmpty(form, section.text);
   const parts = [
     ...senders,
     blank(width, 36),
     recipients ? text(recipients, width, { size: 13, padY: 2 }) : undefined,
     blank(width, 6, 'thickUnderline'),
-    below(8, text(sayIfFilled(form, section.note), width, { size: 12, leading: 1.75 })),
+    withGap(8, text(fillOrEmpty(form, section.note), width, { size: 12, leading: 1.75 })),
   ];
-  return keptWhole(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_FOOT);
+  return keepTogether(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_FOOT);
 }
 
 /** A letter to another organisation: a `list` heads it, `text` is its body, and rows are its attachments. */
 export const letterLayout = (blankPaper: Paper): Sheet[] =>
-  flow(blankPaper, (paper) => {
+  flowOverSheets(blankPaper, (paper) => {
     const { form } = paper;
-    const attachments = form.template.sections.flatMap((section) => sayRows(form, section));
+    const attachments = form.template.sections.flatMap((section) => rowPhrasesOf(form, section));
     const body = sectionsOf(paper, 'text')
       .flatMap((section) => entriesOf(paper, { section }).map((entry) => entry.text))
       .join('\n');
     const ending = [body, ...attachments].some(hasEndMark) ? '' : END_MARK;
     const letter = stack([
       ...sectionsOf(paper, 'list').map((section) => printHead(paper, section)),
-      below(
+      withGap(
         stretchBetween(paper, 14, 24),
-        tied(stack(printBody(paper, body, attachments.length > 0 ? '' : ending))),
+        keepWithPrevious(stack(printBody(paper, body, attachments.length > 0 ? '' : ending))),
       ),
       printAttachments(paper, attachments, ending),
     ]);
     const foot = stack(sectionsOf(paper, 'signature').map((section) => printFoot(paper, section)));
     const left = printableAreaOf(form.template).height - letter.height - foot.height;
-    return stack([letter, below(Math.max(48, left), tied(foot))]);
+    return stack([letter, withGap(Math.max(48, left), keepWithPrevious(foot))]);
   });

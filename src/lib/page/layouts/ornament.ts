@@ -19,7 +19,8 @@ const CREST = [
 
 /** A double gold frame with fretwork corners, drawn as vectors so that it prints sharp. */
 export function ornamentalFrame({ width, height }: { width: number; height: number }): PathMark[] {
-  const [right, bottom] = [width - INSET, height - INSET];
+  const right = width - INSET;
+  const bottom = height - INSET;
   const border = (inset: number, stroke: number) =>
     line(`M${INSET + inset} ${INSET + inset}H${right - inset}V${bottom - inset}H${INSET + inset}z`, stroke);
   const placed = (art: PathMark[], x: number, y: number) =>

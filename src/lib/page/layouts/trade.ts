@@ -1,4 +1,4 @@
-import { below, blank, type Block, tied } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block, keepWithPrevious } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
@@ -10,8 +10,8 @@ import { printParties } from '@/lib/page/sections/grid';
 import { dateLineOf, printHead } from '@/lib/page/sections/head';
 import { alignedList } from '@/lib/page/sections/list';
 import { printSections } from '@/lib/page/sections/printSections';
-import { flow, type Sheet } from '@/lib/page/sheets';
-import { say } from '@/lib/page/wording/sentence';
+import { flowOverSheets, type Sheet } from '@/lib/page/sheets';
+import { fillSentence } from '@/lib/page/wording/sentence';
 import type { Meaning, Section } from '@/types/template';
 
 const PARTY_WIDTH = 384;
@@ -24,16 +24,16 @@ function printOpening(paper: Paper, section: Section, height: number): Block {
   const lines = entriesOf(paper, { section }).filter(({ field }) => !HEADLINES.includes(field?.meaning));
   const top = stack([
     text(dateLineOf(paper), width, { size: 13 }),
-    below(10, printAddressee(paper, width, 18)),
-    below(6, alignedList(lines, width, { size: 12.5, padY: 1 })),
+    withGap(10, printAddressee(paper, width, 18)),
+    withGap(6, alignedList(lines, width, { size: 12.5, padY: 1 })),
   ]);
-  const sentence = text(say(form, section.text), width, { size: 14 });
-  return stack([top, below(Math.max(8, height - top.height - sentence.height), sentence)]);
+  const sentence = text(fillSentence(form, section.text), width, { size: 14 });
+  return stack([top, withGap(Math.max(8, height - top.height - sentence.height), sentence)]);
 }
 
 /** The first section addresses the customer, beside the first party's box; the rest follow in order. */
 export const tradeLayout = (blankPaper: Paper): Sheet[] =>
-  flow(blankPaper, (paper) => {
+  flowOverSheets(blankPaper, (paper) => {
     const [opening, ...sections] = paper.form.template.sections;
     const issuer = sections.filter(({ print }) => print === 'party').slice(0, 1);
     const box = printParties({ ...paper, width: PARTY_WIDTH }, issuer);
@@ -41,7 +41,7 @@ export const tradeLayout = (blankPaper: Paper): Sheet[] =>
       opening && printOpening({ ...paper, width: paper.width - PARTY_WIDTH - GUTTER }, opening, box.height);
     return stack([
       printHead(paper, 32, 0),
-      below(12, tied(row([left ?? blank(0), blank(GUTTER), box]))),
+      withGap(12, keepWithPrevious(row([left ?? blank(0), blank(GUTTER), box]))),
       ...printSections(
         paper,
         sections.filter((section) => !issuer.includes(section)),

@@ -4,7 +4,7 @@ import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
-import { say, sayIfFilled } from '@/lib/page/wording/sentence';
+import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 import { labelWidthOf } from './grid';
@@ -21,7 +21,7 @@ function taxRemark({ form }: Paper, of: string): string {
 /** A headline amount in words and digits. */
 export function printBand(paper: Paper, { label, of }: NonNullable<Section['band']>): Block {
   const { form, compact } = paper;
-  const name = [say(form, label), taxRemark(paper, of)].join(compact ? ' ' : '\n').trim();
+  const name = [fillSentence(form, label), taxRemark(paper, of)].join(compact ? ' ' : '\n').trim();
   const labelWidth = compact ? 150 : labelWidthOf(paper);
   const minHeight = compact ? 28 : stretchBetween(paper, 42, 48);
   return framed([
@@ -36,7 +36,7 @@ export function printBand(paper: Paper, { label, of }: NonNullable<Section['band
         tone: 'label',
         face: 'sansBold',
       }),
-      text(sayIfFilled(form, `{${of}:words}`), paper.width - labelWidth, {
+      text(fillOrEmpty(form, `{${of}:words}`), paper.width - labelWidth, {
         size: compact ? 14 : 18,
         minHeight,
         padX: 12,

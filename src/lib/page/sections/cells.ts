@@ -1,7 +1,7 @@
 import { blank, type Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
-import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
+import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
 import { compactRow, type Paper, stretchBetween, SEAL_SIZES } from '@/lib/page/paper';
@@ -21,7 +21,7 @@ export const gridStyle = (paper: Paper): TextStyle =>
     : { size: BODY_SIZE, padX: 10, padY: 5, minHeight: stretchBetween(paper, 30, 38) };
 
 /** The letter spacing that spreads a short label of syllables to a width in ems, as on printed forms. */
-export const spreadTo = (label: string, ems: number, face?: Face): number =>
+export const letterSpacingFor = (label: string, ems: number, face?: Face): number =>
   /^[가-힣]{2,}$/.test(label) ? Math.max(0, ems - emsOf(label, { face })) / (label.length - 1) : 0;
 
 export function labelCell(label: string, width: number, style: TextStyle, spread = 4): Block {
@@ -37,10 +37,10 @@ export function labelCell(label: string, width: number, style: TextStyle, spread
     border: 'cell',
     shaded: true,
     tone: 'label',
-    spacing: spreadTo(label, emsOf('가'.repeat(syllables))),
+    spacing: letterSpacingFor(label, emsOf('가'.repeat(syllables))),
     fit: { lines: label.includes(' ') || label.includes('\n') ? 2 : 1, smallest: size - 2.5 },
   });
-  return { ...cell, repeats: true };
+  return { ...cell, repeatsAfterBreak: true };
 }
 
 /** A label written downwards, beside several rows. */
@@ -49,7 +49,7 @@ export function sideLabel(label: string, width: number, size: number): Block {
   const leading = label.length > 3 ? 1.25 : 1.7;
   return {
     ...text(letters, width, { size, leading, align: 'center', border: 'cell', shaded: true, tone: 'label' }),
-    repeats: true,
+    repeatsAfterBreak: true,
   };
 }
 
@@ -64,7 +64,8 @@ export function valueCell(
   const { size = BODY_SIZE, padY = 0 } = style;
   const isProse = entry.field?.type === 'multiline';
   const isPicture = entry.field?.type === 'image';
-  const lines = entry.lines ?? (isPicture ? PICTURE_LINES : isProse ? usualLines : 1);
+  const textLines = isProse ? usualLines : 1;
+  const lines = entry.lines ?? (isPicture ? PICTURE_LINES : textLines);
   const heightOf = (count: number) => Math.round(count * size * PROSE_LEADING) + 2 * padY;
   if (entry.image) return picture(entry.image, entry.label, width, heightOf(lines));
 
@@ -75,7 +76,7 @@ export function valueCell(
       !paper.compact && {
         leading: PROSE_LEADING,
         padY: padY + 2,
-        top: style.top ?? lines > 3,
+        alignTop: style.alignTop ?? lines > 3,
         fit: undefined,
       }),
     minHeight: Math.max(style.minHeight ?? 0, room),
@@ -92,7 +93,7 @@ export function valueCell(
       ? stretchBetween(paper, 22, 32)
       : stretchBetween(paper, 32, SIGNATURE.height);
     const name = text(entry.text, width - markWidth, { ...cellStyle, border: 'openCell' });
-    return ruledRow([name, signed(blank(markWidth, minHeight, 'cell'), entry.signature)]);
+    return ruledRow([name, withSignature(blank(markWidth, minHeight, 'cell'), entry.signature)]);
   }
 
   const markStyle: TextStyle = {

@@ -1,10 +1,10 @@
-import { below, blank, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block, keepTogether, keepWithPrevious } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
-import { numbered } from '@/lib/page/wording/numbering';
-import { say, sayRows } from '@/lib/page/wording/sentence';
+import { numberedItem } from '@/lib/page/wording/numbering';
+import { fillSentence, rowPhrasesOf } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 type Clause = { title?: string; text: string };
@@ -18,15 +18,15 @@ const TALLEST_UNBROKEN_ARTICLE = 160;
 function clausesOf({ form }: Paper, section: Section): Clause[] {
   const fixed = (section.clauses ?? []).map(({ title, text: wording }) => ({
     title,
-    text: say(form, wording),
+    text: fillSentence(form, wording),
   }));
-  const typed = sayRows(form, section);
+  const typed = rowPhrasesOf(form, section);
   const rows =
     section.heading && section.repeat
       ? [
           {
-            title: say(form, section.heading),
-            text: typed.map((item, at) => numbered(at + 1, item)).join('\n'),
+            title: fillSentence(form, section.heading),
+            text: typed.map((item, at) => numberedItem(at + 1, item)).join('\n'),
           },
         ]
       : typed.map((item) => ({ title: undefined, text: item }));
@@ -36,9 +36,11 @@ function clausesOf({ form }: Paper, section: Section): Clause[] {
 /** Articles are numbered through the whole form, and so are bare items that follow one another. */
 export function printClauses(paper: Paper, section: Section): Block | undefined {
   const { sections } = paper.form.template;
-  let [article, item] = [0, 0];
+  let article = 0;
+  let item = 0;
   const count = ({ title }: Clause) => {
-    [article, item] = title ? [article + 1, 0] : [article, item + 1];
+    if (title) article += 1;
+    item = title ? 0 : item + 1;
   };
   for (const earlier of sections.slice(0, sections.indexOf(section))) {
     if (earlier.print === 'clauses') clausesOf(paper, earlier).forEach(count);
@@ -48,16 +50,19 @@ export function printClauses(paper: Paper, section: Section): Block | undefined 
   const blocks = clausesOf(paper, section).map((clause) => {
     count(clause);
     if (!clause.title)
-      return below(stretchBetween(paper, 6, 12), text(numbered(item, clause.text), paper.width, CLAUSE));
+      return withGap(
+        stretchBetween(paper, 6, 12),
+        text(numberedItem(item, clause.text), paper.width, CLAUSE),
+      );
     const title = text(`제${article}조 (${clause.title})`, paper.width, {
       ...CLAUSE,
       face: 'sansBold',
       role: 'heading',
     });
     const body = row([blank(INDENT), text(clause.text, paper.width - INDENT, CLAUSE)]);
-    return below(
+    return withGap(
       stretchBetween(paper, 9, 14),
-      keptWhole(stack([title, tied(body)]), TALLEST_UNBROKEN_ARTICLE),
+      keepTogether(stack([title, keepWithPrevious(body)]), TALLEST_UNBROKEN_ARTICLE),
     );
   });
   return blocks.length > 0 ? stack(blocks) : undefined;

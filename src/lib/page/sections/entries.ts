@@ -1,7 +1,7 @@
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
-import { say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
+import { fillSentence, fillOrEmpty, type Scope } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import { isOnlyForBusiness } from '@/lib/profile/ownName';
 import type { Strokes } from '@/types/signature';
@@ -28,7 +28,7 @@ const NO_ROW = -1;
 export const hasOwnCell = ({ printed, picture }: FieldDef) => printed !== 'elsewhere' && picture !== 'seal';
 
 export const labelOf = ({ form }: Paper, field: FieldDef, scope?: Scope) =>
-  field.printLabel === undefined ? field.label : say(form, field.printLabel, scope);
+  field.printLabel === undefined ? field.label : fillSentence(form, field.printLabel, scope);
 
 /** Once for a single section; once per used row, or per blank one, for a repeating section. */
 export function scopesOf({ form }: Paper, section: Section): Scope[] {
@@ -49,7 +49,7 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
     return optional && !image ? undefined : { label, text: '', half, lines, field, image };
   }
   const boxes = type === 'checkbox' || (type === 'choice' && typed === '');
-  const said = sayIfFilled(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
+  const said = fillOrEmpty(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
   if (optional && (printAs ? said : typed) === '') return undefined;
   const { text, mark } = splitSigningMark(said, field.mark);
   const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.boxed, mark.length) : undefined;
@@ -60,11 +60,11 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
 
 function paperEntry(paper: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
   const { form } = paper;
-  const text = sayIfFilled(form, cell.text, scope);
+  const text = fillOrEmpty(form, cell.text, scope);
   if (cell.printed === 'whenFilled' && text === '') return undefined;
   return {
     ...cell,
-    label: say(form, cell.label, scope),
+    label: fillSentence(form, cell.label, scope),
     text,
     ...(cell.mark && signingAt(paper, cell.label)),
   };

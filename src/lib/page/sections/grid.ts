@@ -1,10 +1,10 @@
-import { below, type Block, shareEqually, shareOut, totalOf } from '@/lib/page/blocks/block';
+import { withGap, type Block, divideEqually, divideByWeights, totalOf } from '@/lib/page/blocks/block';
 import { portrait } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import type { TextStyle } from '@/lib/page/blocks/text';
 import { imageNamed, type Paper, stretchBetween } from '@/lib/page/paper';
-import { say } from '@/lib/page/wording/sentence';
+import { fillSentence } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 import { gridStyle, labelCell, sideLabel, SMALLEST_SIZE, valueCell } from './cells';
@@ -13,22 +13,31 @@ import { type Entry, entryRowsOf, scopesOf } from './entries';
 // 30 mm and the rule.
 const PORTRAIT_WIDTH = 115;
 const NARROW = 420;
+const CROWDED_LABEL_WIDTH = 80;
+
+/** Of the first label in a row, and of the others. */
+type LabelWidths = { first: number; others: number };
+
+const PARTY_WIDTHS = {
+  compact: { side: 20, labels: { first: 58, others: 33 } },
+  narrow: { side: 26, labels: { first: 76, others: 40 } },
+  wide: { side: 32, labels: { first: 92, others: 92 } },
+};
 
 export const labelWidthOf = (paper: Paper) => (paper.compact ? 68 : 108);
 
-/** Label, value, label, value. `labelWidths` are the first label's and the others'. */
-function gridRow(paper: Paper, entries: Entry[], style: TextStyle, labelWidths: [number, number]): Block {
-  const [first, others] = labelWidths;
-  const labels = entries.map((_, at) =>
-    entries.length > 2 && at > 0 ? Math.min(others, 80) : at ? others : first,
-  );
-  const values = shareOut(
+/** Label, value, label, value. */
+function gridRow(paper: Paper, entries: Entry[], style: TextStyle, { first, others }: LabelWidths): Block {
+  const laterWidth = entries.length > 2 ? Math.min(others, CROWDED_LABEL_WIDTH) : others;
+  const labels = entries.map((_, at) => (at === 0 ? first : laterWidth));
+  const values = divideByWeights(
     paper.width - totalOf(labels),
     entries.map(({ weight }) => weight ?? 1),
   );
   return ruledRow(
     entries.flatMap((entry, at) => {
-      const [labelWidth = 0, valueWidth = 0] = [labels[at], values[at]];
+      const labelWidth = labels[at] ?? 0;
+      const valueWidth = values[at] ?? 0;
       if (entry.label === '') return valueCell(paper, entry, labelWidth + valueWidth, style);
       return [labelCell(entry.label, labelWidth, style), valueCell(paper, entry, valueWidth, style)];
     }),
@@ -40,7 +49,8 @@ export const gridRows = (
   rows: Entry[][],
   style = gridStyle(paper),
   labelWidth = labelWidthOf(paper),
-): Block[] => rows.map((entries) => gridRow(paper, entries, style, [labelWidth, labelWidth]));
+): Block[] =>
+  rows.map((entries) => gridRow(paper, entries, style, { first: labelWidth, others: labelWidth }));
 
 export function printGrid(paper: Paper, section: Section): Block | undefined {
   const photo = section.portrait && imageNamed(paper, paper.form.read(section.portrait).text);
@@ -48,7 +58,7 @@ export function printGrid(paper: Paper, section: Section): Block | undefined {
   const grids = scopesOf(paper, section).flatMap((scope) => {
     const rows = entryRowsOf(paper, scope);
     if (rows.length === 0) return [];
-    if (!photo) return below(10, framed(gridRows(paper, rows, style)));
+    if (!photo) return withGap(10, framed(gridRows(paper, rows, style)));
     // Tight rows, which the photo then stretches to its own height.
     const tight = { ...style, padY: 3, minHeight: 0 };
     const beside = gridRows({ ...paper, width: paper.width - PORTRAIT_WIDTH }, rows, tight, 84);
@@ -60,7 +70,8 @@ export function printGrid(paper: Paper, section: Section): Block | undefined {
 /** A party's details behind its name written downwards, as the 공급자 box is. */
 function partyRow(paper: Paper, section: Section): Block {
   const narrow = paper.width < NARROW;
-  const sideWidth = paper.compact ? 20 : narrow ? 26 : 32;
+  const fullSize = narrow ? PARTY_WIDTHS.narrow : PARTY_WIDTHS.wide;
+  const widths = paper.compact ? PARTY_WIDTHS.compact : fullSize;
   const base = gridStyle(paper);
   const small = paper.compact
     ? base
@@ -68,16 +79,17 @@ function partyRow(paper: Paper, section: Section): Block {
   const style = narrow
     ? { ...small, fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 10.5 } }
     : base;
-  const labelWidths: [number, number] = paper.compact ? [58, 33] : narrow ? [76, 40] : [92, 92];
-  const inner = { ...paper, width: paper.width - sideWidth };
-  const rows = entryRowsOf(paper, { section }).map((entries) => gridRow(inner, entries, style, labelWidths));
-  const name = say(paper.form, section.heading ?? section.title);
-  return ruledRow([sideLabel(name, sideWidth, style.size ?? 0), stack(rows, { stretches: true })]);
+  const inner = { ...paper, width: paper.width - widths.side };
+  const rows = entryRowsOf(paper, { section }).map((entries) =>
+    gridRow(inner, entries, style, widths.labels),
+  );
+  const name = fillSentence(paper.form, section.heading ?? section.title);
+  return ruledRow([sideLabel(name, widths.side, style.size ?? 0), stack(rows, { stretches: true })]);
 }
 
 /** One party across the width, or two side by side. */
 export function printParties(paper: Paper, sections: Section[]): Block {
-  const widths = shareEqually(paper.width, sections.length);
+  const widths = divideEqually(paper.width, sections.length);
   return framed([
     ruledRow(sections.map((section, at) => partyRow({ ...paper, width: widths[at] ?? 0 }, section))),
   ]);

@@ -1,11 +1,11 @@
 import { fieldMeaning } from '@/lib/document/places';
-import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block } from '@/lib/page/blocks/block';
 import { row, ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween, sectionsOf } from '@/lib/page/paper';
 import { isWordedNumber } from '@/lib/page/wording/numbering';
-import { say, sayIfFilled, sayRows } from '@/lib/page/wording/sentence';
+import { fillSentence, fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sentence';
 import type { Face } from '@/types/marks';
 
 import { labelCell, sideLabel } from './cells';
@@ -16,20 +16,20 @@ const STAMP = { width: 66, height: 56 };
 const TITLE_SPACING = [0, 0, 1.2, 0.9, 0.6, 0.45, 0.3, 0.2, 0.12, 0.08];
 
 export const titleOf = ({ form }: Paper): string =>
-  sayIfFilled(form, form.template.paperTitle) || form.template.name;
+  fillOrEmpty(form, form.template.paperTitle) || form.template.name;
 
 /** The document's number, where the template gives it no cell. */
 export function numberOf({ form }: Paper): string {
   const field = fieldMeaning(form.template, 'documentNumber');
   if (field?.printed !== 'elsewhere') return '';
   const typed = form.read(field.key).text;
-  return isWordedNumber(typed) ? typed : sayIfFilled(form, field.printAs ?? `No. {${field.key}}`);
+  return isWordedNumber(typed) ? typed : fillOrEmpty(form, field.printAs ?? `No. {${field.key}}`);
 }
 
 /** 견적일 : 2026년 10월 14일 */
 export function dateLineOf({ form }: Paper): string {
   const date = fieldMeaning(form.template, 'documentDate');
-  return date ? `${date.printLabel ?? date.label} : ${say(form, `{${date.key}:long}`)}` : '';
+  return date ? `${date.printLabel ?? date.label} : ${fillSentence(form, `{${date.key}:long}`)}` : '';
 }
 
 export function titleBlock(title: string, width: number, size: number, face: Face = 'sansBold'): Block {
@@ -48,7 +48,7 @@ export function titleBlock(title: string, width: number, size: number, face: Fac
 }
 
 function approvalBox(paper: Paper): Block | undefined {
-  const titles = sectionsOf(paper, 'approval').flatMap((section) => sayRows(paper.form, section));
+  const titles = sectionsOf(paper, 'approval').flatMap((section) => rowPhrasesOf(paper.form, section));
   if (titles.length === 0) return undefined;
   const cells = stack([
     ruledRow(titles.map((title) => labelCell(title, STAMP.width, { size: 12, padY: 3, minHeight: 23 }, 3))),
@@ -60,16 +60,17 @@ function approvalBox(paper: Paper): Block | undefined {
 /** The number at top left, or opposite a logo, the title, and the approval box level with it. */
 export function printHead(paper: Paper, size = 30, gap = 4): Block {
   const approval = approvalBox(paper);
-  const [number, subtitle] = [numberOf(paper), sayIfFilled(paper.form, paper.form.template.subtitle)];
+  const number = numberOf(paper);
+  const subtitle = fillOrEmpty(paper.form, paper.form.template.subtitle);
   // The title keeps to the middle of the page wherever the box leaves it room.
   const inset = approval && paper.width - 2 * approval.width > 420 ? approval.width : 0;
   const width = paper.width - inset - (approval?.width ?? 0);
   const title = besideLogo(paper, width, (room) => titleBlock(titleOf(paper), room, size));
-  const under = subtitle ? below(4, text(subtitle, width, { size: 15, align: 'center' })) : undefined;
+  const under = subtitle ? withGap(4, text(subtitle, width, { size: 15, align: 'center' })) : undefined;
   const titles = stack([title, under], { stretches: true });
   return stack([
     number ? text(number, paper.width, { size: 12.5, align: logoOf(paper) ? 'right' : 'left' }) : undefined,
-    below(gap, approval ? row([blank(inset), titles, approval]) : titles),
+    withGap(gap, approval ? row([blank(inset), titles, approval]) : titles),
     blank(paper.width, stretchBetween(paper, 4, 12)),
   ]);
 }

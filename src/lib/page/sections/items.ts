@@ -7,7 +7,7 @@ import type { Totals } from '@/lib/money/totals';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
-import { sayIfFilled } from '@/lib/page/wording/sentence';
+import { fillOrEmpty } from '@/lib/page/wording/sentence';
 import type { FieldDef, Section } from '@/types/template';
 
 import { type Column, NUMBER_COLUMN, ruledTable } from './ruledTable';
@@ -53,7 +53,8 @@ export const priceRemark = (paper: Paper, section: Section): string =>
 type AdjustmentRow = { name: string; amount: string; share?: Split };
 
 function adjustmentRows(form: FilledForm): AdjustmentRow[] {
-  const [discount, rate] = [readMeaning(form, 'discount'), readMeaning(form, 'discountRate')];
+  const discount = readMeaning(form, 'discount');
+  const rate = readMeaning(form, 'discountRate');
   const rowOf = ({ kind, amount, share }: Adjustment): AdjustmentRow => {
     const discountName = discount.hundredths ? '할인' : `할인 (${rate.text}%)`;
     return { name: kind === 'discount' ? discountName : '단수 조정', amount: groupDigits(amount), share };
@@ -87,7 +88,7 @@ export function printItems(paper: Paper, section: Section): Block {
   function cellOf(field: FieldDef, row: number, share?: Split): string {
     const scope = { section, row };
     if (field.key === 'date')
-      return sayIfFilled(form, '{date:monthDay}', scope) || sayIfFilled(form, `{${dateKey}:monthDay}`);
+      return fillOrEmpty(form, '{date:monthDay}', scope) || fillOrEmpty(form, `{${dateKey}:monthDay}`);
     if (field.key !== 'name') return cellText(paper, field, scope);
     const star = starred && share && isTaxFree(share) ? '*' : '';
     const returned = form.read(cellKey(ITEMS, row, 'returned')).text && '[반품] ';
@@ -103,12 +104,8 @@ export function printItems(paper: Paper, section: Section): Block {
   const adjusting = adjustmentRows(form).map(({ name, amount, share }) => {
     const figures = moneyCells(share);
     // Where VAT splits the agreed amount in two, only 단가 can show it whole.
-    const unitPrice = amount === figures[0] ? '' : amount;
-    return [
-      ...(numbered ? [''] : []),
-      ...before.map(({ key }) => (key === 'name' ? name : key === 'unitPrice' ? unitPrice : '')),
-      ...figures,
-    ];
+    const cells: Record<string, string> = { name, unitPrice: amount === figures[0] ? '' : amount };
+    return [...(numbered ? [''] : []), ...before.map(({ key }) => cells[key] ?? ''), ...figures];
   });
 
   const parts = hasTaxFree(form) ? subtotals : undefined;

@@ -1,6 +1,6 @@
-import { below, blank, type Block } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
-import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
+import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
 import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
@@ -8,7 +8,7 @@ import { SEAL_SIZES } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
 import type { Face } from '@/types/marks';
 
-import { spreadTo } from './cells';
+import { letterSpacingFor } from './cells';
 import type { Entry } from './entries';
 
 // Keeps a seal off the address or telephone number above it.
@@ -44,27 +44,31 @@ export function listWidthFor(entries: Entry[], size: number): number {
 }
 
 const placeToSign = ({ mark = '', seal, signature }: Entry, width: number, style: TextStyle): Block =>
-  signature ? signed(blank(width), signature) : text(mark, width, { ...style, seal, align: 'center' });
+  signature ? withSignature(blank(width), signature) : text(mark, width, { ...style, seal, align: 'center' });
 
 /** Unruled lines with their colons aligned. */
 export function alignedList(entries: Entry[], width: number, style: TextStyle): Block {
   const { size = BODY_SIZE, face } = style;
-  const [labelWidth, colonWidth] = [labelWidthOf(entries, size, face), colonWidthOf(size)];
+  const labelWidth = labelWidthOf(entries, size, face);
+  const colonWidth = colonWidthOf(size);
   const nameWidth = nameWidthOf(entries, size);
   return stack(
     entries.map((entry, at) => {
       const { label, text: value, mark, signature } = entry;
-      const line = { ...style, top: true, ...(signature && { padY: SIGNED_PADDING }) };
+      const line = { ...style, alignTop: true, ...(signature && { padY: SIGNED_PADDING }) };
       const markWidth = markWidthOf(entry, size);
       const room = width - labelWidth - colonWidth - markWidth;
       const valueWidth = mark ? Math.min(room, nameWidth) : room;
       const cells = row([
-        text(label, labelWidth, { ...line, spacing: spreadTo(label, labelEmsOf(entries, face), face) }),
+        text(label, labelWidth, {
+          ...line,
+          spacing: letterSpacingFor(label, labelEmsOf(entries, face), face),
+        }),
         text(label && ':', colonWidth, { ...line, padX: 2 }),
         text(value, valueWidth, { ...line, hanging: true }),
         ...(mark ? [placeToSign(entry, markWidth, line), blank(room - valueWidth)] : []),
       ]);
-      return mark && !entries[at - 1]?.mark ? below(SEAL_HEADROOM, cells) : cells;
+      return mark && !entries[at - 1]?.mark ? withGap(SEAL_HEADROOM, cells) : cells;
     }),
   );
 }

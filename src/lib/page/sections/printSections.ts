@@ -1,8 +1,8 @@
-import { below, type Block, tied } from '@/lib/page/blocks/block';
+import { withGap, type Block, keepWithPrevious } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
-import { hasValueIn, say, sayIfFilled } from '@/lib/page/wording/sentence';
+import { hasValueIn, fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import type { Section } from '@/types/template';
 
 import { printBand } from './band';
@@ -50,17 +50,20 @@ function printSection(paper: Paper, section: Section): Block | undefined {
   const { print, band, align } = section;
   const body = printers[print]?.(paper, section);
   const headsItself = print === 'party' || (print === 'clauses' && section.repeat);
-  const [title, paragraph] = [headsItself ? '' : say(form, section.heading), say(form, section.text)];
+  const title = headsItself ? '' : fillSentence(form, section.heading);
+  const paragraph = fillSentence(form, section.text);
   if (!body && !paragraph && !band) return undefined;
 
   const small: TextStyle = { size: compact ? 10 : 11.5, tone: 'muted', hanging: true };
   const isPriced = print === 'items';
-  const [note, remark] = [sayIfFilled(form, section.note), isPriced ? priceRemark(paper, section) : ''];
+  const note = fillOrEmpty(form, section.note);
+  const remark = isPriced ? priceRemark(paper, section) : '';
+  const gaps = band && !compact ? { remark: 8, body: 10 } : { remark: 2, body: 5 };
   const needsTotal = isPriced && !form.template.copies && !form.template.sections.some((other) => other.band);
   const parts = [
     title ? heading(title, width) : undefined,
     paragraph
-      ? below(
+      ? withGap(
           4,
           text(paragraph, width, {
             ...PARAGRAPH,
@@ -69,19 +72,24 @@ function printSection(paper: Paper, section: Section): Block | undefined {
           }),
         )
       : undefined,
-    band && below(6, printBand(paper, band)),
-    remark ? below(band && !compact ? 8 : 2, text(remark, width, { ...small, align: 'right' })) : undefined,
-    body && below(remark ? 3 : band && !compact ? 10 : 5, body),
-    needsTotal ? below(8, printBand(paper, { label: '합계금액', of: 'totals.total' })) : undefined,
+    band && withGap(6, printBand(paper, band)),
+    remark ? withGap(gaps.remark, text(remark, width, { ...small, align: 'right' })) : undefined,
+    body && withGap(remark ? 3 : gaps.body, body),
+    needsTotal ? withGap(8, printBand(paper, { label: '합계금액', of: 'totals.total' })) : undefined,
     note
-      ? below(compact ? 3 : 5, text(note, width, { ...small, align: isPriced ? 'right' : 'left' }))
+      ? withGap(compact ? 3 : 5, text(note, width, { ...small, align: isPriced ? 'right' : 'left' }))
       : undefined,
   ];
-  return stack(parts.map((part) => part && tied(part)));
+  return stack(parts.map((part) => part && keepWithPrevious(part)));
 }
 
 export const printedSectionsOf = (paper: Paper, sections: readonly Section[]): Section[] =>
   sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+
+function gapAbove(paper: Paper, { print }: Section): number {
+  if (paper.compact) return 5;
+  return print === 'clauses' ? stretchBetween(paper, 10, 14) : stretchBetween(paper, 12, 18);
+}
 
 /** The body of a paper, in the template's order. Two parties in a row stand side by side. */
 export function printSections(paper: Paper, sections: readonly Section[]): Block[] {
@@ -96,13 +104,9 @@ export function printSections(paper: Paper, sections: readonly Section[]): Block
     const block = paired
       ? printParties(paper, [section, ...waiting.splice(0, 1)])
       : printSection(paper, section);
-    const gap = paper.compact
-      ? 5
-      : section.print === 'clauses'
-        ? stretchBetween(paper, 10, 14)
-        : stretchBetween(paper, 12, 18);
+    const gap = gapAbove(paper, section);
     // The title never stands alone on a first sheet.
-    if (block) blocks.push({ ...block, gap, tied: blocks.length === 0 });
+    if (block) blocks.push({ ...block, gap, keepWithPrevious: blocks.length === 0 });
   }
   return blocks;
 }

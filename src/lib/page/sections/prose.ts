@@ -1,4 +1,4 @@
-import { below, type Block, keptWhole, tied } from '@/lib/page/blocks/block';
+import { withGap, type Block, keepTogether, keepWithPrevious } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
@@ -14,10 +14,10 @@ const BOX_LINES = 6;
 export const PARAGRAPH: TextStyle = { size: 14, leading: 1.7, align: 'justify', hanging: true };
 
 export const heading = (content: string, width: number): Block =>
-  keptWhole(text(content, width, { size: 14.5, padY: 2, face: 'sansBold', role: 'heading' }));
+  keepTogether(text(content, width, { size: 14.5, padY: 2, face: 'sansBold', role: 'heading' }));
 
 const shadedHeading = (paper: Paper, content: string): Block =>
-  keptWhole(
+  keepTogether(
     text(content, paper.width, {
       ...gridStyle(paper),
       minHeight: 30,
@@ -30,7 +30,7 @@ const shadedHeading = (paper: Paper, content: string): Block =>
   );
 
 const box = (paper: Paper, entry: Entry): Block =>
-  valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, top: true }, BOX_LINES);
+  valueCell(paper, entry, paper.width, { ...gridStyle(paper), padX: 12, alignTop: true }, BOX_LINES);
 
 /** A label with a # words the number: 제#호 의안: */
 function boxHeading(entry: Entry | undefined, number?: number): string {
@@ -45,7 +45,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Bl
   const parts = entries.flatMap((entry) => {
     if (entry.label !== '') return gridRows(paper, [[entry]]);
     if (entry.field?.type === 'multiline') return box(paper, entry);
-    return keptWhole(
+    return keepTogether(
       text(entry.text, paper.width, { padX: 12, minHeight: 30, face: 'sansBold', role: 'heading' }),
     );
   });
@@ -53,7 +53,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Bl
     at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');
   return framed([
     shadedHeading(paper, boxHeading(first, number)),
-    ...parts.map((part, at) => (leadsIn(at - 1) ? tied(part) : part)),
+    ...parts.map((part, at) => (leadsIn(at - 1) ? keepWithPrevious(part) : part)),
   ]);
 }
 
@@ -61,7 +61,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Bl
 export function printProse(paper: Paper, section: Section): Block | undefined {
   if (section.repeat) {
     const boxes = scopesOf(paper, section).map((scope, at) =>
-      below(
+      withGap(
         stretchBetween(paper, 10, 14),
         rowBox(paper, entriesOf(paper, scope), section.numbered ? at + 1 : undefined),
       ),
@@ -69,7 +69,9 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
     return stack(boxes);
   }
   const boxes = entriesOf(paper, { section }).flatMap((entry) =>
-    entry.label === '' ? box(paper, entry) : [shadedHeading(paper, entry.label), tied(box(paper, entry))],
+    entry.label === ''
+      ? box(paper, entry)
+      : [shadedHeading(paper, entry.label), keepWithPrevious(box(paper, entry))],
   );
   return boxes.length > 0 ? framed(boxes) : undefined;
 }
@@ -79,11 +81,11 @@ export function printText(paper: Paper, section: Section): Block | undefined {
   const entries = scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope));
   const paragraphs = entries.map(({ label, text: content, field, lines = 1, align = PARAGRAPH.align }) => {
     const minHeight = stretchBetween(paper, 0, lines * 24);
-    const body = text(content, paper.width, { ...PARAGRAPH, minHeight, align, top: true });
+    const body = text(content, paper.width, { ...PARAGRAPH, minHeight, align, alignTop: true });
     const headed = label !== '' && (!field || field.printLabel !== undefined);
-    return below(
+    return withGap(
       stretchBetween(paper, 10, 18),
-      headed ? stack([heading(label, paper.width), below(2, tied(body))]) : body,
+      headed ? stack([heading(label, paper.width), withGap(2, keepWithPrevious(body))]) : body,
     );
   });
   return paragraphs.length > 0 ? stack(paragraphs) : undefined;

@@ -1,4 +1,11 @@
-import { blank, type Block, keptWhole, shareOut, tied, totalOf } from '@/lib/page/blocks/block';
+import {
+  blank,
+  type Block,
+  keepTogether,
+  divideByWeights,
+  keepWithPrevious,
+  totalOf,
+} from '@/lib/page/blocks/block';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
@@ -71,7 +78,7 @@ function columnWidths({ columns, rows }: Table, width: number, style: TextStyle)
     const unit = (width - taken) / totalOf(weights);
     const next = weights.map((weight, at) => (weight * unit < (least[at] ?? 0) ? 0 : weight));
     if (totalOf(next) === totalOf(weights) || totalOf(next) === 0) {
-      return shareOut(
+      return divideByWeights(
         width,
         weights.map((weight, at) => weight * unit || (least[at] ?? 0)),
       );
@@ -89,7 +96,7 @@ function sumRows(table: Table, widths: number[], styles: TextStyle[], style: Tex
       text(cellOf(column) ?? '', widths[at] ?? 0, { ...styles[at], border: 'cell', face }),
     );
     const label = first > 0 ? [labelCell(name, totalOf(widths.slice(0, first)), style)] : [];
-    return tied(ruledRow([...label, ...sums.slice(first)]));
+    return keepWithPrevious(ruledRow([...label, ...sums.slice(first)]));
   };
   return [
     ...subtotalLabels.map((name, at) => sumRow(name, 'sans', ({ subtotals }) => subtotals?.[at])),
@@ -137,8 +144,8 @@ export function ruledTable(paper: Paper, table: Table): Block {
   const header = ruledRow(columns.map(({ label }, at) => labelCell(label, widths[at] ?? 0, style, 3)));
   return framed(
     [
-      ...rows.map((cells) => keptWhole(ruledRow(cellsOf(cells)), TALLEST_UNBROKEN_ROW)),
-      ...blanks.map((cells) => tied(ruledRow(cells))),
+      ...rows.map((cells) => keepTogether(ruledRow(cellsOf(cells)), TALLEST_UNBROKEN_ROW)),
+      ...blanks.map((cells) => keepWithPrevious(ruledRow(cells))),
       ...sumRows(table, widths, styles, style),
     ],
     header,

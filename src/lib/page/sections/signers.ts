@@ -1,11 +1,11 @@
-import { below, blank, type Block, keptWhole } from '@/lib/page/blocks/block';
+import { withGap, blank, type Block, keepTogether } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
-import { SIGNATURE, signed } from '@/lib/page/blocks/signed';
+import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { holdsSeal, type Paper, stretchBetween, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { penSpace } from '@/lib/page/wording/formats';
-import { say, sayIfFilled } from '@/lib/page/wording/sentence';
+import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import { slotsIn } from '@/lib/page/wording/slots';
 import type { Face } from '@/types/marks';
@@ -35,14 +35,14 @@ export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
   return form.template.sections.flatMap((section) =>
     scopesOf(paper, section).flatMap((scope, place) =>
       (section.signers ?? []).map(({ role, name = '', label = '성명', mark: own = '(인)' }, at): Signer => {
-        const { text: named, mark = '' } = splitSigningMark(sayIfFilled(form, name, scope), own);
+        const { text: named, mark = '' } = splitSigningMark(fillOrEmpty(form, name, scope), own);
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
         const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
         const key = signingKeyOf(name, named, section.repeat && place);
         const signing = mark && !SEAL_ONLY.test(mark) && signingAt(paper, key);
         return {
           company: company ? form.read(company.key).text : '',
-          role: sayIfFilled(form, role, scope) || say(form, role?.replace(/\{[^}]*\}/g, '')),
+          role: fillOrEmpty(form, role, scope) || fillSentence(form, role?.replace(/\{[^}]*\}/g, '')),
           line: { label, text: named, mark, seal, takesSeal: at === 0 && holdsSeal(section), ...signing },
           details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
         };
@@ -75,7 +75,7 @@ export function printSigners(paper: Paper, signers: Signer[]): Block {
     if (at % 2 === 1) return [];
     if (parties.length === 1) return atRight(paper, left);
     const pair = row([left, blank(BETWEEN_PARTIES), ...(right ? [right] : [])]);
-    return below(18, keptWhole(pair, TALLEST_UNBROKEN_PARTY));
+    return withGap(18, keepTogether(pair, TALLEST_UNBROKEN_PARTY));
   });
   return stack(pairs);
 }
@@ -87,7 +87,7 @@ function printSignedName({ role, line }: Signer, signature: Strokes, width: numb
   return row([
     blank(Math.floor((width - nameWidth - SIGNATURE.width) / 2)),
     text(name, nameWidth, { ...style, fit: { lines: 1, smallest: Math.round(size * 0.6) } }),
-    signed(blank(SIGNATURE.width, SIGNATURE.height), signature),
+    withSignature(blank(SIGNATURE.width, SIGNATURE.height), signature),
   ]);
 }
 
@@ -116,7 +116,7 @@ export function printIssuer(paper: Paper, signer: Signer): Block {
   ]);
   return stack([
     details,
-    below(stretchBetween(paper, 26, 40), printIssuerName(signer, paper.width, 24)),
+    withGap(stretchBetween(paper, 26, 40), printIssuerName(signer, paper.width, 24)),
     blank(0, 24),
   ]);
 }

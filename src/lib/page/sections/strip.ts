@@ -1,4 +1,4 @@
-import { type Block, keptWhole, shareOut } from '@/lib/page/blocks/block';
+import { type Block, keepTogether, divideByWeights } from '@/lib/page/blocks/block';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import type { Paper } from '@/lib/page/paper';
@@ -13,7 +13,7 @@ const TALLEST_UNBROKEN_STRIP = 420;
 export function printStrip(paper: Paper, section: Section): Block | undefined {
   const entries = entriesOf(paper, { section });
   if (entries.length === 0) return undefined;
-  const widths = shareOut(
+  const widths = divideByWeights(
     paper.width,
     entries.map(({ weight = 1 }) => weight),
   );
@@ -29,5 +29,5 @@ export function printStrip(paper: Paper, section: Section): Block | undefined {
       fit: { lines: 1, smallest: paper.compact ? SMALLEST_SIZE : 11 },
     }),
   );
-  return keptWhole(framed([ruledRow(values)], ruledRow(labels)), TALLEST_UNBROKEN_STRIP);
+  return keepTogether(framed([ruledRow(values)], ruledRow(labels)), TALLEST_UNBROKEN_STRIP);
 }

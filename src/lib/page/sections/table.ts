@@ -3,7 +3,7 @@ import { locate } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
-import { isFigure, say, sayIfFilled, type Scope } from '@/lib/page/wording/sentence';
+import { isFigure, fillSentence, fillOrEmpty, type Scope } from '@/lib/page/wording/sentence';
 import type { FieldDef, FieldType, Section } from '@/types/template';
 
 import { hasOwnCell, labelOf } from './entries';
@@ -24,12 +24,17 @@ const USUAL_WEIGHT = 1.5;
 
 const isWords = ({ type }: FieldDef) => type === 'text' || type === 'multiline' || type === 'email';
 
+function usualAlignOf(field: FieldDef): Column['align'] {
+  if (isFigure(field)) return 'right';
+  return isWords(field) ? 'left' : 'center';
+}
+
 /** A percentage keeps its sign in the cell; any other unit goes in the header. */
 const figureOf = (reference: string, { unit }: FieldDef) =>
   unit === '%' ? `{${reference}}` : `{${reference}:bare}`;
 
 export const cellText = ({ form }: Paper, field: FieldDef, scope: Scope): string =>
-  sayIfFilled(form, field.printAs ?? figureOf(field.key, field), scope);
+  fillOrEmpty(form, field.printAs ?? figureOf(field.key, field), scope);
 
 export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Column {
   const { unit, printLabel, printAs } = field;
@@ -38,7 +43,7 @@ export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Co
   return {
     label: labelOf(paper, field) + (namesUnit ? `(${unit})` : ''),
     weight: field.weight ?? WEIGHTS[field.type] ?? USUAL_WEIGHT,
-    align: field.align ?? (isFigure(field) ? 'right' : isWords(field) ? 'left' : 'center'),
+    align: field.align ?? usualAlignOf(field),
     unbroken: !isWords(field),
     strong: field.strong,
     namesRow: isWords(field) && field.key === repeat?.requires,
@@ -67,7 +72,7 @@ function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
   if (!opening) return undefined;
   const description = fields.find(isWords);
   return fields.map((field) => {
-    if (field === balance) return sayIfFilled(paper.form, `{${opening.key}:bare}`);
+    if (field === balance) return fillOrEmpty(paper.form, `{${opening.key}:bare}`);
     return field === description ? labelOf(paper, opening) : '';
   });
 }
@@ -75,10 +80,10 @@ function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
 function sumOf(paper: Paper, section: Section, field: FieldDef): string | undefined {
   const { form } = paper;
   const column = `${section.repeat?.key}.${field.key}`;
-  if (field.sumAs) return sayIfFilled(form, field.sumAs);
+  if (field.sumAs) return fillOrEmpty(form, field.sumAs);
   if (!field.sum) return undefined;
   if (section.repeat && field.derive?.op === 'balance') return columnSum(form, section.repeat, field).text;
-  return sayIfFilled(form, figureOf(column, field));
+  return fillOrEmpty(form, figureOf(column, field));
 }
 
 export function printTable(paper: Paper, section: Section): Block {
@@ -89,7 +94,7 @@ export function printTable(paper: Paper, section: Section): Block {
   const rows = form.usedRows(section).map((row, at) => {
     const cells = [
       ...fields.map((field) => cellText(paper, field, { section, row })),
-      ...pen.map((cell) => sayIfFilled(form, cell.text ?? cell.mark, { section, row })),
+      ...pen.map((cell) => fillOrEmpty(form, cell.text ?? cell.mark, { section, row })),
     ];
     return numbered ? numberedRow(at + 1, cells) : cells;
   });
@@ -98,14 +103,14 @@ export function printTable(paper: Paper, section: Section): Block {
       ...(numbered ? [NUMBER_COLUMN] : []),
       ...fields.map((field) => ({ ...columnOf(paper, section, field), sum: sumOf(paper, section, field) })),
       ...pen.map(({ label, weight = USUAL_WEIGHT, align = 'center' }) => ({
-        label: say(form, label),
+        label: fillSentence(form, label),
         weight,
         align,
       })),
     ],
     rows: opening ? [[...(numbered ? [''] : []), ...opening], ...rows] : rows,
     ruledRows: Math.max(1, section.repeat?.ruledRows ?? USUAL_ROWS),
-    sumLabel: say(form, section.sumLabel ?? '합계'),
+    sumLabel: fillSentence(form, section.sumLabel ?? '합계'),
     endMark: section.endMark,
     lines: Math.max(1, ...[...fields, ...pen].map(({ lines = 1 }) => lines)),
   });

@@ -18,12 +18,12 @@ const bare: Format = ({ text }, field) => (field.type === 'checkbox' ? box(text 
 const withUnit: Format = (parsed, field) =>
   bare(parsed, field) + (parsed.hundredths === undefined ? '' : unitOf(field));
 
-const ofDay =
+const dateFormat =
   (write: (day: Date, field: FieldDef) => string): Format =>
   ({ day, text }, field) =>
     day ? write(day, field) : text;
 
-const ofWon =
+const wonFormat =
   (write: (won: bigint) => string): Format =>
   ({ hundredths, text }) =>
     hundredths === undefined ? text : write(hundredths / 100n);
@@ -35,15 +35,15 @@ export const formats = {
   plain: withUnit,
   once: withUnit,
   bare,
-  long: ofDay((day, { type }) => (type === 'yearMonth' ? longMonth(day) : longDate(day))),
-  weekday: ofDay((day) => `${dottedDate(day)}(${WEEKDAYS[day.getDay()]})`),
-  monthDay: ofDay((day) => `${day.getMonth() + 1}. ${day.getDate()}.`),
-  sign: ofWon(withWonSign),
-  words: ofWon((won) => {
+  long: dateFormat((day, { type }) => (type === 'yearMonth' ? longMonth(day) : longDate(day))),
+  weekday: dateFormat((day) => `${dottedDate(day)}(${WEEKDAYS[day.getDay()]})`),
+  monthDay: dateFormat((day) => `${day.getMonth() + 1}. ${day.getDate()}.`),
+  sign: wonFormat(withWonSign),
+  words: wonFormat((won) => {
     const words = amountInWords(won);
     return words ? `${words} (${withWonSign(won)})` : withWonSign(won);
   }),
-  official: ofWon((won) => {
+  official: wonFormat((won) => {
     const words = numberInWords(won);
     return `금${formatWon(won)}${words ? `(금${words}원)` : ''}`;
   }),

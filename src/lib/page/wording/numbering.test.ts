@@ -1,6 +1,6 @@
 import { after, linesOf } from '@test/pages/paperOf';
 
-import { numbered } from './numbering';
+import { numberedItem } from './numbering';
 
 test.each([
   ['일정', '1. 일정'],
@@ -19,7 +19,7 @@ test.each([
   ['1. 가\n2. 나', '1. 가\n2. 나'],
   ['가\n나', '1. 가\n    나'],
 ])('the first item, typed as %j', (typed, printed) => {
-  expect(numbered(1, typed)).toBe(printed);
+  expect(numberedItem(1, typed)).toBe(printed);
 });
 
 test('a typed number is printed once in a box, a table, a clause and an attachment', () => {

@@ -1,7 +1,7 @@
-import { hasEndMark, outline } from './outline';
+import { hasEndMark, outlineOf } from './outline';
 
 const indented = (...typed) =>
-  outline(typed.join('\n')).map(
+  outlineOf(typed.join('\n')).map(
     ({ depth, under, text }) => '>'.repeat(depth) + '_'.repeat(under.length) + text,
   );
 
@@ -32,7 +32,7 @@ test('lines up dates, decimals and telephone numbers under the item that they co
 });
 
 test('a sentence broken with Enter is one paragraph, and none is numbered', () => {
-  expect(outline('  귀사의 발전을\n기원합니다.\n협조 바랍니다.')).toMatchObject([
+  expect(outlineOf('  귀사의 발전을\n기원합니다.\n협조 바랍니다.')).toMatchObject([
     { text: '  귀사의 발전을' },
     { text: '기원합니다.', opensParagraph: false },
     { text: '협조 바랍니다.', opensParagraph: true },
@@ -40,7 +40,7 @@ test('a sentence broken with Enter is one paragraph, and none is numbered', () =
 });
 
 test.each(['-아래-', '- 아 래 -', '다  음'])('centres %j', (text) => {
-  expect(outline(`1. 일\n${text}`)[1]).toMatchObject({ text, centred: true, depth: 0, under: '' });
+  expect(outlineOf(`1. 일\n${text}`)[1]).toMatchObject({ text, centred: true, depth: 0, under: '' });
 });
 
 test.each([

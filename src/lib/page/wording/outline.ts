@@ -18,12 +18,13 @@ const SENTENCE_END = /[다요오까함음임됨][.?!]$/;
 const LONG_GAP = /\n(?:[^\S\n]*\n){4,}/g;
 
 /** A body's lines as typed. Their markers decide the indents and nothing else. */
-export function outline(body: string): Line[] {
+export function outlineOf(body: string): Line[] {
   // The marker of the last item at each open level.
   let open: Marker[] = [];
   const lines = body.replace(LONG_GAP, '\n\n\n\n').split('\n');
   return lines.map((typed, at) => {
-    const [text, above] = [typed.trim(), lines[at - 1]?.trim() ?? ''];
+    const text = typed.trim();
+    const above = lines[at - 1]?.trim() ?? '';
     const line = { text, depth: 0, under: '', opensParagraph: DIVIDER.test(above), centred: false };
     if (DIVIDER.test(text)) return { ...line, opensParagraph: true, centred: true };
 

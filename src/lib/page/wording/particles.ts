@@ -24,7 +24,10 @@ function withoutUnspokenEnd(name: string): string {
 /** A syllable that ends as the word does in Korean: LG is 엘지, Design 디자인, Market 마켓, Mart 마트. */
 function soundOfLatin(word: string): string {
   const isSpelledOut = !/[aeiou]/i.test(word) || word.length === 1 || /^[A-Z]{2,3}$/.test(word);
-  if (isSpelledOut) return /[lr]$/i.test(word) ? '엘' : /[mn]$/i.test(word) ? '엔' : '이';
+  if (isSpelledOut) {
+    if (/[lr]$/i.test(word)) return '엘';
+    return /[mn]$/i.test(word) ? '엔' : '이';
+  }
   if (/le?$/i.test(word)) return '엘';
   return /(?:[mn]e?|ng|ook|oup|[^aeiou][aeiou](?:ck|[bcpt]))$/i.test(word) ? '엔' : '이';
 }

@@ -22,7 +22,7 @@ function endsWithWord(text: string, word: string): boolean {
  * Whether the value before or after this one already says it. What the form proposed, such as 1부 or 대표,
  * also gives way to another of its kind.
  */
-export function isSaidBeside({ text, field }: Piece, before: string, after: string): boolean {
+export function isInNeighbour({ text, field }: Piece, before: string, after: string): boolean {
   if (!field) return false;
   const isProposed = text === `${field.initial}${unitOf(field)}`;
   if (field.type === 'number') {
@@ -37,7 +37,7 @@ export function isSaidBeside({ text, field }: Piece, before: string, after: stri
 }
 
 /** Own words that lead in to typed text, without a last one that it begins with: 대표, 예금주: or ①. */
-function leadingTo(own: string, typed: string): string {
+function withoutRepeatedLastWord(own: string, typed: string): string {
   const [found = '', word = ''] = /([가-힣]+:?|[①-⑳]) +$/.exec(own) ?? [];
   const isRepeated = /[가-힣]$/.test(word)
     ? [word, `${word}자`].some((label) => startsWithWord(typed, label))
@@ -46,7 +46,7 @@ function leadingTo(own: string, typed: string): string {
 }
 
 /** Own words that follow typed text, without a first one that it ends with: 귀하, 년 or a full stop. */
-function followingOn(typed: string, own: string): string {
+function withoutRepeatedFirstWord(typed: string, own: string): string {
   const [found = '', word = ''] = /^ ?([가-힣]+|\.)/.exec(own) ?? [];
   const isRepeated = /^귀[하중]$/.test(word)
     ? hasHonorific(typed)
@@ -61,17 +61,18 @@ const typedIn = (piece?: Piece) =>
 
 /** The pieces as one text. No value is touched. */
 export function joinWithoutRepeats(pieces: Piece[]): string {
-  const spoken = pieces.filter(({ text }) => text !== '');
+  const printed = pieces.filter(({ text }) => text !== '');
   const isBracketed = (at: number) =>
-    /^\([^()]*\)$/.test(typedIn(spoken[at])) &&
-    spoken[at - 1]?.text.endsWith('(') &&
-    spoken[at + 1]?.text.startsWith(')');
-  return spoken
+    /^\([^()]*\)$/.test(typedIn(printed[at])) &&
+    printed[at - 1]?.text.endsWith('(') &&
+    printed[at + 1]?.text.startsWith(')');
+  return printed
     .map(({ text, field }, at) => {
       if (field) return text;
-      const [before, after] = [typedIn(spoken[at - 1]), typedIn(spoken[at + 1])];
+      const before = typedIn(printed[at - 1]);
+      const after = typedIn(printed[at + 1]);
       const own = text.slice(isBracketed(at - 1) ? 1 : 0, isBracketed(at + 1) ? -1 : undefined);
-      return leadingTo(followingOn(before, own), after);
+      return withoutRepeatedLastWord(withoutRepeatedFirstWord(before, own), after);
     })
     .join('');
 }

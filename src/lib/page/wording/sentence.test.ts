@@ -1,6 +1,6 @@
 import { formOf } from '@test/pages/paperOf';
 
-import { say, sayIfFilled } from './sentence';
+import { fillSentence, fillOrEmpty } from './sentence';
 
 const invoice = formOf('invoice', {
   partnerName: '{date} [[x]] $&',
@@ -30,16 +30,16 @@ test.each([
   ['[[{arrears:if}있음]][[{arrears:unless}없음]][[{subject:unless}, 건명 없음]]', '있음, 건명 없음'],
   ['{honorific:boxes}', '■\u00a0귀하    □\u00a0귀중'],
 ])('%s', (sentence, printed) => {
-  expect(say(invoice, sentence)).toBe(printed);
+  expect(fillSentence(invoice, sentence)).toBe(printed);
 });
 
 test('prints typed text as it is, readable or not', () => {
-  expect(say(invoice, '{partnerName} [[{partnerName}]]')).toBe('{date} [[x]] $& {date} [[x]] $&');
-  expect(say(invoice, '{dueDate:long}')).toBe('다음 달');
+  expect(fillSentence(invoice, '{partnerName} [[{partnerName}]]')).toBe('{date} [[x]] $& {date} [[x]] $&');
+  expect(fillSentence(invoice, '{dueDate:long}')).toBe('다음 달');
 });
 
 test('leaves a blank for the pen in a sentence, and nothing in a cell', () => {
-  expect(say(invoice, '금 {received}')).toBe('금 __________원');
-  expect(say(invoice, '{periodEnd:long}까지')).toMatch(/^\u3000+년\u3000+월\u3000+일까지$/);
-  expect(sayIfFilled(invoice, '{periodEnd:long}까지')).toBe('');
+  expect(fillSentence(invoice, '금 {received}')).toBe('금 __________원');
+  expect(fillSentence(invoice, '{periodEnd:long}까지')).toMatch(/^\u3000+년\u3000+월\u3000+일까지$/);
+  expect(fillOrEmpty(invoice, '{periodEnd:long}까지')).toBe('');
 });

@@ -7,15 +7,15 @@ import type { FieldDef, Section } from '@/types/template';
 
 import { blankFor, formats, isFormatName } from './formats';
 import { isParticle, particleAfter } from './particles';
-import { isSaidBeside, joinWithoutRepeats, type Piece } from './repeats';
+import { isInNeighbour, joinWithoutRepeats, type Piece } from './repeats';
 import { fieldReferredTo, parseSlot, SLOT, type Slot } from './slots';
 
 /** The row that a sentence is read in, if any. */
 export type Scope = { section: Section; row?: number };
 
-type Said = Piece & { filled: boolean };
+type FilledText = Piece & { filled: boolean };
 /** A piece of a sentence. Only a slot has a format. */
-type Run = Said & { format?: string };
+type Run = FilledText & { format?: string };
 type Part = { optional: boolean; runs: Run[] };
 
 const OPTIONAL_PART = /\[\[([^]*?)\]\](?!\])/;
@@ -23,14 +23,14 @@ const OPTIONAL_PART = /\[\[([^]*?)\]\](?!\])/;
 export const isFigure = ({ type }: FieldDef) => type === 'won' || type === 'number';
 
 /** A whole column as one value: figures added up, anything else listed. */
-function readTogether(parsedValues: ParsedValue[], field: FieldDef): ParsedValue {
+function combineColumn(parsedValues: ParsedValue[], field: FieldDef): ParsedValue {
   if (!isFigure(field)) return { text: parsedValues.flatMap(({ text }) => text || []).join(', ') };
   if (parsedValues.some(({ unreadable }) => unreadable)) return UNKNOWN;
   const figures = parsedValues.flatMap(({ hundredths }) => hundredths ?? []);
   return figures.length > 0 ? parsedNumber(addUp(figures)) : EMPTY;
 }
 
-function sayValue(form: FilledForm, reference: string, formatName: string, scope?: Scope): Said {
+function fillReference(form: FilledForm, reference: string, formatName: string, scope?: Scope): FilledText {
   const field = fieldReferredTo(
     form.template,
     reference,
@@ -38,12 +38,12 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
   );
   if (!field) {
     const rows = repeatingSection(form.template, reference);
-    const phrases = rows ? sayRows(form, rows) : [];
+    const phrases = rows ? rowPhrasesOf(form, rows) : [];
     return { text: formatName === 'if' ? '' : phrases.join(', '), filled: phrases.length > 0 };
   }
   const format = isFormatName(formatName) ? formatName : 'plain';
   const parsedValues = form.lookUp(reference, scope);
-  const parsed = reference.includes('.') ? readTogether(parsedValues, field) : (parsedValues[0] ?? EMPTY);
+  const parsed = reference.includes('.') ? combineColumn(parsedValues, field) : (parsedValues[0] ?? EMPTY);
   if (isParticle(formatName)) return { text: particleAfter(parsed.text, formatName), filled: true };
   // A paper without VAT has none to mention, although a figure that it must print is 0.
   const isUntaxed = reference === 'totals.vat' && form.draft.vatMode === 'none';
@@ -55,13 +55,13 @@ function sayValue(form: FilledForm, reference: string, formatName: string, scope
   };
 }
 
-function saySlot(form: FilledForm, { references, format, fallback }: Slot, scope?: Scope): Said {
+function fillSlot(form: FilledForm, { references, format, fallback }: Slot, scope?: Scope): FilledText {
   const [from = '', to] = references;
-  const start = sayValue(form, from, format, scope);
+  const start = fillReference(form, from, format, scope);
   if (to === undefined)
     return start.filled || fallback === undefined ? start : { text: fallback, filled: true };
 
-  const end = sayValue(form, to, format, scope);
+  const end = fillReference(form, to, format, scope);
   if (start.filled && start.text === end.text) return start;
   const last = end.filled || !start.filled ? end.text : fallback;
   if (last === '') return start;
@@ -79,7 +79,7 @@ const partsOf = (form: FilledForm, sentence: string, scope?: Scope): Part[] =>
     runs: source.split(SLOT).map((text, place) => {
       if (place % 2 === 0) return { text, filled: true };
       const slot = parseSlot(text);
-      return { ...saySlot(form, slot, scope), format: slot.format };
+      return { ...fillSlot(form, slot, scope), format: slot.format };
     }),
   }));
 
@@ -90,17 +90,17 @@ function isRepeated(run: Run, runs: Run[]): boolean {
     (other) => other === run || (other.field && other.text && other.format !== 'once'),
   );
   const at = values.indexOf(run);
-  return isSaidBeside(run, values[at - 1]?.text ?? '', values[at + 1]?.text ?? '');
+  return isInNeighbour(run, values[at - 1]?.text ?? '', values[at + 1]?.text ?? '');
 }
 
 const slotsOf = ({ runs }: Part) => runs.filter(({ format }) => format !== undefined);
 
-function compose(form: FilledForm, sentence: string, scope?: Scope): Said {
+function fillParts(form: FilledForm, sentence: string, scope?: Scope): FilledText {
   const parts = partsOf(form, sentence, scope);
   const complete = parts.filter(({ optional, runs }) => !optional || runs.every(({ filled }) => filled));
   const runs = complete.flatMap((part) => part.runs);
-  const said = complete.filter((part) => !part.optional || !part.runs.some((run) => isRepeated(run, runs)));
-  const text = joinWithoutRepeats(said.flatMap((part) => part.runs));
+  const kept = complete.filter((part) => !part.optional || !part.runs.some((run) => isRepeated(run, runs)));
+  const text = joinWithoutRepeats(kept.flatMap((part) => part.runs));
   const hasValue = complete.some(
     (part) => part.optional || slotsOf(part).some(({ filled, format = '' }) => filled && !isParticle(format)),
   );
@@ -111,19 +111,19 @@ function compose(form: FilledForm, sentence: string, scope?: Scope): Said {
 }
 
 /** A sentence with its values in place, and a blank for the pen where a needed one is empty. */
-export const say = (form: FilledForm, sentence = '', scope?: Scope): string =>
-  compose(form, sentence, scope).text;
+export const fillSentence = (form: FilledForm, sentence = '', scope?: Scope): string =>
+  fillParts(form, sentence, scope).text;
 
-/** As `say`, but empty when none of its values is filled, as a cell should be. */
-export function sayIfFilled(form: FilledForm, sentence = '', scope?: Scope): string {
-  const { text, filled } = compose(form, sentence, scope);
+/** As `fillSentence`, but empty when none of its values is filled, as a cell should be. */
+export function fillOrEmpty(form: FilledForm, sentence = '', scope?: Scope): string {
+  const { text, filled } = fillParts(form, sentence, scope);
   return filled ? text : '';
 }
 
-export const hasValueIn = (form: FilledForm, sentence: string): boolean => compose(form, sentence).filled;
+export const hasValueIn = (form: FilledForm, sentence: string): boolean => fillParts(form, sentence).filled;
 
 /** Each used row of a repeating section as a phrase. */
-export function sayRows(form: FilledForm, section: Section): string[] {
+export function rowPhrasesOf(form: FilledForm, section: Section): string[] {
   const phrase = section.rowAs ?? section.fields.map(({ key }) => `[[{${key}} ]]`).join('');
-  return form.usedRows(section).map((row) => sayIfFilled(form, phrase, { section, row }));
+  return form.usedRows(section).map((row) => fillOrEmpty(form, phrase, { section, row }));
 }

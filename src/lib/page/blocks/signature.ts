@@ -9,7 +9,7 @@ const PADDING = 3;
 const PEN = { color: '#101a40', width: 1.3, round: true };
 
 /** A signature across a blank block. It replaces the (인), since text is painted last and would cut its strokes. */
-export const signed = (place: Block, strokes: Strokes): Block => ({
+export const withSignature = (place: Block, strokes: Strokes): Block => ({
   ...place,
   draw(canvas, x, y, filled) {
     place.draw(canvas, x, y, filled);

@@ -1,7 +1,7 @@
 import type { PictureMark, Rect, TextMark } from '@/types/marks';
 
 /** Where a line's letters are inked: nearly their em squares. */
-export const inkOf = ({ x, width, baseline, size }: TextMark): Rect => ({
+export const inkedAreaOf = ({ x, width, baseline, size }: TextMark): Rect => ({
   x,
   y: baseline - 0.84 * size,
   width,
@@ -12,9 +12,10 @@ export const inkOf = ({ x, width, baseline, size }: TextMark): Rect => ({
  * A seal may lie over its own line, but not over a telephone number above it or an address below. It moves
  * up or down between such lines, and shrinks only where they leave it too little room.
  */
-export function clearOfText(seal: PictureMark, texts: TextMark[]): PictureMark {
-  const [centre, middle] = [seal.x + seal.width / 2, seal.y + seal.height / 2];
-  const inks = texts.filter(({ text }) => text.trim() !== '').map(inkOf);
+export function moveClearOfText(seal: PictureMark, texts: TextMark[]): PictureMark {
+  const centre = seal.x + seal.width / 2;
+  const middle = seal.y + seal.height / 2;
+  const inks = texts.filter(({ text }) => text.trim() !== '').map(inkedAreaOf);
   for (let size = seal.width; size > 0; size--) {
     const x = centre - size / 2;
     const near = inks.filter((ink) => ink.x < x + size && x < ink.x + ink.width);
