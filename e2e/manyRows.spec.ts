@@ -105,21 +105,24 @@ test('the page beside the form follows the typing, never blank and never scrolle
   const sheets = page.getByTitle('작성 중인 쪽');
   const shows = (text: string) => expect(sheets.last().contentFrame().locator('body')).toContainText(text);
   await shows('견적합니다');
-  // The very first sheet has no earlier one to load behind.
-  await sheets.evaluate(async ({ contentDocument, contentWindow }: HTMLIFrameElement) => {
-    if (contentDocument.readyState !== 'complete')
-      await new Promise((resolve) => contentWindow.addEventListener('load', resolve));
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-    await contentDocument.fonts.ready;
-  });
-  await desk.evaluate((view) => {
-    view.scrollTop = 80;
-    // At every frame, the sheet in front must have its text and its fonts.
-    (function watch() {
+  await desk.evaluate(async (view) => {
+    const nextFrame = () => new Promise(requestAnimationFrame);
+    function hasTextAndFonts() {
       const front = view.querySelector('iframe')?.contentDocument;
-      if (!front?.querySelector('.sheet') || front.fonts.status !== 'loaded') view.dataset.flashed = 'yes';
-      requestAnimationFrame(watch);
-    })();
+      return (
+        front?.readyState === 'complete' &&
+        front.querySelector('.sheet') &&
+        [...front.fonts].every(({ status }) => status === 'loaded')
+      );
+    }
+    async function watch() {
+      while (hasTextAndFonts()) await nextFrame();
+      view.dataset.flashed = 'yes';
+    }
+    // The very first sheet has no earlier one to load behind.
+    while (!hasTextAndFonts()) await nextFrame();
+    view.scrollTop = 80;
+    void watch();
   });
   for (const customer of ['다라물산', '뚝딱식품']) {
     await user.fill({ 수신: customer });

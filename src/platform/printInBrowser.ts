@@ -1,5 +1,7 @@
 import type { ExportJob, ExportOutcome } from '@/types/ports';
 
+import { loadFrameFonts } from './loadFrameFonts';
+
 /** A phone's browser returns from `print()` at once and reads the frame later, so the frame stays. */
 let lastPrint: { documentId: string; discard(): void } | null = null;
 
@@ -42,7 +44,7 @@ export async function printInBrowser(
   const title = fileName.replace(/\.pdf$/, '');
   const frame = createPrintFrame(html);
   const returnTabTitle = borrowTabTitle(title);
-  const page = await new Promise<Window | null>((resolve) => {
+  const page = await new Promise<Window | null>((resolve, reject) => {
     lastPrint = {
       documentId,
       discard() {
@@ -51,11 +53,7 @@ export async function printInBrowser(
         resolve(null);
       },
     };
-    frame.onload = () => {
-      // Fonts start to load only once the page is laid out.
-      frame.contentDocument?.body.getBoundingClientRect();
-      void frame.contentDocument?.fonts.ready.then(() => resolve(frame.contentWindow));
-    };
+    frame.onload = () => void loadFrameFonts(frame).then(() => resolve(frame.contentWindow), reject);
     document.body.append(frame);
   });
   if (!page) return 'cancelled';

@@ -1,3 +1,5 @@
+import { loadFrameFonts } from '@/platform/loadFrameFonts';
+
 import type { SheetViewProps } from './SheetView.types';
 
 export function SheetView({ html, width, height, scale, onDrawn }: SheetViewProps) {
@@ -9,13 +11,7 @@ export function SheetView({ html, width, height, scale, onDrawn }: SheetViewProp
       sandbox="allow-same-origin"
       tabIndex={-1}
       scrolling="no"
-      onLoad={({ currentTarget: { contentDocument } }) =>
-        // A font is asked for only once text that needs it has been laid out.
-        requestAnimationFrame(() => {
-          contentDocument?.body.getBoundingClientRect();
-          void contentDocument?.fonts.ready.then(onDrawn);
-        })
-      }
+      onLoad={({ currentTarget }) => void loadFrameFonts(currentTarget).then(onDrawn)}
       style={{
         position: 'absolute',
         width,
