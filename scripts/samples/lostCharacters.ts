@@ -1,9 +1,10 @@
 import { type FilledForm, placesIn } from '@/lib/document/fillForm';
+import { holdsText } from '@/lib/fields/fieldTypes';
 
 /** The characters that were typed into the form's texts more often than they are printed. */
 export function lostCharacters(form: FilledForm, printed: string): string[] {
   const texts = placesIn(form)
-    .filter(({ field }) => !field.derive && (field.type === 'text' || field.type === 'multiline'))
+    .filter(({ field }) => !field.derive && holdsText(field))
     .map(({ key }) => form.read(key).text);
   // A value that another one holds, such as a company named after its representative, may be printed once.
   const typed = [...new Set(texts)]

@@ -75,8 +75,9 @@ export function valueFor(field: FieldDef, atCap: boolean, serial: number): Store
       return `값${serial}호 ${atCap ? FILLER.repeat(limit / FILLER.length + 1) : ''}`.slice(0, limit);
     }
     case 'date':
+      return `2026-12-${day}`;
     case 'birthDate':
-      return `${field.type === 'date' ? 2026 : 1995}-12-${day}`;
+      return `1995-12-${day}`;
     case 'yearMonth':
       return `2025-${(serial % 12) + 1}`;
     case 'time':

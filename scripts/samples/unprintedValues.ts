@@ -1,5 +1,6 @@
 import { placesIn } from '@/lib/document/fillForm';
 import { longDate, longMonth } from '@/lib/fields/dateText';
+import { hasReadableValue, holdsOption, typeOf } from '@/lib/fields/fieldTypes';
 import { formats } from '@/lib/page/wording/formats';
 import type { FormTemplate } from '@/types/template';
 
@@ -26,13 +27,13 @@ export function unprintedValues(template: FormTemplate): string[] {
   );
   return placesIn(form)
     .filter(({ field }) => !field.derive && !limits.includes(field.key))
-    .filter(({ field }) => !['checkbox', 'image'].includes(field.type))
-    .filter(({ field }) => field.type !== 'choice' || field.printed !== 'elsewhere')
+    .filter(({ field }) => hasReadableValue(field))
+    .filter(({ field }) => !holdsOption(field) || field.printed !== 'elsewhere')
     .filter(({ key, field }) => {
       const parsed = form.read(key);
       const { text, day } = parsed;
       const dates = day
-        ? [field.type === 'yearMonth' ? longMonth(day) : longDate(day), formats.monthDay(parsed, field)]
+        ? [typeOf(field).monthOnly ? longMonth(day) : longDate(day), formats.monthDay(parsed, field)]
         : [];
       return ![text, ...dates].some((written) => page.includes(squeezed(written)));
     })

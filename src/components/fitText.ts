@@ -6,14 +6,15 @@ import { useLineWidth } from './lineWidth';
 import { fontSizeOf, useLimitedTextScale } from './useTypeStyle';
 
 // Upper bounds in ems over the phones' and browsers' own fonts, none of which can be asked beforehand.
-const WIDTHS: [characters: RegExp, ems: number][] = [
-  [/[ .,:]/, 0.3],
-  [/[-()]/, 0.47],
-  [/[\da-z~]/, 0.62],
+const WIDTHS = [
+  { characters: /[ .,:]/, ems: 0.3 },
+  { characters: /[-()]/, ems: 0.47 },
+  { characters: /[\da-z~]/, ems: 0.62 },
 ];
 const BOLDER_BY = 1.1;
 
-const emsOfCharacter = (character: string) => WIDTHS.find(([like]) => like.test(character))?.[1] ?? 1;
+const emsOfCharacter = (character: string) =>
+  WIDTHS.find(({ characters }) => characters.test(character))?.ems ?? 1;
 
 /** No wider than this on one line. */
 export function widthOf(text: string, look: TypeStyle, scale: number): number {

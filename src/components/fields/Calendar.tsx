@@ -26,6 +26,7 @@ export function Calendar({ chosen, today, onChoose }: Props) {
     if (day.getMonth() !== first.getMonth()) return <View key={position} style={styles.day} />;
     const name = longDate(day);
     const isChosen = chosen !== undefined && name === longDate(chosen);
+    const tone = day.getDay() === 0 ? 'error' : 'ink';
     return (
       <Touch
         key={position}
@@ -35,7 +36,7 @@ export function Calendar({ chosen, today, onChoose }: Props) {
         repeatable={false}
         onPress={() => onChoose(day)}
       >
-        <AppText tone={isChosen ? 'onFill' : day.getDay() === 0 ? 'error' : 'ink'}>{day.getDate()}</AppText>
+        <AppText tone={isChosen ? 'onFill' : tone}>{day.getDate()}</AppText>
       </Touch>
     );
   }

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, type TextInputProps, type TextInputInstance, View
 import { AppText } from '@/components/AppText';
 import { Input, PASTE_CEILING } from '@/components/Input';
 import { capEdit } from '@/lib/fields/characters';
-import { limitOf, unitOf } from '@/lib/fields/fieldTypes';
+import { isMultiline, limitOf, unitOf } from '@/lib/fields/fieldTypes';
 import { keyboardOf } from '@/lib/fields/keyboards';
 import { warningOf } from '@/lib/fields/parsedValue';
 import { groupDigits } from '@/lib/money/digits';
@@ -13,7 +13,7 @@ import type { FieldDef } from '@/types/template';
 
 import { Example } from './Example';
 import { FieldFrame, type FrameProps } from './FieldFrame';
-import { isFigure, placeholderOf, useFigureSize, useSharesLine } from './fieldRoom';
+import { placeholderOf, staysOnOneLine, useFigureSize, useSharesLine } from './fieldRoom';
 import { spokenState } from './spokenState';
 import { useTyping } from './useTyping';
 
@@ -64,9 +64,9 @@ export function TypedField({ field, name, value, proposed, problem, children, re
   const [leftOut, setLeftOut] = useState<string>();
   const box = useTyping(field, value, props.now ?? systemClock);
   const limit = limitOf(field);
-  const multiline = field.type === 'multiline';
+  const multiline = isMultiline(field);
   // Always, because a box that began to wrap in the middle of a word would be a new box to the keyboard.
-  const wraps = !multiline && !isFigure(field);
+  const wraps = !multiline && !staysOnOneLine(field);
   const half = useSharesLine(field, value);
   const fitted = useFigureSize(field, box.shown);
 
@@ -86,7 +86,9 @@ export function TypedField({ field, name, value, proposed, problem, children, re
   }
 
   const overflow = `${groupDigits(limit)}자까지 입력할 수 있어 ${leftOut}는 넣지 않았습니다.`;
-  const shown = leftOut ? warningOf(overflow) : typing ? undefined : problem;
+  const problemAfterPause = typing ? undefined : problem;
+  const shown = leftOut ? warningOf(overflow) : problemAfterPause;
+  const enterKey = props.last ? 'done' : 'next';
   const unit = unitOf(field);
   const example = placeholderOf(field);
 
@@ -120,7 +122,7 @@ export function TypedField({ field, name, value, proposed, problem, children, re
           lineBreakStrategyIOS="hangul-word"
           style={[multiline && styles.tall, wraps && styles.wrapping, fitted]}
           {...keyboardProps(field)}
-          enterKeyHint={multiline ? undefined : props.last ? 'done' : 'next'}
+          enterKeyHint={multiline ? undefined : enterKey}
           inputAccessoryViewButtonLabel={props.last ? '완료' : '다음'}
           submitBehavior={multiline ? 'newline' : 'submit'}
           // The browser knows only this older prop, and needs it to tell Enter from a new line.

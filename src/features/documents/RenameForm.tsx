@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { AnswerRow } from '@/components/AnswerRow';
 import { TypedField } from '@/components/fields/TypedField';
-import { cleanLine } from '@/lib/fields/fieldTypes';
 import { TITLE_FIELD } from '@/lib/fields/plainField';
+import { cleanLine } from '@/lib/fields/readText';
 import { useFocusInSheet } from '@/shell/useFocusInSheet';
 
 export function RenameForm({ initial, onAnswer }: { initial: string; onAnswer(title?: string): void }) {

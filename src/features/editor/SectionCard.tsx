@@ -8,7 +8,8 @@ import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { takeCharacters } from '@/lib/fields/characters';
-import { cleanLine, holdsWords, unitOf } from '@/lib/fields/fieldTypes';
+import { hasReadableValue, unitOf } from '@/lib/fields/fieldTypes';
+import { cleanLine } from '@/lib/fields/readText';
 import { isSettlement } from '@/lib/reuse/carryOver';
 import type { Section } from '@/types/template';
 
@@ -30,7 +31,7 @@ function startsOpen(form: FilledForm, section: Section): boolean {
 
 function summaryOf(form: FilledForm, section: Section): string {
   const texts = placesIn(form, [section])
-    .filter(({ key, field }) => !field.derive && form.read(key).text && holdsWords(field))
+    .filter(({ key, field }) => !field.derive && form.read(key).text && hasReadableValue(field))
     .slice(0, SUMMARY_VALUES)
     .map(({ key, field }) => {
       const whole = cleanLine(form.read(key).text);
@@ -56,6 +57,20 @@ function ClosedSection({ section, onOpen }: { section: Section; onOpen(): void }
   );
 }
 
+function SectionFields({ section }: { section: Section }) {
+  const { repeat, fields } = section;
+  if (!repeat) {
+    return (
+      <Card>
+        <FieldGroup section={section} />
+      </Card>
+    );
+  }
+  const nameField = fields.find(({ key }) => key === repeat.inOneLine);
+  if (nameField) return <PeopleList section={section} repeat={repeat} nameField={nameField} />;
+  return <RowList section={section} repeat={repeat} />;
+}
+
 export function SectionCard({ section }: { section: Section }) {
   const { template, store } = useEditor();
   const [open, setOpen] = useFold(
@@ -67,7 +82,6 @@ export function SectionCard({ section }: { section: Section }) {
   );
   if (isEmpty) return null;
   if (!open) return <ClosedSection section={section} onOpen={() => setOpen(true)} />;
-  const nameField = section.fields.find(({ key }) => key === section.repeat?.inOneLine);
 
   return (
     <>
@@ -77,15 +91,7 @@ export function SectionCard({ section }: { section: Section }) {
           {section.hint}
         </AppText>
       )}
-      {section.repeat && nameField ? (
-        <PeopleList section={section} repeat={section.repeat} nameField={nameField} />
-      ) : section.repeat ? (
-        <RowList section={section} repeat={section.repeat} />
-      ) : (
-        <Card>
-          <FieldGroup section={section} />
-        </Card>
-      )}
+      <SectionFields section={section} />
     </>
   );
 }

@@ -18,25 +18,25 @@ export function listOf(texts: string[]): string {
 
 /** Why these papers cannot be one invoice, if they cannot. */
 export function refusalToBundle(forms: FilledForm[]): string | undefined {
-  const faults: [message: string, isAtFault: (form: FilledForm) => boolean][] = [
-    [
-      '거래명세서만 묶을 수 있습니다. 다음 서류의 선택을 풀어 주십시오.',
-      (form) => form.template.id !== STATEMENT,
-    ],
-    [
-      '합계가 없는 거래명세서가 있습니다. 품목의 수량과 단가를 확인하거나 선택을 풀어 주십시오.',
-      (form) => !form.pricing().totals,
-    ],
-    [
-      '입금액을 읽을 수 없는 거래명세서가 있습니다. 먼저 고쳐 주십시오.',
-      (form) => Boolean(readMeaning(form, 'received').unreadable),
-    ],
-    [
-      '거래처가 비어 있는 거래명세서가 있습니다. 공급받는자 상호를 먼저 입력해 주십시오.',
-      (form) => !placeInBooks(form).customer,
-    ],
+  const faults: { message: string; isAtFault(form: FilledForm): boolean }[] = [
+    {
+      message: '거래명세서만 묶을 수 있습니다. 다음 서류의 선택을 풀어 주십시오.',
+      isAtFault: (form) => form.template.id !== STATEMENT,
+    },
+    {
+      message: '합계가 없는 거래명세서가 있습니다. 품목의 수량과 단가를 확인하거나 선택을 풀어 주십시오.',
+      isAtFault: (form) => !form.pricing().totals,
+    },
+    {
+      message: '입금액을 읽을 수 없는 거래명세서가 있습니다. 먼저 고쳐 주십시오.',
+      isAtFault: (form) => Boolean(readMeaning(form, 'received').unreadable),
+    },
+    {
+      message: '거래처가 비어 있는 거래명세서가 있습니다. 공급받는자 상호를 먼저 입력해 주십시오.',
+      isAtFault: (form) => !placeInBooks(form).customer,
+    },
   ];
-  for (const [message, isAtFault] of faults) {
+  for (const { message, isAtFault } of faults) {
     const found = forms.filter(isAtFault);
     if (found.length > 0) return `${message}\n${listOf(found.map(labelOf))}`;
   }

@@ -1,5 +1,6 @@
 import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 import { ITEMS } from '@/lib/document/values';
+import { holdsDate, holdsText } from '@/lib/fields/fieldTypes';
 import { isAdjustment } from '@/lib/pricing/priceItems';
 import { isSettlement } from '@/lib/reuse/carryOver';
 import type { Section } from '@/types/template';
@@ -15,8 +16,9 @@ export function keyAtFault(form: FilledForm): string {
     (section) => isPriced(section) || section.fields.some(({ meaning }) => isSettlement(meaning)),
   );
   const found = placesIn(form, sections).find((place) => {
-    const { type, derive } = place.field;
-    const problem = derive || type === 'text' || type === 'date' ? undefined : problemAt(form, place);
+    const { field } = place;
+    if (field.derive || holdsText(field) || holdsDate(field)) return false;
+    const problem = problemAt(form, place);
     return problem?.severity === 'error' && !waitsForExport(problem);
   });
   return found?.key ?? TOTAL_KEY;

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { holdsMoney } from '@/lib/fields/fieldTypes';
 import { EMPTY, type ParsedValue, UNKNOWN } from '@/lib/fields/parsedValue';
 import { parsedDate, isInCalendar } from '@/lib/fields/readDate';
 import { parsedNumber } from '@/lib/fields/readNumber';
@@ -9,10 +10,10 @@ import { addUp } from '@/lib/money/totals';
 import { headcountOf } from '@/lib/people/headcount';
 import type { Derivation, FieldDef } from '@/types/template';
 
-import { ageText, careerText, daysCountingBothEnds, minutesFromTo, tenureText } from './periods';
+import { ageText, careerText, daysCountingBothEnds, minutesFromTo, type Period, tenureText } from './periods';
 
 type Inputs = {
-  /** One reading for a field, one per used row for a column. */
+  /** One value for a field, one per used row for a column. */
   lookUp(reference: string): ParsedValue[];
   /** The same column in the used row above. */
   above(): ParsedValue | undefined;
@@ -56,8 +57,8 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
     case 'sum':
       return net(all(rule.of), []);
     case 'difference':
-      // Money can be owed from nothing, but a distance or a stock with no reading is not yet known.
-      if (field.type !== 'won' && numbersIn(all(rule.of)).length === 0) return EMPTY;
+      // Money can be owed from nothing, but a distance or a stock with no figure is not yet known.
+      if (!holdsMoney(field) && numbersIn(all(rule.of)).length === 0) return EMPTY;
       return net(all(rule.of), all(rule.minus));
     case 'balance':
       return net([above() ?? one(rule.opening), ...all(rule.of)], all(rule.minus));
@@ -65,7 +66,7 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
       const a = number(rule.of);
       const b = number(rule.by);
       if (a === undefined || b === undefined) return b === undefined ? EMPTY : UNKNOWN;
-      return parsedNumber(field.type === 'won' ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
+      return parsedNumber(holdsMoney(field) ? productInWon(a, b) * 100n : divideHalfUp(a * b, 100n));
     }
     case 'ratio': {
       const part = number(rule.of);
@@ -117,14 +118,14 @@ function compute(rule: Derivation, field: FieldDef, { lookUp, above, settled }: 
     case 'career': {
       const ends = lookUp(rule.to);
       const on = one(rule.on).day;
-      const periods: [Date, Date][] = [];
+      const periods: Period[] = [];
       for (const [row, { day: from, text }] of lookUp(rule.from).entries()) {
         if (!text && !ends[row]?.text) continue;
         const end = ends[row]?.day;
         // What lies ahead of the paper's date is no career yet.
         const to = end && !(on && on < end) ? end : on;
         if (!from || !to || (end && from > end)) return UNKNOWN;
-        if (from <= to) periods.push([from, to]);
+        if (from <= to) periods.push({ from, to });
       }
       return { text: careerText(periods) };
     }

@@ -1,4 +1,4 @@
-import { readField } from '@/lib/fields/fieldTypes';
+import { holdsQuantity, readField } from '@/lib/fields/fieldTypes';
 import { EMPTY, type ParsedValue } from '@/lib/fields/parsedValue';
 import { parsedNumber } from '@/lib/fields/readNumber';
 import { amountOn } from '@/lib/money/price';
@@ -83,7 +83,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
       isHidden({ template, draft, read }, field) || isSettledCell(draft.values, place)
         ? EMPTY
         : readField(field, typed, today);
-    if (!parsed.unreadable || field.type !== 'number' || field.unit) return parsed;
+    if (!parsed.unreadable || !holdsQuantity(field) || field.unit) return parsed;
     // 3포 is 3 where the row, or a ledger of one item, counts in 포.
     return readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today);
   }

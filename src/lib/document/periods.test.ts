@@ -33,6 +33,9 @@ test.each([
   [['2020-01~2021-12', '2020-06~2020-08'], '2년'],
   [[], ''],
 ])('the periods %j cover %j', (periods, text) => {
-  const days = periods.map((period) => period.split('~').map((month) => day(`${month}-01`)) as [Date, Date]);
+  const days = periods.map((period) => {
+    const [from, to] = period.split('~');
+    return { from: day(`${from}-01`), to: day(`${to}-01`) };
+  });
   expect(careerText(days)).toBe(text);
 });

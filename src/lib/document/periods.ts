@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+export type Period = { from: Date; to: Date };
+
 const monthNumber = (day: Date) => day.getFullYear() * 12 + day.getMonth();
 
 /** A month is whole once its date comes round; a date that the month lacks comes round on the next 1st. */
@@ -26,9 +28,9 @@ export const tenureText = (from: Date, to: Date) =>
   yearsAndMonths(wholeMonths(from, addDays(to, 1))) || `${daysCountingBothEnds(from, to)}일`;
 
 /** First and last months count, and a month in two periods counts once. */
-export function careerText(periods: readonly (readonly [Date, Date])[]): string {
+export function careerText(periods: Period[]): string {
   const months = new Set<number>();
-  for (const [from, to] of periods) {
+  for (const { from, to } of periods) {
     for (let month = monthNumber(from); month <= monthNumber(to); month++) months.add(month);
   }
   return yearsAndMonths(months.size);

@@ -1,4 +1,4 @@
-import { fieldTypes } from '@/lib/fields/fieldTypes';
+import { typeOf } from '@/lib/fields/fieldTypes';
 import type { Values } from '@/types/document';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -17,11 +17,7 @@ export const roomIn = (form: FilledForm, section: Section) =>
 /** The fields that take the keyboard in a row that has just been opened. */
 export const typedFieldsOf = (form: FilledForm, section: Section): FieldDef[] =>
   section.fields.filter(
-    (field) =>
-      ['input', 'calendar'].includes(fieldTypes[field.type].control) &&
-      !field.derive &&
-      !field.folded &&
-      !isHidden(form, field),
+    (field) => typeOf(field).control === 'input' && !field.derive && !field.folded && !isHidden(form, field),
   );
 
 /** Typing starts after whatever the app has filled in. */

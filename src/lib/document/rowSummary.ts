@@ -1,5 +1,14 @@
 import { countCharacters, takeCharacters } from '@/lib/fields/characters';
-import { cleanLine, unitOf } from '@/lib/fields/fieldTypes';
+import {
+  holdsMoney,
+  holdsNumber,
+  holdsPicture,
+  holdsText,
+  holdsTick,
+  typeOf,
+  unitOf,
+} from '@/lib/fields/fieldTypes';
+import { cleanLine } from '@/lib/fields/readText';
 import { formatWon, groupDigits } from '@/lib/money/digits';
 import type { FieldDef, Section } from '@/types/template';
 
@@ -16,7 +25,6 @@ type Cell = { field: FieldDef; text: string };
 const TITLE_LENGTH = 40;
 const DETAIL_LENGTH = 36;
 const DETAILS = 4;
-const MOMENTS = ['date', 'yearMonth', 'time'];
 
 function shorten(text: string, length: number): string {
   if (text.length <= length && !text.includes('\n')) return text;
@@ -26,29 +34,28 @@ function shorten(text: string, length: number): string {
   return start === line ? line : `${start}…`;
 }
 
-const isNumber = ({ type }: FieldDef) => type === 'won' || type === 'number';
 const isBalance = ({ derive }: FieldDef) => derive?.op === 'balance';
 
 /** The column that names a row: the first text that must be filled, or else the first text. */
 function leadOf({ fields }: Section): FieldDef | undefined {
-  const texts = fields.filter(({ type, derive }) => !derive && (type === 'text' || type === 'multiline'));
+  const texts = fields.filter((field) => !field.derive && holdsText(field));
   return texts.find(({ required }) => required) ?? texts[0];
 }
 
 /** What the row comes to. A running balance is not that, since it holds the rows above too. */
 function figureIn(cells: Cell[]): Cell | undefined {
-  const figures = cells.filter(({ field }) => isNumber(field) && !isBalance(field));
+  const figures = cells.filter(({ field }) => holdsNumber(field) && !isBalance(field));
   return (
-    figures.findLast(({ field }) => field.derive && (field.type === 'won' || field.sum)) ??
-    figures.find(({ field }) => field.type === 'won') ??
+    figures.findLast(({ field }) => field.derive && (holdsMoney(field) || field.sum)) ??
+    figures.find(({ field }) => holdsMoney(field)) ??
     figures.findLast(({ field }) => field.sum)
   );
 }
 
 /** A number means little without its column's name, and a tick is only that name. */
 function describe({ field, text }: Cell): string {
-  if (field.type === 'checkbox') return field.label;
-  return isNumber(field) ? `${field.label} ${text}${unitOf(field)}` : text;
+  if (holdsTick(field)) return field.label;
+  return holdsNumber(field) ? `${field.label} ${text}${unitOf(field)}` : text;
 }
 
 /** Two neighbouring dates or times read as a period. */
@@ -56,7 +63,7 @@ function describeAll(cells: Cell[], { fields }: Section): string[] {
   return cells.reduce((parts: string[], cell, at) => {
     const before = cells[at - 1]?.field;
     const ends =
-      MOMENTS.includes(cell.field.type) &&
+      typeOf(cell.field).pairsAsPeriod &&
       before?.type === cell.field.type &&
       fields.indexOf(before) === fields.indexOf(cell.field) - 1;
     return ends ? [...parts.slice(0, -1), `${parts.at(-1)} ~ ${cell.text}`] : [...parts, describe(cell)];
@@ -66,7 +73,7 @@ function describeAll(cells: Cell[], { fields }: Section): string[] {
 export function summarizeRow(form: FilledForm, section: Section, row: number): RowSummary {
   let cells = section.fields
     .map((field) => ({ field, text: form.read(placeOf(section, field, row).key).text }))
-    .filter(({ field, text }) => text !== '' && field.type !== 'image');
+    .filter(({ field, text }) => text !== '' && !holdsPicture(field));
   const essay = cells.find(({ field }) => field.counter);
   const priced = section.repeat?.key === ITEMS;
 
@@ -86,9 +93,9 @@ export function summarizeRow(form: FilledForm, section: Section, row: number): R
 
   const result = figureIn(cells);
   take(result?.field.key);
-  const alone = priced || section.fields.filter(({ type }) => type === 'won').length === 1;
+  const alone = priced || section.fields.filter(holdsMoney).length === 1;
   let figure = '';
-  if (result) figure = alone && result.field.type === 'won' ? `${result.text}원` : describe(result);
+  if (result) figure = alone && holdsMoney(result.field) ? `${result.text}원` : describe(result);
   if (essay) {
     const typed = typedAt(form.draft.values, placeOf(section, essay.field, row).key);
     figure = `${groupDigits(countCharacters(typed))}자`;

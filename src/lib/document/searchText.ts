@@ -1,5 +1,5 @@
 import { dottedMonth, longDate, longMonth } from '@/lib/fields/dateText';
-import { holdsWords, unitOf } from '@/lib/fields/fieldTypes';
+import { hasReadableValue, unitOf } from '@/lib/fields/fieldTypes';
 import { formatWon } from '@/lib/money/digits';
 import { numbersOf } from '@/lib/people/sheetForms';
 import { ownDetailOf } from '@/lib/profile/ownDetails';
@@ -31,7 +31,7 @@ const linesOf = (texts: string[]) =>
 /** The names and then everything else, but for the user's own details, which nearly every paper has. */
 export function searchTextOf(form: FilledForm, amounts: (bigint | undefined)[]): string {
   const places = placesIn(form).filter(
-    (place) => holdsWords(place.field) && !isOwnDetail(form.template, place),
+    (place) => hasReadableValue(place.field) && !isOwnDetail(form.template, place),
   );
   const textsOf = (some: Place[]) => some.flatMap((place) => printedTextsOf(form, place));
   const names = [form.draft.title, form.template.name, ...textsOf(places.filter(isName))];

@@ -1,5 +1,6 @@
 import { takeCharacters } from '@/lib/fields/characters';
-import { cleanLine, TEXT_LIMIT } from '@/lib/fields/fieldTypes';
+import { TEXT_LIMIT } from '@/lib/fields/fieldTypes';
+import { cleanLine } from '@/lib/fields/readText';
 import { recipientNames } from '@/lib/people/recipients';
 import type { Draft } from '@/types/document';
 import type { FormTemplate } from '@/types/template';

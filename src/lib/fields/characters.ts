@@ -24,8 +24,8 @@ export const countWithAndWithoutSpaces = (text: string) => ({
   withoutSpaces: countCharacters(text.replace(/\s/g, '')),
 });
 
-/** What an edit left alone at either end, in whole characters. */
-export function untouchedEnds(before: string, after: string): [start: string, end: string] {
+/** The new text in three parts, of whole characters: what an edit inserted, and what it left at either end. */
+export function splitEdit(before: string, after: string): { start: string; inserted: string; end: string } {
   const old = charactersOf(before);
   const opening = charactersOf(takeCharacters(after, old.length));
   const changed = old.findIndex((character, index) => character !== opening[index]);
@@ -37,7 +37,7 @@ export function untouchedEnds(before: string, after: string): [start: string, en
     if (endsAt - character.length < start.length || !after.endsWith(character, endsAt)) break;
     endsAt -= character.length;
   }
-  return [start, after.slice(endsAt)];
+  return { start, inserted: after.slice(start.length, endsAt), end: after.slice(endsAt) };
 }
 
 // On the 천지인 keypad a consonant and one or two dots stand side by side until ㅣ or ㅡ makes them a syllable.
@@ -50,8 +50,7 @@ const COUNTED_UNITS = 200_000;
 export function capEdit(before: string, after: string, limit: number): { text: string; leftOut: number } {
   if (after.length <= limit || takeCharacters(after, limit) === after) return { text: after, leftOut: 0 };
 
-  const [start, end] = untouchedEnds(before, after);
-  const inserted = after.slice(start.length, after.length - end.length);
+  const { start, inserted, end } = splitEdit(before, after);
   if (inserted.length === 1 && isHalfMadeVowel(start + inserted)) return { text: after, leftOut: 0 };
 
   const kept = takeCharacters(inserted, limit - countCharacters(start) - countCharacters(end));

@@ -1,115 +1,157 @@
 import type { FieldDef, FieldType } from '@/types/template';
 
-import { EMPTY, type ParsedValue, refuse, toPlainSymbols, withoutInvisibles } from './parsedValue';
-import { unprintableSymbolIn, withStandardSymbols } from './pastedSymbols';
+import { dottedDate, timeOfDay } from './dateText';
+import type { FieldTypeDefinition } from './fieldTypeDefinition';
+import { EMPTY, type ParsedValue } from './parsedValue';
+import { looksLikeDay, looksLikeMonth, readPastedOption, readPastedTick } from './pastedCells';
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
 import { readNumber, withoutCommas } from './readNumber';
 import { readPhone, regroupPhone } from './readPhone';
+import { cleanLine, readEmail, readLine, readLines } from './readText';
 import { readTime, regroupTime } from './readTime';
 import { regroupDate, regroupYearMonth } from './regroupDate';
 
 export const TEXT_LIMIT = 200;
-const MULTILINE_LIMIT = 5000;
 
-type FieldKind = {
-  read(typed: string, field: FieldDef, today: Date): ParsedValue;
-  control: 'input' | 'calendar' | 'checkbox' | 'choice' | 'image';
-  keyboard?: 'numeric' | 'decimal' | 'tel' | 'email';
-  example?: string;
-  /** Mends the app's own commas, dots or hyphens after digits were added or deleted among them. */
-  regroup?(edited: string): string;
-};
-
-const cleanLines = (typed: string) =>
-  withStandardSymbols(
-    withoutInvisibles(typed)
-      .normalize('NFC')
-      .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n'),
-  );
-
-export const cleanLine = (typed: string) =>
-  cleanLines(typed)
-    .replace(/[\n\t]+/g, ' ')
-    .trim();
-
-function parsedWords(text: string): ParsedValue {
-  const problem = unprintableSymbolIn(text);
-  return problem ? { text, problem } : { text };
-}
-
-const readLine = (typed: string) => parsedWords(cleanLine(typed));
-
-// A first line's indent is part of the text.
-const readLines = (typed: string) =>
-  parsedWords(
-    cleanLines(typed)
-      .replace(/^\s*\n/, '')
-      .trimEnd(),
-  );
-
-function readEmail(typed: string): ParsedValue {
-  // Mail apps copy an address as a link, or as 홍길동 <hong@example.com>.
-  const text = toPlainSymbols(typed).replace(/^mailto:|^[^<@]*<(.*)>$/i, '$1');
-  return /^\w[\w.+'%=&-]*@[a-z\d가-힣-]+(\.[a-z\d가-힣-]+)+$/i.test(text)
-    ? { text }
-    : refuse(typed, '이메일은 이름@주소 꼴로 입력해 주십시오. 예: hong@example.com');
-}
-
-const dated =
-  (read: (typed: string, today: Date) => ParsedValue) => (typed: string, _: FieldDef, today: Date) =>
-    read(typed, today);
-
-/** Everything that depends on a field's type. */
-export const fieldTypes: Record<FieldType, FieldKind> = {
-  text: { read: readLine, control: 'input' },
-  multiline: { read: readLines, control: 'input' },
+/** The one definition of each type. No code outside this folder compares a field's type with a name. */
+export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
+  text: { holds: 'text', read: readLine, control: 'input' },
+  multiline: { holds: 'text', read: readLines, multiline: true, maxLength: 5000, control: 'input' },
   date: {
-    read: dated(readDate),
-    control: 'calendar',
+    holds: 'date',
+    read: (typed, _, today) => readDate(typed, today),
+    eventDay: true,
+    pairsAsPeriod: true,
+    control: 'input',
+    hasCalendar: true,
     keyboard: 'decimal',
     example: '20270106',
+    longValue: '2027. 12. 28.',
+    nowButton: { label: '오늘', textOf: dottedDate },
     regroup: regroupDate,
+    looksLike: looksLikeDay,
   },
   birthDate: {
-    read: dated(readBirthDate),
+    holds: 'date',
+    read: (typed, _, today) => readBirthDate(typed, today),
     control: 'input',
     keyboard: 'decimal',
     example: '19951015',
+    longValue: '1995. 12. 28.',
     regroup: regroupDate,
+    looksLike: looksLikeDay,
   },
   yearMonth: {
-    read: dated(readYearMonth),
+    holds: 'date',
+    read: (typed, _, today) => readYearMonth(typed, today),
+    monthOnly: true,
+    pairsAsPeriod: true,
     control: 'input',
     keyboard: 'decimal',
     example: '202403',
+    longValue: '2027. 12.',
     regroup: regroupYearMonth,
+    looksLike: looksLikeMonth,
   },
-  time: { read: readTime, control: 'input', keyboard: 'numeric', example: '1430', regroup: regroupTime },
-  number: { read: readNumber, control: 'input', keyboard: 'decimal', regroup: withoutCommas },
-  won: { read: readNumber, control: 'input', keyboard: 'numeric', regroup: withoutCommas },
+  time: {
+    holds: 'time',
+    read: readTime,
+    pairsAsPeriod: true,
+    control: 'input',
+    keyboard: 'numeric',
+    example: '1430',
+    longValue: '14:30',
+    nowButton: { label: '지금', textOf: timeOfDay },
+    regroup: regroupTime,
+    looksLike: (cell) => /[:시]/.test(cell),
+  },
+  number: {
+    holds: 'quantity',
+    read: readNumber,
+    control: 'input',
+    keyboard: 'decimal',
+    longValue: '999,999.99',
+    selectsInitial: true,
+    regroup: withoutCommas,
+  },
+  won: {
+    holds: 'money',
+    read: readNumber,
+    unit: '원',
+    control: 'input',
+    keyboard: 'numeric',
+    longValue: '9,999,999,999',
+    regroup: withoutCommas,
+  },
   phone: {
+    holds: 'phone',
     read: readPhone,
     control: 'input',
     keyboard: 'tel',
     example: '02-000-0000',
+    longValue: '010-0000-0000',
     regroup: regroupPhone,
+    looksLike: (cell) => /^[0+]|-/.test(cell),
   },
-  bizNo: { read: readBizNo, control: 'input', keyboard: 'numeric', example: '000-00-00000' },
-  email: { read: readEmail, control: 'input', keyboard: 'email', example: 'hong@example.com' },
-  checkbox: { read: readLine, control: 'checkbox' },
-  choice: { read: readLine, control: 'choice' },
-  image: { read: readLine, control: 'image' },
+  bizNo: {
+    holds: 'identifier',
+    read: readBizNo,
+    control: 'input',
+    keyboard: 'numeric',
+    example: '000-00-00000',
+    longValue: '000-00-00000',
+  },
+  email: {
+    holds: 'identifier',
+    read: readEmail,
+    control: 'input',
+    keyboard: 'email',
+    example: 'hong@example.com',
+  },
+  checkbox: {
+    holds: 'tick',
+    read: readLine,
+    control: 'checkbox',
+    looksLike: (cell, { label }) => cell === label || (label === '면세' && cell === '과세'),
+    readPasted: readPastedTick,
+  },
+  choice: {
+    holds: 'option',
+    read: readLine,
+    control: 'choice',
+    looksLike: (cell, { options = [] }) => options.includes(cell),
+    readPasted: readPastedOption,
+  },
+  image: { holds: 'picture', read: readLine, control: 'image' },
 };
 
-export const readField = (field: FieldDef, typed: string, today: Date): ParsedValue =>
-  cleanLine(typed) === '' ? EMPTY : fieldTypes[field.type].read(typed, field, today);
+type Typed = Pick<FieldDef, 'type'>;
 
-/** Whether a value reads as words, unlike a picture's name or a tick. */
-export const holdsWords = ({ type }: FieldDef): boolean => type !== 'image' && type !== 'checkbox';
+export const typeOf = (field: Typed): FieldTypeDefinition => fieldTypes[field.type];
+
+const holding = (kind: FieldTypeDefinition['holds']) => (field: Typed) => typeOf(field).holds === kind;
+
+export const holdsText = holding('text');
+export const holdsDate = holding('date');
+export const holdsQuantity = holding('quantity');
+export const holdsMoney = holding('money');
+export const holdsPhone = holding('phone');
+export const holdsTick = holding('tick');
+export const holdsOption = holding('option');
+export const holdsPicture = holding('picture');
+export const holdsNumber = (field: Typed) => holdsQuantity(field) || holdsMoney(field);
+
+/** Whether the stored text means something to a reader, unlike a picture's file name or a tick. */
+export const hasReadableValue = (field: Typed) => !holdsPicture(field) && !holdsTick(field);
+
+export const isMultiline = (field: Typed) => typeOf(field).multiline === true;
+
+export const readField = (field: FieldDef, typed: string, today: Date): ParsedValue =>
+  cleanLine(typed) === '' ? EMPTY : typeOf(field).read(typed, field, today);
 
 export const limitOf = (field: Pick<FieldDef, 'type' | 'maxLength'>): number =>
-  field.maxLength ?? (field.type === 'multiline' ? MULTILINE_LIMIT : TEXT_LIMIT);
+  field.maxLength ?? typeOf(field).maxLength ?? TEXT_LIMIT;
 
 /** What follows a number wherever it stands outside a table's column. */
-export const unitOf = (field: FieldDef): string => (field.type === 'won' ? '원' : (field.unit ?? ''));
+export const unitOf = (field: FieldDef): string => typeOf(field).unit ?? field.unit ?? '';

@@ -1,8 +1,8 @@
 import type { FieldDef } from '@/types/template';
 
-import { fieldTypes } from './fieldTypes';
+import { typeOf } from './fieldTypes';
 
 /** The number pads have no minus sign, so a signed number needs a keyboard of its own. */
-export const keyboardOf = (field: FieldDef) => (field.signed ? 'signed' : fieldTypes[field.type].keyboard);
+export const keyboardOf = (field: FieldDef) => (field.signed ? 'signed' : typeOf(field).keyboard);
 
-export const exampleOf = (field: FieldDef) => field.placeholder ?? fieldTypes[field.type].example;
+export const exampleOf = (field: FieldDef) => field.placeholder ?? typeOf(field).example;

@@ -40,7 +40,9 @@ export function readKoreanNumeral(text: string): bigint | null {
   for (const [part, digits = '', groupWord = ''] of text.matchAll(/([^만억조]*)([만억조]?)/g)) {
     if (!part) continue;
     const size = GROUPS[groupWord] ?? 1n;
-    const group = digits ? readGroup(digits) : room === null ? SCALE : null;
+    // Only the first unit may stand without a number, as in 만 원.
+    if (!digits && room !== null) return null;
+    const group = digits ? readGroup(digits) : SCALE;
     if (group === null || (room !== null && group * size >= room)) return null;
     sum += group * size;
     room = size * SCALE;

@@ -6,37 +6,39 @@ const CIRCLED = '①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳';
 const FILLED = '❶❷❸❹❺❻❼❽❾❿';
 
 /** Each run's first code, and the symbols from there on. */
-const tableOf = (runs: [first: number, symbols: string][]) =>
+const tableOf = (runs: { firstCode: number; symbols: string }[]) =>
   new Map(
-    runs.flatMap(([first, symbols]) => [...symbols].map((symbol, at) => [first + at, symbol] as const)),
+    runs.flatMap(({ firstCode, symbols }) =>
+      [...symbols].map((symbol, at) => [firstCode + at, symbol] as const),
+    ),
   );
 
 const SYMBOLS = tableOf([
   // 한글's framed numbers and book brackets.
-  [0xf02b0, `⓪${CIRCLED}`],
-  [0xf02ce, FILLED],
-  [0xf0854, '《》'],
+  { firstCode: 0xf02b0, symbols: `⓪${CIRCLED}` },
+  { firstCode: 0xf02ce, symbols: FILLED },
+  { firstCode: 0xf0854, symbols: '《》' },
   // Wingdings and Symbol, as Word's lists and AutoCorrect use them.
-  [0xf020, ' '],
-  [0xf080, `⓪${CIRCLED.slice(0, 10)}⓿${FILLED}`],
-  [0xf09e, '·•'],
-  [0xf0b7, '•'],
-  [0xf0df, '←→'],
-  [0xf0e7, '←→'],
-  [0xf0ef, '⇦⇨⇧⇩'],
-  [0xf0fb, '×✓☒☑'],
+  { firstCode: 0xf020, symbols: ' ' },
+  { firstCode: 0xf080, symbols: `⓪${CIRCLED.slice(0, 10)}⓿${FILLED}` },
+  { firstCode: 0xf09e, symbols: '·•' },
+  { firstCode: 0xf0b7, symbols: '•' },
+  { firstCode: 0xf0df, symbols: '←→' },
+  { firstCode: 0xf0e7, symbols: '←→' },
+  { firstCode: 0xf0ef, symbols: '⇦⇨⇧⇩' },
+  { firstCode: 0xf0fb, symbols: '×✓☒☑' },
 ]);
 
 // Within a line these may be Symbol's letters and signs instead, and 10μm must not become 10○m.
 const BULLETS = tableOf([
-  [0xf046, '☞'],
-  [0xf06c, '●○■□□□□'],
-  [0xf075, '◆❖◆'],
-  [0xf0a1, '○○○◉◎'],
-  [0xf0a7, '▪□'],
-  [0xf0ab, '★'],
-  [0xf0b2, '◇'],
-  [0xf0d8, '▶'],
+  { firstCode: 0xf046, symbols: '☞' },
+  { firstCode: 0xf06c, symbols: '●○■□□□□' },
+  { firstCode: 0xf075, symbols: '◆❖◆' },
+  { firstCode: 0xf0a1, symbols: '○○○◉◎' },
+  { firstCode: 0xf0a7, symbols: '▪□' },
+  { firstCode: 0xf0ab, symbols: '★' },
+  { firstCode: 0xf0b2, symbols: '◇' },
+  { firstCode: 0xf0d8, symbols: '▶' },
 ]);
 
 // U+FFFC stands for a picture that was not copied, and U+FFFD for a character that was lost.

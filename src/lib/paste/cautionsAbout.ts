@@ -1,3 +1,4 @@
+import { holdsNumber } from '@/lib/fields/fieldTypes';
 import { formatWon } from '@/lib/money/digits';
 import type { FieldDef, VatMode } from '@/types/template';
 
@@ -6,7 +7,7 @@ import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { isSum } from './otherLines';
 import type { Paste, PastedColumn } from './pasteTypes';
 import type { Row } from './readRow';
-import { figureIn, isFigureField, type PricedFields, pricedFieldsOf } from './tableFields';
+import { figureIn, type PricedFields, pricedFieldsOf } from './tableFields';
 
 const figureOf = ({ cells }: Row, { key }: FieldDef) => figureIn(String(cells[key] ?? ''));
 
@@ -16,7 +17,7 @@ function leavesFiguresOut({ columns, rows }: Paste, fields: FieldDef[]): boolean
   const isSerial = ({ at, heading, sample }: PastedColumn) =>
     isSerialHeading(heading) || (at === 0 && sample === '1');
   return (
-    fields.some((field) => isFigureField(field) && !field.derive && isEmpty(field)) &&
+    fields.some((field) => holdsNumber(field) && !field.derive && isEmpty(field)) &&
     columns.some((column) => !column.field && !isSerial(column) && figureIn(column.sample))
   );
 }
@@ -36,9 +37,9 @@ function mayBeOtherFigures({ columns, rows }: Paste, { quantity, price, amount }
 function guessedOrder(paste: Paste, fields: FieldDef[]): string | undefined {
   const priced = pricedFieldsOf(fields);
   const guessed = paste.columns.flatMap(({ field }) =>
-    field && isFigureField(field) && !field.derive ? field.label : [],
+    field && holdsNumber(field) && !field.derive ? field.label : [],
   );
-  const choices = fields.filter((field) => isFigureField(field) && !field.derive).length;
+  const choices = fields.filter((field) => holdsNumber(field) && !field.derive).length;
   const isDoubtful = priced ? guessed.length > 1 && mayBeOtherFigures(paste, priced) : choices > 1;
   return !paste.header && isDoubtful && guessed.length > 0 ? guessed.join(', ') : undefined;
 }

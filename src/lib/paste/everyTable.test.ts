@@ -2,7 +2,7 @@ import { TODAY } from '@test/logic/forms';
 import Papa from 'papaparse';
 
 import { placeOf } from '@/lib/document/places';
-import { holdsWords } from '@/lib/fields/fieldTypes';
+import { hasReadableValue } from '@/lib/fields/fieldTypes';
 
 import { readPaste } from './readPaste';
 import { sampleForm } from '../../../scripts/samples/sampleForms';
@@ -12,7 +12,7 @@ it("reads back every form's sample rows, copied from a spreadsheet under their l
   for (const template of readTemplates()) {
     const form = sampleForm(template, 'typical');
     for (const section of template.sections.filter(({ repeat, print }) => repeat && print !== 'approval')) {
-      const fields = section.fields.filter((field) => holdsWords(field) && !field.derive);
+      const fields = section.fields.filter((field) => hasReadableValue(field) && !field.derive);
       const table = form
         .usedRows(section)
         .map((row) => fields.map((field) => form.read(placeOf(section, field, row).key).text));

@@ -1,3 +1,4 @@
+import { holdsNumber } from '@/lib/fields/fieldTypes';
 import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import { namesIn } from '@/lib/people/nameLine';
 import type { FieldDef } from '@/types/template';
@@ -10,7 +11,7 @@ import type { PastedColumn, Reassigned } from './pasteTypes';
 import { readPersonLine } from './readPersonLine';
 import { type SourceLine, splitLines } from './splitLines';
 import { splitPeriods } from './splitPeriods';
-import { isBlank, isFigureField, mainFieldOf } from './tableFields';
+import { isBlank, mainFieldOf } from './tableFields';
 
 /** A pasted text's lines, sorted by what they are. A message has no columns. */
 export type PastedTable = {
@@ -31,7 +32,7 @@ function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[
   const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
   const asLines = (texts: string[]) =>
     texts.map((text, at) => ({ number: at + 1, source: text, cells: [text] }));
-  const hasDepartment = (cell: string) => readPersonLine(cell, fields).length > 0;
+  const hasDepartment = (cell: string) => readPersonLine(cell, fields).size > 0;
   if (
     line.cells.length > 1 &&
     line.cells.some(hasDepartment) &&
@@ -69,7 +70,7 @@ export function findTable(
   const header = findHeader(lines, fields);
   // In 복사용지 3박스, 15,000원 the comma is punctuation.
   const isMessage =
-    !delimiter || listed !== whole || (delimiter === ', ' && !header && fields.some(isFigureField));
+    !delimiter || listed !== whole || (delimiter === ', ' && !header && fields.some(holdsNumber));
 
   const isAboveRows = (line: SourceLine) =>
     header && (line.number <= header.number || line.source === header.source);

@@ -1,4 +1,5 @@
 // What the columns of a table with no header are, from what they hold and the order that they stand in.
+import { holdsNumber, typeOf } from '@/lib/fields/fieldTypes';
 import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import { productInWon } from '@/lib/money/rounding';
 import type { FieldDef } from '@/types/template';
@@ -8,9 +9,7 @@ import type { Assignment } from './findHeader';
 import {
   figureIn,
   isBlank,
-  isDateField,
-  isFigureField,
-  isWordsField,
+  isTypedText,
   LONGEST_FIGURE,
   mainFieldOf,
   type PricedFields,
@@ -20,6 +19,8 @@ import {
 } from './tableFields';
 
 type Column = { at: number; cells: string[]; filled: string[]; figures: (bigint | undefined)[] };
+
+type Pairing = { column: Column | undefined; field: FieldDef };
 
 const ROWS_SAMPLED = 20;
 /** In hundredths. Few things cost less, and few are ordered by more. */
@@ -43,16 +44,8 @@ const isSerial = ({ figures }: Column, next?: Column) =>
 
 /** Whether a cell can be told to be this field's by its looks alone. */
 function isTypicalOf(field: FieldDef, fields: FieldDef[], cell: string, today: Date): boolean {
-  if (isDateField(field))
-    return (
-      /\d\s*[./년월-]\s*\d|^(19|20)\d\d[01]\d([0-3]\d)?$/.test(cell) &&
-      suits(field, cell, today) &&
-      (field.required || field.type === 'yearMonth' || !/^\d+(\.\d\d?)?$/.test(cell))
-    );
-  if (field.type === 'time') return /[:시]/.test(cell) && suits(field, cell, today);
-  if (field.type === 'phone') return /^[0+]|-/.test(cell) && suits(field, cell, today);
-  if (field.type === 'choice') return field.options?.includes(cell) ?? false;
-  if (field.type === 'checkbox') return cell === field.label || (field.label === '면세' && cell === '과세');
+  const { looksLike } = typeOf(field);
+  if (looksLike) return looksLike(cell, field) && suits(field, cell, today);
   if (field === unitFieldOf(fields)) return isUnitWord(cell);
   return (names('직위', field) && isPosition(cell)) || (names('소속', field) && isDepartment(cell));
 }
@@ -68,27 +61,24 @@ function multiplyOut(a: Column, b: Column, product: Column): boolean {
 const isMoney = ({ filled }: Column) => mostly(filled, (cell) => /[원₩\\]/.test(cell));
 const isSmall = ({ figures }: Column) => figures.every((figure = 0n) => figure < LEAST_LIKELY_PRICE);
 
-function pairPriced(
-  columns: Column[],
-  { quantity, price, amount }: PricedFields,
-): [Column | undefined, FieldDef][] {
+function pairPriced(columns: Column[], { quantity, price, amount }: PricedFields): Pairing[] {
   const start = columns.findIndex((a, at) => {
     const [b, product] = columns.slice(at + 1);
     return b && product && multiplyOut(a, b, product);
   });
   const [first, second, third] = columns.slice(Math.max(0, start));
   if (!first) return [];
-  if (!second) return [[first, isSmall(first) && !isMoney(first) ? quantity : price]];
+  if (!second) return [{ column: first, field: isSmall(first) && !isMoney(first) ? quantity : price }];
   const isPriceFirst = !isMoney(second) && (isMoney(first) || (isSmall(second) && !isSmall(first)));
   return [
-    [first, isPriceFirst ? price : quantity],
-    [second, isPriceFirst ? quantity : price],
-    [third, amount],
+    { column: first, field: isPriceFirst ? price : quantity },
+    { column: second, field: isPriceFirst ? quantity : price },
+    { column: third, field: amount },
   ];
 }
 
 /** With too few columns, those fields that must be filled. Nothing tells a lone 수입 from a 지출. */
-function pairFigures(columns: Column[], fields: FieldDef[]): [Column | undefined, FieldDef][] {
+function pairFigures(columns: Column[], fields: FieldDef[]): Pairing[] {
   const typed = fields.filter(({ derive }) => !derive);
   // A ledger's line has money in or money out, so a second figure on every line is the balance.
   const isFull = columns.every(({ cells, filled }) => filled.length === cells.length);
@@ -96,7 +86,7 @@ function pairFigures(columns: Column[], fields: FieldDef[]): [Column | undefined
     columns.length === 2 && isFull && fields.some(({ derive }) => derive?.op === 'balance');
   const chosen =
     columns.length < typed.length || holdsBalance ? typed.filter(({ required }) => required) : fields;
-  return chosen.map((field, at) => [columns[at], field]);
+  return chosen.map((field, at) => ({ column: columns[at], field }));
 }
 
 export function guessColumns(rows: string[][], fields: FieldDef[], today: Date): Assignment {
@@ -124,7 +114,7 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
   }
 
   const figures = freeColumns().filter(({ filled }) => mostly(filled, looksLikeFigure));
-  const figureFields = fields.filter(isFigureField);
+  const figureFields = fields.filter(holdsNumber);
   const priced = pricedFieldsOf(fields);
   // A ledger of nothing but 지출 has an empty 수입 column beside it.
   const withGaps = columns.filter(
@@ -136,12 +126,12 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
   const pairs = priced
     ? pairPriced(figures, priced)
     : pairFigures(lacksColumns ? withGaps : figures, figureFields);
-  for (const [column, field] of pairs) assign(column, field);
+  for (const { column, field } of pairs) assign(column, field);
 
   const unplaced = freeColumns().filter((column) => figureFields.length === 0 || !figures.includes(column));
   // Days before the names, where the table has no place for them. Further on, 1/2 may be a size.
   const words = unplaced.slice(unplaced.length > 1 && holdsDays(unplaced[0]) ? 1 : 0);
-  const wordFields = freeFields().filter((field) => isWordsField(field) && field !== unitFieldOf(fields));
+  const wordFields = freeFields().filter((field) => isTypedText(field) && field !== unitFieldOf(fields));
   const needed = wordFields.filter((field) => field.required || field === mainFieldOf(fields));
   const optional = wordFields.filter((field) => !needed.includes(field));
   const chosen = [...needed, ...optional].slice(0, words.length);

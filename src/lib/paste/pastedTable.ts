@@ -1,4 +1,5 @@
-import { untouchedEnds } from '@/lib/fields/characters';
+import { splitEdit } from '@/lib/fields/characters';
+import { isMultiline } from '@/lib/fields/fieldTypes';
 import type { FieldDef } from '@/types/template';
 
 import { figureIn } from './tableFields';
@@ -9,13 +10,12 @@ import { figureIn } from './tableFields';
  */
 export function isTableFor(field: FieldDef, pasted: string): boolean {
   const cells = pasted.trim().split(/\s*[\t\n\r]\s*/, 20);
-  return field.type !== 'multiline' && cells.length > 1 && cells.some((cell) => figureIn(cell) === undefined);
+  return !isMultiline(field) && cells.length > 1 && cells.some((cell) => figureIn(cell) === undefined);
 }
 
 /** What an edit put in. A phone tells only the box's new text, which may begin as the text that it replaced did. */
 export function insertedBy(before: string, after: string): string {
-  const [start, end] = untouchedEnds(before, after);
-  const inserted = after.slice(start.length, after.length - end.length);
+  const { start, inserted, end } = splitEdit(before, after);
   const isAppended = start === before && end === '' && !inserted.startsWith('\t');
   return isAppended || !/[\t\n\r]/.test(inserted) || /[\t\n\r]/.test(before) ? inserted : after;
 }

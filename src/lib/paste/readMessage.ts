@@ -1,4 +1,5 @@
 // A line as people write it in a message: 복사용지 3박스 15,000원, or - 볼펜 500원 x 10.
+import { holdsDate, holdsMoney, holdsNumber, holdsPhone, holdsQuantity } from '@/lib/fields/fieldTypes';
 import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { particleAfter } from '@/lib/page/wording/particles';
 import type { FieldDef } from '@/types/template';
@@ -9,15 +10,7 @@ import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
 import { readTaskLine } from './readTaskLine';
 import { marksOf } from './rowMarks';
-import {
-  DATE,
-  figureIn,
-  isDateField,
-  isFigureField,
-  mainFieldOf,
-  pricedFieldsOf,
-  splitCount,
-} from './tableFields';
+import { DATE, figureIn, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
 
 type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
 
@@ -41,7 +34,7 @@ const LAST_FIGURE = new RegExp(`${BEFORE}${SIGN}(${NUMBER}(?:\\s?(?:원|${UNIT_W
 
 function kindOf(sign: string, text: string): Figure['kind'] {
   if (/=|총|합계|금액/.test(sign)) return 'total';
-  if (splitCount(text)[1] || sign === '수량') return 'count';
+  if (splitCount(text).unit || sign === '수량') return 'count';
   return /[원₩\\천만억]/.test(text) || /@|단가|개당|각/.test(sign) ? 'money' : 'bare';
 }
 
@@ -58,7 +51,7 @@ const isSmall = ({ text }: Figure) => (figureIn(text) ?? 0n) < LEAST_LIKELY_PRIC
 
 /** The 15 of 전화기 15, the 10kg of 사과 10kg, or the 2500매 of a box of paper. */
 const mayBeInName = (count: Figure) =>
-  count.kind === 'bare' || !isSmall(count) || MEASURE.test(splitCount(count.text)[1]);
+  count.kind === 'bare' || !isSmall(count) || MEASURE.test(splitCount(count.text).unit);
 
 /** Which figure is the quantity and which the price. One that comes before both belongs to the name. */
 function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean) {
@@ -87,7 +80,7 @@ function moneyFieldIn(words: string[], choices: FieldDef[]): FieldDef | undefine
 
 /** A line's text by field, with what had to be guessed; or why it is no row. */
 export function readMessage(source: string, fields: FieldDef[]): RowText | Refusal {
-  if (source.length > LONGEST_LINE && fields.some(isFigureField)) return { problem: '한 줄이 너무 깁니다.' };
+  if (source.length > LONGEST_LINE && fields.some(holdsNumber)) return { problem: '한 줄이 너무 깁니다.' };
   const texts: RowText['texts'] = new Map();
   const notes: string[] = [];
   const typed = fields.filter(({ derive }) => !derive);
@@ -99,11 +92,8 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
     texts.set(field, found[0].trim());
     line = line.replace(found[0], ' ').trim();
   }
-  take(typed.find(isDateField), new RegExp(`^${DATE.source}(?=\\s)`));
-  take(
-    typed.find(({ type }) => type === 'phone'),
-    PHONE,
-  );
+  take(typed.find(holdsDate), new RegExp(`^${DATE.source}(?=\\s)`));
+  take(typed.find(holdsPhone), PHONE);
 
   for (const mark of marksOf(fields)) {
     const last = new RegExp(`[\\s,]+[([]?${mark.label}[)\\]]?$`);
@@ -112,15 +102,15 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   }
 
   const priced = pricedFieldsOf(fields);
-  const countField = typed.find(({ type }) => type === 'number');
-  const moneyFields = typed.filter(({ type }) => type === 'won');
+  const countField = typed.find(holdsQuantity);
+  const moneyFields = typed.filter(holdsMoney);
   // Character for character, so that a place in it is a place in the line.
   const plain = line
     .replace(/[！-～￦]/g, toPlainSymbols)
     .replace(SIZE_SIGN, '_')
     .replace(PER_UNIT_BEFORE, (_, count: string, _unit, per: string) => count + '@'.padStart(per.length))
     .replace(PER_UNIT_AFTER, '$1');
-  const figures = typed.some(isFigureField) ? endingFigures(plain.replace(ENDING, '')) : [];
+  const figures = typed.some(holdsNumber) ? endingFigures(plain.replace(ENDING, '')) : [];
   const { count, prices } = castFigures(figures, Boolean(countField), moneyFields.length > 0);
   const starts = [...prices, ...(count ? [count] : [])].map(({ start }) => start);
   let name = starts.length > 0 ? line.slice(0, Math.min(...starts)).replace(/[\s:–-]+$/, '') : line;

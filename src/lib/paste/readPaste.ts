@@ -1,3 +1,4 @@
+import { holdsMoney, holdsNumber, holdsPicture } from '@/lib/fields/fieldTypes';
 import type { Values } from '@/types/document';
 import type { FieldDef } from '@/types/template';
 
@@ -10,7 +11,7 @@ import { readMessage } from './readMessage';
 import { readRow, type Refusal, type Row, type RowText } from './readRow';
 import { refuseReduction, tickMarks } from './rowMarks';
 import type { SourceLine } from './splitLines';
-import { figureIn, isFigureField, mainFieldOf } from './tableFields';
+import { figureIn, mainFieldOf } from './tableFields';
 
 const MOST_REFUSED = 100;
 const OTHER_MONEY = /[([:]\s*(천\s?원|백?만\s?원|usd|달러|\$|엔|위안|유로)/i;
@@ -19,7 +20,7 @@ function textsInColumns({ cells }: SourceLine, assigned: Assignment, fields: Fie
   const texts = new Map(assigned.flatMap((field, at) => (field ? [[field, cells[at] ?? ''] as const] : [])));
   // A book may have one column of amounts, and before it another that says 수입 or 지출.
   const spare = cells.filter((_, at) => !assigned[at]);
-  for (const field of fields.filter((one) => one.type === 'won' && !assigned.includes(one))) {
+  for (const field of fields.filter((one) => holdsMoney(one) && !assigned.includes(one))) {
     const at = spare.findIndex((cell) => names(cell, field));
     const figure = at >= 0 && spare.slice(at).find((cell) => figureIn(cell) !== undefined);
     if (figure) texts.set(field, figure);
@@ -40,8 +41,8 @@ function textsOf(line: SourceLine, { header, assigned }: PastedTable, fields: Fi
 
 /** A table in 천원 or dollars, of which every amount would be wrong. */
 function otherMoneyIn({ skipped, columns }: PastedTable, fields: FieldDef[]): Refusal | undefined {
-  if (!fields.some(({ type }) => type === 'won')) return undefined;
-  const headings = columns.filter(({ field }) => field?.type === 'won').map(({ heading }) => heading);
+  if (!fields.some(holdsMoney)) return undefined;
+  const headings = columns.filter(({ field }) => field && holdsMoney(field)).map(({ heading }) => heading);
   const unit = OTHER_MONEY.exec([...skipped.map(({ source }) => source), ...headings].join(' '))?.[1];
   return unit ? { problem: `금액의 단위가 ‘${unit}’입니다. 원 단위로 바꿔 붙여넣어 주십시오.` } : undefined;
 }
@@ -74,13 +75,13 @@ function completed(
 /** Reads cells from a spreadsheet, or lines from a message, as rows of a table. */
 export function readPaste(text: string, target: PasteTarget, reassigned: Reassigned = {}): Paste {
   const { room, today } = target;
-  const fields = target.fields.filter(({ type }) => type !== 'image');
+  const fields = target.fields.filter((field) => !holdsPicture(field));
   const table = findTable(text, fields, today, reassigned);
   const { header, body, skipped, columns } = table;
   const otherMoney = otherMoneyIn(table, fields);
   const hasFullRows = table.assigned
     ? columns.filter(({ field }) => field).length > 1
-    : fields.some(isFigureField) && body.some(({ source }) => /\d\D{0,3}$/.test(source));
+    : fields.some(holdsNumber) && body.some(({ source }) => /\d\D{0,3}$/.test(source));
 
   function read(line: SourceLine, above?: Values): Row | Refusal {
     const texts = otherMoney ?? textsOf(line, table, fields);

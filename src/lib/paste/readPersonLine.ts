@@ -10,18 +10,18 @@ const NAME = /^[가-힣]{2,4}$/;
 const WORD = /(?:\(주\)|[^\s,/()])+/g;
 
 /** 영업팀 홍길동 대리 or 홍길동(영업팀), by field. Nothing unless the table is of people and every word is plain. */
-export function readPersonLine(line: string, fields: FieldDef[]): [FieldDef, string][] {
+export function readPersonLine(line: string, fields: FieldDef[]): Map<FieldDef, string> {
   const main = mainFieldOf(fields);
   const [departmentField, positionField] = ['소속', '직위'].map((heading) =>
     fields.find((field) => names(heading, field)),
   );
-  if (!main || !names('이름', main) || !departmentField) return [];
+  if (!main || !names('이름', main) || !departmentField) return new Map();
 
   const words: string[] = line.match(WORD) ?? [];
   const position = words.find(isPosition);
   const department = words.find((word) => word !== position && isDepartment(word));
   const [name = '', ...others] = words.filter((word) => word !== department && word !== position);
-  if (!department || !NAME.test(name) || others.length > 0) return [];
+  if (!department || !NAME.test(name) || others.length > 0) return new Map();
   const texts = new Map([
     [main, name],
     [departmentField, department],
@@ -29,5 +29,5 @@ export function readPersonLine(line: string, fields: FieldDef[]): [FieldDef, str
   // With no column of its own, the 직위 follows the 소속, as it does on a certificate.
   if (position)
     texts.set(positionField ?? departmentField, positionField ? position : `${department} ${position}`);
-  return [...texts];
+  return texts;
 }

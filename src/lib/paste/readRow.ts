@@ -1,5 +1,5 @@
 import { countCharacters } from '@/lib/fields/characters';
-import { limitOf, readField } from '@/lib/fields/fieldTypes';
+import { holdsNumber, holdsQuantity, limitOf, readField, typeOf } from '@/lib/fields/fieldTypes';
 import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { fixMeaning } from '@/lib/fields/typing';
 import { formatHundredths, formatWon } from '@/lib/money/digits';
@@ -7,15 +7,7 @@ import { productInWon } from '@/lib/money/rounding';
 import type { Values } from '@/types/document';
 import type { FieldDef } from '@/types/template';
 
-import {
-  figureIn,
-  isBlank,
-  isFigureField,
-  type PricedFields,
-  pricedFieldsOf,
-  splitCount,
-  unitFieldOf,
-} from './tableFields';
+import { figureIn, isBlank, type PricedFields, pricedFieldsOf, splitCount, unitFieldOf } from './tableFields';
 
 /** A line's cells by field, and what the user should check about them. */
 export type RowText = { texts: Map<FieldDef, string>; notes: string[] };
@@ -25,8 +17,6 @@ export type Row = { cells: Values; notes: string[]; amount?: bigint };
 
 export type Refusal = { problem: string };
 
-const TICKED = /^(o|y|yes|true|1|v|예|네|[○●◯✓✔☑])$/i;
-const UNTICKED = /^(x|n|no|false|0|아니[오요]|과세|정상|[×☐-])?$/i;
 const NO_YEAR = /^\d{1,2}\s*[월./-]\s*\d{1,2}\s*[일.]?\s*(\(.\))?$/;
 
 function readCell(
@@ -35,20 +25,19 @@ function readCell(
   today: Date,
 ): { value: string | boolean; note?: string } | Refusal {
   const refuse = (why: string) => ({ problem: `${field.label} ‘${cell.slice(0, 20)}’: ${why}` });
-  if (field.type === 'checkbox') {
-    const value = cell === field.label || TICKED.test(cell);
-    return value || UNTICKED.test(cell) ? { value } : refuse('O 또는 X로 적어 주십시오.');
+  const { readPasted, eventDay } = typeOf(field);
+  if (readPasted) {
+    const pasted = readPasted(cell, field);
+    return 'problem' in pasted ? refuse(pasted.problem) : pasted;
   }
-  if (field.type === 'choice' && cell !== '' && !field.options?.includes(cell))
-    return refuse(`${field.options?.join(', ')} 중 하나로 적어 주십시오.`);
   if (countCharacters(cell) > limitOf(field)) return refuse(`${limitOf(field)}자까지 넣을 수 있습니다.`);
   // What 15,000 leaves behind where commas also part the cells.
-  if (isFigureField(field) && /^0\d\d원?$/.test(cell)) return refuse('쉼표나 빈칸에서 잘린 숫자로 보입니다.');
+  if (holdsNumber(field) && /^0\d\d원?$/.test(cell)) return refuse('쉼표나 빈칸에서 잘린 숫자로 보입니다.');
 
   const { text, unreadable, problem } = readField(field, fixMeaning(field, cell, today), today);
   if (!unreadable) return { value: text };
   // December's book is pasted in January, and asking about each line would be no help.
-  const nearest = field.type === 'date' && NO_YEAR.test(cell) && problem?.answers?.[0]?.text;
+  const nearest = eventDay && NO_YEAR.test(cell) && problem?.answers?.[0]?.text;
   if (nearest) return { value: nearest, note: `연도가 없어 ${nearest.slice(0, 4)}년으로 읽었습니다.` };
   return refuse(problem?.message ?? '읽을 수 없습니다.');
 }
@@ -57,8 +46,9 @@ function readCell(
 function spreadQuantity(texts: RowText['texts'], fields: FieldDef[]) {
   const unitField = unitFieldOf(fields);
   const returned = fields.find(({ label }) => label === '반품');
-  for (const [field, cell] of [...texts].filter(([{ type, unit }]) => type === 'number' && !unit)) {
-    const [figure, unit] = splitCount(toPlainSymbols(cell));
+  for (const [field, cell] of [...texts]) {
+    if (!holdsQuantity(field) || field.unit) continue;
+    const { figure, unit } = splitCount(toPlainSymbols(cell));
     if (unitField && unit && (texts.get(unitField) || unit) !== unit) continue;
     if (unitField && unit) texts.set(unitField, unit);
     const isReturn = returned && field === pricedFieldsOf(fields)?.quantity && /^[-△]\s*\d/.test(figure);
@@ -98,7 +88,7 @@ function settleAmount(row: Row, stated: string, fields: FieldDef[], priced: Pric
 /** A row as its fields would hold it had it been typed, or why it cannot be added. */
 export function readRow(line: RowText, fields: FieldDef[], today: Date): Row | Refusal {
   const texts = new Map(
-    [...line.texts].map(([field, cell]) => [field, isFigureField(field) && isBlank(cell) ? '' : cell]),
+    [...line.texts].map(([field, cell]) => [field, holdsNumber(field) && isBlank(cell) ? '' : cell]),
   );
   spreadQuantity(texts, fields);
 
@@ -113,7 +103,7 @@ export function readRow(line: RowText, fields: FieldDef[], today: Date): Row | R
 
   const priced = pricedFieldsOf(fields);
   if (priced) return settleAmount(row, texts.get(priced.amount) ?? '', fields, priced);
-  const figures = [...texts].filter(([field, cell]) => isFigureField(field) && cell).map(([field]) => field);
+  const figures = [...texts].filter(([field, cell]) => holdsNumber(field) && cell).map(([field]) => field);
   return figures[0] && figures.every(({ derive }) => derive)
     ? { problem: `자동으로 계산하는 ${figures[0].label} 칸에만 숫자가 있습니다.` }
     : row;

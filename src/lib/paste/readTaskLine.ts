@@ -9,15 +9,15 @@ const TASK = new RegExp(
 );
 
 /** 견적서 재발송 (홍길동, 1/15까지), by field. Nothing unless a sign parts the task from a name and a day. */
-export function readTaskLine(line: string, fields: FieldDef[]): [FieldDef, string][] {
+export function readTaskLine(line: string, fields: FieldDef[]): Map<FieldDef, string> {
   const main = mainFieldOf(fields);
   const [owner, due] = ['담당자', '기한'].map((heading) => fields.find((field) => names(heading, field)));
-  if (!main || !owner || !due || line.length > LONGEST_LINE) return [];
+  if (!main || !owner || !due || line.length > LONGEST_LINE) return new Map();
   const [, task, name, day] = TASK.exec(line) ?? [];
-  if (!task || !name || !day) return [];
-  return [
+  if (!task || !name || !day) return new Map();
+  return new Map([
     [main, task],
     [owner, name],
     [due, day],
-  ];
+  ]);
 }

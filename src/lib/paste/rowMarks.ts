@@ -1,4 +1,5 @@
 // 면세, 반품 and 할인 change what a row adds up to, and seldom come in a column of their own.
+import { holdsTick } from '@/lib/fields/fieldTypes';
 import { particleAfter } from '@/lib/page/wording/particles';
 import type { FieldDef } from '@/types/template';
 
@@ -8,7 +9,7 @@ import { figureIn, mainFieldOf, pricedFieldsOf } from './tableFields';
 const REDUCTION = /^(?:\S{0,4}\s?할인(?:액|\s?금액)?|에누리|네고|d\/?c|절사|단수\s?조정)\s*(?:\(?\d+%\)?)?$/i;
 
 export const marksOf = (fields: FieldDef[]) =>
-  fields.filter(({ type, label }) => type === 'checkbox' && (label === '면세' || label === '반품'));
+  fields.filter((field) => holdsTick(field) && ['면세', '반품'].includes(field.label));
 
 /** Ticks what a remark or a bracket in the name says. 반품 배송비 is a charge, so a bare word is only noted. */
 export function tickMarks({ texts, notes }: RowText, fields: FieldDef[], remarks: string[]): RowText {

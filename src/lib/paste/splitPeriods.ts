@@ -1,7 +1,8 @@
+import { holdsDate } from '@/lib/fields/fieldTypes';
 import type { FieldDef } from '@/types/template';
 
 import type { SourceLine } from './splitLines';
-import { isDateField, LONGEST_FIGURE } from './tableFields';
+import { LONGEST_FIGURE } from './tableFields';
 
 const PERIOD =
   /^(\d{2,4}\s?[./년-][\d./년월일 -]*?)\s*(?:[~∼～]|\s[-–]\s)\s*(?:(\d.*)|현재|재[직학]\s?중?)?$/;
@@ -10,7 +11,7 @@ const periodIn = (cell = '') => (cell.length <= LONGEST_FIGURE ? PERIOD.exec(cel
 
 /** A column of 2015.03 ~ 2019.02 as two, where the table has a field for each end. 현재 is no end. */
 export function splitPeriods(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
-  const [from, to] = fields.filter(isDateField);
+  const [from, to] = fields.filter(holdsDate);
   if (!from || !to) return lines;
   const at = lines.map(({ cells }) => cells.findIndex((cell) => periodIn(cell))).find((found) => found >= 0);
   if (at === undefined) return lines;

@@ -1,18 +1,15 @@
-import { readField } from '@/lib/fields/fieldTypes';
+import { holdsText, readField } from '@/lib/fields/fieldTypes';
 import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { readNumber } from '@/lib/fields/readNumber';
 import type { FieldDef } from '@/types/template';
 
 import { UNIT_WORDS } from './columnWords';
 
-export const isFigureField = ({ type }: FieldDef) => type === 'won' || type === 'number';
-export const isWordsField = ({ type, derive }: FieldDef) =>
-  (type === 'text' || type === 'multiline') && !derive;
-export const isDateField = ({ type }: FieldDef) => ['date', 'birthDate', 'yearMonth'].includes(type);
+export const isTypedText = (field: FieldDef) => holdsText(field) && !field.derive;
 
 /** The field that says what a row is. */
 export const mainFieldOf = (fields: FieldDef[]) =>
-  fields.find((field) => isWordsField(field) && field.required) ?? fields.find(isWordsField);
+  fields.find((field) => isTypedText(field) && field.required) ?? fields.find(isTypedText);
 
 export const unitFieldOf = (fields: FieldDef[]) => fields.find(({ key }) => key === 'unit');
 
@@ -33,9 +30,9 @@ export const DATE =
 const COUNTED = new RegExp(`^(.*\\d) ?(${UNIT_WORDS})$`, 'i');
 
 /** 3박스 as 3 and 박스. */
-export function splitCount(cell: string): [figure: string, unit: string] {
+export function splitCount(cell: string): { figure: string; unit: string } {
   const [, figure = cell, unit = ''] = COUNTED.exec(cell) ?? [];
-  return [figure, unit];
+  return { figure, unit };
 }
 
 /** Longer cells are not tried as figures or dates, which would stall on a huge one. */
@@ -44,7 +41,7 @@ export const LONGEST_FIGURE = 40;
 /** In hundredths, whatever its field turns out to be. */
 export const figureIn = (cell: string): bigint | undefined =>
   cell.length <= LONGEST_FIGURE && /\d/.test(cell)
-    ? (readNumber(splitCount(cell)[0], { type: 'number', signed: true }).hundredths ??
+    ? (readNumber(splitCount(cell).figure, { type: 'number', signed: true }).hundredths ??
       readNumber(cell, { type: 'won', signed: true }).hundredths)
     : undefined;
 

@@ -1,7 +1,7 @@
 // A table of people, typed as names in one line.
 import { typedAt } from '@/lib/document/values';
-import { cleanLine } from '@/lib/fields/fieldTypes';
 import { isDepartment, isPosition, joinFamilyNames } from '@/lib/fields/personWords';
+import { cleanLine } from '@/lib/fields/readText';
 import type { Values } from '@/types/document';
 
 // A comma in brackets belongs to a title, as in 홍길동(영업, 기획).

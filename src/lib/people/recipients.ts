@@ -1,7 +1,7 @@
 // One certificate for many: a form's `sheetEach` table has a sheet for each row.
 import { locate, repeatingSection } from '@/lib/document/places';
 import { cellKey, rowCountOf, typedAt } from '@/lib/document/values';
-import { cleanLine } from '@/lib/fields/fieldTypes';
+import { cleanLine } from '@/lib/fields/readText';
 import type { Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 

@@ -144,7 +144,8 @@ test('on each of the four papers every column, and its subtotals, add up to the 
         const expected = priceByHand(deal);
         fc.pre(expected !== undefined);
         const form = carried(invoiceFor(deal), id);
-        const whole = id === 'simple-receipt' ? '공급대가' : deal.mode === 'none' ? '금액' : undefined;
+        const untaxed = deal.mode === 'none' ? '금액' : undefined;
+        const whole = id === 'simple-receipt' ? '공급대가' : untaxed;
         const columns = whole
           ? { [whole]: expected.total }
           : { 공급가액: expected.supply, 세액: expected.vat };

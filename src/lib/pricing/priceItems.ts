@@ -67,10 +67,12 @@ function reductionsOf(of: ReadMeaning): Reductions {
   const rate = of('discountRate').hundredths;
   const fixedAt = wonOf(of('fixedTotal'));
   const cutBelow = CUTS.get(of('cutBelow').text);
-  return {
-    discount: won ? { won } : rate ? { rate } : undefined,
-    total: fixedAt !== undefined ? { fixedAt } : cutBelow ? { cutBelow } : undefined,
-  };
+  const reductions: Reductions = {};
+  if (won) reductions.discount = { won };
+  else if (rate) reductions.discount = { rate };
+  if (fixedAt !== undefined) reductions.total = { fixedAt };
+  else if (cutBelow) reductions.total = { cutBelow };
+  return reductions;
 }
 
 function dueOn(payable: bigint | undefined, of: ReadMeaning): bigint | undefined {
@@ -99,15 +101,17 @@ export function priceItems(form: Readable): Pricing {
   const withholds = of('withholds').text !== '';
   const rate = of('withholdingRate').hundredths;
   const inputs = [...rows.map((row) => read(cellKey(ITEMS, row, 'amount'))), ...ADJUSTMENTS.map(of)];
-  const refusals: [Refusal | undefined, applies: boolean][] = [
-    ['unreadable', inputs.some(({ unreadable }) => unreadable)],
-    ['twoDiscounts', Boolean(of('discount').hundredths && of('discountRate').hundredths)],
-    [fault, fault !== undefined],
-    ['settledWithVat', draft.vatMode === 'none' && priced.lines.some(({ share }) => share.vat !== 0n)],
-    ['withholdsWithVat', withholds && draft.vatMode !== 'none'],
-    ['noWithholdingRate', withholds && rate === undefined],
-  ];
-  const refusal = refusals.find(([, applies]) => applies)?.[0];
+  function findRefusal(): Refusal | undefined {
+    if (inputs.some(({ unreadable }) => unreadable)) return 'unreadable';
+    if (of('discount').hundredths && of('discountRate').hundredths) return 'twoDiscounts';
+    if (fault) return fault;
+    if (draft.vatMode === 'none' && priced.lines.some(({ share }) => share.vat !== 0n))
+      return 'settledWithVat';
+    if (withholds && draft.vatMode !== 'none') return 'withholdsWithVat';
+    if (withholds && rate === undefined) return 'noWithholdingRate';
+    return undefined;
+  }
+  const refusal = findRefusal();
   if (refusal) {
     // A discount in won is known without the rest.
     const adjustments = priced.adjustments.filter(

@@ -11,12 +11,12 @@ import type { Meaning } from '@/types/template';
 import type { Refusal } from './priceItems';
 
 /** The field that each refusal is said beside. */
-const REFUSALS: Partial<Record<Refusal | 'priced' | 'empty', [Meaning, string]>> = {
-  discountTooLarge: ['discount', '할인이 품목 금액의 합보다 큽니다.'],
-  twoDiscounts: ['discountRate', '할인 금액과 할인율 가운데 하나만 쓸 수 있습니다.'],
-  fixedTotalTooLarge: ['fixedTotal', '맞출 합계가 조정하기 전의 합계보다 큽니다.'],
-  withholdsWithVat: ['withholds', '원천징수는 부가세가 없는 서류에만 쓸 수 있습니다.'],
-  noWithholdingRate: ['withholdingRate', '소득세율을 입력해 주십시오.'],
+const REFUSALS: Partial<Record<Refusal | 'priced' | 'empty', { beside: Meaning; message: string }>> = {
+  discountTooLarge: { beside: 'discount', message: '할인이 품목 금액의 합보다 큽니다.' },
+  twoDiscounts: { beside: 'discountRate', message: '할인 금액과 할인율 가운데 하나만 쓸 수 있습니다.' },
+  fixedTotalTooLarge: { beside: 'fixedTotal', message: '맞출 합계가 조정하기 전의 합계보다 큽니다.' },
+  withholdsWithVat: { beside: 'withholds', message: '원천징수는 부가세가 없는 서류에만 쓸 수 있습니다.' },
+  noWithholdingRate: { beside: 'withholdingRate', message: '소득세율을 입력해 주십시오.' },
 };
 
 const keyOf = ({ template }: FilledForm, meaning: Meaning) => fieldMeaning(template, meaning)?.key ?? '';
@@ -75,9 +75,12 @@ export function pricingProblemAt(form: FilledForm, place: Place): Problem | unde
   const { meaning } = place.field;
   if (!meaning) return dueOfSource(form, place);
   const { state } = form.pricing();
-  const [at, message = ''] = REFUSALS[state] ?? [];
-  if (at === meaning)
-    return { ...errorOf(message), ...(state === 'twoDiscounts' && { answers: eitherDiscount(form) }) };
+  const refusal = REFUSALS[state];
+  if (refusal?.beside === meaning)
+    return {
+      ...errorOf(refusal.message),
+      ...(state === 'twoDiscounts' && { answers: eitherDiscount(form) }),
+    };
   if (meaning === 'cutBelow' && form.read(place.key).text && readMeaning(form, 'fixedTotal').text)
     return warningOf('맞출 합계가 있어 절사는 하지 않습니다.');
   return meaning === 'withholdingRate' ? combinedRate(form) : outgrownReduction(form, meaning);

@@ -5,12 +5,10 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
-import { daysCountingBothEnds } from '@/lib/document/periods';
+import { daysCountingBothEnds, type Period } from '@/lib/document/periods';
 
 /** The old paper's date and the new one's. */
 export type Interval = { then: Date; now: Date };
-
-type Period = readonly [from: Date, to: Date];
 
 const DAYS_A_MONTH = 365.25 / 12;
 const LONGEST_IN_WEEKS = 2;
@@ -23,8 +21,8 @@ export const deadlineAfter = (deadline: Date, { then, now }: Interval): Date =>
 
 /** One day or one month, moved as far as the paper's date and at least `fewest`, but not into the future. */
 export function dayOrMonthAfter(unit: 'day' | 'month', old: Date, { then, now }: Interval, fewest: number) {
-  const [between, add] =
-    unit === 'day' ? [differenceInCalendarDays, addDays] : [differenceInCalendarMonths, addMonths];
+  const between = unit === 'day' ? differenceInCalendarDays : differenceInCalendarMonths;
+  const add = unit === 'day' ? addDays : addMonths;
   const room = Math.max(between(now, old), between(now, then), 0);
   return add(old, Math.min(Math.max(between(now, then), fewest), room));
 }
@@ -33,18 +31,22 @@ export function dayOrMonthAfter(unit: 'day' | 'month', old: Date, { then, now }:
  * The same weekdays, or as many whole months, moved about as far as the paper's date and at least `fewest`
  * times. Any other length has no evident successor.
  */
-export function periodAfter([from, to]: Period, { then, now }: Interval, fewest: number): Period | undefined {
+export function periodAfter(
+  { from, to }: Period,
+  { then, now }: Interval,
+  fewest: number,
+): Period | undefined {
   const stepsOf = (days: number) => Math.max(Math.round(differenceInCalendarDays(now, then) / days), fewest);
   const dayAfter = addDays(to, 1);
   const months = differenceInCalendarMonths(dayAfter, from);
   if (months > 0 && dayAfter.getDate() === from.getDate()) {
     const moved = months * stepsOf(months * DAYS_A_MONTH);
-    return [addMonths(from, moved), addDays(addMonths(dayAfter, moved), -1)];
+    return { from: addMonths(from, moved), to: addDays(addMonths(dayAfter, moved), -1) };
   }
 
   const length = daysCountingBothEnds(from, to);
   const weeks = Math.ceil(length / 7);
   if (length < 1 || weeks > LONGEST_IN_WEEKS) return undefined;
   const moved = weeks * 7 * stepsOf(weeks * 7);
-  return [addDays(from, moved), addDays(to, moved)];
+  return { from: addDays(from, moved), to: addDays(to, moved) };
 }

@@ -5,7 +5,7 @@ import { SETTLED } from '@/lib/document/settled';
 import { withFollowingTitle } from '@/lib/document/title';
 import { cellKey, ITEMS, rowsOf, typedAt, withRows } from '@/lib/document/values';
 import { dottedDate } from '@/lib/fields/dateText';
-import { unitOf } from '@/lib/fields/fieldTypes';
+import { isMultiline, unitOf } from '@/lib/fields/fieldTypes';
 import { withTodaysDetails } from '@/lib/profile/ownDetails';
 import type { Draft, Values } from '@/types/document';
 
@@ -46,7 +46,7 @@ export function previewRenewal(copy: FilledForm, now: Date): { moved: string[]; 
     else if (text === '') cleared.add(nameOf(template, { ...place, row: undefined }));
     else
       moved.add(
-        `${field.label} → ${repeat || field.type === 'multiline' ? '지난 서류에서 이어받음' : text + unitOf(field)}`,
+        `${field.label} → ${repeat || isMultiline(field) ? '지난 서류에서 이어받음' : text + unitOf(field)}`,
       );
   }
   return { moved: [...moved], cleared: [...cleared] };

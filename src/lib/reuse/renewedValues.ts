@@ -4,6 +4,7 @@ import { locate, placeOf } from '@/lib/document/places';
 import { SETTLED } from '@/lib/document/settled';
 import { rowsOf, typedAt, withRows } from '@/lib/document/values';
 import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
+import { typeOf } from '@/lib/fields/fieldTypes';
 import type { Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Repeat, Section } from '@/types/template';
 
@@ -16,7 +17,7 @@ const declaredName = ({ repeat }: Section, { key }: FieldDef) => (repeat ? `${re
 function startsAfresh({ renewal }: FormTemplate, section: Section, field: FieldDef): boolean {
   const name = declaredName(section, field);
   if (field.derive || renewal?.keeps?.includes(name)) return false;
-  return field.type === 'date' || String(field.initial).startsWith('@') || !!renewal?.clears?.includes(name);
+  return typeOf(field).eventDay || String(field.initial).startsWith('@') || !!renewal?.clears?.includes(name);
 }
 
 function movedPeriod({ template, read }: FilledForm, interval: Interval): Values {
@@ -26,7 +27,8 @@ function movedPeriod({ template, read }: FilledForm, interval: Interval): Values
   const to = (period.to && read(period.to).day) || undefined;
   const fewest = period.mayRepeat ? 0 : 1;
 
-  if (locate(template, period.from)?.field.type === 'yearMonth') {
+  const start = locate(template, period.from);
+  if (start && typeOf(start.field).monthOnly) {
     return { [period.from]: dottedMonth(dayOrMonthAfter('month', from, interval, fewest)) };
   }
   if (!period.to || !to || to.getTime() === from.getTime()) {
@@ -35,11 +37,11 @@ function movedPeriod({ template, read }: FilledForm, interval: Interval): Values
   }
   // A figure that is brought forward belongs to the very next period, however late that is written up.
   const next = periodAfter(
-    [from, to],
+    { from, to },
     bringsForward ? { ...interval, then: interval.now } : interval,
     fewest,
   );
-  return next ? { [period.from]: dottedDate(next[0]), [period.to]: dottedDate(next[1]) } : {};
+  return next ? { [period.from]: dottedDate(next.from), [period.to]: dottedDate(next.to) } : {};
 }
 
 function movedDeadlines({ template, read }: FilledForm, interval: Interval): Values {

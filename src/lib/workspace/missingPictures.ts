@@ -1,6 +1,7 @@
 import type { ExportWarning } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { nameOf } from '@/lib/document/places';
+import { holdsPicture } from '@/lib/fields/fieldTypes';
 import type { ImageStore } from '@/types/ports';
 
 const MISSING = '이미지를 찾을 수 없어 빈 채로 인쇄됩니다. 다시 골라 주십시오.';
@@ -10,7 +11,7 @@ export async function missingPictures(form: FilledForm, images: ImageStore): Pro
   const sealOff = form.read('showSeal').text === '';
   const pictures = placesIn(form).filter(
     ({ key, field }) =>
-      field.type === 'image' &&
+      holdsPicture(field) &&
       !isHidden(form, field) &&
       !(field.picture === 'seal' && sealOff) &&
       form.read(key).text !== '',

@@ -5,7 +5,7 @@ import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
 import { useSharesLine } from '@/components/fields/fieldRoom';
 import { useEditor } from '@/features/editor/state/editorContext';
 import { nameOf, type Place } from '@/lib/document/places';
-import { fieldTypes, unitOf } from '@/lib/fields/fieldTypes';
+import { typeOf, unitOf } from '@/lib/fields/fieldTypes';
 import { setWithholding } from '@/lib/pricing/setWithholding';
 import { PictureField } from '@/sharedFeatures/pictures/PictureField';
 
@@ -33,15 +33,14 @@ export function EditorField({ place }: { place: Place }) {
   const state = useFieldState(place);
   const { key, field } = place;
   const { value, problem, hidden } = state;
-  const { control } = fieldTypes[field.type];
+  const { control } = typeOf(field);
   if (hidden) return null;
 
   const name = nameOf(template, place);
   const frame = { label: field.label, required: field.required, hint: field.hint, problem };
 
   if (field.derive) return <DerivedField place={place} value={value} frame={frame} />;
-  if (control === 'input' || control === 'calendar')
-    return <TextField place={place} name={name} {...state} />;
+  if (control === 'input') return <TextField place={place} name={name} {...state} />;
 
   const set = (next: string | boolean | null) => setValue(key, next);
   const tick = (on: boolean) =>

@@ -13,7 +13,7 @@ import { Suggestions } from '@/features/editor/suggestions/Suggestions';
 import type { Place } from '@/lib/document/places';
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
 import { dottedDate } from '@/lib/fields/dateText';
-import { fieldTypes } from '@/lib/fields/fieldTypes';
+import { typeOf } from '@/lib/fields/fieldTypes';
 import { groupDigits } from '@/lib/money/digits';
 import { suggestionKindAt } from '@/lib/suggestions/suggestions';
 import { ask } from '@/shell/sheet';
@@ -62,7 +62,7 @@ export function TextField({ place, name, value, problem, requested, active }: Pr
         value={value}
         problem={problem}
         hint={field.counter && describeLength(value)}
-        proposed={field.type === 'number' && value === field.initial}
+        proposed={typeOf(field).selectsInitial && value === field.initial}
         now={now}
         onChange={set}
         takeOver={takeOver}
@@ -71,8 +71,8 @@ export function TextField({ place, name, value, problem, requested, active }: Pr
         onBlur={() => tidy(key)}
         onNext={() => focusOrder.goOnFrom(key)}
       >
-        {value === '' && <NowButton type={field.type} name={name} onChoose={set} />}
-        {fieldTypes[field.type].control === 'calendar' && (
+        {value === '' && <NowButton field={field} name={name} onChoose={set} />}
+        {typeOf(field).hasCalendar && (
           <IconButton
             icon="calendar-outline"
             tone="softInk"

@@ -5,6 +5,7 @@ import { Announced } from '@/components/Announced';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/Input';
+import { holdsPicture } from '@/lib/fields/fieldTypes';
 import { describePaste, exampleFor } from '@/lib/paste/describePaste';
 import type { PasteTarget, Reassigned } from '@/lib/paste/pasteTypes';
 import { leftoverOf, readPaste } from '@/lib/paste/readPaste';
@@ -111,7 +112,7 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
             <ColumnChoices
               columns={columns}
               fields={fields.filter(
-                ({ derive, type }) => type !== 'image' && (!derive || derive.op === 'product'),
+                (field) => !holdsPicture(field) && (!field.derive || field.derive.op === 'product'),
               )}
               onChoose={(at, field) => {
                 const others = Object.entries(reassigned).filter(([, taken]) => !field || taken !== field);

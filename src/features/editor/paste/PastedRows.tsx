@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ShortList } from '@/components/ShortList';
 import { takeCharacters } from '@/lib/fields/characters';
-import { cleanLine } from '@/lib/fields/fieldTypes';
+import { cleanLine } from '@/lib/fields/readText';
 import { formatWon } from '@/lib/money/digits';
 import type { Paste } from '@/lib/paste/pasteTypes';
 import type { Row } from '@/lib/paste/readRow';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { isFigure } from '@/components/fields/fieldRoom';
+import { staysOnOneLine } from '@/components/fields/fieldRoom';
 import { PASTE_CEILING } from '@/components/Input';
 import { useEditor } from '@/features/editor/state/editorContext';
 import type { EditorStore } from '@/features/editor/state/editorState';
@@ -64,7 +64,7 @@ export function useTablePastedInto({ section, field }: Pick<Place, 'section' | '
   }
 
   // A text field is a box of several lines, which keeps them.
-  useEffect(() => (section.repeat && isFigure(field) ? onPasteInto(name, lead) : undefined));
+  useEffect(() => (section.repeat && staysOnOneLine(field) ? onPasteInto(name, lead) : undefined));
 
   return (before: string, after: string, keep: () => void) =>
     /[\t\n\r]/.test(after) && lead(insertedBy(before, after), keep, after.length >= PASTE_CEILING - 1);

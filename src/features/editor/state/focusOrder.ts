@@ -5,6 +5,7 @@ import { locate, type Place, placeOf } from '@/lib/document/places';
 import { typedFieldsOf } from '@/lib/document/rowEdits';
 import { isSettledCell } from '@/lib/document/settled';
 import { maxRowsOf, rowCountOf } from '@/lib/document/values';
+import { holdsOption } from '@/lib/fields/fieldTypes';
 import type { Section } from '@/types/template';
 
 import type { Editor } from './editorStore';
@@ -23,7 +24,7 @@ function placesInScreenOrder({ template, draft }: FilledForm): Place[] {
 }
 
 const isUnchosen = (form: FilledForm, { key, field }: Place) =>
-  field.type === 'choice' && !field.folded && !isHidden(form, field) && form.read(key).text === '';
+  holdsOption(field) && !field.folded && !isHidden(form, field) && form.read(key).text === '';
 
 /** Knows which text fields and tables are on screen, so that the next key skips what is folded away. */
 export function createFocusOrder({ store, rows }: Pick<Editor, 'store' | 'rows'>) {
