@@ -68,10 +68,13 @@ const askWhichDay = (typed: string, message: string, days: Date[]): ParsedValue 
 const MONTH_AND_DATE = /^(0?[1-9]|1[0-2])\s*[월./-]\s*(\d{1,2})\s*[일.]?\s*$/;
 const HALF_A_YEAR_MS = 182 * 24 * 60 * 60 * 1000;
 
+/** 0120 is how a number pad writes 1/20. No year starts like that. */
+const withMonthApart = (typed: string) => toPlainSymbols(typed).replace(/^(0[1-9]|1[0-2])(\d\d)$/, '$1.$2');
+
 /** A date with no year is presumed to be this year's where that is also the nearest. 12/28 in January is not. */
 function readWithoutYear(typed: string, [month, date]: number[], today: Date): ParsedValue {
   const year = today.getFullYear();
-  const inYear = (offset: number) => readDay(`${year + offset}. ${toPlainSymbols(typed)}`, today);
+  const inYear = (offset: number) => readDay(`${year + offset}. ${withMonthApart(typed)}`, today);
   const thisYear = inYear(0);
   const isNear = Math.abs(+new Date(year, (month ?? 1) - 1, date) - +today) <= HALF_A_YEAR_MS;
   const days = nearestFirst(
@@ -104,7 +107,7 @@ function readInAnyOrder(typed: string, today: Date, latest: Date): ParsedValue {
 }
 
 export function readDate(typed: string, today: Date): ParsedValue {
-  const monthAndDate = MONTH_AND_DATE.exec(toPlainSymbols(typed).replace(WEEKDAY, ''));
+  const monthAndDate = MONTH_AND_DATE.exec(withMonthApart(typed).replace(WEEKDAY, ''));
   return monthAndDate
     ? readWithoutYear(typed, monthAndDate.slice(1).map(Number), today)
     : readInAnyOrder(typed, today, yearsAhead(today));
