@@ -55,9 +55,10 @@ test('a bundle asks about an 입금액 while an earlier invoice is owed', async 
   await tap('잔액과 인수 펼치기');
   await type({ 입금액: '4000' });
   await bundle(/^둘째 납품, /);
-  expect(await sees(/4,000원: 청구서 .*의 대금일 수 있음/)).toBeOnTheScreen();
-  await tap('지난 대금이므로 빼지 않기');
+  expect(await sees(/입금 4,000원/)).toBeOnTheScreen();
+  await tap('예, 그 청구서의 대금입니다');
   await type({ '문서 제목': '둘째 청구' });
   await showDocuments();
   expect(await button(/^둘째 청구, .*미수, 11,000원/)).toBeOnTheScreen();
+  expect(await button(/^첫 청구, .*미수 7,000원/)).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
 import { useLargeText, useWideScreen } from '@/components/useLayout';
-import { BundleBar } from '@/features/documents/BundleBar';
+import { BillingBar } from '@/features/documents/BillingBar';
 import { DocumentRows } from '@/features/documents/DocumentRows';
 import { FilterBar } from '@/features/documents/FilterBar';
 import { SelectedDocument } from '@/features/documents/SelectedDocument';
@@ -65,7 +65,7 @@ export function DocumentsScreen() {
               onMenu={openMenu}
               onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
             />
-            {selection.active && <BundleBar rows={rows} selected={selection.selected} onOpen={open} />}
+            {selection.active && <BillingBar rows={rows} selection={selection} onOpen={open} />}
           </Narrower>
         </View>
         {split && !shown && <View style={styles.whole} />}

@@ -1,14 +1,17 @@
 /** Whole won in decimal digits, as it is stored. */
 type Won = string;
 
+/** The part of a statement's 입금액 that paid an earlier invoice. */
+export type ReceiptShare = { invoiceId: string; won: Won };
+
 /** A statement that an invoice asks to be paid. Only a line of its own keeps the figures as they were. */
 export type BilledStatement = {
   id: string;
   total?: Won;
-  /** Its 입금액, where this invoice deducts it. */
+  /** The part of its 입금액 that this invoice deducts. */
   received?: Won;
-  /** Its 입금액, where that paid an earlier invoice. */
-  paidEarlier?: Won;
+  /** The rest of its 입금액. */
+  paidEarlier?: ReceiptShare[];
 };
 
 /** What the books need of a 거래명세서 or a 청구서. */
@@ -24,6 +27,8 @@ export type BillingFigures = {
   total: Won;
   /** Null where the field is empty, which on a statement starts the running balance afresh. */
   owedBefore: Won | null;
+  /** `owedBefore` is the books' own figure, taken from the offer, and not one that the user decided on. */
+  followsBooks?: true;
   received: Won;
   /** 잔액 or 청구금액; null while it is in doubt. */
   due: Won | null;
@@ -32,7 +37,13 @@ export type BillingFigures = {
 };
 
 /** 입금 확인. `day` is when the money came, and `markedAt` when the user said so, of a paper that asked for `due`. */
-export type Payment = { day: string; markedAt: string; due: Won | null };
+export type Payment = {
+  day: string;
+  markedAt: string;
+  due: Won | null;
+  /** By statement: how much of its 입금액 was part of this payment. Zero where the user said that none was. */
+  receipts?: Record<string, Won>;
+};
 
 export type BillingPaper = BillingFigures & { id: string; title: string; payment: Payment | null };
 
@@ -41,6 +52,8 @@ export type PaperName = Pick<BillingPaper, 'id' | 'title' | 'number'>;
 export type InvoiceStanding =
   | { state: 'unpaid'; owed: Won; deadline: string | null }
   | { state: 'paid'; payment: Payment; isChanged: boolean }
+  /** Paid in full by the 입금액 of later statements. */
+  | { state: 'paidOnStatements' }
   /** All that was `left` of it is now asked for by a later invoice. */
   | { state: 'carried'; left: Won; into: PaperName; isSettled: boolean }
   | { state: 'copy' };

@@ -1,37 +1,78 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CheckField } from '@/components/fields/CheckField';
+import { ShortList } from '@/components/ShortList';
 import { listOf } from '@/lib/billing/checkBundle';
 import type { ReceiptDoubt } from '@/lib/billing/receiptDoubts';
+import { dottedDate } from '@/lib/fields/dateText';
 import { formatWon } from '@/lib/money/digits';
 import { nameOf } from '@/sharedFeatures/carryOver/askAboutRebilling';
 import { ask } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
 
-const describe = ({ statement, invoice, received }: ReceiptDoubt) =>
-  `${nameOf('거래명세서', statement)}의 ${formatWon(received)}: ${nameOf('청구서', invoice)}의 대금일 수 있음`;
+type Props = { doubts: ReceiptDoubt[]; onAnswer(statementIds: string[]): void };
 
-/** The statements whose 입금액 paid an earlier invoice. Undefined if the user thinks better of billing. */
-export async function askAboutReceipts(doubts: ReceiptDoubt[]): Promise<string[] | undefined> {
-  if (doubts.length === 0) return [];
-  return ask<string[]>('입금액이 지난 청구서의 대금입니까?', (answer) => (
+const describe = ({ date, received }: ReceiptDoubt) =>
+  `${dottedDate(parseISO(date))} 입금 ${formatWon(received)}`;
+
+function OneByOne({ doubts, onAnswer }: Props) {
+  const [ticked, setTicked] = useState<string[]>([]);
+  const tick = (id: string, checked: boolean) =>
+    setTicked((ids) => (checked ? [...ids, id] : ids.filter((other) => other !== id)));
+  return (
     <>
-      <AppText tone="softInk">
-        {`지난 청구서의 대금을 이번 청구서에서도 빼면 그만큼 덜 청구하게 됩니다.\n${listOf(doubts.map(describe))}`}
-      </AppText>
+      <AppText tone="softInk">청구서 대금으로 받은 것만 골라 주십시오.</AppText>
+      <ShortList label="입금액" share={0.34}>
+        {doubts.map((doubt) => (
+          <CheckField
+            key={doubt.statement.id}
+            label={describe(doubt)}
+            name={describe(doubt)}
+            checked={ticked.includes(doubt.statement.id)}
+            onChange={(checked) => tick(doubt.statement.id, checked)}
+          />
+        ))}
+      </ShortList>
+      <Button kind="solid" label="확인" onPress={() => onAnswer(ticked)} />
+    </>
+  );
+}
+
+function ReceiptsQuestion({ doubts, onAnswer }: Props) {
+  const [oneByOne, setOneByOne] = useState(false);
+  if (oneByOne) return <OneByOne doubts={doubts} onAnswer={onAnswer} />;
+  const [invoice, ...others] = new Set(
+    doubts.flatMap(({ invoices }) => invoices.map((each) => nameOf('청구서', each))),
+  );
+  const named = others.length > 0 ? `${invoice} 외 ${others.length}건` : invoice;
+  return (
+    <>
+      <AppText tone="softInk">{`거래명세서에 적은 아래 입금액은 ${named}의 대금일 수 있습니다.`}</AppText>
+      <AppText>{listOf(doubts.map(describe))}</AppText>
       <AppText look="note" tone="softInk">
-        빼지 않은 금액은 지난 청구서에 기수령액이나 입금 확인으로 남겨 주십시오.
+        그 청구서의 대금을 채우고 남는 금액은 그 뒤 거래의 대금으로 봅니다.
       </AppText>
       <View style={styles.answers}>
         <Button
-          label="지난 대금이므로 빼지 않기"
-          onPress={() => answer(doubts.map(({ statement }) => statement.id))}
+          label="예, 그 청구서의 대금입니다"
+          onPress={() => onAnswer(doubts.map(({ statement }) => statement.id))}
         />
-        <Button label="이번 청구서에서 빼기" onPress={() => answer([])} />
-        <Button kind="plain" label="취소" onPress={() => answer()} />
+        <Button label="아니요, 그 뒤 거래의 대금입니다" onPress={() => onAnswer([])} />
+        {doubts.length > 1 && <Button kind="plain" label="하나씩 고르기" onPress={() => setOneByOne(true)} />}
       </View>
     </>
+  );
+}
+
+/** The statements whose 입금액 paid an invoice from before them. Undefined if the user closes the question. */
+export async function askAboutReceipts(doubts: ReceiptDoubt[]): Promise<string[] | undefined> {
+  if (doubts.length === 0) return [];
+  return ask<string[]>('청구서 대금으로 받은 돈입니까?', (answer) => (
+    <ReceiptsQuestion doubts={doubts} onAnswer={answer} />
   ));
 }
 

@@ -10,8 +10,7 @@ import type { DocumentSummary } from '@/types/document';
 import type { BadgeFace } from './Badge';
 import { countText } from './describeDocument';
 
-const ifChanged = (isChanged: boolean, figure = '금액'): BadgeFace[] =>
-  isChanged ? [{ label: `그 뒤 ${figure} 바뀜`, look: 'caution' }] : [];
+const cautionIf = (holds: boolean, label: string): BadgeFace[] => (holds ? [{ label, look: 'caution' }] : []);
 
 /** Where an invoice or a statement stands with its money. */
 export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date): BadgeFace[] {
@@ -26,8 +25,10 @@ export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date
     }
     case 'paid': {
       const label = `입금 ${dottedDate(parseISO(standing.payment.day))}`;
-      return [{ label, look: 'done' }, ...ifChanged(standing.isChanged)];
+      return [{ label, look: 'done' }, ...cautionIf(standing.isChanged, '입금 후 금액 수정됨')];
     }
+    case 'paidOnStatements':
+      return [{ label: '거래명세서로 입금', look: 'done' }];
     case 'carried':
       return [
         standing.isSettled ? { label: '이월 후 입금', look: 'done' } : { label: '이월됨', look: 'plain' },
@@ -37,8 +38,8 @@ export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date
     case 'billed':
       return [
         { label: '청구함', look: 'done' },
-        ...ifChanged(standing.isChanged),
-        ...ifChanged(standing.isReceiptChanged, '입금액'),
+        ...cautionIf(standing.isChanged, '청구서와 금액 다름'),
+        ...cautionIf(standing.isReceiptChanged, '청구서와 입금액 다름'),
       ];
   }
 }
@@ -47,6 +48,7 @@ const UNDONE = '삭제하는 청구서에 묶거나 이월한 서류가 있으�
 
 const WHEN_DELETED: Partial<Record<Standing['state'], string[]>> = {
   paid: ['입금 확인 기록도 지워집니다.', UNDONE],
+  paidOnStatements: [UNDONE],
   unpaid: ['받지 않은 금액이 미수금에서 빠집니다.', UNDONE],
   carried: ['다음 청구서에 이월한 금액은 그대로 남습니다.', UNDONE],
   billed: ['이미 만든 청구서의 금액은 바뀌지 않습니다.'],

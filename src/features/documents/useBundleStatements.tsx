@@ -31,10 +31,10 @@ export function useBundleStatements(onCreated: (id: string) => void) {
       check.doubts.filter(({ statement }) => chosen.includes(statement.id)),
     );
     if (!paidEarlier) return;
-    const { id, repeated } = await workspace.bundle(chosen, paidEarlier);
+    const { id, leftOut } = await workspace.bundle(chosen, paidEarlier);
     onCreated(id);
-    if (repeated) {
-      showToast(`입금액 ${formatWon(repeated)}은 입금 확인한 지난 청구서의 대금이어서 빼지 않았습니다.`);
+    if (leftOut) {
+      showToast(`입금액 ${formatWon(leftOut)}은 지난 청구서의 대금으로 처리했습니다.`);
     }
   }
 

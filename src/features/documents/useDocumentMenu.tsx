@@ -26,6 +26,7 @@ export function useDocumentMenu(onOpen: (id: string) => void) {
   const carryOver = useCarryOver(onOpen);
   const remove = useRemoveDocuments();
   const payment = usePayment();
+  const confirmPayment = (document: DocumentSummary) => payment.confirm([document]);
   const isPaid = (document: DocumentSummary) => paymentOf(document) !== null;
 
   const duplicate = ({ id }: DocumentSummary) =>
@@ -48,8 +49,8 @@ export function useDocumentMenu(onOpen: (id: string) => void) {
   }
 
   const actions: Action[] = [
-    { label: '입금 확인', icon: 'checkmark-circle-outline', isOffered: awaitsPayment, run: payment.confirm },
-    { label: '입금일 바꾸기', icon: 'calendar-outline', isOffered: isPaid, run: payment.confirm },
+    { label: '입금 확인', icon: 'checkmark-circle-outline', isOffered: awaitsPayment, run: confirmPayment },
+    { label: '입금일 바꾸기', icon: 'calendar-outline', isOffered: isPaid, run: confirmPayment },
     { label: '입금 확인 취소', icon: 'arrow-undo-outline', isOffered: isPaid, run: payment.takeBack },
     {
       label: CARRY_OVER,

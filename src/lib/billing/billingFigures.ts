@@ -7,16 +7,24 @@ import type { Meaning } from '@/types/template';
 
 import { customerKeyOf, INVOICE, STATEMENT } from './papers';
 
-/** The unseen cell of an invoice's line: its statement's total, its 입금액 as deducted/as left out, and its id. */
+/**
+ * The unseen cell of an invoice's line: its statement's total, the 입금액 deducted here, the statement's id, and
+ * `won:id` for each earlier invoice that the rest of the 입금액 paid.
+ */
 export const BILLS = 'bills';
 
+/** The unseen value that holds the balance which the user took from the offer. */
+export const OFFERED_BALANCE = 'offeredBalance';
+
 export const writeBilled = ({ id, total, received, paidEarlier }: Required<BilledStatement>) =>
-  `${total} ${received}/${paidEarlier} ${id}`;
+  [total, received, id, ...paidEarlier.map(({ won, invoiceId }) => `${won}:${invoiceId}`)].join(' ');
 
 export const billedLinesIn = (values: Values): Required<BilledStatement>[] =>
   rowsOf(values, ITEMS).flatMap((cells) => {
-    const [, total, received, paidEarlier = '0', id] =
-      /^(-?\d+) (-?\d+)(?:\/(-?\d+))? (.+)$/.exec(typedAt(cells, BILLS)) ?? [];
+    const text = typedAt(cells, BILLS);
+    const [, total, received, id] = /^(-?\d+) (-?\d+) (\S+)/.exec(text) ?? [];
+    const shares = [...text.matchAll(/ (\d+):(\S+)/g)];
+    const paidEarlier = shares.map(([, won = '0', invoiceId = '']) => ({ invoiceId, won }));
     return total && received && id ? { id, total, received, paidEarlier } : [];
   });
 
@@ -45,12 +53,14 @@ export function billingFiguresOf(form: FilledForm): BillingFigures | null {
   const { state, due, totals } = form.pricing();
   if (state === 'empty' && due === undefined) return null;
   const deadline = form.read('dueDate').day;
+  const owedBefore = wonIn(form, 'owedBefore');
   return {
     ...placeInBooks(form),
     number: readMeaning(form, 'documentNumber').text,
     hasSource: draft.sourceDocumentId !== null,
     total: String(totals?.total ?? 0n),
-    owedBefore: wonIn(form, 'owedBefore'),
+    owedBefore,
+    ...(owedBefore === typedAt(draft.values, OFFERED_BALANCE) && { followsBooks: true }),
     received: wonIn(form, 'received') ?? '0',
     due: due?.toString() ?? null,
     deadline: deadline ? isoDate(deadline) : null,

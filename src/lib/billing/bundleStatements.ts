@@ -8,16 +8,18 @@ import { groupDigits } from '@/lib/money/digits';
 import { REDUCTIONS } from '@/lib/pricing/priceItems';
 import { carryOver } from '@/lib/reuse/carryOver';
 import { itemsInBrief } from '@/lib/reuse/paymentSlip';
+import type { ReceiptShare } from '@/types/billing';
 import type { Draft, Values } from '@/types/document';
 import type { FormTemplate, Meaning } from '@/types/template';
 
 import { BILLS, placeInBooks, wonIn, writeBilled } from './billingFigures';
 import { byDate, sumOf } from './papers';
+import { sumOfShares } from './receiptShares';
 
 const dayOf = (statement: FilledForm) => readMeaning(statement, 'documentDate').day;
 
 /** 12/3 복사용지 외 2건, No. 2026-041 */
-function lineFor(statement: FilledForm, receipt: { received: string; paidEarlier: string }): Values {
+function lineFor(statement: FilledForm, receipt: { received: string; paidEarlier: ReceiptShare[] }): Values {
   const split = splitOf(statement);
   if (!split) throw new Error('A statement with no total cannot be billed');
   const day = dayOf(statement);
@@ -34,11 +36,11 @@ function lineFor(statement: FilledForm, receipt: { received: string; paidEarlier
 
 /**
  * One invoice with a line for each statement. Their 전잔금 is left out, since each holds the statements before
- * it. So is the 입금액 of those in `forEarlierInvoice`.
+ * it. So is the part of each 입금액 that paid earlier invoices.
  */
 export function bundleStatements(
   chosen: FilledForm[],
-  forEarlierInvoice: ReadonlySet<string>,
+  paidEarlierOn: (statementId: string) => ReceiptShare[],
   invoice: FormTemplate,
   seed: DraftSeed,
 ): Draft {
@@ -46,10 +48,8 @@ export function bundleStatements(
   const latest = statements.at(-1);
   if (!latest) throw new Error('There is no statement to bill');
   function receiptOf(each: FilledForm) {
-    const won = wonIn(each, 'received') ?? '0';
-    return forEarlierInvoice.has(each.draft.id)
-      ? { received: '0', paidEarlier: won }
-      : { received: won, paidEarlier: '0' };
+    const paidEarlier = paidEarlierOn(each.draft.id);
+    return { received: String(BigInt(wonIn(each, 'received') ?? 0) - sumOfShares(paidEarlier)), paidEarlier };
   }
 
   // The latest gives the customer's details and the terms, but nothing that was true of that delivery alone.

@@ -2,6 +2,7 @@
 import type { BilledStatement, BillingPaper, InvoiceStanding, Owed, Standing } from '@/types/billing';
 
 import { distinctPapers, least, most, nameOfPaper, sumOf } from './papers';
+import { receivedByHand, sumOfShares, typedOnInvoice } from './receiptShares';
 
 /** Sorts after every ISO time. */
 const LATEST = '~';
@@ -11,7 +12,7 @@ type Credit = { won: bigint; markedAt: string };
 
 type Debt = {
   invoice: BillingPaper;
-  /** What it asks for, less what later invoices have taken over in part. */
+  /** What it asks for, less what came in on later statements and what later invoices have taken over in part. */
   asked: bigint;
   credits: Credit[];
   /** The part of its 전월 미수금 that no earlier invoice accounts for. */
@@ -61,12 +62,35 @@ function takeOver(later: Debt, open: Debt[]) {
   }
 }
 
-function debtsOf(invoices: BillingPaper[]): Map<string, Debt> {
+/** By invoice, the 입금액 that these lines leave to it. A statement that is billed twice was still paid once. */
+function receiptsLeftBy(lines: BilledStatement[]): Map<string, string[]> {
+  const byStatement = new Map(lines.filter((line) => line.paidEarlier).map((line) => [line.id, line]));
+  const receipts = new Map<string, string[]>();
+  for (const { paidEarlier = [] } of byStatement.values()) {
+    for (const { invoiceId, won } of paidEarlier)
+      receipts.set(invoiceId, [...(receipts.get(invoiceId) ?? []), won]);
+  }
+  return receipts;
+}
+
+function debtsOf(invoices: BillingPaper[], laterLines: BilledStatement[]): Map<string, Debt> {
+  const inOrder = distinctPapers(invoices);
+  const receiptsByInvoice = receiptsLeftBy([
+    ...inOrder.flatMap(({ statements }) => statements),
+    ...laterLines,
+  ]);
   const debts = new Map<string, Debt>();
   const openByCustomer = new Map<string, Debt[]>();
-  for (const invoice of distinctPapers(invoices)) {
+  for (const invoice of inOrder) {
     const carried = most(0n, BigInt(invoice.owedBefore ?? 0));
-    const debt: Debt = { invoice, asked: BigInt(invoice.due ?? 0), credits: [], fromElsewhere: carried };
+    const receipts = receiptsByInvoice.get(invoice.id);
+    const paid = receipts ? sumOf(receipts) - typedOnInvoice(invoice, receipts) : 0n;
+    const debt: Debt = {
+      invoice,
+      asked: BigInt(invoice.due ?? 0) - paid,
+      credits: [],
+      fromElsewhere: carried,
+    };
     debts.set(invoice.id, debt);
     if (!invoice.customer || invoice.due === null) continue;
     let open = openByCustomer.get(invoice.customer) ?? [];
@@ -90,24 +114,25 @@ function standingOf(invoice: BillingPaper, debt?: Debt): InvoiceStanding | undef
   if (payment) return { state: 'paid', payment, isChanged: payment.due !== due };
   if (!debt) return { state: 'copy' };
   const owed = String(owedAt(debt, LATEST));
+  if (debt.asked <= 0n && BigInt(due ?? 0) > 0n) return { state: 'paidOnStatements' };
   if (owed === '0') return undefined;
   if (!debt.carriedInto) return { state: 'unpaid', owed, deadline: invoice.deadline };
   const into = nameOfPaper(debt.carriedInto.invoice);
   return { state: 'carried', left: owed, into, isSettled: isSettled(debt) };
 }
 
-/** Whether a statement's 입금액 is no longer the one on its line, while the invoice has not made up for that. */
-function missesReceipt(debt: Debt, line: BilledStatement, received: string): boolean {
-  if (line.received === undefined || isSettled(debt)) return false;
-  const added = BigInt(received) - sumOf([line.received, line.paidEarlier ?? 0n]);
-  const onLines = sumOf(debt.invoice.statements.map((each) => each.received ?? 0n));
-  return added !== 0n && added !== BigInt(debt.invoice.received) - onLines;
+/** What a statement's total has grown by since its line was made. An invoice that adds its own figures has seen to it. */
+function unbilledPartOf({ invoice }: Debt, line: BilledStatement, total: string): bigint {
+  if (line.total === undefined || line.total === total) return 0n;
+  const onLines = sumOf(invoice.statements.map((each) => each.total ?? 0n));
+  return BigInt(invoice.total) === onLines ? BigInt(total) - BigInt(line.total) : 0n;
 }
 
 export type Ledger = ReturnType<typeof ledgerOf>;
 
-export function ledgerOf(invoices: BillingPaper[]) {
-  const debts = debtsOf(invoices);
+/** `laterLines` are those of an invoice that is not among these, and count only for the 입금액 that they leave. */
+export function ledgerOf(invoices: BillingPaper[], laterLines: BilledStatement[] = []) {
+  const debts = debtsOf(invoices, laterLines);
   const standings = new Map(invoices.map((each) => [each.id, standingOf(each, debts.get(each.id))]));
   const bills = new Map<string, { line: BilledStatement; debt: Debt }>();
   for (const debt of debts.values()) {
@@ -117,8 +142,20 @@ export function ledgerOf(invoices: BillingPaper[]) {
     }
   }
 
+  /** Whether a statement's 입금액 is no longer the one on its line, while the invoice has not made up for that. */
+  function missesReceipt(invoice: BillingPaper, line: BilledStatement, received: string): boolean {
+    const shares = (line.paidEarlier ?? []).filter(({ invoiceId }) => debts.has(invoiceId));
+    const added = BigInt(received) - BigInt(line.received ?? 0) - sumOfShares(shares);
+    return added !== 0n && added !== receivedByHand(invoice);
+  }
+
   return {
     invoices,
+    /** What its 입금 확인 stands for, or would. */
+    askedBy(id: string): bigint {
+      const debt = debts.get(id);
+      return debt ? most(0n, debt.asked - sumOf(debt.credits.map(({ won }) => won))) : 0n;
+    },
     /** Undefined for an invoice that asks for nothing. */
     ofInvoice: (id: string) => standings.get(id),
 
@@ -126,20 +163,36 @@ export function ledgerOf(invoices: BillingPaper[]) {
     ofStatement(id: string, total: string | null, received = '0'): Standing | undefined {
       const { line, debt } = bills.get(id) ?? {};
       if (!line || !debt) return undefined;
+      const { invoice } = debt;
+      const isOpen = !isSettled(debt);
+      const billed = { state: 'billed' as const, invoice: nameOfPaper(invoice) };
+      // One that was carried over has no line, and its 기수령액 may have grown by later payments.
+      if (line.total === undefined) {
+        return {
+          ...billed,
+          isChanged: isOpen && invoice.total !== total,
+          isReceiptChanged: isOpen && BigInt(received) > BigInt(invoice.received),
+        };
+      }
       return {
-        state: 'billed',
-        invoice: nameOfPaper(debt.invoice),
-        isChanged: line.total !== undefined && line.total !== total,
-        isReceiptChanged: missesReceipt(debt, line, received),
+        ...billed,
+        isChanged: line.total !== total,
+        isReceiptChanged: isOpen && missesReceipt(invoice, line, received),
       };
     },
 
     /** The invoice that bills a statement, and what has become of it. */
     billOf(id: string) {
-      const { line, debt } = bills.get(id) ?? {};
-      return (
-        debt && { line, invoice: debt.invoice, fromElsewhere: debt.fromElsewhere, isSettled: isSettled(debt) }
-      );
+      const bill = bills.get(id);
+      if (!bill) return undefined;
+      const { line, debt } = bill;
+      return {
+        line,
+        invoice: debt.invoice,
+        fromElsewhere: debt.fromElsewhere,
+        isSettled: isSettled(debt),
+        unbilledPartOf: (total: string) => unbilledPartOf(debt, line, total),
+      };
     },
   };
 }

@@ -3,6 +3,7 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { seededRandom } from '@test/logic/seededRandom';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 
+import { OFFERED_BALANCE } from '@/lib/billing/billingFigures';
 import { exportWarnings } from '@/lib/checks/problems';
 import { fillForm } from '@/lib/document/fillForm';
 import { summarizeRow } from '@/lib/document/rowSummary';
@@ -40,6 +41,12 @@ async function openShop() {
     state: async (id: string) => (await row(id))?.standing?.state,
     owed: async () => Number((await workspace.tally({ text: '', status: 'unpaid' })).owed?.sum),
     offered: async (id: string) => (await workspace.balanceOffer(await open(id)))?.won,
+    /** Taps the offer, if there is one. */
+    async takeOffer(id: string, key = 'previous') {
+      const offer = await workspace.balanceOffer(await open(id));
+      if (offer) await edit(id, { [key]: String(offer.won), [OFFERED_BALANCE]: String(offer.won) });
+      return Number(offer?.won ?? 0);
+    },
     /** What a new statement of today would be offered. */
     async balance(partnerName = CUSTOMER) {
       const form = edited(await open(await workspace.start('transaction-statement')), { partnerName });
@@ -303,13 +310,43 @@ describe('the last 잔액', () => {
     expect(await balance()).toBeUndefined();
   });
 
+  test('follows an earlier statement that is corrected, added or deleted, until a 전잔금 is typed', async () => {
+    const { workspace, edit, statement, takeOffer, balance } = await openShop();
+    const first = await statement('2026. 12. 1.', 100);
+    const last = await statement('2026. 12. 3.', 200);
+    await takeOffer(last);
+    await edit(first, { paid: '30' });
+    expect(await balance()).toBe(270n);
+    await takeOffer(await statement('2026. 12. 2.', 5));
+    expect(await balance()).toBe(275n);
+    await workspace.remove(first);
+    expect(await balance()).toBe(205n);
+    await edit(last, { previous: '1,000' });
+    expect(await balance()).toBe(1200n);
+  });
+
+  test('keeps what a statement has grown by since its invoice was paid', async () => {
+    const { edit, statement, bill, pay, balance } = await openShop();
+    const id = await statement('2026. 12. 1.', 100);
+    await pay(await bill(id));
+    await edit(id, { 'items.0.unitPrice': '110' });
+    expect(await balance()).toBe(10n);
+  });
+
+  test('is nothing after a paid month that began with a return', async () => {
+    const { statement, bill, pay, balance } = await openShop();
+    const back = await statement('2026. 12. 1.', 0, { items: [{ ...item('1', '10'), returned: true }] });
+    await pay(await bill(back, await statement('2026. 12. 2.', 100, { previous: '-10' })));
+    expect(await balance()).toBeUndefined();
+  });
+
   test('a payment that is both marked and written on the next statement counts once', async () => {
     const { workspace, open, statement, bill, pay, balance } = await openShop();
     await pay(await bill(await statement('2026. 11. 1.', 100)));
     const next = await statement('2026. 12. 1.', 300, { previous: '100', paid: '100' });
     expect(await balance()).toBe(300n);
-    const { id, repeated } = await workspace.bundle([next]);
-    expect([(await open(id)).pricing().due, repeated]).toEqual([300n, 100n]);
+    const { id, leftOut } = await workspace.bundle([next]);
+    expect([(await open(id)).pricing().due, leftOut]).toEqual([300n, 100n]);
   });
 });
 
@@ -408,7 +445,7 @@ describe('an 입금액 that may have paid an earlier invoice', () => {
 
   test('is asked about while that invoice is open, and once it is marked paid', async () => {
     const { workspace, pay, november, next, doubts } = await partPaid();
-    const asked = [{ statement: { id: next }, invoice: { id: november }, received: '40' }];
+    const asked = [{ statement: { id: next }, invoices: [{ id: november }], received: '40' }];
     expect(await doubts()).toMatchObject(asked);
     await pay(november);
     expect(await doubts()).toMatchObject(asked);
@@ -428,6 +465,70 @@ describe('an 입금액 that may have paid an earlier invoice', () => {
     expect((await row(next))?.standing).toMatchObject({ isReceiptChanged: false });
     await pay(id);
     expect(await balance()).toBeUndefined();
+  });
+
+  test('comes off the invoice that it paid, and so off the 전월 미수금', async () => {
+    const { workspace, row, edit, takeOffer, owed, november, next } = await partPaid();
+    const { id } = await workspace.bundle([next], [next]);
+    expect((await row(november))?.standing).toMatchObject({ state: 'unpaid', owed: '60' });
+    expect([await takeOffer(id, 'arrears'), await owed()]).toEqual([60, 360]);
+    await edit(november, { received: '40' });
+    expect(await owed()).toBe(360);
+  });
+
+  test('pays that invoice off, and the rest is deducted', async () => {
+    const { workspace, open, state, owed, balance, november, next } = await partPaid({ paid: '350' });
+    const { id } = await workspace.bundle([next], [next]);
+    expect((await open(id)).read('received').text).toBe('250');
+    expect([await state(november), await owed(), await balance()]).toEqual(['paidOnStatements', 50, 50n]);
+  });
+
+  test('is flagged once the invoice that it paid is deleted', async () => {
+    const { workspace, row, november, next } = await partPaid();
+    await workspace.bundle([next], [next]);
+    await workspace.remove(november);
+    expect((await row(next))?.standing).toMatchObject({ isReceiptChanged: true });
+  });
+
+  test.each([
+    [true, 300n],
+    [false, 260n],
+  ])('is settled at 입금 확인 (part of it: %s), and not asked about again', async (isPart, left) => {
+    const { workspace, open, bill, balance, november, next, doubts } = await partPaid();
+    expect(await workspace.paymentDoubts(november)).toMatchObject([{ received: '40' }]);
+    await workspace.markPaid(november, new Date(2026, 11, 9), isPart ? [next] : []);
+    await workspace.markPaid(november, new Date(2026, 11, 10), []);
+    expect([await balance(), await doubts()]).toEqual([left, []]);
+    expect((await open(await bill(next))).pricing().due).toBe(left);
+  });
+
+  test.each([1, 2, 3])('however a customer pays, each offer is what they owe (seed %i)', async (seed) => {
+    const random = seededRandom(seed);
+    const { workspace, edit, statement, takeOffer, owed } = await openShop();
+    let debt = 0;
+    for (let month = 7; month <= 12; month++) {
+      const ids: string[] = [];
+      let billedDebt = debt;
+      for (let day = 1; day <= 4; day++) {
+        // No two amounts are alike, so that only the answers decide.
+        const won = 1000 + Math.floor(random() * 90_000);
+        const paid = random() < 0.5 ? Math.floor(random() * (debt + won)) : 0;
+        const id = await statement(`2026. ${month}. ${day}.`, won, { paid: String(paid) });
+        expect(await takeOffer(id)).toBe(debt);
+        ids.push(id);
+        debt += won - paid;
+        billedDebt = Math.max(0, billedDebt - paid);
+        if (random() < 0.85) continue;
+        for (const invoice of await workspace.list({ text: '', status: 'unpaid', limit: 9 }))
+          await workspace.markPaid(invoice.id, new Date(2026, month - 1, day), ids);
+        debt -= billedDebt;
+        billedDebt = 0;
+      }
+      const { id } = await workspace.bundle(ids, ids);
+      await edit(id, { date: `2026. ${month}. 28.` });
+      if (random() < 0.6) await takeOffer(id, 'arrears');
+      expect(await owed()).toBe(debt);
+    }
   });
 
   test('is not asked about where it can mean one thing only', async () => {
@@ -461,6 +562,19 @@ test('an 입금액 typed after billing is flagged until the invoice deducts it o
   await edit(id, { paid: '' });
   await isFlagged(true);
   await pay(invoice);
+  await isFlagged(false);
+});
+
+test('a statement is flagged while the unpaid invoice that was carried over from it says otherwise', async () => {
+  const { workspace, row, edit, statement } = await openShop();
+  const id = await statement('2026. 12. 1.', 100, { previous: '7', paid: '10' });
+  const invoice = await workspace.carryOver(id, 'invoice');
+  const isFlagged = async (flagged: boolean) =>
+    expect((await row(id))?.standing).toMatchObject({ isChanged: flagged, isReceiptChanged: flagged });
+  await isFlagged(false);
+  await edit(id, { 'items.0.quantity': '2', paid: '40' });
+  await isFlagged(true);
+  await edit(invoice, { 'items.0.quantity': '2', received: '40' });
   await isFlagged(false);
 });
 

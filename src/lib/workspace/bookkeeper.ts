@@ -3,9 +3,9 @@ import { placeInBooks } from '@/lib/billing/billingFigures';
 import { bundleStatements } from '@/lib/billing/bundleStatements';
 import { type Rebilling, rebillingsAmong, refusalToBundle } from '@/lib/billing/checkBundle';
 import { isOverdue, owedOn } from '@/lib/billing/ledger';
-import { customerKeyOf, distinctPapers, INVOICE, STATEMENT, sumOf } from '@/lib/billing/papers';
-import { type ReceiptDoubt, receiptDoubtsAmong } from '@/lib/billing/receiptDoubts';
-import { runningBalanceOf } from '@/lib/billing/runningBalance';
+import { customerKeyOf, distinctPapers, INVOICE, STATEMENT } from '@/lib/billing/papers';
+import { type ReceiptDoubt, receiptsOf } from '@/lib/billing/receiptDoubts';
+import { sumOfShares } from '@/lib/billing/receiptShares';
 import type { FilledForm } from '@/lib/document/fillForm';
 import type { DraftSeed } from '@/lib/document/newDraft';
 import { repeatingSection } from '@/lib/document/places';
@@ -105,6 +105,14 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     return new Map(papers.map(({ id, received }) => [id, received]));
   }
 
+  /** Undefined for an invoice that bills no statement, whose payment changes no 전잔금. */
+  async function receiptsAround(invoiceId: string) {
+    const ledger = await readLedger();
+    const invoice = ledger.invoices.find(({ id }) => id === invoiceId);
+    if (!invoice?.statements.length) return undefined;
+    return receiptsOf(await papersOf(STATEMENT, invoice.customer), ledger);
+  }
+
   async function openAll(ids: string[]) {
     const forms: FilledForm[] = [];
     for (const id of ids) forms.push(await existing(id));
@@ -131,7 +139,7 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       const rows = await repository.listDocuments(query, drafts.unsavedDocuments());
       if (!rows.some(({ templateId }) => templateId === INVOICE || templateId === STATEMENT)) return rows;
       const { ofInvoice, ofStatement, billOf } = await readLedger();
-      const receipts = await receiptsOn(rows.flatMap(({ id }) => (billOf(id)?.line?.total ? id : [])));
+      const receipts = await receiptsOn(rows.flatMap(({ id }) => (billOf(id) ? id : [])));
       return rows.map((row) => {
         const standing =
           row.templateId === STATEMENT
@@ -150,11 +158,19 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       return asksOwed ? { ...tally, owed: await owedUnder(query) } : tally;
     },
 
-    /** Another day for a payment that is already marked leaves the time of the mark alone. */
-    async markPaid(id: string, day: Date) {
+    paymentDoubts: async (id: string) => (await receiptsAround(id))?.doubtsOnPaying(id) ?? [],
+
+    /**
+     * `paidOn` are those statements of `paymentDoubts` whose 입금액 was part of the payment. Another day for a
+     * payment that is already marked leaves the rest of the mark alone.
+     */
+    async markPaid(id: string, day: Date, paidOn?: string[]) {
       const invoice = (await readLedger()).invoices.find((each) => each.id === id);
-      const markedAt = invoice?.payment?.markedAt ?? now().toISOString();
-      await setPayment(id, { day: isoDate(day), markedAt, due: invoice?.due ?? null });
+      const mark = invoice?.payment ?? {
+        markedAt: now().toISOString(),
+        receipts: paidOn && (await receiptsAround(id))?.answersOnPaying(id, paidOn),
+      };
+      await setPayment(id, { ...mark, day: isoDate(day), due: invoice?.due ?? null });
     },
 
     async balanceOffer(form: FilledForm) {
@@ -182,31 +198,25 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
       const ledger = await readLedger();
       return {
         rebillings: rebillingsAmong(ids, statements, ledger),
-        doubts: receiptDoubtsAmong(ids, statements, ledger),
+        doubts: receiptsOf(statements, ledger).doubtsAmong(ids),
       };
     },
 
     /**
      * For statements that `checkBundle` does not refuse. An 입금액 that paid an earlier invoice is not deducted:
-     * the user names those in `paidEarlier`, and `repeated` is the sum of those that the books can tell.
+     * the user names the doubtful ones in `paidEarlier`, and `leftOut` is the sum of all.
      */
     async bundle(
       ids: string[],
       paidEarlier: string[],
       seed: DraftSeed,
-    ): Promise<{ draft: Draft; repeated: bigint }> {
+    ): Promise<{ draft: Draft; leftOut: bigint }> {
       const forms = await openAll(ids);
       const statements = forms[0] ? await statementsOf(forms[0]) : [];
-      const { repeatPayment } = runningBalanceOf(statements, await readLedger());
-      const repeating = statements.filter(({ id }) => ids.includes(id) && repeatPayment.has(id));
+      const sharesOn = receiptsOf(statements, await readLedger()).sharesOnBilling(paidEarlier);
       return {
-        draft: bundleStatements(
-          forms,
-          new Set([...repeatPayment, ...paidEarlier]),
-          templateFor(INVOICE),
-          seed,
-        ),
-        repeated: sumOf(repeating.map(({ received }) => received)),
+        draft: bundleStatements(forms, sharesOn, templateFor(INVOICE), seed),
+        leftOut: sumOfShares(ids.flatMap(sharesOn)),
       };
     },
   };

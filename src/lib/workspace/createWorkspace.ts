@@ -180,6 +180,7 @@ export async function createWorkspace(
       return add(target, carryOver(source, target, await seedFor(target)));
     }),
 
+    paymentDoubts: queued(books.paymentDoubts),
     markPaid: queued(books.markPaid),
     setPayment: queued(books.setPayment),
     balanceOffer: queued(books.balanceOffer),
@@ -188,8 +189,8 @@ export async function createWorkspace(
 
     bundle: queued(async (ids: string[], paidEarlier: string[] = []) => {
       const invoice = templateFor(INVOICE);
-      const { draft, repeated } = await books.bundle(ids, paidEarlier, await seedFor(invoice));
-      return { id: await add(invoice, draft), repeated };
+      const { draft, leftOut } = await books.bundle(ids, paidEarlier, await seedFor(invoice));
+      return { id: await add(invoice, draft), leftOut };
     }),
 
     rename: queued(async (id: string, title: string) => {

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
 import type { BalanceOffer as Offer } from '@/lib/billing/balanceOffer';
-import { billedLinesIn, placeInBooks } from '@/lib/billing/billingFigures';
+import { billedLinesIn, OFFERED_BALANCE, placeInBooks } from '@/lib/billing/billingFigures';
 import { INVOICE, STATEMENT } from '@/lib/billing/papers';
 import { fieldMeaning } from '@/lib/document/places';
 import { typedAt } from '@/lib/document/values';
@@ -23,11 +23,19 @@ function sourceOf(offer: Offer): string {
   const won = formatWon(offer.won);
   if (offer.from === 'firstStatement')
     return `첫 거래명세서의 전잔금 ${won}은 이 청구서에 들어 있지 않습니다.`;
-  if (offer.from === 'unpaidInvoices') return `입금을 확인하지 않은 지난 청구서가 ${offer.count}건 있습니다.`;
-  const { statement, paid } = offer;
+  if (offer.from === 'unpaidInvoices') {
+    const unpaid = `입금을 확인하지 않은 지난 청구서가 ${offer.count}건 있습니다.`;
+    if (offer.received === 0n) return unpaid;
+    return `${unpaid} 거래명세서로 받은 ${formatWon(offer.received)}을 빼면 ${won}이 남습니다.`;
+  }
+  const { statement, paid, correction } = offer;
   const last = `${dottedDate(parseISO(statement.date))} 거래명세서의 잔액`;
-  if (paid === 0n) return `${last}이 ${won}입니다.`;
-  return `${last} ${formatWon(offer.won + paid)}에서 청구서로 받은 ${formatWon(paid)}을 빼면 ${won}입니다.`;
+  const asWritten = offer.won - correction;
+  const written =
+    paid === 0n
+      ? `${last}이 ${formatWon(asWritten)}입니다.`
+      : `${last} ${formatWon(asWritten + paid)}에서 청구서로 받은 ${formatWon(paid)}을 빼면 ${formatWon(asWritten)}입니다.`;
+  return correction === 0n ? written : `${written} 나중에 고치거나 삭제한 앞 서류를 반영하면 ${won}입니다.`;
 }
 
 function OfferFor({ field: { key, label } }: { field: FieldDef }) {
@@ -62,13 +70,17 @@ function OfferFor({ field: { key, label } }: { field: FieldDef }) {
   }
   if (!couldOffer || !offer) return null;
 
-  function take(won: bigint) {
+  const take = (won: bigint) => {
     setTaken({ text: groupDigits(won), customer });
-    setValues({ [key]: groupDigits(won) });
-  }
+    setValues({ [key]: groupDigits(won), [OFFERED_BALANCE]: String(offer.won) });
+  };
+  const asWritten = offer.from === 'lastStatement' ? offer.won - offer.correction : offer.won;
   return (
     <Notice text={sourceOf(offer)}>
       <Button kind="solid" label={`${label} ${formatWon(offer.won)} 넣기`} onPress={() => take(offer.won)} />
+      {asWritten !== offer.won && (
+        <Button label={`${formatWon(asWritten)} 그대로 넣기`} onPress={() => take(asWritten)} />
+      )}
     </Notice>
   );
 }
