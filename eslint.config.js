@@ -5,6 +5,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 // Each layer may import only those after it.
 const layers = [
+  ['startUp'],
   ['navigation'],
   ['screens'],
   readdirSync(`${__dirname}/src/features`).map((feature) => `features/${feature}`),

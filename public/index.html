@@ -12,19 +12,6 @@
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="apple-touch-icon" href="icons/192.png" />
     <title>서류뚝딱</title>
-    <script>
-      // Where the system has no Korean font, a syllable is as wide as the box of a character that does not exist.
-      {
-        const pen = document.createElement('canvas').getContext('2d');
-        if (pen.measureText('가').width === pen.measureText('\u0378').width) {
-          const link = Object.assign(document.createElement('link'), {
-            rel: 'stylesheet',
-            href: 'fonts/interface.css',
-          });
-          document.head.append(link);
-        }
-      }
-    </script>
     <style>
       /* The app fills the window, and its own lists do the scrolling. */
       html,

@@ -1,75 +1,51 @@
-import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
 
-import { TapShield } from '@/components/TapShield';
-import { ResumeButtonContext } from '@/features/catalogue/resumeButtonContext';
-import { StorageError, type StorageFault } from '@/lib/errors';
-import { LateScreensContext } from '@/navigation/lateScreens';
+import type { Progress } from '@/lib/workspace/reindexDocuments';
 import { Navigation } from '@/navigation/Navigation';
-import { KeyboardProvider } from '@/platform/keyboard';
-import { StartFailureScreen } from '@/screens/StartFailureScreen';
+import { UpgradeScreen } from '@/screens/UpgradeScreen';
 import { CrashBoundary } from '@/shell/CrashBoundary';
+import { SheetHost } from '@/shell/SheetHost';
+import { ToastHost } from '@/shell/ToastHost';
 import { WorkspaceContext } from '@/shell/workspaceContext';
+import { AppFrame, type StartProps } from '@/startUp/AppFrame';
+import { type Started, startWorkspace } from '@/startUp/startWorkspace';
 
-import type { finishStartUp } from './finishStartUp';
+void SplashScreen.preventAutoHideAsync();
 
-type Started = Awaited<ReturnType<typeof finishStartUp>>;
-
-const afterFirstPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-
-function beginStartUp(showMeanwhile: (screen: ReactNode) => void) {
-  const started = afterFirstPaint()
-    .then(() => import('./finishStartUp'))
-    .then((late) => late.finishStartUp((progress) => showMeanwhile(<late.UpgradeScreen {...progress} />)));
-  // A failure takes over the whole screen, so taps that wait for the workspace just never go on.
-  const ready = new Promise<Started['workspace']>((resolve) =>
-    started.then(
-      ({ workspace }) => resolve(workspace),
-      () => undefined,
-    ),
-  );
-  return { started, ready };
-}
-
-function Run({ onFailure }: { onFailure(fault: StorageFault): void }) {
-  const [meanwhile, setMeanwhile] = useState<ReactNode>();
-  const [{ started, ready }] = useState(() => beginStartUp(setMeanwhile));
-  const [late, setLate] = useState<Started>();
+/** Opens the database under the splash screen. */
+function Start({ onFailure }: StartProps) {
+  const [progress, setProgress] = useState<Progress>();
+  const [starting] = useState(() => startWorkspace(setProgress));
+  const [started, setStarted] = useState<Started>();
 
   useEffect(() => {
-    started.then(setLate, (error) => onFailure(error instanceof StorageError ? error.fault : 'other'));
-  }, [started, onFailure]);
+    starting.then(setStarted, (error) => {
+      onFailure(error);
+      SplashScreen.hide();
+    });
+  }, [starting, onFailure]);
 
+  const hasScreen = Boolean(started ?? progress);
+  useEffect(() => {
+    if (hasScreen) SplashScreen.hide();
+  }, [hasScreen]);
+
+  if (!started) return progress && <UpgradeScreen {...progress} />;
   return (
-    <WorkspaceContext value={{ ready, workspace: late?.workspace }}>
-      <LateScreensContext value={late?.screens}>
+    <WorkspaceContext value={started.workspace}>
+      <QueryClientProvider client={started.queryClient}>
         <CrashBoundary>
-          <ResumeButtonContext value={late?.ResumeButton}>
-            <Navigation />
-          </ResumeButtonContext>
-          {late && <late.SheetHost />}
+          <Navigation />
+          <SheetHost />
         </CrashBoundary>
-        {late && <late.ToastHost />}
-      </LateScreensContext>
-      {!late && meanwhile}
+        <ToastHost />
+      </QueryClientProvider>
     </WorkspaceContext>
   );
 }
 
 export function App() {
-  const [fault, setFault] = useState<StorageFault | null>(null);
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <StatusBar style="dark" />
-        {fault ? (
-          <StartFailureScreen fault={fault} onRetry={() => setFault(null)} />
-        ) : (
-          <Run onFailure={setFault} />
-        )}
-        <TapShield />
-      </KeyboardProvider>
-    </SafeAreaProvider>
-  );
+  return <AppFrame Start={Start} />;
 }

@@ -5,24 +5,25 @@ import { useContext } from 'react';
 import { Platform } from 'react-native';
 
 import { linking } from '@/platform/linking';
-import { CatalogueScreen } from '@/screens/CatalogueScreen';
 import { dismissSheet, isAsking } from '@/shell/sheet';
 import { hideActionToast } from '@/shell/toast';
+import { WorkspaceContext } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
 
-import { lateScreen, LateScreensContext } from './lateScreens';
 import { screenLayout } from './screenLayout';
+import {
+  CatalogueScreen,
+  DocumentsScreen,
+  EditorScreen,
+  PreviewScreen,
+  SampleScreen,
+  SettingsScreen,
+} from './screens';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const Documents = lateScreen('Documents');
-const Editor = lateScreen('Editor');
-const Preview = lateScreen('Preview');
-const Sample = lateScreen('Sample');
-const Settings = lateScreen('Settings');
 
 const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.color.page } };
 
@@ -48,7 +49,7 @@ const stackListeners = {
 
 function Tabs() {
   // 내 서류 gets ready behind the catalogue as soon as the database is open.
-  const starting = !useContext(LateScreensContext);
+  const starting = !useContext(WorkspaceContext);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -56,7 +57,7 @@ function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Catalogue" component={CatalogueScreen} />
-      <Tab.Screen name="Documents" component={Documents} options={{ lazy: starting }} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} options={{ lazy: starting }} />
     </Tab.Navigator>
   );
 }
@@ -75,10 +76,10 @@ export function Navigation() {
         screenLayout={screenLayout}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Editor" component={Editor} />
-        <Stack.Screen name="Preview" component={Preview} />
-        <Stack.Screen name="Sample" component={Sample} />
-        <Stack.Screen name="Settings" component={Settings} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Preview" component={PreviewScreen} />
+        <Stack.Screen name="Sample" component={SampleScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

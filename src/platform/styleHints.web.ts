@@ -1,6 +1,6 @@
 export const styleHints = {
   // Named, because reaching the system's Korean font by fallback shapes every word twice.
-  // index.html declares the bundled one only where the system has none.
+  // `addFontIfMissing` declares the bundled one only where the system has none.
   font: {
     fontFamily: '"Apple SD Gothic Neo", "Malgun Gothic", "Noto Sans CJK KR", "Bundled Sans", sans-serif',
   },

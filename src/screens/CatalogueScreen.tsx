@@ -1,5 +1,4 @@
 import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
-import { createElement, useContext } from 'react';
 
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchBox } from '@/components/SearchBox';
@@ -7,7 +6,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { FilterChips } from '@/features/catalogue/FilterChips';
 import { FormList } from '@/features/catalogue/FormList';
 import { NoForms } from '@/features/catalogue/NoForms';
-import { ResumeButtonContext } from '@/features/catalogue/resumeButtonContext';
+import { ResumeButton } from '@/features/catalogue/ResumeButton';
 import { useCatalogue } from '@/features/catalogue/useCatalogue';
 import { useStartDocument } from '@/features/catalogue/useStartDocument';
 import type { TabRoutes } from '@/types/routes';
@@ -15,9 +14,8 @@ import type { TabRoutes } from '@/types/routes';
 import { useStack } from './useStack';
 
 function Resume({ onOpen }: { onOpen(id: string): void }) {
-  const ResumeButton = useContext(ResumeButtonContext);
   // Under an editor it would read the list again after each save.
-  return useIsFocused() && ResumeButton && createElement(ResumeButton, { onOpen });
+  return useIsFocused() && <ResumeButton onOpen={onOpen} />;
 }
 
 export function CatalogueScreen() {

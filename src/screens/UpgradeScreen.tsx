@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Column';
@@ -8,34 +8,32 @@ import { groupDigits } from '@/lib/money/digits';
 import type { Progress } from '@/lib/workspace/reindexDocuments';
 import { theme } from '@/theme/theme';
 
-/** Covers the catalogue while many documents of an earlier format are indexed. */
+/** Shown while many documents of an earlier format are indexed. */
 export function UpgradeScreen({ done, total }: Progress) {
   return (
-    <Modal aria-label="서류 정리" supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}>
-      <ScreenFrame>
-        <Column>
-          <EmptyState
-            icon="folder-open-outline"
-            title="저장된 서류를 정리하고 있습니다"
-            text="업데이트 뒤에 한 번만 합니다. 도중에 앱을 닫아도 다음에 이어서 합니다."
-          />
-          <View
-            accessible
-            role="progressbar"
-            aria-label="정리한 서류"
-            aria-valuemin={0}
-            aria-valuemax={total}
-            aria-valuenow={done}
-            style={styles.track}
-          >
-            <View style={[styles.filled, { width: `${(100 * done) / total}%` }]} />
-          </View>
-          <AppText look="detail" tone="softInk" style={styles.count}>
-            {`${groupDigits(String(done))} / ${groupDigits(String(total))}건`}
-          </AppText>
-        </Column>
-      </ScreenFrame>
-    </Modal>
+    <ScreenFrame>
+      <Column>
+        <EmptyState
+          icon="folder-open-outline"
+          title="저장된 서류를 정리하고 있습니다"
+          text="업데이트 뒤에 한 번만 합니다. 도중에 앱을 닫아도 다음에 이어서 합니다."
+        />
+        <View
+          accessible
+          role="progressbar"
+          aria-label="정리한 서류"
+          aria-valuemin={0}
+          aria-valuemax={total}
+          aria-valuenow={done}
+          style={styles.track}
+        >
+          <View style={[styles.filled, { width: `${(100 * done) / total}%` }]} />
+        </View>
+        <AppText look="detail" tone="softInk" style={styles.count}>
+          {`${groupDigits(String(done))} / ${groupDigits(String(total))}건`}
+        </AppText>
+      </Column>
+    </ScreenFrame>
   );
 }
 

@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 
-import { useOpeningWorkspace } from './workspaceContext';
+import { WorkspaceContext } from './workspaceContext';
 
 /** For what a screen remembers of the user's data, such as a search. */
 export function useOnWipe(forget: () => void) {
-  const { workspace } = useOpeningWorkspace();
+  const workspace = useContext(WorkspaceContext);
   const onWipe = useEffectEvent(forget);
   useEffect(() => workspace?.subscribe('wipe', () => onWipe()), [workspace]);
 }

@@ -1,22 +1,23 @@
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { useLargeText } from '@/components/useLayout';
-import { useOpeningWorkspace } from '@/shell/workspaceContext';
+import type { Workspace } from '@/lib/workspace/createWorkspace';
+import { useEarlyQuery } from '@/shell/earlyAccess';
 import { theme } from '@/theme/theme';
+
+const lastWorkedOn = (workspace: Workspace) => ({
+  queryKey: ['documents', 'lastWorkedOn'],
+  queryFn: () => workspace.list({ text: '', status: 'draft', untouched: false, limit: 1 }),
+  meta: { failure: '쓰던 서류를 불러오지 못했습니다.' },
+});
 
 /** Opens the draft last worked on. It sits in the header, so that its coming and going moves no card. */
 export function ResumeButton({ onOpen }: { onOpen(id: string): void }) {
-  const { ready } = useOpeningWorkspace();
   const largeText = useLargeText();
-  const { data: [draft] = [] } = useQuery({
-    queryKey: ['documents', 'lastWorkedOn'],
-    queryFn: async () => (await ready).list({ text: '', status: 'draft', untouched: false, limit: 1 }),
-    meta: { failure: '쓰던 서류를 불러오지 못했습니다.' },
-  });
+  const { data: [draft] = [] } = useEarlyQuery(lastWorkedOn);
   if (!draft) return null;
   return (
     <Touch aria-label={`쓰던 서류 열기: ${draft.title}`} style={styles.pill} onPress={() => onOpen(draft.id)}>

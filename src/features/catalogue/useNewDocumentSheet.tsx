@@ -4,9 +4,9 @@ import { Button } from '@/components/Button';
 import { Caption } from '@/components/Caption';
 import { MenuRow } from '@/components/MenuRow';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
+import { useOpeningWorkspace } from '@/shell/earlyAccess';
 import { ask } from '@/shell/sheet';
 import { reportFailure } from '@/shell/toast';
-import { useOpeningWorkspace } from '@/shell/workspaceContext';
 import { featuredFirst, findSummary } from '@/templates/catalogue';
 
 import { useStartDocument } from './useStartDocument';
@@ -29,11 +29,11 @@ async function shortlist(workspace: Workspace) {
 
 /** The raised button's sheet: a new paper in two taps from either tab. */
 export function useNewDocumentSheet(onStarted: (id: string) => void, onBrowse: () => void) {
-  const { ready } = useOpeningWorkspace();
+  const opening = useOpeningWorkspace();
   const start = useStartDocument(onStarted);
 
   async function open() {
-    const groups = await shortlist(await ready);
+    const groups = await shortlist(await opening);
     const chosen = await ask<() => void>('새 서류', (answer) => (
       <>
         {groups.map(({ caption, ids }) => (
