@@ -25,16 +25,14 @@ export function checkReuse(template: FormTemplate): string[] {
   const { deal, hasLineItems, renewal } = template;
   const asksSide = fieldMeaning(template, 'ownSide')?.options?.join() === Object.values(SIDE_NAMES).join();
   const payments = [fieldMeaning(template, 'owedBefore'), fieldMeaning(template, 'received')];
-  const rules: [broken: boolean, fault: string][] = [
-    [hasLineItems && !deal, 'a form with line items needs "deal"'],
-    [
-      deal !== undefined && !deal.side && !asksSide,
+  const faults = [
+    hasLineItems && !deal && 'a form with line items needs "deal"',
+    deal !== undefined &&
+      !deal.side &&
+      !asksSide &&
       '"deal" needs a side, or an ownSide choice of 공급자, 구매자',
-    ],
-    [
-      payments.some((field) => field && !renewal?.clears?.includes(field.key)),
+    payments.some((field) => field && !renewal?.clears?.includes(field.key)) &&
       'renewal must clear what was owed and received, or it counts twice',
-    ],
   ];
-  return [...rules.flatMap(([broken, fault]) => (broken ? fault : [])), ...renewalFaults(template)];
+  return [...faults.filter((fault) => fault !== false), ...renewalFaults(template)];
 }

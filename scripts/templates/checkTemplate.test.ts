@@ -23,7 +23,14 @@ test.each([
   [{ text: '{name}(이하 “갑”)은 맡는다' }, 'a particle follows'],
   [{ text: '업무을(를) 맡는다' }, 'undecided'],
   [{ paperRows: [['nome']] }, 'nome names no field'],
-  [{ print: 'table' }, 'needs "repeat"'],
+  [{ fields: [{ key: 'seal', type: 'image', picture: 'seal' }] }, 'the meaning showSeal'],
+  [{ printWhen: ['nome'] }, 'the condition nome'],
+  [{ pen: [{ label: '확인', printUnless: ['nome'] }] }, 'the condition nome'],
+  [{ text: [{ printWhen: ['nome'], text: '가' }] }, 'the condition nome'],
+  [
+    { print: 'clauses', clauses: [{ paragraphs: ['가', [{ printWhen: ['name'], text: '{nome}' }]] }] },
+    '{nome} names no field',
+  ],
   [{ fields: [{ key: 'a' }, { key: 'a' }] }, 'used twice'],
   [
     {
@@ -37,4 +44,14 @@ test.each([
   [{ fields: [{ key: 'a', label: '주민등록번호' }] }, 'no form may ask'],
 ])('refuses %j', (section, fault) => {
   expect(faultsOf(section)).toContain(fault);
+});
+
+test.each([
+  [{ print: 'table' }, 'repeat'],
+  [{ print: 'signature' }, 'signers'],
+  [{ print: 'strip', repeat: { key: 'rows' } }, 'repeat'],
+  [{ print: 'grid', endMark: true }, 'endMark'],
+  [{ print: 'none', heading: '가' }, 'heading'],
+])('a section has the keys of its kind and no others: %j', (section, key) => {
+  expect(() => faultsOf(section)).toThrow(key);
 });

@@ -1,12 +1,13 @@
 import path from 'node:path';
 
 import { referencesOfRule } from '@/lib/checks/cautions';
-import { repeatingSection } from '@/lib/document/places';
+import { fieldMeaning, repeatingSection, singleFieldsOf } from '@/lib/document/places';
+import { casesOf } from '@/lib/page/wording/conditions';
 import { isFormatName } from '@/lib/page/wording/formats';
 import { isParticle } from '@/lib/page/wording/particles';
 import { fieldReferredTo, SLOT, slotsIn } from '@/lib/page/wording/slots';
 import categories from '@/templates/categories.json';
-import type { FieldDef, FormTemplate, Section } from '@/types/template';
+import type { Condition, FieldDef, FormTemplate, Section, SectionOf, Sentence } from '@/types/template';
 
 const UNDECIDED_PARTICLE = /을\(를\)|를\(을\)|이\(가\)|은\(는\)|[와과]\([와과]\)|\(으\)로/;
 const PARTICLE_AFTER_SLOT = /\{([^{}|:]*)(?::once)?\}(?:\([^()]*\))?(?:을|를|은|는|이|가|와|과|으로|로)[ ,]/g;
@@ -19,19 +20,31 @@ function inputsOf({ derive }: FieldDef): string[] {
   return operands.flatMap(([, value]) => value).filter((value) => typeof value === 'string');
 }
 
-function sentencesOf(section: Section): string[] {
-  const { heading, text, note, printWhen, sumLabel, rowAs, to, band } = section;
-  const cells = [...(section.paperRows ?? []).flat(), ...(section.pen ?? [])];
+/** Any section, seen with every key that holds a sentence or a reference in some kind. */
+type AnySection = Omit<SectionOf<'grid'>, 'print'> &
+  Pick<SectionOf<'table'>, 'sumLabel'> &
+  Pick<SectionOf<'clauses'>, 'clauses'> &
+  Pick<SectionOf<'statement'>, 'signers' | 'to'>;
+
+const paperCellsOf = ({ paperRows = [], pen = [] }: AnySection) =>
+  [...paperRows.flat(), ...pen].filter((cell) => typeof cell !== 'string');
+
+const conditionsOf = (section: AnySection): Condition[] => [section, ...paperCellsOf(section)];
+
+function sentencesOf(section: AnySection): Sentence[] {
+  const { heading, text, note, sumLabel, repeat, to, band } = section;
   return present([
-    ...[heading, text, note, printWhen, sumLabel, rowAs, to, band?.label],
+    ...[heading, text, note, sumLabel, repeat?.rowAs, to, band?.label],
     ...section.fields.flatMap(({ printLabel, printAs, sumAs }) => [printLabel, printAs, sumAs]),
-    ...cells.flatMap((cell) => (typeof cell === 'string' ? [] : [cell.label, cell.text])),
-    ...(section.clauses ?? []).map((clause) => clause.text),
+    ...paperCellsOf(section).flatMap((cell) => [cell.label, cell.text]),
+    ...(section.clauses ?? []).flatMap((clause) =>
+      'paragraphs' in clause ? clause.paragraphs : [clause.text],
+    ),
     ...(section.signers ?? []).flatMap(({ role, name }) => [role, name]),
   ]);
 }
 
-const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Section): string[] =>
+const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: AnySection): string[] =>
   present([
     ...[band?.of, portrait, repeat?.requires, repeat?.inOneLine],
     ...paperRows.flat().filter((cell) => typeof cell === 'string'),
@@ -49,12 +62,22 @@ const referencesOf = ({ fields, band, portrait, paperRows = [], repeat }: Sectio
     ]),
   ]);
 
-function sentenceFaults(template: FormTemplate, sentence: string, rows?: Section): string[] {
+const unknownAmong = (template: FormTemplate, references: string[], rows?: Section) =>
+  references.filter((name) => !fieldReferredTo(template, name, rows) && !repeatingSection(template, name));
+
+const conditionFaults = (
+  template: FormTemplate,
+  { printWhen = [], printUnless = [] }: Condition,
+  rows?: Section,
+) =>
+  unknownAmong(template, [...printWhen, ...printUnless], rows).map(
+    (name) => `the condition ${name} names no field`,
+  );
+
+function wordingFaults(template: FormTemplate, sentence: string, rows?: Section): string[] {
   const faults = slotsIn(sentence).flatMap(({ references, format }) => [
     ...(isFormatName(format) || isParticle(format) ? [] : [`there is no format :${format}`]),
-    ...references
-      .filter((name) => !fieldReferredTo(template, name, rows) && !repeatingSection(template, name))
-      .map((name) => `{${name}} names no field`),
+    ...unknownAmong(template, references, rows).map((name) => `{${name}} names no field`),
   ]);
   if (/[{}]|\[\[/.test(sentence.replace(SLOT, '').replace(/\[\[[^]*?\]\]/g, '')))
     faults.push('unmatched bracket');
@@ -65,6 +88,12 @@ function sentenceFaults(template: FormTemplate, sentence: string, rows?: Section
   }
   return faults.map((fault) => `${fault} in "${sentence}"`);
 }
+
+const sentenceFaults = (template: FormTemplate, sentence: Sentence, rows?: Section): string[] =>
+  casesOf(sentence).flatMap((each) => [
+    ...conditionFaults(template, each, rows),
+    ...wordingFaults(template, each.text, rows),
+  ]);
 
 function derivesFromItself(template: FormTemplate, field: FieldDef, trail: FieldDef[] = []): boolean {
   if (trail.includes(field)) return true;
@@ -79,9 +108,8 @@ function sectionFaults(template: FormTemplate, section: Section): string[] {
   const rows = repeat && section;
   const isTable = print === 'table' || print === 'items';
   return [
-    ...((isTable || print === 'approval') && !repeat ? [`a ${print} section needs "repeat"`] : []),
     ...(isTable && fields.some(({ type }) => type === 'image') ? ['a table cannot hold an image'] : []),
-    ...(print === 'signature' && !section.signers ? ['a signature section needs "signers"'] : []),
+
     ...(repeat ? repeated(fields.map(({ key }) => key)) : []).map((key) => `the key ${key} is used twice`),
     ...fields
       .filter(({ type, options }) => type === 'choice' && !options)
@@ -92,6 +120,7 @@ function sectionFaults(template: FormTemplate, section: Section): string[] {
     ...referencesOf(section)
       .filter((name) => !fieldReferredTo(template, name, rows))
       .map((name) => `${name} names no field`),
+    ...conditionsOf(section).flatMap((condition) => conditionFaults(template, condition, rows)),
     ...sentencesOf(section).flatMap((sentence) => sentenceFaults(template, sentence, rows)),
   ].map((fault) => `${section.title}: ${fault}`);
 }
@@ -101,16 +130,18 @@ export function checkTemplate(template: FormTemplate, file: string): string[] {
   const { id, categoryId, sections } = template;
   const source = JSON.stringify(template);
   const keys = sections.flatMap(({ repeat, fields }) => (repeat ? repeat.key : fields.map(({ key }) => key)));
-  const rules: [broken: boolean, fault: string][] = [
-    [!categories.some((category) => category.id === categoryId), `there is no category ${categoryId}`],
-    [file !== path.join(categoryId, `${id}.json`), `the file should be ${categoryId}/${id}.json`],
-    [template.hasLineItems !== sections.some(({ print }) => print === 'items'), 'hasLineItems is wrong'],
-    [sections.filter(({ print }) => print === 'statement').length > 1, 'a form has one statement at most'],
-    [/주민\s*(등록)?\s*번호/.test(source), 'no form may ask for 주민등록번호'],
-    [UNDECIDED_PARTICLE.test(source), 'reword so that no particle is left undecided'],
+  const hasSeal = singleFieldsOf(template).some(({ picture }) => picture === 'seal');
+  const faults = [
+    !categories.some((category) => category.id === categoryId) && `there is no category ${categoryId}`,
+    file !== path.join(categoryId, `${id}.json`) && `the file should be ${categoryId}/${id}.json`,
+    template.hasLineItems !== sections.some(({ print }) => print === 'items') && 'hasLineItems is wrong',
+    sections.filter(({ print }) => print === 'statement').length > 1 && 'a form has one statement at most',
+    hasSeal && !fieldMeaning(template, 'showSeal') && 'a seal needs a checkbox with the meaning showSeal',
+    /주민\s*(등록)?\s*번호/.test(source) && 'no form may ask for 주민등록번호',
+    UNDECIDED_PARTICLE.test(source) && 'reword so that no particle is left undecided',
   ];
   return [
-    ...rules.flatMap(([broken, fault]) => (broken ? fault : [])),
+    ...faults.filter((fault) => fault !== false),
     ...repeated(keys).map((key) => `the key ${key} is used twice`),
     ...present([template.paperTitle, template.subtitle]).flatMap((sentence) =>
       sentenceFaults(template, sentence),

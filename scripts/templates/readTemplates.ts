@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { sectionSchema, templateSchema, templateSourceSchema } from '@/schema/templateSchema';
-import type { FormTemplate, Section } from '@/types/template';
+import { sectionSchema } from '@/schema/sectionSchema';
+import { templateSchema, templateSourceSchema } from '@/schema/templateSchema';
+import type { FormTemplate } from '@/types/template';
 
 import { checkPeople } from './checkPeople';
 import { checkReuse } from './checkReuse';
@@ -17,7 +18,8 @@ type SectionSource = z.output<typeof templateSourceSchema>['sections'][number];
 const readJson = (...parts: string[]): unknown =>
   JSON.parse(readFileSync(path.join(templatesFolder, ...parts), 'utf8'));
 
-function expandSection(source: SectionSource): Section {
+/** Unchecked: the form's schema then says whether the overrides suit the section's kind. */
+function expandSection(source: SectionSource): unknown {
   if (!('use' in source)) return source;
   const { use, omit = [], change = {}, add = [], ...overrides } = source;
   const shared = sectionSchema.parse(readJson('sections', `${use}.json`));
@@ -25,6 +27,11 @@ function expandSection(source: SectionSource): Section {
   if (stray) throw new Error(`the shared section ${use} has no field ${stray}`);
   const kept = shared.fields.filter(({ key }) => !omit.includes(key));
   const fields = [...kept.map((field) => ({ ...field, ...change[field.key] })), ...add];
+  if (overrides.print === 'none') {
+    const { title, hint, collapsed, repeat } = shared;
+    return { title, hint, collapsed, repeat, ...overrides, fields };
+  }
+  if (!('paperRows' in shared)) return { ...shared, ...overrides, fields };
   const paperRows = shared.paperRows
     ?.map((cells) => cells.filter((cell) => typeof cell !== 'string' || !omit.includes(cell)))
     .concat(add.filter(({ printed }) => printed !== 'elsewhere').map(({ key }) => [key]))

@@ -1,9 +1,16 @@
 import type { z } from 'zod';
 
+import type { condition, paperCell, sentence } from '@/schema/paperSchema';
 import type { templateSchema } from '@/schema/templateSchema';
 
 export type FormTemplate = z.output<typeof templateSchema>;
 export type Section = FormTemplate['sections'][number];
+export type SectionOf<Print extends Section['print']> = Extract<Section, { print: Print }>;
+/** Prints between the title and the closing. */
+export type BodySection = Exclude<Section, SectionOf<'statement' | 'signature' | 'approval' | 'none'>>;
+export type Sentence = z.output<typeof sentence>;
+export type Condition = z.output<typeof condition>;
+export type PaperCell = z.output<typeof paperCell>;
 export type Repeat = NonNullable<Section['repeat']>;
 export type FieldDef = Section['fields'][number];
 export type FieldType = FieldDef['type'];

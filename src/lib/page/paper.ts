@@ -1,5 +1,5 @@
-import type { FilledForm } from '@/lib/document/fillForm';
-import type { Section } from '@/types/template';
+import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
+import type { Section, SectionOf } from '@/types/template';
 
 import type { Seal } from './blocks/drawLine';
 
@@ -21,8 +21,8 @@ export const stretchBetween = ({ spare }: Paper, tight: number, loose: number) =
 export const compactRow = ({ spare }: Paper, minHeight: number) =>
   spare > 0 ? { minHeight, padY: 3 } : { minHeight: 18, padY: 2 };
 
-export const sectionsOf = ({ form }: Paper, kind: Section['print']): Section[] =>
-  form.template.sections.filter(({ print }) => print === kind);
+export const sectionsOf = <Print extends Section['print']>({ form }: Paper, print: Print) =>
+  form.template.sections.filter((section): section is SectionOf<Print> => section.print === print);
 
 export function imageNamed({ images }: Paper, name: string): string | undefined {
   const uri = Object.hasOwn(images, name) ? images[name] : undefined;
@@ -36,6 +36,10 @@ const sealFieldOf = ({ fields }: Section) => fields.find(({ picture }) => pictur
 
 export const holdsSeal = (section: Section) => sealFieldOf(section) !== undefined;
 
+/** The user's switches leave the seal on this paper. */
+export const showsSeal = (form: FilledForm): boolean =>
+  readMeaning(form, 'showSeal').text !== '' && readMeaning(form, 'sealOmitted').text === '';
+
 /** A signing line's key, with the signature on it if there is one. */
 export const signingAt = ({ form }: Paper, signingKey: string) => ({
   signingKey,
@@ -45,6 +49,6 @@ export const signingAt = ({ form }: Paper, signingKey: string) => ({
 /** Only the section that holds the seal is ever stamped, which keeps it off the other party's line. */
 export function sealOf(paper: Paper, section: Section, size: number, characters: number): Seal | undefined {
   const field = sealFieldOf(section);
-  const uri = field && paper.form.read('showSeal').text && imageNamed(paper, paper.form.read(field.key).text);
+  const uri = field && showsSeal(paper.form) && imageNamed(paper, paper.form.read(field.key).text);
   return uri ? { uri, size, characters } : undefined;
 }

@@ -12,7 +12,8 @@ export function isOnlyForBusiness(
   { read }: FilledForm,
   { section, field }: Pick<Place, 'section' | 'field'>,
 ) {
-  if (!section.mayBePerson || !OF_A_BUSINESS.includes(field.prefillFrom)) return false;
+  if (section.print !== 'party' || !section.mayBePerson || !OF_A_BUSINESS.includes(field.prefillFrom))
+    return false;
   const has = (detail: ProfileKey) =>
     section.fields.some(({ key, prefillFrom }) => prefillFrom === detail && read(key).text !== '');
   return has('representative') && !has('bizNo');

@@ -39,7 +39,8 @@ export function partsToOffer(
     sections.some(({ repeat, fields }) => !repeat && fields.some((it) => isName(it) && read(it.key).text));
   const parts: ProfilePart[] = [];
   // Someone with no business issues papers under their own name.
-  const mayBePerson = !profile.representative && sections.some((section) => section.mayBePerson);
+  const mayBePerson =
+    !profile.representative && sections.some((section) => section.print === 'party' && section.mayBePerson);
   const namesIssuer = (field: FieldDef) =>
     ownDetailOf(field) === 'companyName' || (mayBePerson && ownDetailOf(field) === 'representative');
   if (!profile.companyName && !profile.keepOfferAnswered && names(namesIssuer)) parts.push('company');

@@ -18,7 +18,7 @@ const ISSUER = 'issuer.companyName';
 const PARTNER = 'partner.name';
 
 /** What every paper has for itself. */
-const NEVER_CARRIED: Meaning[] = ['documentDate', 'documentNumber', 'ownSide'];
+const NEVER_CARRIED: Meaning[] = ['documentDate', 'documentNumber', 'ownSide', 'firstCopyOnly'];
 
 /** What has happened in one deal, and must not be counted in the next. */
 const SETTLEMENT: Meaning[] = ['owedBefore', 'received'];
@@ -62,10 +62,10 @@ export function canCarryOver(source: FilledForm, target: FormTemplate): boolean 
 
 /** What two forms' fields must share to be the same thing. */
 function identityOf(field: FieldDef): string | undefined {
-  const { meaning, showWhen, derive } = field;
+  const { meaning, derive } = field;
   const own = ownDetailOf(field);
   if (derive || (meaning && NEVER_CARRIED.includes(meaning))) return undefined;
-  return meaning ?? (own ? `issuer.${own}` : showWhen && `switch.${showWhen}`);
+  return meaning ?? (own ? `issuer.${own}` : undefined);
 }
 
 const identifiedFieldsOf = (template: FormTemplate) =>

@@ -1,4 +1,5 @@
-import { locate } from '@/lib/document/places';
+import { readMeaning } from '@/lib/document/fillForm';
+import { fieldMeaning } from '@/lib/document/places';
 import { withGap, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
@@ -11,7 +12,7 @@ import { alignedList } from '@/lib/page/sections/list';
 import { printIssuerName, signersOf } from '@/lib/page/sections/signers';
 import { printableAreaOf, type Sheet, sheetSizeOf } from '@/lib/page/sheets';
 import { fillOrEmpty } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import type { Section, SectionOf } from '@/types/template';
 
 import { ornamentalFrame } from './ornament';
 
@@ -25,7 +26,7 @@ const SMALLEST_SCALE = 0.2;
 type Scale = (size: number) => number;
 
 /** The prize at the left, and who receives it at the right, the last line largest. */
-function printRecipient(paper: Paper, section: Section, scaled: Scale): Block {
+function printRecipient(paper: Paper, section: SectionOf<'party'>, scaled: Scale): Block {
   const prize = fillOrEmpty(paper.form, section.heading);
   const lines = entriesOf(paper, { section }).map(({ text: line }, at, all) => {
     const isName = at === all.length - 1;
@@ -94,7 +95,7 @@ export function ceremonialLayout(blankPaper: Paper): Sheet[] {
   for (let scale = SCALE_STEP; body.height > height && scale >= SMALLEST_SCALE; scale *= SCALE_STEP) {
     body = arrange(paper, height, scale);
   }
-  const isFramed = !locate(form.template, 'showFrame') || form.read('showFrame').text !== '';
+  const isFramed = !fieldMeaning(form.template, 'showFrame') || readMeaning(form, 'showFrame').text !== '';
   return [
     {
       body: stack([blank(0, INSET.top), row([blank(INSET.side), body])]),

@@ -1,3 +1,4 @@
+import { readMeaning } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
 import { withGap, blank, type Block, keepWithPrevious } from '@/lib/page/blocks/block';
 import { INKS } from '@/lib/page/blocks/canvas';
@@ -25,7 +26,7 @@ const SLIP_HEIGHT = 718;
 const CUT_MARGIN = { down: 20, across: 20 };
 
 const labelsOf = ({ form }: Paper): string[] =>
-  (form.template.copies ?? ['']).slice(0, form.read('firstCopyOnly').text ? 1 : 2);
+  (form.template.copies ?? ['']).slice(0, readMeaning(form, 'firstCopyOnly').text ? 1 : 2);
 
 /** A number and an addressee under the title, or a date and a number on either side of it. */
 function printCopyHead(paper: Paper, label: string): Block {

@@ -10,7 +10,7 @@ import { flowOverSheets, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 import { numberedItem } from '@/lib/page/wording/numbering';
 import { hasEndMark, outlineOf } from '@/lib/page/wording/outline';
 import { fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import type { Section, SectionOf } from '@/types/template';
 
 const SIZE = 15;
 const BODY: TextStyle = { size: SIZE, leading: 1.75, hanging: true, alignTop: true };
@@ -72,12 +72,9 @@ function printAttachments(paper: Paper, attachments: string[], ending: string): 
 }
 
 /** The sender under the seal, then the small type that a reply will quote. */
-function printFoot(paper: Paper, section: Section): Block {
+function printFoot(paper: Paper, section: SectionOf<'signature'>): Block {
   const { form, width } = paper;
-  const omitsSeal = form.read('sealOmitted').text !== '';
-  const senders = signersOf(paper, SEAL_SIZES.large).map((signer) =>
-    printIssuerName(omitsSeal ? { ...signer, line: { ...signer.line, seal: undefined } } : signer, width, 27),
-  );
+  const senders = signersOf(paper, SEAL_SIZES.large).map((signer) => printIssuerName(signer, width, 27));
   const recipients = fillOrEmpty(form, section.text);
   const parts = [
     ...senders,

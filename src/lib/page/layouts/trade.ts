@@ -2,7 +2,7 @@ import { withGap, blank, type Block, keepWithPrevious } from '@/lib/page/blocks/
 import { row } from '@/lib/page/blocks/row';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import type { Paper } from '@/lib/page/paper';
+import { type Paper, sectionsOf } from '@/lib/page/paper';
 import { printAddressee } from '@/lib/page/sections/addressee';
 import { printClosing } from '@/lib/page/sections/closing';
 import { entriesOf } from '@/lib/page/sections/entries';
@@ -12,14 +12,14 @@ import { alignedList } from '@/lib/page/sections/list';
 import { printSections } from '@/lib/page/sections/printSections';
 import { flowOverSheets, type Sheet } from '@/lib/page/sheets';
 import { fillSentence } from '@/lib/page/wording/sentence';
-import type { Meaning, Section } from '@/types/template';
+import type { Meaning, SectionOf } from '@/types/template';
 
 const PARTY_WIDTH = 384;
 const GUTTER = 20;
 const HEADLINES: (Meaning | undefined)[] = ['documentDate', 'partner.name', 'partner.honorific'];
 
 /** The date, the addressee, the section's other lines, and its sentence level with the foot of the box. */
-function printOpening(paper: Paper, section: Section, height: number): Block {
+function printOpening(paper: Paper, section: SectionOf<'grid'>, height: number): Block {
   const { form, width } = paper;
   const lines = entriesOf(paper, { section }).filter(({ field }) => !HEADLINES.includes(field?.meaning));
   const top = stack([
@@ -31,21 +31,21 @@ function printOpening(paper: Paper, section: Section, height: number): Block {
   return stack([top, withGap(Math.max(8, height - top.height - sentence.height), sentence)]);
 }
 
-/** The first section addresses the customer, beside the first party's box; the rest follow in order. */
+/** The first grid addresses the customer, beside the first party's box; the rest follow in order. */
 export const tradeLayout = (blankPaper: Paper): Sheet[] =>
   flowOverSheets(blankPaper, (paper) => {
-    const [opening, ...sections] = paper.form.template.sections;
-    const issuer = sections.filter(({ print }) => print === 'party').slice(0, 1);
+    const [opening] = sectionsOf(paper, 'grid');
+    const issuer = sectionsOf(paper, 'party').slice(0, 1);
+    const rest = paper.form.template.sections.filter(
+      (section) => section !== opening && section !== issuer[0],
+    );
     const box = printParties({ ...paper, width: PARTY_WIDTH }, issuer);
     const left =
       opening && printOpening({ ...paper, width: paper.width - PARTY_WIDTH - GUTTER }, opening, box.height);
     return stack([
       printHead(paper, 32, 0),
       withGap(12, keepWithPrevious(row([left ?? blank(0), blank(GUTTER), box]))),
-      ...printSections(
-        paper,
-        sections.filter((section) => !issuer.includes(section)),
-      ),
+      ...printSections(paper, rest),
       printClosing(paper),
     ]);
   });

@@ -5,7 +5,7 @@ import { framed } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import type { BodySection } from '@/types/template';
 
 import { labelWidthOf } from './grid';
 
@@ -19,7 +19,7 @@ function taxRemark({ form }: Paper, of: string): string {
 }
 
 /** A headline amount in words and digits. */
-export function printBand(paper: Paper, { label, of }: NonNullable<Section['band']>): Block {
+export function printBand(paper: Paper, { label, of }: NonNullable<BodySection['band']>): Block {
   const { form, compact } = paper;
   const name = [fillSentence(form, label), taxRemark(paper, of)].join(compact ? ' ' : '\n').trim();
   const labelWidth = compact ? 150 : labelWidthOf(paper);

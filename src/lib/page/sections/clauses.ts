@@ -5,7 +5,7 @@ import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { numberedItem } from '@/lib/page/wording/numbering';
 import { fillSentence, rowPhrasesOf } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import type { SectionOf } from '@/types/template';
 
 type Clause = { title?: string; text: string };
 
@@ -15,11 +15,12 @@ const INDENT = 14;
 const TALLEST_UNBROKEN_ARTICLE = 160;
 
 /** The clauses that have anything to say. Under a heading, a section's rows are the items of one article. */
-function clausesOf({ form }: Paper, section: Section): Clause[] {
-  const fixed = (section.clauses ?? []).map(({ title, text: wording }) => ({
-    title,
-    text: fillSentence(form, wording),
-  }));
+function clausesOf({ form }: Paper, section: SectionOf<'clauses'>): Clause[] {
+  const fixed = (section.clauses ?? []).map((clause) => {
+    const paragraphs = 'paragraphs' in clause ? clause.paragraphs : [clause.text];
+    const lines = paragraphs.map((paragraph) => fillSentence(form, paragraph));
+    return { title: clause.title, text: lines.filter(Boolean).join('\n') };
+  });
   const typed = rowPhrasesOf(form, section);
   const rows =
     section.heading && section.repeat
@@ -34,7 +35,7 @@ function clausesOf({ form }: Paper, section: Section): Clause[] {
 }
 
 /** Articles are numbered through the whole form, and so are bare items that follow one another. */
-export function printClauses(paper: Paper, section: Section): Block | undefined {
+export function printClauses(paper: Paper, section: SectionOf<'clauses'>): Block | undefined {
   const { sections } = paper.form.template;
   let article = 0;
   let item = 0;

@@ -27,10 +27,9 @@ export function printClosing(paper: Paper, formal = false): Block | undefined {
   const [issuer] = signers;
   const size = formal ? 17 : 14.5;
   const gap = stretchBetween(paper, 12, formal ? 44 : 28);
-  const align = statement?.align ?? 'center';
 
   const parts = [
-    sentence ? text(sentence, width, { size, leading: 1.7, align }) : undefined,
+    sentence ? text(sentence, width, { size, leading: 1.7, align: 'center' }) : undefined,
     date ? text(date, width, { size, align: 'center' }) : undefined,
     issuer && (formal && signers.length === 1 ? printIssuer(paper, issuer) : printSigners(paper, signers)),
     to ? text(to, width, { size: 19, face: 'sansBold' }) : undefined,

@@ -1,16 +1,16 @@
 import { locate } from '@/lib/document/places';
 import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
-import { fillSentence, fillOrEmpty, type Scope } from '@/lib/page/wording/sentence';
+import { chooseWording, meetsCondition } from '@/lib/page/wording/conditions';
+import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
+import type { Scope } from '@/lib/page/wording/slots';
 import { isOnlyForBusiness } from '@/lib/profile/ownName';
 import type { Strokes } from '@/types/signature';
-import type { FieldDef, Section } from '@/types/template';
-
-type PaperCell = NonNullable<Section['pen']>[number];
+import type { FieldDef, PaperCell, Section, SectionOf } from '@/types/template';
 
 /** A label and what is printed against it, whether in a grid, a list or a box. */
-export type Entry = Omit<PaperCell, 'text' | 'printed'> & {
+export type Entry = Pick<FieldDef, 'label' | 'half' | 'weight' | 'lines' | 'align' | 'strong' | 'mark'> & {
   text: string;
   field?: FieldDef;
   image?: string;
@@ -60,13 +60,12 @@ function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefi
 
 function paperEntry(paper: Paper, cell: PaperCell, scope: Scope): Entry | undefined {
   const { form } = paper;
-  const text = fillOrEmpty(form, cell.text, scope);
-  if (cell.printed === 'whenFilled' && text === '') return undefined;
+  if (!meetsCondition(form, cell, scope)) return undefined;
   return {
     ...cell,
     label: fillSentence(form, cell.label, scope),
-    text,
-    ...(cell.mark && signingAt(paper, cell.label)),
+    text: fillOrEmpty(form, cell.text, scope),
+    ...(cell.mark && signingAt(paper, chooseWording(form, cell.label, scope))),
   };
 }
 
@@ -80,9 +79,12 @@ function inPairs(entries: Entry[]): Entry[][] {
   return rows;
 }
 
+/** A grid may have all of these keys, and every section has `fields`. */
+type Cells = Pick<SectionOf<'grid'>, 'fields' | 'paperRows' | 'pen' | 'portrait'>;
+
 /** A section's entries in their rows on paper, without the optional ones that are empty. */
 export function entryRowsOf(paper: Paper, scope: Scope): Entry[][] {
-  const { fields, paperRows, pen = [], portrait } = scope.section;
+  const { fields, paperRows, pen = [], portrait }: Cells = scope.section;
   const entriesFor = (cells: (string | PaperCell)[]) =>
     cells.flatMap((cell) => {
       if (typeof cell !== 'string') return paperEntry(paper, cell, scope) ?? [];

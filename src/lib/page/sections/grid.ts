@@ -5,7 +5,7 @@ import { framed, stack } from '@/lib/page/blocks/stack';
 import type { TextStyle } from '@/lib/page/blocks/text';
 import { imageNamed, type Paper, stretchBetween } from '@/lib/page/paper';
 import { fillSentence } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import type { SectionOf } from '@/types/template';
 
 import { gridStyle, labelCell, sideLabel, SMALLEST_SIZE, valueCell } from './cells';
 import { type Entry, entryRowsOf, scopesOf } from './entries';
@@ -52,7 +52,7 @@ export const gridRows = (
 ): Block[] =>
   rows.map((entries) => gridRow(paper, entries, style, { first: labelWidth, others: labelWidth }));
 
-export function printGrid(paper: Paper, section: Section): Block | undefined {
+export function printGrid(paper: Paper, section: SectionOf<'grid'>): Block | undefined {
   const photo = section.portrait && imageNamed(paper, paper.form.read(section.portrait).text);
   const style: TextStyle = { ...gridStyle(paper), ...(section.prominent && { size: 15, face: 'sansBold' }) };
   const grids = scopesOf(paper, section).flatMap((scope) => {
@@ -68,7 +68,7 @@ export function printGrid(paper: Paper, section: Section): Block | undefined {
 }
 
 /** A party's details behind its name written downwards, as the 공급자 box is. */
-function partyRow(paper: Paper, section: Section): Block {
+function partyRow(paper: Paper, section: SectionOf<'party'>): Block {
   const narrow = paper.width < NARROW;
   const fullSize = narrow ? PARTY_WIDTHS.narrow : PARTY_WIDTHS.wide;
   const widths = paper.compact ? PARTY_WIDTHS.compact : fullSize;
@@ -88,7 +88,7 @@ function partyRow(paper: Paper, section: Section): Block {
 }
 
 /** One party across the width, or two side by side. */
-export function printParties(paper: Paper, sections: Section[]): Block {
+export function printParties(paper: Paper, sections: SectionOf<'party'>[]): Block {
   const widths = divideEqually(paper.width, sections.length);
   return framed([
     ruledRow(sections.map((section, at) => partyRow({ ...paper, width: widths[at] ?? 0 }, section))),

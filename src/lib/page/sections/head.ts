@@ -9,6 +9,7 @@ import { fillSentence, fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sent
 import type { Face } from '@/types/marks';
 
 import { labelCell, sideLabel } from './cells';
+import { labelOf } from './entries';
 import { besideLogo, logoOf } from './logo';
 
 // About 18 × 15 mm for a stamp.
@@ -27,9 +28,10 @@ export function numberOf({ form }: Paper): string {
 }
 
 /** 견적일 : 2026년 10월 14일 */
-export function dateLineOf({ form }: Paper): string {
+export function dateLineOf(paper: Paper): string {
+  const { form } = paper;
   const date = fieldMeaning(form.template, 'documentDate');
-  return date ? `${date.printLabel ?? date.label} : ${fillSentence(form, `{${date.key}:long}`)}` : '';
+  return date ? `${labelOf(paper, date)} : ${fillSentence(form, `{${date.key}:long}`)}` : '';
 }
 
 export function titleBlock(title: string, width: number, size: number, face: Face = 'sansBold'): Block {

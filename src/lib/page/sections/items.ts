@@ -8,8 +8,9 @@ import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
 import { fillOrEmpty } from '@/lib/page/wording/sentence';
-import type { FieldDef, Section } from '@/types/template';
+import type { FieldDef, SectionOf } from '@/types/template';
 
+import { labelOf } from './entries';
 import { type Column, NUMBER_COLUMN, ruledTable } from './ruledTable';
 import { cellText, columnFields, columnOf } from './table';
 
@@ -18,13 +19,16 @@ const LEADING_COLUMNS = ['date', 'name', 'spec', 'quantity', 'unit', 'unitPrice'
 const SUBTOTALS = ['과세 소계', '면세 소계'];
 const MONEY_WEIGHTS = { supply: 1.7, vat: 1.4, total: 1.8 };
 
-/** An amount with a `printLabel` is one column of the price paid, VAT and all, as on a receipt. */
-function moneyColumns({ form }: Paper, section: Section): [keyof Totals, string][] {
-  const paidLabel = section.fields.find(({ key }) => key === 'amount')?.printLabel;
-  if (paidLabel !== undefined || form.draft.vatMode === 'none') return [['total', paidLabel ?? '금액']];
+type Items = SectionOf<'items'>;
+
+function moneyColumns(paper: Paper, section: Items): { part: keyof Totals; label: string }[] {
+  if (section.vatColumns === false || paper.form.draft.vatMode === 'none') {
+    const amount = section.fields.find(({ key }) => key === 'amount');
+    return [{ part: 'total', label: amount ? labelOf(paper, amount) : '' }];
+  }
   return [
-    ['supply', '공급가액'],
-    ['vat', '세액'],
+    { part: 'supply', label: '공급가액' },
+    { part: 'vat', label: '세액' },
   ];
 }
 
@@ -33,10 +37,10 @@ const hasTaxFree = ({ draft, pricing }: FilledForm) =>
   draft.vatMode !== 'none' && pricing().lines.some((line) => line && line.share.exempt !== 0n);
 
 /** With no 세액 column to say 면세 in, a star before the name says it, as on a till's receipt. */
-const usesStar = (paper: Paper, section: Section) =>
+const usesStar = (paper: Paper, section: Items) =>
   hasTaxFree(paper.form) && moneyColumns(paper, section).length === 1;
 
-function basisRemark(paper: Paper, section: Section): string {
+function basisRemark(paper: Paper, section: Items): string {
   const { draft, template } = paper.form;
   // A small copy has room only for what its reader would not assume.
   if (draft.vatMode === 'none' || (paper.compact && draft.vatMode === template.vatMode)) return '';
@@ -47,7 +51,7 @@ function basisRemark(paper: Paper, section: Section): string {
 }
 
 /** How the unit prices treat VAT, said beside the table. */
-export const priceRemark = (paper: Paper, section: Section): string =>
+export const priceRemark = (paper: Paper, section: Items): string =>
   [usesStar(paper, section) && '* 표시는 면세 품목', basisRemark(paper, section)].filter(Boolean).join(' · ');
 
 type AdjustmentRow = { name: string; amount: string; share?: Split };
@@ -68,7 +72,7 @@ function adjustmentRows(form: FilledForm): AdjustmentRow[] {
 }
 
 /** The priced rows, then each adjustment as a negative row, so that every column adds up. */
-export function printItems(paper: Paper, section: Section): Block {
+export function printItems(paper: Paper, section: Items): Block {
   const { form } = paper;
   const { numbered } = section;
   const { lines, subtotals, totals } = form.pricing();
@@ -82,7 +86,7 @@ export function printItems(paper: Paper, section: Section): Block {
     if (!share) return '';
     return part === 'vat' && isTaxFree(share) ? '면세' : groupDigits(share[part]);
   };
-  const moneyCells = (share?: Split) => money.map(([part]) => figureOf(part, share));
+  const moneyCells = (share?: Split) => money.map(({ part }) => figureOf(part, share));
 
   const dateKey = fieldMeaning(form.template, 'documentDate')?.key;
   function cellOf(field: FieldDef, row: number, share?: Split): string {
@@ -113,7 +117,7 @@ export function printItems(paper: Paper, section: Section): Block {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
       ...before.map((field) => columnOf(paper, section, field)),
-      ...money.map(([part, label]): Column => ({
+      ...money.map(({ part, label }): Column => ({
         label,
         weight: MONEY_WEIGHTS[part],
         align: 'right',
@@ -127,9 +131,9 @@ export function printItems(paper: Paper, section: Section): Block {
       ...after.map((field) => columnOf(paper, section, field)),
     ],
     rows: [...itemRows, ...adjusting],
-    ruledRows: (section.repeat?.ruledRows ?? 0) - (parts ? SUBTOTALS.length : 0),
+    ruledRows: (section.repeat.ruledRows ?? 0) - (parts ? SUBTOTALS.length : 0),
     subtotalLabels: parts && SUBTOTALS,
     sumLabel: '합계',
-    endMark: section.endMark ?? true,
+    endMark: true,
   });
 }

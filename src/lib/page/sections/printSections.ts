@@ -2,8 +2,9 @@ import { withGap, type Block, keepWithPrevious } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
-import { hasValueIn, fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
-import type { Section } from '@/types/template';
+import { meetsCondition } from '@/lib/page/wording/conditions';
+import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
+import type { BodySection, Section, SectionOf } from '@/types/template';
 
 import { printBand } from './band';
 import { printClauses } from './clauses';
@@ -15,40 +16,45 @@ import { heading, PARAGRAPH, printProse, printText } from './prose';
 import { printStrip } from './strip';
 import { printTable } from './table';
 
-type Printer = (paper: Paper, section: Section) => Block | undefined;
-
-const printList: Printer = (paper, section) => {
+function printList(paper: Paper, section: SectionOf<'list'>): Block | undefined {
   const entries = entriesOf(paper, { section });
   return entries.length > 0
     ? alignedList(entries, paper.width, { size: 14, padY: stretchBetween(paper, 2, 4) })
     : undefined;
-};
-
-/** The head and the closing print the kinds that are missing here. */
-const printers: Partial<Record<Section['print'], Printer>> = {
-  grid: printGrid,
-  party: (paper, section) => printParties(paper, [section]),
-  list: printList,
-  strip: printStrip,
-  prose: printProse,
-  text: printText,
-  table: printTable,
-  items: printItems,
-  clauses: printClauses,
-};
-
-function isPrinted({ form }: Paper, section: Section): boolean {
-  if (section.printWhen && !hasValueIn(form, section.printWhen)) return false;
-  if (section.printed !== 'whenFilled') return true;
-  if (section.repeat) return form.usedRows(section).length > 0;
-  return section.fields.some(({ key }) => form.read(key).text !== '');
 }
 
+function printBody(paper: Paper, section: BodySection): Block | undefined {
+  switch (section.print) {
+    case 'grid':
+      return printGrid(paper, section);
+    case 'party':
+      return printParties(paper, [section]);
+    case 'list':
+      return printList(paper, section);
+    case 'strip':
+      return printStrip(paper, section);
+    case 'prose':
+      return printProse(paper, section);
+    case 'text':
+      return printText(paper, section);
+    case 'table':
+      return printTable(paper, section);
+    case 'items':
+      return printItems(paper, section);
+    case 'clauses':
+      return printClauses(paper, section);
+  }
+}
+
+/** The head and the closing print the other kinds. */
+const isInBody = (section: Section): section is BodySection =>
+  !['statement', 'signature', 'approval', 'none'].includes(section.print);
+
 /** A heading, a paragraph and a band above the section's own body, and a note below. */
-function printSection(paper: Paper, section: Section): Block | undefined {
+function printSection(paper: Paper, section: BodySection): Block | undefined {
   const { form, width, compact } = paper;
-  const { print, band, align } = section;
-  const body = printers[print]?.(paper, section);
+  const { print, band } = section;
+  const body = printBody(paper, section);
   const headsItself = print === 'party' || (print === 'clauses' && section.repeat);
   const title = headsItself ? '' : fillSentence(form, section.heading);
   const paragraph = fillSentence(form, section.text);
@@ -59,7 +65,8 @@ function printSection(paper: Paper, section: Section): Block | undefined {
   const note = fillOrEmpty(form, section.note);
   const remark = isPriced ? priceRemark(paper, section) : '';
   const gaps = band && !compact ? { remark: 8, body: 10 } : { remark: 2, body: 5 };
-  const needsTotal = isPriced && !form.template.copies && !form.template.sections.some((other) => other.band);
+  const hasBand = form.template.sections.filter(isInBody).some((other) => other.band);
+  const needsTotal = isPriced && !form.template.copies && !hasBand;
   const parts = [
     title ? heading(title, width) : undefined,
     paragraph
@@ -68,7 +75,7 @@ function printSection(paper: Paper, section: Section): Block | undefined {
           text(paragraph, width, {
             ...PARAGRAPH,
             ...(compact && { size: 12 }),
-            align: align ?? PARAGRAPH.align,
+            align: isPriced ? 'center' : PARAGRAPH.align,
           }),
         )
       : undefined,
@@ -83,8 +90,8 @@ function printSection(paper: Paper, section: Section): Block | undefined {
   return stack(parts.map((part) => part && keepWithPrevious(part)));
 }
 
-export const printedSectionsOf = (paper: Paper, sections: readonly Section[]): Section[] =>
-  sections.filter((section) => printers[section.print] && isPrinted(paper, section));
+export const printedSectionsOf = (paper: Paper, sections: readonly Section[]): BodySection[] =>
+  sections.filter(isInBody).filter((section) => meetsCondition(paper.form, section));
 
 function gapAbove(paper: Paper, { print }: Section): number {
   if (paper.compact) return 5;
@@ -94,16 +101,18 @@ function gapAbove(paper: Paper, { print }: Section): number {
 /** The body of a paper, in the template's order. Two parties in a row stand side by side. */
 export function printSections(paper: Paper, sections: readonly Section[]): Block[] {
   const printed = printedSectionsOf(paper, sections);
-  const waiting = [
+  const ordered = [
     ...printed.filter(({ printLast }) => !printLast),
     ...printed.filter(({ printLast }) => printLast),
   ];
   const blocks: Block[] = [];
-  for (let section = waiting.shift(); section; section = waiting.shift()) {
-    const paired = section.print === 'party' && waiting[0]?.print === 'party';
-    const block = paired
-      ? printParties(paper, [section, ...waiting.splice(0, 1)])
-      : printSection(paper, section);
+  let pairedParty: Section | undefined;
+  for (const [at, section] of ordered.entries()) {
+    if (section === pairedParty) continue;
+    const next = ordered[at + 1];
+    const isPair = section.print === 'party' && next?.print === 'party';
+    if (isPair) pairedParty = next;
+    const block = isPair ? printParties(paper, [section, next]) : printSection(paper, section);
     const gap = gapAbove(paper, section);
     // The title never stands alone on a first sheet.
     if (block) blocks.push({ ...block, gap, keepWithPrevious: blocks.length === 0 });

@@ -3,7 +3,7 @@ import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
 import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { isNumberedAsTyped } from '@/lib/page/wording/numbering';
-import type { Section } from '@/types/template';
+import type { SectionOf } from '@/types/template';
 
 import { gridStyle, valueCell } from './cells';
 import { entriesOf, type Entry, scopesOf } from './entries';
@@ -58,7 +58,7 @@ function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Bl
 }
 
 /** Shaded headings over boxes that grow with their text and run across sheets. */
-export function printProse(paper: Paper, section: Section): Block | undefined {
+export function printProse(paper: Paper, section: SectionOf<'prose'>): Block | undefined {
   if (section.repeat) {
     const boxes = scopesOf(paper, section).map((scope, at) =>
       withGap(
@@ -77,7 +77,7 @@ export function printProse(paper: Paper, section: Section): Block | undefined {
 }
 
 /** Running text without rules, as in a letter. Only a `printLabel` is printed, as a heading. */
-export function printText(paper: Paper, section: Section): Block | undefined {
+export function printText(paper: Paper, section: SectionOf<'text'>): Block | undefined {
   const entries = scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope));
   const paragraphs = entries.map(({ label, text: content, field, lines = 1, align = PARAGRAPH.align }) => {
     const minHeight = stretchBetween(paper, 0, lines * 24);

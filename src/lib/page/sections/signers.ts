@@ -4,12 +4,14 @@ import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
 import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { holdsSeal, type Paper, stretchBetween, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
+import { casesOf, chooseWording } from '@/lib/page/wording/conditions';
 import { penSpace } from '@/lib/page/wording/formats';
 import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import { slotsIn } from '@/lib/page/wording/slots';
 import type { Face } from '@/types/marks';
 import type { Strokes } from '@/types/signature';
+import type { Section, Sentence } from '@/types/template';
 
 import { entriesOf, type Entry, scopesOf } from './entries';
 import { alignedList, listWidthFor } from './list';
@@ -25,16 +27,19 @@ const TALLEST_UNBROKEN_PARTY = 400;
 const SEAL_ONLY = /인감/;
 
 /** The field that names the signer. In a table, a signature also goes by the name, so that it follows no moved row. */
-function signingKeyOf(sentence: string, name: string, place?: number): string {
-  const field = slotsIn(sentence).at(-1)?.references[0] ?? sentence;
+function signingKeyOf(sentence: Sentence, name: string, place?: number): string {
+  const wording = casesOf(sentence).at(-1)?.text ?? '';
+  const field = slotsIn(wording).at(-1)?.references[0] ?? wording;
   return place === undefined ? field : `${field}.${place}.${name}`;
 }
+
+const signersIn = (section: Section) => ('signers' in section && section.signers) || [];
 
 export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
   const { form } = paper;
   return form.template.sections.flatMap((section) =>
     scopesOf(paper, section).flatMap((scope, place) =>
-      (section.signers ?? []).map(({ role, name = '', label = '성명', mark: own = '(인)' }, at): Signer => {
+      signersIn(section).map(({ role = '', name = '', label = '성명', mark: own = '(인)' }, at): Signer => {
         const { text: named, mark = '' } = splitSigningMark(fillOrEmpty(form, name, scope), own);
         const seal = at === 0 ? sealOf(paper, section, sealSize, Math.max(1, mark.length)) : undefined;
         const company = section.fields.find(({ prefillFrom }) => prefillFrom === 'companyName');
@@ -42,7 +47,9 @@ export function signersOf(paper: Paper, sealSize = SEAL_SIZES.plain): Signer[] {
         const signing = mark && !SEAL_ONLY.test(mark) && signingAt(paper, key);
         return {
           company: company ? form.read(company.key).text : '',
-          role: fillOrEmpty(form, role, scope) || fillSentence(form, role?.replace(/\{[^}]*\}/g, '')),
+          role:
+            fillOrEmpty(form, role, scope) ||
+            fillSentence(form, chooseWording(form, role, scope).replace(/\{[^}]*\}/g, '')),
           line: { label, text: named, mark, seal, takesSeal: at === 0 && holdsSeal(section), ...signing },
           details: at === 0 && section.print === 'signature' ? entriesOf(paper, scope) : [],
         };

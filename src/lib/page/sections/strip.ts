@@ -2,7 +2,7 @@ import { type Block, keepTogether, divideByWeights } from '@/lib/page/blocks/blo
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed } from '@/lib/page/blocks/stack';
 import type { Paper } from '@/lib/page/paper';
-import type { Section } from '@/types/template';
+import type { SectionOf } from '@/types/template';
 
 import { gridStyle, labelCell, SMALLEST_SIZE, valueCell } from './cells';
 import { entriesOf } from './entries';
@@ -10,7 +10,7 @@ import { entriesOf } from './entries';
 const TALLEST_UNBROKEN_STRIP = 420;
 
 /** Labels in one line, each over its value. */
-export function printStrip(paper: Paper, section: Section): Block | undefined {
+export function printStrip(paper: Paper, section: SectionOf<'strip'>): Block | undefined {
   const entries = entriesOf(paper, { section });
   if (entries.length === 0) return undefined;
   const widths = divideByWeights(

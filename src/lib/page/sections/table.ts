@@ -3,8 +3,9 @@ import { locate } from '@/lib/document/places';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
-import { isFigure, fillSentence, fillOrEmpty, type Scope } from '@/lib/page/wording/sentence';
-import type { FieldDef, FieldType, Section } from '@/types/template';
+import { isFigure, fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
+import type { Scope } from '@/lib/page/wording/slots';
+import type { FieldDef, FieldType, Section, SectionOf } from '@/types/template';
 
 import { hasOwnCell, labelOf } from './entries';
 import { type Column, NUMBER_COLUMN, ruledTable } from './ruledTable';
@@ -50,12 +51,12 @@ export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Co
   };
 }
 
-const inPaperOrder = ({ fields, paperRows }: Section): FieldDef[] =>
+const inPaperOrder = ({ fields, paperRows }: SectionOf<'table'>): FieldDef[] =>
   paperRows?.flat().flatMap((cell) => fields.find(({ key }) => key === cell) ?? []) ?? fields;
 
 /** The fields that have a column: an optional one only if some row fills it, or if none is left otherwise. */
-export function columnFields(paper: Paper, section: Section): FieldDef[] {
-  const fields = inPaperOrder(section).filter(hasOwnCell);
+export function columnFields(paper: Paper, section: Section, ordered = section.fields): FieldDef[] {
+  const fields = ordered.filter(hasOwnCell);
   const shown = fields.filter(
     (field) =>
       field.printed !== 'whenFilled' ||
@@ -77,19 +78,19 @@ function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
   });
 }
 
-function sumOf(paper: Paper, section: Section, field: FieldDef): string | undefined {
+function sumOf(paper: Paper, section: SectionOf<'table'>, field: FieldDef): string | undefined {
   const { form } = paper;
-  const column = `${section.repeat?.key}.${field.key}`;
+  const column = `${section.repeat.key}.${field.key}`;
   if (field.sumAs) return fillOrEmpty(form, field.sumAs);
   if (!field.sum) return undefined;
-  if (section.repeat && field.derive?.op === 'balance') return columnSum(form, section.repeat, field).text;
+  if (field.derive?.op === 'balance') return columnSum(form, section.repeat, field).text;
   return fillOrEmpty(form, figureOf(column, field));
 }
 
-export function printTable(paper: Paper, section: Section): Block {
+export function printTable(paper: Paper, section: SectionOf<'table'>): Block {
   const { form } = paper;
   const { numbered, pen = [] } = section;
-  const fields = columnFields(paper, section);
+  const fields = columnFields(paper, section, inPaperOrder(section));
   const opening = openingRow(paper, fields);
   const rows = form.usedRows(section).map((row, at) => {
     const cells = [
@@ -109,7 +110,7 @@ export function printTable(paper: Paper, section: Section): Block {
       })),
     ],
     rows: opening ? [[...(numbered ? [''] : []), ...opening], ...rows] : rows,
-    ruledRows: Math.max(1, section.repeat?.ruledRows ?? USUAL_ROWS),
+    ruledRows: Math.max(1, section.repeat.ruledRows ?? USUAL_ROWS),
     sumLabel: fillSentence(form, section.sumLabel ?? '합계'),
     endMark: section.endMark,
     lines: Math.max(1, ...[...fields, ...pen].map(({ lines = 1 }) => lines)),

@@ -1,8 +1,8 @@
 import { dottedDate, longDate, longMonth, WEEKDAYS } from '@/lib/fields/dateText';
 import { unitOf } from '@/lib/fields/fieldTypes';
 import type { ParsedValue } from '@/lib/fields/parsedValue';
-import { amountInWords, numberInWords } from '@/lib/money/amountInWords';
-import { formatWon, groupDigits } from '@/lib/money/digits';
+import { amountInWords } from '@/lib/money/amountInWords';
+import { groupDigits } from '@/lib/money/digits';
 import type { FieldDef } from '@/types/template';
 
 type Format = (parsed: ParsedValue, field: FieldDef) => string;
@@ -43,17 +43,11 @@ export const formats = {
     const words = amountInWords(won);
     return words ? `${words} (${withWonSign(won)})` : withWonSign(won);
   }),
-  official: wonFormat((won) => {
-    const words = numberInWords(won);
-    return `금${formatWon(won)}${words ? `(금${words}원)` : ''}`;
-  }),
   boxes: ({ text }, { options = [], type, label }) => {
     if (type === 'checkbox') return `${box(text !== '')}\u00a0${label}`;
     const all = text === '' || options.includes(text) ? options : [...options, text];
     return all.map((option) => `${box(option === text)} ${option}`.replace(/ /g, '\u00a0')).join('    ');
   },
-  if: () => '',
-  unless: () => '',
 } satisfies Record<string, Format>;
 
 type FormatName = keyof typeof formats;
@@ -62,7 +56,7 @@ export const isFormatName = (name: string): name is FormatName => Object.hasOwn(
 
 /** What stands where a sentence needs a value that is empty. */
 export function blankFor(field: FieldDef, format: FormatName): string {
-  if (format === 'boxes' || format === 'if' || format === 'unless' || field.type === 'checkbox') {
+  if (format === 'boxes' || field.type === 'checkbox') {
     return formats[format]({ text: '' }, field);
   }
   if (format === 'words') return `일금 ${PEN_LINE}${PEN_LINE}원정 (₩${PEN_LINE})`;

@@ -20,17 +20,30 @@ test.each([
   ],
   ['{arrears} {arrears:bare} {arrears:sign}', '113,560원 113,560 ₩113,560'],
   ['{arrears:words}', '일금 일십일만삼천오백육십원정 (₩113,560)'],
-  ['{arrears:official}', '금113,560원(금일십일만삼천오백육십원)'],
+
   ['{items.amount} {items.name} {totals.total}', '2,000원 가, 나 2,200원'],
   ['{periodStart~periodEnd|현재}', '2026. 10. 14. ~ 현재'],
   ['{periodStart~periodEnd|}', '2026. 10. 14.'],
   ['{periodStart~date}', '2026. 10. 14.'],
   ['{subject|없음}', '없음'],
   ['가[[ ({subject})]][[ ({arrears})]]', '가 (113,560원)'],
-  ['[[{arrears:if}있음]][[{arrears:unless}없음]][[{subject:unless}, 건명 없음]]', '있음, 건명 없음'],
+
   ['{honorific:boxes}', '■\u00a0귀하    □\u00a0귀중'],
 ])('%s', (sentence, printed) => {
   expect(fillSentence(invoice, sentence)).toBe(printed);
+});
+
+test.each([
+  [
+    [{ printWhen: ['subject'], text: '가' }, { printWhen: ['arrears'], text: '{arrears}' }, '다'],
+    '113,560원',
+  ],
+  [[{ printWhen: ['subject', 'items'], text: '가' }, '나'], '가'],
+  [[{ printUnless: ['subject', 'items.name'], text: '가' }, '나'], '나'],
+  [[{ printUnless: ['subject', 'items.spec'], text: '가' }, '나'], '가'],
+  [[{ printWhen: ['totals.incomeTax'], text: '가' }], ''],
+])('prints the first case that applies of %j', (cases, printed) => {
+  expect(fillSentence(invoice, cases)).toBe(printed);
 });
 
 test('prints typed text as it is, readable or not', () => {

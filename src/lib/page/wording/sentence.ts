@@ -3,15 +3,13 @@ import { repeatingSection } from '@/lib/document/places';
 import { EMPTY, type ParsedValue, UNKNOWN } from '@/lib/fields/parsedValue';
 import { parsedNumber } from '@/lib/fields/readNumber';
 import { addUp } from '@/lib/money/totals';
-import type { FieldDef, Section } from '@/types/template';
+import type { FieldDef, Section, Sentence } from '@/types/template';
 
+import { chooseWording } from './conditions';
 import { blankFor, formats, isFormatName } from './formats';
 import { isParticle, particleAfter } from './particles';
 import { isInNeighbour, joinWithoutRepeats, type Piece } from './repeats';
-import { fieldReferredTo, parseSlot, SLOT, type Slot } from './slots';
-
-/** The row that a sentence is read in, if any. */
-export type Scope = { section: Section; row?: number };
+import { fieldReferredTo, parseSlot, type Scope, SLOT, type Slot } from './slots';
 
 type FilledText = Piece & { filled: boolean };
 /** A piece of a sentence. Only a slot has a format. */
@@ -39,19 +37,17 @@ function fillReference(form: FilledForm, reference: string, formatName: string, 
   if (!field) {
     const rows = repeatingSection(form.template, reference);
     const phrases = rows ? rowPhrasesOf(form, rows) : [];
-    return { text: formatName === 'if' ? '' : phrases.join(', '), filled: phrases.length > 0 };
+    return { text: phrases.join(', '), filled: phrases.length > 0 };
   }
   const format = isFormatName(formatName) ? formatName : 'plain';
   const parsedValues = form.lookUp(reference, scope);
   const parsed = reference.includes('.') ? combineColumn(parsedValues, field) : (parsedValues[0] ?? EMPTY);
   if (isParticle(formatName)) return { text: particleAfter(parsed.text, formatName), filled: true };
-  // A paper without VAT has none to mention, although a figure that it must print is 0.
-  const isUntaxed = reference === 'totals.vat' && form.draft.vatMode === 'none';
-  const empty = parsed.text === '' || (isUntaxed && (format === 'if' || format === 'unless'));
+  const empty = parsed.text === '';
   return {
     text: empty ? blankFor(field, format) : formats[format](parsed, field),
     field,
-    filled: format === 'boxes' || empty === (format === 'unless'),
+    filled: format === 'boxes' || !empty,
   };
 }
 
@@ -73,8 +69,8 @@ function fillSlot(form: FilledForm, { references, format, fallback }: Slot, scop
 }
 
 // Only the template's own words are split, so that what the user typed is never read as a sentence.
-const partsOf = (form: FilledForm, sentence: string, scope?: Scope): Part[] =>
-  sentence.split(OPTIONAL_PART).map((source, at) => ({
+const partsOf = (form: FilledForm, wording: string, scope?: Scope): Part[] =>
+  wording.split(OPTIONAL_PART).map((source, at) => ({
     optional: at % 2 === 1,
     runs: source.split(SLOT).map((text, place) => {
       if (place % 2 === 0) return { text, filled: true };
@@ -95,8 +91,8 @@ function isRepeated(run: Run, runs: Run[]): boolean {
 
 const slotsOf = ({ runs }: Part) => runs.filter(({ format }) => format !== undefined);
 
-function fillParts(form: FilledForm, sentence: string, scope?: Scope): FilledText {
-  const parts = partsOf(form, sentence, scope);
+function fillParts(form: FilledForm, sentence: Sentence, scope?: Scope): FilledText {
+  const parts = partsOf(form, chooseWording(form, sentence, scope), scope);
   const complete = parts.filter(({ optional, runs }) => !optional || runs.every(({ filled }) => filled));
   const runs = complete.flatMap((part) => part.runs);
   const kept = complete.filter((part) => !part.optional || !part.runs.some((run) => isRepeated(run, runs)));
@@ -111,19 +107,17 @@ function fillParts(form: FilledForm, sentence: string, scope?: Scope): FilledTex
 }
 
 /** A sentence with its values in place, and a blank for the pen where a needed one is empty. */
-export const fillSentence = (form: FilledForm, sentence = '', scope?: Scope): string =>
+export const fillSentence = (form: FilledForm, sentence: Sentence = '', scope?: Scope): string =>
   fillParts(form, sentence, scope).text;
 
 /** As `fillSentence`, but empty when none of its values is filled, as a cell should be. */
-export function fillOrEmpty(form: FilledForm, sentence = '', scope?: Scope): string {
+export function fillOrEmpty(form: FilledForm, sentence: Sentence = '', scope?: Scope): string {
   const { text, filled } = fillParts(form, sentence, scope);
   return filled ? text : '';
 }
 
-export const hasValueIn = (form: FilledForm, sentence: string): boolean => fillParts(form, sentence).filled;
-
 /** Each used row of a repeating section as a phrase. */
 export function rowPhrasesOf(form: FilledForm, section: Section): string[] {
-  const phrase = section.rowAs ?? section.fields.map(({ key }) => `[[{${key}} ]]`).join('');
+  const phrase = section.repeat?.rowAs ?? section.fields.map(({ key }) => `[[{${key}} ]]`).join('');
   return form.usedRows(section).map((row) => fillOrEmpty(form, phrase, { section, row }));
 }

@@ -3,6 +3,9 @@ import { plainField } from '@/lib/fields/plainField';
 import { isFigureName } from '@/lib/pricing/priceItems';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
 
+/** The row that a sentence is read in, if any. */
+export type Scope = { section: Section; row?: number };
+
 /** `{from~to:format|fallback}`, of which only the first name is needed. */
 export type Slot = { references: string[]; format: string; fallback?: string };
 

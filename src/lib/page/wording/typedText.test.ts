@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { placesIn } from '@/lib/document/fillForm';
 import { limitOf } from '@/lib/fields/fieldTypes';
 
-import { hasValueIn } from './sentence';
+import { meetsCondition } from './conditions';
 import { printedText } from '../../../../scripts/samples/printedText';
 import { everyField, formWith, valueFor } from '../../../../scripts/samples/sampleForms';
 import { readTemplates } from '../../../../scripts/templates/readTemplates';
@@ -104,9 +104,7 @@ test.each(readTemplates().map((template) => [template.id, template]))(
           const form = formWith(template, typed);
           const page = squeezed(printedText(form));
           // The editor says of a section with a `printWhen` when it is left out.
-          const printed = template.sections.filter(
-            ({ printWhen }) => !printWhen || hasValueIn(form, printWhen),
-          );
+          const printed = template.sections.filter((section) => meetsCondition(form, section));
           const lost = placesIn(form, printed)
             .filter(({ key, field }) => isFreeText(field) && form.read(key).text !== '')
             .map(({ key }) => [key, form.draft.values[key]])
