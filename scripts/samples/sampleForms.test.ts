@@ -1,6 +1,6 @@
 import { exportWarnings, problemAt, waitsForExport } from '@/lib/checks/problems';
 import { placesIn } from '@/lib/document/fillForm';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 
 import { sampleForm } from './sampleForms';

@@ -7,7 +7,7 @@ import { ownDetailOf } from '@/lib/profile/ownDetails';
 import { profileTypedIn } from '@/lib/profile/profile';
 import { copyDraft } from '@/lib/reuse/copyDraft';
 import { renewDraft } from '@/lib/reuse/renewDraft';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 
 import { checkReuse } from './checkReuse';

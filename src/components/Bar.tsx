@@ -4,7 +4,7 @@ import { theme } from '@/theme/theme';
 
 import { TextScaleLimit } from './useTypeStyle';
 
-/** Anything that stays on screen while the content scrolls. */
+/** A view that stays on screen while the content scrolls, so its text is enlarged only up to a limit. */
 export function Bar(props: ViewProps) {
   return (
     <TextScaleLimit value={theme.textScale.barLimit}>

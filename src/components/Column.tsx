@@ -6,7 +6,7 @@ import { type FormScroller, FormScrollView } from '@/platform/keyboard';
 import { styleHints } from '@/platform/styleHints';
 import { theme } from '@/theme/theme';
 
-import { CardsAcross } from './lineWidth';
+import { LineWidthProvider } from './lineWidth';
 
 /** Scrolls the enclosing column to one of its views. */
 export const ScrollToView = createContext((_view: ViewInstance) => {});
@@ -56,7 +56,7 @@ export function Column({ children }: { children: ReactNode }) {
         >
           <ScrollToView value={scrollTo}>
             <ColumnViewport value={{ edges, scrollBy }}>
-              <CardsAcross width={measured || guessed}>{children}</CardsAcross>
+              <LineWidthProvider width={measured || guessed}>{children}</LineWidthProvider>
             </ColumnViewport>
           </ScrollToView>
         </View>

@@ -4,7 +4,7 @@ import { theme } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Narrower } from './lineWidth';
+import { LineWidthInset } from './lineWidth';
 import { Touch, type TouchProps } from './Touch';
 
 type Props = TouchProps & { label: string; detail?: string; icon?: IconName };
@@ -14,14 +14,14 @@ export function MenuRow({ label, detail, icon = 'chevron-forward', style, ...pro
   return (
     <Touch aria-label={label} accessibilityHint={detail} style={[styles.row, style]} {...props}>
       <View style={styles.words}>
-        <Narrower by={theme.size.target}>
+        <LineWidthInset by={theme.size.target}>
           <AppText look="title">{label}</AppText>
           {detail ? (
             <AppText look="note" tone="softInk">
               {detail}
             </AppText>
           ) : null}
-        </Narrower>
+        </LineWidthInset>
       </View>
       <Icon name={icon} tone="softInk" size={18} />
     </Touch>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { theme } from '@/theme/theme';
 
-import { CardsAcross } from './lineWidth';
+import { LineWidthProvider } from './lineWidth';
 
 /** A screen's ground, clear of the status bar and notches. What sits at its foot clears the home bar. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
@@ -12,7 +12,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   const { width } = useWindowDimensions();
   return (
     <View role="main" style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <CardsAcross width={width - left - right}>{children}</CardsAcross>
+      <LineWidthProvider width={width - left - right}>{children}</LineWidthProvider>
     </View>
   );
 }

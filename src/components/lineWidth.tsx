@@ -10,11 +10,11 @@ export const useLineWidth = () => useContext(LineWidth);
 type Props = { children: ReactNode };
 
 /** For a screen or a column of this width, which holds cards. */
-export function CardsAcross({ width, children }: Props & { width: number }) {
+export function LineWidthProvider({ width, children }: Props & { width: number }) {
   return <LineWidth value={width - 2 * (theme.gap.side + theme.gap.card)}>{children}</LineWidth>;
 }
 
 /** For text that shares its line with something else. */
-export function Narrower({ by, children }: Props & { by: number }) {
+export function LineWidthInset({ by, children }: Props & { by: number }) {
   return <LineWidth value={useLineWidth() - by}>{children}</LineWidth>;
 }

@@ -35,5 +35,5 @@ function styleFor(look: TypeStyle, tone: Tone, scale: number): TextStyle {
   return style;
 }
 
-/** Already scaled, so whatever wears it turns `allowFontScaling` off. */
+/** Already scaled, so a component that uses it must turn `allowFontScaling` off. */
 export const useTypeStyle = (look: TypeStyle, tone: Tone) => styleFor(look, tone, useLimitedTextScale());

@@ -1,7 +1,7 @@
 import { type ComponentType, createContext, useContext } from 'react';
 
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { Waiting } from '@/components/Waiting';
+import { Spinner } from '@/components/Spinner';
 
 type LateScreens = Record<'Documents' | 'Editor' | 'Preview' | 'Sample' | 'Settings', ComponentType>;
 
@@ -15,7 +15,7 @@ function lateScreen(name: keyof LateScreens) {
     if (Screen) return <Screen />;
     return (
       <ScreenFrame>
-        <Waiting />
+        <Spinner />
       </ScreenFrame>
     );
   };

@@ -2,7 +2,7 @@ import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo
 import { Platform } from 'react-native';
 
 /** The light tap of something snapping into place. A phone that cannot give it loses nothing. */
-export function tick() {
+export function hapticTick() {
   // Android's own feedback needs no permission, unlike its vibrator.
   const felt =
     Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync();

@@ -1,2 +1,2 @@
 /** A browser has only a buzz, which is too strong for this. */
-export function tick() {}
+export function hapticTick() {}

@@ -5,6 +5,7 @@ import type { Photo, PixelSize } from '@/lib/seal/pixels';
 import type { ChosenPicture, ImageStore } from '@/types/ports';
 import type { PictureKind } from '@/types/template';
 
+import { blobToBase64 } from './blobToBase64';
 import {
   imageDataUri,
   imageEncodings,
@@ -104,20 +105,11 @@ async function store(small: Blob, name: string): Promise<string> {
   }
 }
 
-function readBase64(file: Blob): Promise<string | undefined> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(file);
-  });
-}
-
 function chosenSeal(file: File): ChosenPicture {
   const name = newImageName('seal');
   const png = withBitmap(file, sealPngOf);
   return {
-    preview: png.then(async (blob) => imageDataUri(name, (await readBase64(blob)) ?? '')),
+    preview: png.then(async (blob) => imageDataUri(name, await blobToBase64(blob))),
     store: async () => store(await png, name).catch(refuse),
   };
 }
@@ -135,7 +127,7 @@ export const images: ImageStore = {
     if (!isImageName(name)) return null;
     try {
       const handle = await (await folder()).getFileHandle(name);
-      const base64 = await readBase64(await handle.getFile());
+      const base64 = await blobToBase64(await handle.getFile());
       return base64 ? imageDataUri(name, base64) : null;
     } catch {
       return null;

@@ -24,6 +24,6 @@ export function makePdf(layout: Layout, fonts: Fonts) {
   }
   return paintPdf(layout, fonts, {
     drawSystemText,
-    breathe: () => (performance.now() > due ? pause() : undefined),
+    yieldIfBusy: () => (performance.now() > due ? pause() : undefined),
   });
 }

@@ -1,11 +1,4 @@
-function base64Of(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,/, ''));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
+import { blobToBase64 } from './blobToBase64';
 
 // The base64 of "wOFF". A host may answer for a missing file with a page of its own.
 const WOFF_SIGNATURE = 'd09GR';
@@ -13,7 +6,7 @@ const WOFF_SIGNATURE = 'd09GR';
 export async function readFont(file: string): Promise<string> {
   // eslint-disable-next-line no-restricted-globals -- The app's own file, from where the app came.
   const response = await fetch(`fonts/${file}`);
-  const font = await base64Of(await response.blob());
+  const font = await blobToBase64(await response.blob());
   if (!font.startsWith(WOFF_SIGNATURE)) throw new Error(`${file} did not arrive: ${response.status}`);
   return font;
 }

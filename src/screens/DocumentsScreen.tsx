@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Narrower } from '@/components/lineWidth';
+import { LineWidthInset } from '@/components/lineWidth';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchBox } from '@/components/SearchBox';
 import { TabHeader } from '@/components/TabHeader';
@@ -18,7 +18,7 @@ import { useShownDocument } from '@/features/documents/useShownDocument';
 import type { DocumentSummary } from '@/types/document';
 
 import { useStack } from './useStack';
-import { useTabsInSight } from './useTabsInSight';
+import { useTabsVisible } from './useTabsVisible';
 
 const SIDEBAR = 360;
 
@@ -27,7 +27,7 @@ export function DocumentsScreen() {
   const wide = useWideScreen();
   const largeText = useLargeText();
   const visible = useIsFocused();
-  const list = useDocumentList(useTabsInSight());
+  const list = useDocumentList(useTabsVisible());
   const selection = useSelection(list.filter, visible);
   const { shown, choose, search } = useShownDocument(list, wide);
   const open = (id: string) => stack.navigate('Editor', { id });
@@ -36,8 +36,9 @@ export function DocumentsScreen() {
 
   const { width } = useWindowDimensions();
   const pagesWidth = largeText ? width / 2 : width - SIDEBAR;
-  const { rows, answered } = list;
-  const hasDocuments = rows.length > 0 || (answered && (isSearching(answered) || hasChoices(answered)));
+  const { rows, loadedFilter } = list;
+  const hasDocuments =
+    rows.length > 0 || (loadedFilter && (isSearching(loadedFilter) || hasChoices(loadedFilter)));
   // A search that finds nothing must not move the box that is being typed in.
   const split = wide && hasDocuments;
 
@@ -54,7 +55,7 @@ export function DocumentsScreen() {
               onFocus={list.prepareSearch}
             />
           </TabHeader>
-          <Narrower by={split ? pagesWidth : 0}>
+          <LineWidthInset by={split ? pagesWidth : 0}>
             {(hasDocuments || hasChoices(list.filter)) && <FilterBar list={list} selection={selection} />}
             {selection.active && <SelectionBar selection={selection} />}
             <DocumentRows
@@ -66,7 +67,7 @@ export function DocumentsScreen() {
               onBrowse={() => stack.navigate('Tabs', { screen: 'Catalogue' })}
             />
             {selection.active && <BillingBar rows={rows} selection={selection} onOpen={open} />}
-          </Narrower>
+          </LineWidthInset>
         </View>
         {split && !shown && <View style={styles.whole} />}
         {shown && visible && (

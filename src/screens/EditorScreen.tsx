@@ -18,18 +18,18 @@ import { CARRY_OVER, useCarryOver } from '@/sharedFeatures/carryOver/useCarryOve
 import { DocumentGate } from '@/shell/DocumentGate';
 import type { StackRoutes } from '@/types/routes';
 
-import { useArrived } from './useArrived';
 import { useStack } from './useStack';
+import { useTransitionEnded } from './useTransitionEnded';
 
 function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
   const stack = useStack();
-  const { editor, handOver, goToField } = useEditorSession(opened);
+  const { editor, finishEditing, goToField } = useEditorSession(opened);
   const carryOver = useCarryOver((id) => stack.replace('Editor', { id }));
   const { id } = opened.draft;
   // On its side, a phone has no room for a second bar above the keyboard.
   const short = useShortScreen();
 
-  useEffect(() => stack.addListener('beforeRemove', handOver), [stack, handOver]);
+  useEffect(() => stack.addListener('beforeRemove', finishEditing), [stack, finishEditing]);
 
   useEffect(() => {
     if (!field) return;
@@ -38,7 +38,7 @@ function OpenEditor({ opened, field }: { opened: FilledForm; field?: string }) {
   }, [stack, field, goToField]);
 
   const afterSaving = (next: () => void) => () => {
-    handOver();
+    finishEditing();
     next();
   };
 
@@ -63,7 +63,7 @@ export function EditorScreen() {
   const stack = useStack();
   const { id, field } = useRoute<RouteProp<StackRoutes, 'Editor'>>().params;
   // Asked here, because the transition may end before the document has loaded.
-  const keyToShow = useArrived() ? field : undefined;
+  const keyToShow = useTransitionEnded() ? field : undefined;
   return (
     <GestureRoot>
       <ScreenFrame>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { Spinner } from '@/components/Spinner';
 import { StackHeader } from '@/components/StackHeader';
-import { Waiting } from '@/components/Waiting';
 import { ExportBar } from '@/features/preview/ExportBar';
 import { ExportWarnings } from '@/features/preview/ExportWarnings';
 import { OfferInPreview } from '@/features/preview/OfferInPreview';
@@ -26,7 +26,7 @@ function OpenPreview({ form }: { form: FilledForm }) {
   const { id } = form.draft;
   useMarkUsed(form.draft);
 
-  if (!warnings) return <Waiting />;
+  if (!warnings) return <Spinner />;
   if (warnings.length > 0 && !continued) {
     return (
       <ExportWarnings

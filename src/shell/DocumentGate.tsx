@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useId } from 'react';
 
 import { Column } from '@/components/Column';
 import { EmptyState } from '@/components/EmptyState';
-import { Waiting } from '@/components/Waiting';
+import { Spinner } from '@/components/Spinner';
 import type { FilledForm } from '@/lib/document/fillForm';
 
 import { useWorkspace } from './workspaceContext';
@@ -28,7 +28,7 @@ export function DocumentGate({ id, header, children }: Props) {
     <>
       {header}
       {form === undefined && !failed ? (
-        <Waiting />
+        <Spinner />
       ) : (
         <Column>
           <EmptyState

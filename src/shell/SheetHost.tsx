@@ -14,7 +14,7 @@ import { dismissSheet, useSheet } from './sheet';
 
 /** A bottom sheet on a phone, a centred dialog on a wide screen. */
 export function SheetHost() {
-  const { sheet, visible, still, drawnIn } = useSheet();
+  const { sheet, visible, scrollLocked, hasDrawing } = useSheet();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWideScreen();
   const short = useShortScreen();
@@ -34,7 +34,7 @@ export function SheetHost() {
     >
       <View
         style={styles.scrim}
-        onStartShouldSetResponder={() => !drawnIn}
+        onStartShouldSetResponder={() => !hasDrawing}
         onResponderRelease={guardPress(dismissSheet)}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.wideStage]}>
@@ -43,7 +43,7 @@ export function SheetHost() {
           style={[
             styles.panel,
             wide && styles.widePanel,
-            wide && short && sheet.spreads && styles.spreadPanel,
+            wide && short && sheet.twoColumns && styles.twoColumnPanel,
             { marginTop: top + theme.gap.wide },
           ]}
         >
@@ -56,7 +56,7 @@ export function SheetHost() {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             // A browser has `touch-action` for that, and would take its scroll bar away.
-            scrollEnabled={!still || Platform.OS === 'web'}
+            scrollEnabled={!scrollLocked || Platform.OS === 'web'}
             contentContainerStyle={[styles.content, { paddingBottom: theme.gap.wide + (wide ? 0 : bottom) }]}
           >
             {sheet.content}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.card,
   },
   widePanel: { width: theme.size.dialog, marginBottom: theme.gap.wide, borderRadius: theme.corner.card },
-  spreadPanel: { width: theme.size.column },
+  twoColumnPanel: { width: theme.size.column },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { theme } from '@/theme/theme';
@@ -34,7 +34,7 @@ export function ToastHost() {
     <Bar aria-live="polite" style={[styles.area, edge]}>
       <View style={styles.toast}>
         <View style={styles.message}>
-          <Announced text={message} look="control" tone="onFill" />
+          <AnnouncedText text={message} look="control" tone="onFill" />
         </View>
         {action && (
           <Button

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-/** `spreads`: on a phone on its side the content stands in two columns, and needs the width. */
-type Shape = { spreads?: boolean };
+/** `twoColumns`: on a phone on its side the content stands in two columns, and needs the width. */
+type Shape = { twoColumns?: boolean };
 
 type Sheet = Shape & { id: number; title: string; content: ReactNode; dismiss(): void };
 
@@ -13,9 +13,9 @@ type SheetState = {
   /** The system has put the sheet's window up. */
   shown: boolean;
   /** A finger is drawing in it, so it must not scroll. */
-  still: boolean;
+  scrollLocked: boolean;
   /** Something was drawn in it, which a palm or a stray touch beside the sheet must not throw away. */
-  drawnIn: boolean;
+  hasDrawing: boolean;
 };
 
 /** The last sheet stays in the store, so that it is still there to be drawn while it fades. */
@@ -23,11 +23,12 @@ export const useSheet = create<SheetState>(() => ({
   sheet: null,
   visible: false,
   shown: false,
-  still: false,
-  drawnIn: false,
+  scrollLocked: false,
+  hasDrawing: false,
 }));
 
-export const holdSheetStill = (still: boolean) => useSheet.setState({ still, drawnIn: true });
+export const lockSheetScroll = (scrollLocked: boolean) =>
+  useSheet.setState({ scrollLocked, hasDrawing: true });
 
 let sheetCount = 0;
 let lastAnswered = 0;
@@ -54,8 +55,8 @@ export function ask<Answer>(
     useSheet.setState({
       sheet: { ...shape, id, title, content: render(answer), dismiss: () => answer() },
       visible: true,
-      still: false,
-      drawnIn: false,
+      scrollLocked: false,
+      hasDrawing: false,
     });
   });
 }

@@ -9,7 +9,7 @@ import { withTypedTitle } from '@/lib/document/title';
 import { withRows } from '@/lib/document/values';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
 import type { SqlDriver } from '@/lib/storage/driver';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { Values } from '@/types/document';
 
 export type Seed = { templateId: string; title: string; values?: Values; rows?: Record<string, Values[]> };

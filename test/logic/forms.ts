@@ -1,7 +1,7 @@
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { withRows } from '@/lib/document/values';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { templateSchema } from '@/schema/templateSchema';
 import type { Values } from '@/types/document';
 import type { FormTemplate, VatMode } from '@/types/template';

@@ -1,7 +1,7 @@
 import { readField } from '@/lib/fields/fieldTypes';
 import type { ParsedValue } from '@/lib/fields/parsedValue';
 import { plainField } from '@/lib/fields/plainField';
-import { fixMeaning } from '@/lib/fields/typing';
+import { textToStore } from '@/lib/fields/typing';
 import type { FieldDef } from '@/types/template';
 
 import { TODAY } from './forms';
@@ -9,10 +9,10 @@ import { TODAY } from './forms';
 /** Reads text as the editor does for such a field, on 6 January 2027. */
 export function readAs(changes: Partial<FieldDef>) {
   const field = plainField({ key: 'value', label: '값', ...changes });
-  return (typed: string) => readField(field, fixMeaning(field, typed, TODAY), TODAY);
+  return (typed: string) => readField(field, textToStore(field, typed, TODAY), TODAY);
 }
 
-/** The reading of text that is kept as typed, with an error that mentions the cause. */
+/** The parsed value of text that is kept as typed, with an error that mentions the cause. */
 export const refusal = (typed: string, cause: string) => ({
   text: typed,
   unreadable: true,

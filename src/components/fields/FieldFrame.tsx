@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { Wrap } from '@/components/Wrap';
@@ -25,7 +25,7 @@ export function FieldNotes({ problem, hint, onAnswer }: Pick<FrameProps, 'proble
   return (
     <>
       {problem && (
-        <Announced
+        <AnnouncedText
           text={problem.message}
           look="detail"
           tone={problem.severity === 'error' ? 'error' : 'caution'}

@@ -13,7 +13,7 @@ import type { FieldDef } from '@/types/template';
 
 import { Example } from './Example';
 import { FieldFrame, type FrameProps } from './FieldFrame';
-import { placeholderOf, staysOnOneLine, useFigureSize, useSharesLine } from './fieldRoom';
+import { placeholderOf, staysOnOneLine, useFigureSize, useSharesLine } from './fieldWidth';
 import { spokenState } from './spokenState';
 import { useTyping } from './useTyping';
 

@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Spinner } from '@/components/Spinner';
 import { useShortScreen } from '@/components/useLayout';
-import { Waiting } from '@/components/Waiting';
 import { PagesPane } from '@/sharedFeatures/pages/PagesPane';
 import { theme } from '@/theme/theme';
 
@@ -19,7 +19,7 @@ function Sheets({ templateId }: { templateId: string }) {
     queryFn: () => loadSample(templateId),
   });
   if (data) return <PagesPane form={data.form} images={data.images} />;
-  if (!isError) return <Waiting />;
+  if (!isError) return <Spinner />;
   return (
     <EmptyState
       icon="alert-circle-outline"

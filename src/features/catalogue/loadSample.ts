@@ -1,5 +1,5 @@
 import { fillForm } from '@/lib/document/fillForm';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { Draft } from '@/types/document';
 
 type Samples = { drafts: Record<string, Draft>; images: Record<string, string> };

@@ -5,15 +5,15 @@ import { theme } from '@/theme/theme';
 
 const TONES = { plain: 'softInk', done: 'brand', caution: 'caution', error: 'error' } as const;
 
-export type BadgeFace = { label: string; look: keyof typeof TONES };
+export type BadgeProps = { label: string; look: keyof typeof TONES };
 
 export const BADGES = {
   draft: { label: '작성 중', look: 'plain' },
   exported: { label: '내보냄', look: 'done' },
   edited: { label: '수정됨', look: 'caution' },
-} satisfies Record<string, BadgeFace>;
+} satisfies Record<string, BadgeProps>;
 
-export function Badge({ label, look }: BadgeFace) {
+export function Badge({ label, look }: BadgeProps) {
   return (
     <View style={[styles.badge, styles[look]]}>
       <AppText look="caption" tone={TONES[look]}>

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { useFittedSize } from '@/components/fitText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { Narrower } from '@/components/lineWidth';
+import { LineWidthInset } from '@/components/lineWidth';
 import { toggleState } from '@/components/toggleState';
 import { Touch } from '@/components/Touch';
 import { Wrap } from '@/components/Wrap';
@@ -60,11 +60,11 @@ export const DocumentCard = memo(function DocumentCard({
     >
       <Touch aria-label={spoken.join(', ')} {...state} style={styles.body} onPress={() => onPress(document)}>
         <View>
-          <Narrower by={theme.size.target}>
+          <LineWidthInset by={theme.size.target}>
             <AppText look="title" style={styles.title}>
               {title}
             </AppText>
-          </Narrower>
+          </LineWidthInset>
           <View style={styles.details}>
             {details.map((part) => (
               <AppText key={part} look="detail" tone="softInk" style={fitted}>

@@ -24,9 +24,9 @@ type Props = {
 };
 
 export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrowse }: Props) {
-  const { rows, answered, live } = list;
+  const { rows, loadedFilter, live } = list;
   const tally = useTally(list);
-  const searching = answered !== undefined && isSearching(answered);
+  const searching = loadedFilter !== undefined && isSearching(loadedFilter);
 
   function renderRow({ item, index }: { item: DocumentSummary; index: number }) {
     const heading = headingOf(item, searching);
@@ -50,7 +50,7 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
     <FlatList
       {...tabListProps}
       // New results start at the best match, and only those in sight are drawn at first.
-      key={JSON.stringify(answered)}
+      key={JSON.stringify(loadedFilter)}
       data={rows}
       initialNumToRender={7}
       onEndReached={list.loadMore}
@@ -58,7 +58,7 @@ export function DocumentRows({ list, selection, shownId, onPress, onMenu, onBrow
       ListHeaderComponent={
         <>
           <StaleNotice live={live} />
-          {answered && rows.length > 0 && <ListSummary filter={answered} tally={tally} />}
+          {loadedFilter && rows.length > 0 && <ListSummary filter={loadedFilter} tally={tally} />}
         </>
       }
       ListEmptyComponent={<NoDocuments list={list} onBrowse={onBrowse} />}

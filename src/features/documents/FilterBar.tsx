@@ -4,7 +4,7 @@ import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useShortScreen } from '@/components/useLayout';
-import { takeCharacters } from '@/lib/fields/characters';
+import { truncate } from '@/lib/fields/characters';
 import type { ListStatus } from '@/lib/workspace/bookkeeper';
 import { ask } from '@/shell/sheet';
 import { reportFailure } from '@/shell/toast';
@@ -27,11 +27,6 @@ type ChipProps<Value> = {
 
 const LONGEST_CHIP = 10;
 
-function shortened(label: string) {
-  const start = takeCharacters(label, LONGEST_CHIP);
-  return start === label ? label : `${start}…`;
-}
-
 function FilterChip<Value extends string>({ name, chosen, labelOf, listValues, onChoose }: ChipProps<Value>) {
   async function choose() {
     const choices = (await listValues()).map((value) => ({ value, label: labelOf(value) }));
@@ -43,7 +38,7 @@ function FilterChip<Value extends string>({ name, chosen, labelOf, listValues, o
 
   return (
     <Chip
-      label={chosen === undefined ? name : shortened(labelOf(chosen))}
+      label={chosen === undefined ? name : truncate(labelOf(chosen), LONGEST_CHIP)}
       aria-label={`${name} 필터, ${chosen === undefined ? '전체' : labelOf(chosen)}`}
       icon="chevron-down"
       selected={chosen !== undefined}

@@ -1,5 +1,5 @@
 import { EmptyState } from '@/components/EmptyState';
-import { Waiting } from '@/components/Waiting';
+import { Spinner } from '@/components/Spinner';
 import type { ListStatus } from '@/lib/workspace/bookkeeper';
 
 import { type DocumentList, hasChoices, isSearching } from './useDocumentList';
@@ -12,11 +12,11 @@ const ALL_CLEAR: Partial<Record<ListStatus, string>> = {
 
 /** Why the list is empty, and the way on. */
 export function NoDocuments({ list, onBrowse }: { list: DocumentList; onBrowse(): void }) {
-  const { answered, failed } = list;
+  const { loadedFilter, failed } = list;
   if (failed) return null;
-  if (!answered) return <Waiting />;
-  if (hasChoices(answered)) {
-    const { status, ...others } = answered;
+  if (!loadedFilter) return <Spinner />;
+  if (hasChoices(loadedFilter)) {
+    const { status, ...others } = loadedFilter;
     const allClear = status && !hasChoices(others) && !isSearching(others) ? ALL_CLEAR[status] : undefined;
     return (
       <EmptyState
@@ -27,7 +27,7 @@ export function NoDocuments({ list, onBrowse }: { list: DocumentList; onBrowse()
       />
     );
   }
-  if (isSearching(answered)) {
+  if (isSearching(loadedFilter)) {
     return (
       <EmptyState
         icon="search-outline"

@@ -6,7 +6,7 @@ import { groupDigits } from '@/lib/money/digits';
 import { findSummary } from '@/templates/catalogue';
 import type { DocumentSummary } from '@/types/document';
 
-import { type BadgeFace, BADGES } from './Badge';
+import { type BadgeProps, BADGES } from './Badge';
 
 export const formNameOf = ({ templateId }: Pick<DocumentSummary, 'templateId'>) =>
   findSummary(templateId)?.name ?? '알 수 없는 서식';
@@ -16,12 +16,12 @@ export const titleOf = (document: DocumentSummary) => document.title.trim() || f
 export const countText = (count: number) => `${groupDigits(String(count))}건`;
 
 /** Statements are billed by the day of the deal, which the time of the last edit does not always tell. */
-function dealBadgesOf({ templateId, documentDate, updatedAt }: DocumentSummary): BadgeFace[] {
+function dealBadgesOf({ templateId, documentDate, updatedAt }: DocumentSummary): BadgeProps[] {
   if (templateId !== STATEMENT || !documentDate || documentDate === isoDate(new Date(updatedAt))) return [];
   return [{ label: `거래일 ${dottedDate(parseISO(documentDate))}`, look: 'plain' }];
 }
 
-export function badgesOf(document: DocumentSummary): BadgeFace[] {
+export function badgesOf(document: DocumentSummary): BadgeProps[] {
   const { status, updatedAt, lastExportedAt } = document;
   const isEdited = lastExportedAt !== null && updatedAt > lastExportedAt;
   return [BADGES[status], ...(isEdited ? [BADGES.edited] : []), ...dealBadgesOf(document)];

@@ -7,13 +7,14 @@ import { formatWon, groupDigits } from '@/lib/money/digits';
 import type { Owed, Standing } from '@/types/billing';
 import type { DocumentSummary } from '@/types/document';
 
-import type { BadgeFace } from './Badge';
+import type { BadgeProps } from './Badge';
 import { countText } from './describeDocument';
 
-const cautionIf = (holds: boolean, label: string): BadgeFace[] => (holds ? [{ label, look: 'caution' }] : []);
+const cautionIf = (holds: boolean, label: string): BadgeProps[] =>
+  holds ? [{ label, look: 'caution' }] : [];
 
 /** Where an invoice or a statement stands with its money. */
-export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date): BadgeFace[] {
+export function standingBadgesOf({ standing, total }: DocumentSummary, now: Date): BadgeProps[] {
   switch (standing?.state) {
     case undefined:
       return [];

@@ -48,7 +48,7 @@ export function useDocumentList(live: boolean) {
       }),
     live,
     /** The filter that `rows` answer, which follows the user's by a moment. Undefined until there are any. */
-    answered: data?.pages[0]?.filter,
+    loadedFilter: data?.pages[0]?.filter,
     rows: data?.pages.flatMap(({ rows }) => rows) ?? [],
     failed: isError,
     reload: () => void refetch(),

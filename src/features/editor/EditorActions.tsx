@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Wrap } from '@/components/Wrap';
-import { keyAtFault } from '@/lib/checks/keyAtFault';
+import { keyBlockingTotal } from '@/lib/checks/keyBlockingTotal';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { formatWon } from '@/lib/money/digits';
 import { headlineOf } from '@/lib/pricing/headline';
@@ -27,7 +27,7 @@ function RunningTotal() {
       kind="danger"
       icon="alert-circle-outline"
       label="합계 확인 필요"
-      onPress={() => store.setState(({ form }) => ({ keyToShow: keyAtFault(form) }))}
+      onPress={() => store.setState(({ form }) => ({ keyToShow: keyBlockingTotal(form) }))}
     />
   );
 }

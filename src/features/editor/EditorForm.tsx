@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Column } from '@/components/Column';
-import { isPriced } from '@/lib/checks/keyAtFault';
+import { isPriced } from '@/lib/checks/keyBlockingTotal';
 import { recipientsSection } from '@/lib/people/recipients';
 import { isAdjustment } from '@/lib/pricing/priceItems';
 import { theme } from '@/theme/theme';

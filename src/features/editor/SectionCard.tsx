@@ -4,10 +4,11 @@ import { AppText } from '@/components/AppText';
 import { Caption } from '@/components/Caption';
 import { Card } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
+import { useCollapsible } from '@/features/editor/state/useCollapsible';
 import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
-import { takeCharacters } from '@/lib/fields/characters';
+import { truncate } from '@/lib/fields/characters';
 import { hasReadableValue, unitOf } from '@/lib/fields/fieldTypes';
 import { cleanLine } from '@/lib/fields/readText';
 import { isSettlement } from '@/lib/reuse/carryOver';
@@ -17,7 +18,6 @@ import { FieldGroup } from './fields/FieldGroup';
 import { PeopleList } from './people/PeopleList';
 import { RowList } from './rows/RowList';
 import { useEditor, useEditorState } from './state/editorContext';
-import { useFold } from './state/useKeyToShow';
 
 const SUMMARY_VALUES = 3;
 const SUMMARY_CHARACTERS = 30;
@@ -35,8 +35,8 @@ function summaryOf(form: FilledForm, section: Section): string {
     .slice(0, SUMMARY_VALUES)
     .map(({ key, field }) => {
       const whole = cleanLine(form.read(key).text);
-      const start = takeCharacters(whole, SUMMARY_CHARACTERS);
-      return start === whole ? whole + unitOf(field) : `${start}…`;
+      const shown = truncate(whole, SUMMARY_CHARACTERS);
+      return shown === whole ? whole + unitOf(field) : shown;
     });
   return texts.join(' · ') || '필요할 때 입력합니다';
 }
@@ -73,7 +73,7 @@ function SectionFields({ section }: { section: Section }) {
 
 export function SectionCard({ section }: { section: Section }) {
   const { template, store } = useEditor();
-  const [open, setOpen] = useFold(
+  const [open, setOpen] = useCollapsible(
     () => startsOpen(store.getState().form, section),
     (key) => locate(template, key)?.section === section,
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
@@ -61,7 +61,7 @@ export function ExportBar({
     <Bar style={[styles.bar, { paddingBottom: bottom + theme.gap.snug }]}>
       {unconfirmed ? (
         <Wrap style={styles.line}>
-          <Announced text={EXPORT_WORDS[unconfirmed].question} look="control" tone="ink" />
+          <AnnouncedText text={EXPORT_WORDS[unconfirmed].question} look="control" tone="ink" />
           <Wrap>
             <Button kind="quiet" label="아니요" onPress={() => confirm(false)} />
             <Button label="완료" onPress={() => confirm(true)} />

@@ -1,4 +1,4 @@
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AnswerRow } from '@/components/AnswerRow';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -45,7 +45,7 @@ export function ExportWarnings({ warnings, onFix, onContinue }: Props) {
   const unlisted = errorsFirst.slice(LISTED);
   return (
     <Column>
-      <Announced text={`확인할 항목이 ${warnings.length}개 있습니다`} look="heading" tone="ink" />
+      <AnnouncedText text={`확인할 항목이 ${warnings.length}개 있습니다`} look="heading" tone="ink" />
       <WarningGroup about={ABOUT_ERRORS} warnings={errorsIn(listed)} onFix={onFix} />
       <WarningGroup about={ABOUT_CAUTIONS} warnings={cautionsIn(listed)} onFix={onFix} />
       <AnswerRow

@@ -25,7 +25,7 @@ export function useExport({ template, draft }: FilledForm, { html, layout, fonts
   const [busy, setBusy] = useState(false);
   // The system did not say how this one ended, so the user is asked.
   const [unconfirmed, setUnconfirmed] = useState<Attempt | null>(null);
-  const holder = useRef<Attempt | null>(null);
+  const running = useRef<Attempt | null>(null);
 
   useEffect(() => exporter.prepare?.(layout, fonts), [exporter, layout, fonts]);
 
@@ -36,18 +36,18 @@ export function useExport({ template, draft }: FilledForm, { html, layout, fonts
     );
 
   const run = (action: ExportAction, anchor?: ExportJob['anchor']) => {
-    if (holder.current) return;
+    if (running.current) return;
     const attempt = {
       action,
       fileName: exportFileName(template.name, draft.title.trim() || template.name, now()),
     };
-    holder.current = attempt;
+    running.current = attempt;
     setBusy(true);
     setUnconfirmed(null);
 
     const release = () => {
-      if (holder.current !== attempt) return;
-      holder.current = null;
+      if (running.current !== attempt) return;
+      running.current = null;
       setBusy(false);
     };
     const fail = (error: unknown) => {
@@ -70,7 +70,7 @@ export function useExport({ template, draft }: FilledForm, { html, layout, fonts
   };
 
   function confirm(finished: boolean) {
-    holder.current = null;
+    running.current = null;
     setBusy(false);
     setUnconfirmed(null);
     if (finished && unconfirmed) void complete(unconfirmed);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { NUMBER_UNCHECKED } from '@/lib/checks/numberTwin';
+import { NUMBER_UNCHECKED } from '@/lib/checks/duplicateNumber';
 import { exportWarnings } from '@/lib/checks/problems';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { missingPictures } from '@/lib/workspace/missingPictures';
@@ -10,16 +10,16 @@ import { useWorkspace } from '@/shell/workspaceContext';
 
 /** Undefined until the other papers have been asked for this one's number, and its pictures looked for. */
 export function useExportWarnings(form: FilledForm) {
-  const { findNumberTwin, images } = useWorkspace();
+  const { findDuplicateNumber, images } = useWorkspace();
   const { data } = useQuery({
     queryKey: ['export checks', keyOf(form)],
     queryFn: () =>
       Promise.all([
-        findNumberTwin(form).catch(reportFailure(NUMBER_UNCHECKED)),
+        findDuplicateNumber(form).catch(reportFailure(NUMBER_UNCHECKED)),
         missingPictures(form, images),
       ]),
   });
   if (!data) return undefined;
-  const [twin, missing] = data;
-  return [...missing, ...exportWarnings(form, twin ?? null)];
+  const [duplicate, missing] = data;
+  return [...missing, ...exportWarnings(form, duplicate ?? null)];
 }

@@ -14,7 +14,7 @@ type Props = { strokes?: Strokes; onChange(strokes: Strokes): void; onClear(): v
 export function KeptSignatureField({ strokes, onChange, onClear }: Props) {
   async function draw() {
     const drawn = await ask<Strokes>('내 서명', (answer) => <SignatureForm onDone={answer} />, {
-      spreads: true,
+      twoColumns: true,
     });
     if (drawn) onChange(drawn);
   }

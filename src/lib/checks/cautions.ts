@@ -13,7 +13,7 @@ import { hasEndMark } from '@/lib/page/wording/outline';
 import { foldForSearch } from '@/lib/search/foldForSearch';
 import type { FieldDef } from '@/types/template';
 
-import { longNight } from './longNight';
+import { overnightCaution } from './overnightCaution';
 
 type Rule = NonNullable<FieldDef['caution']>;
 
@@ -161,7 +161,7 @@ export function cautionAt(form: FilledForm, place: Place): Problem | undefined {
     case 'endTime': {
       const first = other(rule.firstDay).day;
       const last = other(rule.lastDay).day;
-      return first && last && first < last ? undefined : longNight(other(rule.start), own, rule.hours);
+      return first && last && first < last ? undefined : overnightCaution(other(rule.start), own, rule.hours);
     }
     case 'wholeShares':
       return wholeShares(own, form.lookUp(rule.of));

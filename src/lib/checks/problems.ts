@@ -12,7 +12,7 @@ import { misplacedFigure, pricingProblemAt, whyNoTotal } from '@/lib/pricing/pri
 import { isOnlyForBusiness } from '@/lib/profile/ownName';
 
 import { cautionAt, UNANSWERED } from './cautions';
-import { type NumberTwin, sharedNumber } from './numberTwin';
+import { type DuplicateNumber, duplicateNumberCaution } from './duplicateNumber';
 
 const MISSING = errorOf('필수 항목입니다.');
 export const TOTAL_KEY = 'totals.total';
@@ -63,7 +63,7 @@ function isNeeded(form: FilledForm, { field, section, row }: Place): boolean {
 export function problemAt(
   form: FilledForm,
   place: Place,
-  twin: NumberTwin | null = null,
+  duplicate: DuplicateNumber | null = null,
 ): Problem | undefined {
   // The editor has no way to mend a field that it does not show.
   if (isHidden(form, place.field) || isSettledCell(form.draft.values, place)) return undefined;
@@ -78,7 +78,7 @@ export function problemAt(
     failedCheck(form, place) ??
     parsed.problem ??
     overCount(form, place) ??
-    sharedNumber(form, place, twin) ??
+    duplicateNumberCaution(form, place, duplicate) ??
     billedTwice(form, place) ??
     cautionAt(form, place)
   );
@@ -97,7 +97,7 @@ export function totalProblem(form: FilledForm): Problem | undefined {
 export type ExportWarning = { key: string; name: string; message: string; caution?: true };
 
 /** The errors and cautions that export warns about, in the editor's order. */
-export function exportWarnings(form: FilledForm, twin: NumberTwin | null = null): ExportWarning[] {
+export function exportWarnings(form: FilledForm, duplicate: DuplicateNumber | null = null): ExportWarning[] {
   const warnings = form.template.sections.flatMap((section): ExportWarning[] => {
     const { repeat } = section;
     if (repeat?.requires && form.usedRows(section).length === 0) {
@@ -110,7 +110,7 @@ export function exportWarnings(form: FilledForm, twin: NumberTwin | null = null)
       ];
     }
     return placesIn(form, [section]).flatMap((place) => {
-      const problem = problemAt(form, place, twin);
+      const problem = problemAt(form, place, duplicate);
       if (!problem || problem.severity === 'warning') return [];
       const warning = { key: place.key, name: nameOf(form.template, place), message: problem.message };
       return [problem.severity === 'caution' ? { ...warning, caution: true } : warning];

@@ -23,14 +23,14 @@ export type FilledForm = {
   draft: Draft;
   /** A field's key or a cell's key, typed or derived. A key that the template lacks is empty. */
   read(key: string): ParsedValue;
-  /** A template's reference, seen from a row or from outside: one reading, or one per used row. */
+  /** A template's reference, seen from a row or from outside: one value, or one per used row. */
   lookUp(reference: string, scope?: Scope): ParsedValue[];
   /** The rows that hold more than their initial values. The others are neither checked nor printed. */
   usedRows(section: Section): number[];
   pricing(): Pricing;
 };
 
-function remember<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const results = new Map<Key, Value>();
   return (key) => {
     const result = results.get(key) ?? compute(key);
@@ -62,7 +62,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
   // Only for messages and their answers: typing has already fixed whatever the day decides.
   const today = new Date(draft.updatedAt);
   /** By field, and then by row. */
-  const parsedValuesOf = remember((_: FieldDef): (ParsedValue | undefined)[] => []);
+  const parsedValuesOf = memoize((_: FieldDef): (ParsedValue | undefined)[] => []);
 
   const isUsed = (section: Section, row: number) =>
     section.fields.some((field) => {
@@ -70,7 +70,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
       return text !== '' && !isInitial(field, text, today);
     }) || settledAt(draft.values, { section, row }) !== undefined;
 
-  const usedRows = remember((section: Section): number[] => {
+  const usedRows = memoize((section: Section): number[] => {
     const count = section.repeat ? rowCountOf(draft.values, section.repeat.key) : 0;
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });

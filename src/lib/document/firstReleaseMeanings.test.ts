@@ -3,7 +3,7 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
 import { plainField } from '@/lib/fields/plainField';
-import { fixMeaning } from '@/lib/fields/typing';
+import { textToStore } from '@/lib/fields/typing';
 
 import { indexDocument } from './indexDocument';
 import { toStored } from './storedDocument';
@@ -68,7 +68,7 @@ describe.each(repositoriesUnderContract)('in %s', (_, openRepository) => {
     ['December', DECEMBER, '2026. 12. 28.'],
     ['January', JANUARY, 'in doubt'],
   ])('12/28, typed in %s and left in its field, never changes', async (_month, day, meaning) => {
-    const date = fixMeaning(plainField({ key: 'date', label: '날짜', type: 'date' }), '12/28', day);
+    const date = textToStore(plainField({ key: 'date', label: '날짜', type: 'date' }), '12/28', day);
     expect(await parsedValuesOf('quotation', { date }, 'date', day, false)).toEqual([meaning]);
   });
 

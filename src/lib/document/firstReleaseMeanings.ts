@@ -1,6 +1,6 @@
 import { readField } from '@/lib/fields/fieldTypes';
 import { toPlainSymbols } from '@/lib/fields/parsedValue';
-import { fixMeaning } from '@/lib/fields/typing';
+import { textToStore } from '@/lib/fields/typing';
 import type { Draft } from '@/types/document';
 import type { FieldDef, FieldType, FormTemplate } from '@/types/template';
 
@@ -23,7 +23,7 @@ function asFirstRead(field: FieldDef, typed: string, lastEdit: Date): string {
   const spell = spellOut[field.type];
   const isAsked = spell && readField(field, typed, lastEdit).problem?.answers;
   const before = isAsked && readField(field, spell(toPlainSymbols(typed)), lastEdit);
-  return before && !before.unreadable ? before.text : fixMeaning(field, typed, lastEdit);
+  return before && !before.unreadable ? before.text : textToStore(field, typed, lastEdit);
 }
 
 /** Version 1.1.0 stored 230 and 12/28 as typed, and read them without asking, by the day of the last edit. */

@@ -1,5 +1,5 @@
 import { billingFiguresOf } from '@/lib/billing/billingFigures';
-import { numberOf } from '@/lib/checks/numberTwin';
+import { numberOf } from '@/lib/checks/duplicateNumber';
 import { isoDate } from '@/lib/fields/dateText';
 import { numbersOf } from '@/lib/people/sheetForms';
 import { headlineOf } from '@/lib/pricing/headline';

@@ -2,7 +2,7 @@ import { filled, madeUpTemplate, seedOf, TODAY } from '@test/logic/forms';
 import { sampleProfile } from '@test/storage/sampleRecords';
 
 import { profileTypedIn } from '@/lib/profile/profile';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 
 import { placesIn } from './fillForm';

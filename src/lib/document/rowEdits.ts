@@ -11,7 +11,7 @@ export const endOfUsedRows = (form: FilledForm, section: Section) =>
   (form.usedRows(section).at(-1) ?? -1) + 1;
 
 /** How many more rows the table takes. */
-export const roomIn = (form: FilledForm, section: Section) =>
+export const rowsLeftIn = (form: FilledForm, section: Section) =>
   section.repeat ? maxRowsOf(section.repeat) - endOfUsedRows(form, section) : 0;
 
 /** The fields that take the keyboard in a row that has just been opened. */

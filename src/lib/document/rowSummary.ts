@@ -1,4 +1,4 @@
-import { countCharacters, takeCharacters } from '@/lib/fields/characters';
+import { countCharacters, takeCharacters, truncate } from '@/lib/fields/characters';
 import {
   holdsMoney,
   holdsNumber,
@@ -29,9 +29,7 @@ const DETAILS = 4;
 function shorten(text: string, length: number): string {
   if (text.length <= length && !text.includes('\n')) return text;
   // Cut first, because an answer may run to 5,000 characters.
-  const line = cleanLine(takeCharacters(text, 2 * length));
-  const start = takeCharacters(line, length);
-  return start === line ? line : `${start}…`;
+  return truncate(cleanLine(takeCharacters(text, 2 * length)), length);
 }
 
 const isBalance = ({ derive }: FieldDef) => derive?.op === 'balance';

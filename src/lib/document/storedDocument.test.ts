@@ -4,7 +4,7 @@ import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContra
 import * as fc from 'fast-check';
 
 import { totalProblem } from '@/lib/checks/problems';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { Values } from '@/types/document';
 
 import { editDraft } from './editDraft';

@@ -1,4 +1,4 @@
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 
 import { usualPeriods } from './usualPeriods';
 

@@ -12,15 +12,15 @@ type UsualPeriod = { label: string; from: string; to: string };
 /** The periods that a paper most often covers. A report's week is the working one, Monday to Friday. */
 export function usualPeriods({ categoryId }: FormTemplate, today: Date): UsualPeriod[] {
   const lastDay = categoryId === 'report' ? 4 : 6;
-  const week = (day: Date) => [startOfISOWeek(day), addDays(startOfISOWeek(day), lastDay)] as const;
-  const month = (day: Date) => [startOfMonth(day), endOfMonth(day)] as const;
+  const week = (day: Date) => ({ from: startOfISOWeek(day), to: addDays(startOfISOWeek(day), lastDay) });
+  const month = (day: Date) => ({ from: startOfMonth(day), to: endOfMonth(day) });
   const periods = {
     '이번 주': week(today),
     지난주: week(addDays(today, -7)),
     '이번 달': month(today),
     지난달: month(addMonths(today, -1)),
   };
-  return Object.entries(periods).map(([label, [from, to]]) => ({
+  return Object.entries(periods).map(([label, { from, to }]) => ({
     label,
     from: dottedDate(from),
     to: dottedDate(to),

@@ -19,6 +19,12 @@ export function takeCharacters(text: string, count: number): string {
   return text;
 }
 
+/** With an ellipsis, if anything was cut. */
+export function truncate(text: string, count: number): string {
+  const start = takeCharacters(text, count);
+  return start === text ? text : `${start}…`;
+}
+
 export const countWithAndWithoutSpaces = (text: string) => ({
   withSpaces: countCharacters(text),
   withoutSpaces: countCharacters(text.replace(/\s/g, '')),

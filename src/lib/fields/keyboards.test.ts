@@ -4,7 +4,7 @@ import { TODAY } from '@test/logic/forms';
 import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 import type { FieldDef } from '@/types/template';
 

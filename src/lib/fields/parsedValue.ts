@@ -32,7 +32,7 @@ export type ParsedValue = {
   /** There is a value but it is not known, so whatever is computed from it stays blank. */
   unreadable?: true;
   problem?: Problem;
-  /** The answer that needs no asking on the day of reading. Typing stores it, since another day has another. */
+  /** What the text means today, such as 12/28 with its year. It is stored, since another day would guess differently. */
   presumed?: string;
 };
 

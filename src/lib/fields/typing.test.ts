@@ -6,7 +6,7 @@ import type { FieldType } from '@/types/template';
 
 import { readField } from './fieldTypes';
 import { plainField } from './plainField';
-import { continueTyping, fixMeaning, startTyping } from './typing';
+import { continueTyping, textToStore, startTyping } from './typing';
 
 const fieldOf = (type: FieldType) => plainField({ key: 'value', label: '값', type, signed: true });
 
@@ -102,7 +102,7 @@ test('what is stored for a date means the same, or stays in doubt, on every late
       (type, numbers, separator, typedOn, daysLater) => {
         const field = fieldOf(type);
         const today = new Date(2026, 0, 1 + typedOn);
-        const stored = fixMeaning(field, numbers.join(separator), today);
+        const stored = textToStore(field, numbers.join(separator), today);
         const later = new Date(2026, 0, 1 + typedOn + daysLater);
         expect(readField(field, stored, later).day).toEqual(readField(field, stored, today).day);
       },

@@ -14,7 +14,7 @@ export type Typing = {
 const LIFETIME_YEARS = 50;
 
 /** The text to store, so that no later day reads it differently: 12/28 gets its year. */
-export function fixMeaning(field: FieldDef, typed: string, today: Date): string {
+export function textToStore(field: FieldDef, typed: string, today: Date): string {
   if (!typeOf(field).regroup) return typed;
   const { text, day, presumed } = readField(field, typed, today);
   const later = new Date(today.getFullYear() + LIFETIME_YEARS, 0, 1);
@@ -36,5 +36,5 @@ function keepsFormatting(field: FieldDef, before: string, after: string): boolea
 export function continueTyping(field: FieldDef, before: Typing, shown: string, today: Date): Typing {
   const formatted = before.formatted && keepsFormatting(field, before.shown, shown);
   const meant = (formatted && typeOf(field).regroup?.(shown)) || shown;
-  return { shown, stored: fixMeaning(field, meant, today), formatted };
+  return { shown, stored: textToStore(field, meant, today), formatted };
 }

@@ -1,10 +1,10 @@
 export const DIGIT_WORDS = '영일이삼사오육칠팔구';
 const PLACE_WORDS = ['', '십', '백', '천'];
 const GROUPS = [
-  ['조', 1_0000_0000_0000n],
-  ['억', 1_0000_0000n],
-  ['만', 1_0000n],
-  ['', 1n],
+  { word: '조', size: 1_0000_0000_0000n },
+  { word: '억', size: 1_0000_0000n },
+  { word: '만', size: 1_0000n },
+  { word: '', size: 1n },
 ] as const;
 
 function groupInWords(group: bigint): string {
@@ -18,7 +18,7 @@ function groupInWords(group: bigint): string {
 /** The written style, which keeps 일 before every unit. Null below zero and past 9,999조. */
 export function numberInWords(won: bigint): string | null {
   if (won < 0n || won >= 1_0000_0000_0000_0000n) return null;
-  const groups = GROUPS.map(([word, size]) => {
+  const groups = GROUPS.map(({ word, size }) => {
     const group = (won / size) % 10_000n;
     return group === 0n ? '' : groupInWords(group) + word;
   });

@@ -43,7 +43,7 @@ export function distanceOf(heading: string, { label }: FieldDef): number {
   return words?.includes(word) ? words.indexOf(word) + 1 : Infinity;
 }
 
-export const names = (heading: string, field: FieldDef) => distanceOf(heading, field) < Infinity;
+export const isHeadingFor = (heading: string, field: FieldDef) => distanceOf(heading, field) < Infinity;
 
 export const isSerialHeading = (heading: string) => /^(no|번호|순번|연번|순서|#)$/.test(bare(heading));
 

@@ -1,6 +1,6 @@
 import type { FieldDef } from '@/types/template';
 
-import { distanceOf, isSerialHeading, names } from './columnWords';
+import { distanceOf, isSerialHeading, isHeadingFor } from './columnWords';
 import type { SourceLine } from './splitLines';
 import { figureIn } from './tableFields';
 
@@ -25,7 +25,9 @@ export function assignByHeadings(headings: string[], fields: FieldDef[]): Assign
 export function findHeader(lines: SourceLine[], fields: FieldDef[]): SourceLine | undefined {
   const scores = lines.slice(0, LINES_SEARCHED).map(({ cells }, at) => {
     const words = cells.filter(Boolean);
-    const known = words.filter((word) => isSerialHeading(word) || fields.some((field) => names(word, field)));
+    const known = words.filter(
+      (word) => isSerialHeading(word) || fields.some((field) => isHeadingFor(word, field)),
+    );
     const isEnough = known.length > 1 || (at === 0 && known.length === words.length);
     return isEnough && words.every((word) => figureIn(word) === undefined) ? known.length : 0;
   });

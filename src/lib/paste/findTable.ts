@@ -3,7 +3,7 @@ import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import { namesIn } from '@/lib/people/nameLine';
 import type { FieldDef } from '@/types/template';
 
-import { names } from './columnWords';
+import { isHeadingFor } from './columnWords';
 import { type Assignment, assignByHeadings, findHeader } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
@@ -28,7 +28,7 @@ const MOST_COLUMNS = 50;
 function withOnePersonEach(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
   const [line, second] = lines;
   const main = mainFieldOf(fields);
-  if (!line || second || findHeader(lines, fields) || !main || !names('이름', main)) return lines;
+  if (!line || second || findHeader(lines, fields) || !main || !isHeadingFor('이름', main)) return lines;
   const isName = (cell: string) => /^[가-힣]{2,4}$/.test(cell) && !isPosition(cell) && !isDepartment(cell);
   const asLines = (texts: string[]) =>
     texts.map((text, at) => ({ number: at + 1, source: text, cells: [text] }));

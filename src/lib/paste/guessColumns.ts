@@ -4,7 +4,7 @@ import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import { productInWon } from '@/lib/money/rounding';
 import type { FieldDef } from '@/types/template';
 
-import { isUnitWord, names } from './columnWords';
+import { isUnitWord, isHeadingFor } from './columnWords';
 import type { Assignment } from './findHeader';
 import {
   figureIn,
@@ -14,7 +14,7 @@ import {
   mainFieldOf,
   type PricedFields,
   pricedFieldsOf,
-  suits,
+  fieldAccepts,
   unitFieldOf,
 } from './tableFields';
 
@@ -45,9 +45,11 @@ const isSerial = ({ figures }: Column, next?: Column) =>
 /** Whether a cell can be told to be this field's by its looks alone. */
 function isTypicalOf(field: FieldDef, fields: FieldDef[], cell: string, today: Date): boolean {
   const { looksLike } = typeOf(field);
-  if (looksLike) return looksLike(cell, field) && suits(field, cell, today);
+  if (looksLike) return looksLike(cell, field) && fieldAccepts(field, cell, today);
   if (field === unitFieldOf(fields)) return isUnitWord(cell);
-  return (names('직위', field) && isPosition(cell)) || (names('소속', field) && isDepartment(cell));
+  return (
+    (isHeadingFor('직위', field) && isPosition(cell)) || (isHeadingFor('소속', field) && isDepartment(cell))
+  );
 }
 
 function multiplyOut(a: Column, b: Column, product: Column): boolean {

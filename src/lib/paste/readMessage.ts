@@ -4,7 +4,7 @@ import { toPlainSymbols } from '@/lib/fields/parsedValue';
 import { particleAfter } from '@/lib/page/wording/particles';
 import type { FieldDef } from '@/types/template';
 
-import { names, UNIT_WORDS } from './columnWords';
+import { isHeadingFor, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
@@ -74,7 +74,7 @@ function castFigures(figures: Figure[], takesCount: boolean, takesMoney: boolean
 /** Of several columns for money, the one that the line names: 문구 구입 지출 12,000원. */
 function moneyFieldIn(words: string[], choices: FieldDef[]): FieldDef | undefined {
   if (choices.length === 1) return choices[0];
-  const [named, other] = choices.filter((field) => words.some((word) => names(word, field)));
+  const [named, other] = choices.filter((field) => words.some((word) => isHeadingFor(word, field)));
   return other ? undefined : named;
 }
 

@@ -3,7 +3,7 @@ import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 
 import { groupDigits } from '@/lib/money/digits';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 
 import type { Reassigned } from './pasteTypes';
 import { leftoverOf, readPaste } from './readPaste';

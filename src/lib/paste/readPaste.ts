@@ -3,7 +3,7 @@ import type { Values } from '@/types/document';
 import type { FieldDef } from '@/types/template';
 
 import { cautionsAbout } from './cautionsAbout';
-import { names } from './columnWords';
+import { isHeadingFor } from './columnWords';
 import type { Assignment } from './findHeader';
 import { findTable, type PastedTable } from './findTable';
 import type { Paste, PasteTarget, Reassigned } from './pasteTypes';
@@ -21,7 +21,7 @@ function textsInColumns({ cells }: SourceLine, assigned: Assignment, fields: Fie
   // A book may have one column of amounts, and before it another that says 수입 or 지출.
   const spare = cells.filter((_, at) => !assigned[at]);
   for (const field of fields.filter((one) => holdsMoney(one) && !assigned.includes(one))) {
-    const at = spare.findIndex((cell) => names(cell, field));
+    const at = spare.findIndex((cell) => isHeadingFor(cell, field));
     const figure = at >= 0 && spare.slice(at).find((cell) => figureIn(cell) !== undefined);
     if (figure) texts.set(field, figure);
   }

@@ -1,7 +1,7 @@
 import { TODAY } from '@test/logic/forms';
 
 import { recipientsSection } from '@/lib/people/recipients';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 
 import { readPaste } from './readPaste';
 

@@ -1,7 +1,7 @@
 import { isDepartment, isPosition } from '@/lib/fields/personWords';
 import type { FieldDef } from '@/types/template';
 
-import { names } from './columnWords';
+import { isHeadingFor } from './columnWords';
 import { mainFieldOf } from './tableFields';
 
 const NAME = /^[가-힣]{2,4}$/;
@@ -13,9 +13,9 @@ const WORD = /(?:\(주\)|[^\s,/()])+/g;
 export function readPersonLine(line: string, fields: FieldDef[]): Map<FieldDef, string> {
   const main = mainFieldOf(fields);
   const [departmentField, positionField] = ['소속', '직위'].map((heading) =>
-    fields.find((field) => names(heading, field)),
+    fields.find((field) => isHeadingFor(heading, field)),
   );
-  if (!main || !names('이름', main) || !departmentField) return new Map();
+  if (!main || !isHeadingFor('이름', main) || !departmentField) return new Map();
 
   const words: string[] = line.match(WORD) ?? [];
   const position = words.find(isPosition);

@@ -1,7 +1,7 @@
 import { countCharacters } from '@/lib/fields/characters';
 import { holdsNumber, holdsQuantity, limitOf, readField, typeOf } from '@/lib/fields/fieldTypes';
 import { toPlainSymbols } from '@/lib/fields/parsedValue';
-import { fixMeaning } from '@/lib/fields/typing';
+import { textToStore } from '@/lib/fields/typing';
 import { formatHundredths, formatWon } from '@/lib/money/digits';
 import { productInWon } from '@/lib/money/rounding';
 import type { Values } from '@/types/document';
@@ -34,7 +34,7 @@ function readCell(
   // What 15,000 leaves behind where commas also part the cells.
   if (holdsNumber(field) && /^0\d\d원?$/.test(cell)) return refuse('쉼표나 빈칸에서 잘린 숫자로 보입니다.');
 
-  const { text, unreadable, problem } = readField(field, fixMeaning(field, cell, today), today);
+  const { text, unreadable, problem } = readField(field, textToStore(field, cell, today), today);
   if (!unreadable) return { value: text };
   // December's book is pasted in January, and asking about each line would be no help.
   const nearest = eventDay && NO_YEAR.test(cell) && problem?.answers?.[0]?.text;

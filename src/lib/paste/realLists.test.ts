@@ -1,6 +1,6 @@
 import { TODAY } from '@test/logic/forms';
 
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { VatMode } from '@/types/template';
 
 import { readPaste } from './readPaste';

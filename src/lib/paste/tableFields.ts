@@ -50,7 +50,7 @@ export const isBlank = (cell = '') =>
   cell === '' || /^[₩\\]?\s*-?$/.test(toPlainSymbols(cell.slice(0, LONGEST_FIGURE)));
 
 /** A value that the field takes, or would ask about. */
-export function suits(field: FieldDef, cell: string, today: Date): boolean {
+export function fieldAccepts(field: FieldDef, cell: string, today: Date): boolean {
   const { unreadable, problem } = readField(field, cell, today);
   return (!unreadable && !problem) || problem?.answers !== undefined;
 }

@@ -11,14 +11,14 @@ const POINTS_PER_PIXEL = 0.75;
 
 type Tools = Pick<TextTools, 'drawSystemText'> & {
   /** Awaited between small steps, so that a long document need not freeze the screen. */
-  breathe?(): Promise<void> | undefined;
+  yieldIfBusy?(): Promise<void> | undefined;
 };
 
 /** The layout as an A4 PDF with selectable text and subset fonts. */
 export async function paintPdf(
   { title, landscape, sheets, fontFiles }: Layout,
   fonts: Fonts,
-  { drawSystemText, breathe }: Tools,
+  { drawSystemText, yieldIfBusy }: Tools,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const pdf = new PDFDocument({
     size: 'A4',
@@ -42,12 +42,12 @@ export async function paintPdf(
       else if (mark.kind === 'box') paintBox(pdf, mark);
       else if (mark.kind === 'path') paintPath(pdf, mark);
       else paintPicture(pdf, mark);
-      await breathe?.();
+      await yieldIfBusy?.();
     }
   }
   for (const font of opened.values()) {
     font.finish();
-    await breathe?.();
+    await yieldIfBusy?.();
   }
   pdf.end();
   return toBytes(pdf);

@@ -4,7 +4,7 @@ import { exportWarnings } from '@/lib/checks/problems';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { layOutPages } from '@/lib/page/layOutPages';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 
 import { withSingleRecipient } from './recipients';

@@ -6,7 +6,7 @@ import { EMPTY_PROFILE } from '@/lib/profile/profile';
 import { answered, keptFrom, partsToOffer } from '@/lib/profile/profileOffer';
 import { copyDraft } from '@/lib/reuse/copyDraft';
 import { renewDraft } from '@/lib/reuse/renewDraft';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 import type { IssuerProfile } from '@/types/document';
 

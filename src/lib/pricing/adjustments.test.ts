@@ -14,7 +14,7 @@ import { copyDraft } from '@/lib/reuse/copyDraft';
 import { renewDraft } from '@/lib/reuse/renewDraft';
 import { searchForms } from '@/lib/search/searchForms';
 import { suggestionsFrom, valuesFromSuggestion } from '@/lib/suggestions/suggestions';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 import type { VatMode } from '@/types/template';
 

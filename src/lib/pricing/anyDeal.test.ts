@@ -11,7 +11,7 @@ import { amountInWords } from '@/lib/money/amountInWords';
 import { layOutPages } from '@/lib/page/layOutPages';
 import { canCarryOver, carryOver } from '@/lib/reuse/carryOver';
 import { copyDraft } from '@/lib/reuse/copyDraft';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 
 import { sumLinesOf } from './sumLines';
 import { layoutFaults } from '../../../scripts/samples/layoutFaults';

@@ -4,7 +4,7 @@ import { sampleProfile } from '@test/storage/sampleRecords';
 import { fillForm, isHidden } from '@/lib/document/fillForm';
 import { newDraft } from '@/lib/document/newDraft';
 import { singleFieldsOf } from '@/lib/document/places';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { VatMode } from '@/types/template';
 
 describe.each<[string, Typing, string[]]>([

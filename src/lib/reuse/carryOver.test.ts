@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { imageNamesHeldBy } from '@/lib/document/imageNames';
 import { fieldMeaning } from '@/lib/document/places';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 import type { FormTemplate } from '@/types/template';
 

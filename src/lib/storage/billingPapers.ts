@@ -6,13 +6,6 @@ import { createParams, listedDocuments } from './documentRow';
 import type { SqlDriver } from './driver';
 import { toJson } from './storedText';
 
-/** Part of format 2. The index holds all that is read below, so that the search texts stay on the disk. */
-export const billingColumns = `
-  ALTER TABLE documents ADD COLUMN billing TEXT;
-  ALTER TABLE documents ADD COLUMN payment TEXT;
-  CREATE INDEX billing_papers ON documents (template_id, id, title, billing, payment) WHERE billing IS NOT NULL;
-`;
-
 type Row = [id: string, title: string, figures: BillingFigures, payment: Payment | null];
 
 export async function listBillingPapers(

@@ -1,8 +1,8 @@
-import { billingColumns } from './billingPapers';
-import { itemsBySpec } from './itemsBySpec';
-import { laterNumbers } from './laterNumbers';
-import { listColumns } from './listColumns';
-import { untouchedColumn } from './untouchedColumn';
+import { billingColumns } from './format2/billingColumns';
+import { itemsBySpec } from './format2/itemsBySpec';
+import { laterNumbers } from './format2/laterNumbers';
+import { listColumns } from './format2/listColumns';
+import { untouchedColumn } from './format2/untouchedColumn';
 
 /** Entry n takes a database from `user_version` n to n + 1. A released entry never changes. */
 export const migrations: readonly string[] = [

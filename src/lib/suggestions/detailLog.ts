@@ -6,7 +6,7 @@ import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionK
 import type { Suggestion } from '@/types/document';
 import type { PersonFields } from '@/types/person';
 
-import { ITEM_DETAILS, partnerDetailsOf, type Standing } from './suggestions';
+import { ITEM_DETAILS, partnerDetailsOf, type DetailOrigin } from './suggestions';
 
 /** The keys of a customer, of a person or of an item's row. */
 type Entry = { name: string; spec?: string; details: string[] };
@@ -69,7 +69,7 @@ export function createDetailLog(opened: FilledForm) {
       typedFor.set(key, typedFor.has(name) ? form.read(name).text : '');
     },
 
-    standingOf(form: FilledForm, key: string, picked: Suggestion): Standing {
+    originOf(form: FilledForm, key: string, picked: Suggestion): DetailOrigin {
       if (form.read(key).text === '') return 'foreign';
       const typedName = typedFor.get(key);
       if (typedName !== undefined) {

@@ -2,7 +2,7 @@ import { filled, item, type Typing } from '@test/logic/forms';
 
 import { fillForm } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import type { Suggestion, Values } from '@/types/document';
 import type { VatMode } from '@/types/template';
 
@@ -70,7 +70,7 @@ function editing(typing: Typing = {}) {
     pick(suggestion: Suggestion) {
       const before = form;
       const place = at(suggestion.kind === 'item' ? 'items.0.name' : 'partnerName');
-      put(valuesFromSuggestion(form, place, suggestion, (key) => log.standingOf(form, key, suggestion)));
+      put(valuesFromSuggestion(form, place, suggestion, (key) => log.originOf(form, key, suggestion)));
       log.noteReplaced(form, before);
       return editor;
     },

@@ -15,7 +15,7 @@ import { listedItemsOf } from './priceList';
 export type ItemSuggestion = Extract<Suggestion, { kind: 'item' }>;
 
 /** What a detail in the form is to a name that is picked: just typed for it, its own from before, or neither. */
-export type Standing = 'typed' | 'own' | 'foreign';
+export type DetailOrigin = 'typed' | 'own' | 'foreign';
 
 export const ITEM_DETAILS = ['spec', 'unit', 'unitPrice', 'taxFree'] as const;
 
@@ -86,13 +86,13 @@ export function valuesFromSuggestion(
   { template, draft }: FilledForm,
   { key, row = 0 }: Place,
   suggestion: Suggestion,
-  standingOf: (key: string) => Standing,
+  originOf: (key: string) => DetailOrigin,
 ): Values {
   const filling = (
     at: string,
     known: string | true | undefined,
     blank: StoredValue = null,
-  ): [string, StoredValue][] => (known || standingOf(at) === 'foreign' ? [[at, known || blank]] : []);
+  ): [string, StoredValue][] => (known || originOf(at) === 'foreign' ? [[at, known || blank]] : []);
 
   if (suggestion.kind === 'item') {
     const unitPrice = convertedPriceOf(suggestion, draft.vatMode) ?? suggestion.details.unitPrice;
@@ -103,14 +103,14 @@ export function valuesFromSuggestion(
   if (suggestion.kind === 'person') {
     const person = personAt(template, { key, row });
     const texts = person ? personTexts(person, suggestion.details) : {};
-    const others = Object.entries(texts).filter(([at]) => at !== key && standingOf(at) !== 'typed');
+    const others = Object.entries(texts).filter(([at]) => at !== key && originOf(at) !== 'typed');
     return {
       ...Object.fromEntries(others.flatMap(([at, text]) => filling(at, text))),
       [key]: texts[key] ?? suggestion.name,
     };
   }
   const details = partnerDetailsOf(template)
-    .filter((field) => standingOf(field.key) !== 'typed')
+    .filter((field) => originOf(field.key) !== 'typed')
     .flatMap((field) =>
       filling(field.key, field.meaning && suggestion.details[field.meaning], field.initial),
     );

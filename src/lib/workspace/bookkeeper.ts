@@ -15,8 +15,9 @@ import type { BillingFilter, Owed, Payment } from '@/types/billing';
 import type { Draft, DocumentSummary } from '@/types/document';
 import type { DocumentFilter, DocumentQuery, Repository, StatusFilter, Tally } from '@/types/repository';
 
-import { type DraftKeeper, templateFor } from './draftKeeper';
-import { createLedgerKeeper } from './ledgerKeeper';
+import type { DraftKeeper } from './draftKeeper';
+import { templateFor } from './formOf';
+import { createLedgerCache } from './ledgerCache';
 
 /** The repository's statuses, and those that only the ledger can tell. */
 export type ListStatus = StatusFilter | BillingFilter;
@@ -48,7 +49,7 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     read: readLedger,
     noteChange,
     forget,
-  } = createLedgerKeeper((customer) => papersOf(INVOICE, customer));
+  } = createLedgerCache((customer) => papersOf(INVOICE, customer));
   drafts.onEdit(noteChange);
   const statementsOf = (form: FilledForm) => papersOf(STATEMENT, placeInBooks(form).customer);
 

@@ -1,5 +1,5 @@
 import { INVOICE } from '@/lib/billing/papers';
-import type { NumberTwin } from '@/lib/checks/numberTwin';
+import type { DuplicateNumber } from '@/lib/checks/duplicateNumber';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
@@ -17,12 +17,13 @@ import type { FormTemplate } from '@/types/template';
 
 import { createBookkeeper, type ListQuery } from './bookkeeper';
 import { createChanges } from './changes';
-import { createDraftKeeper, templateFor } from './draftKeeper';
+import { createDraftKeeper } from './draftKeeper';
+import { templateFor } from './formOf';
 import { createPicturePicker } from './pickPicture';
 import { createProfileKeeper } from './profileKeeper';
 import { type Progress, reindexDocuments } from './reindexDocuments';
 import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
-import { takeSerial } from './takeSerial';
+import { takeNextNumber } from './takeNextNumber';
 import { asUsed, createUntouchedDrafts } from './untouchedDrafts';
 import { withEarlierPaper } from './withEarlierPaper';
 
@@ -59,7 +60,7 @@ export async function createWorkspace(
     const moment = now();
     const replaced = await untouched.find(template.id);
     return {
-      serial: await takeSerial(repository, drafts, template, moment, replaced),
+      serial: await takeNextNumber(repository, drafts, template, moment, replaced),
       id: replaced?.id ?? newId(),
       now: moment,
       profile: profile.current(),
@@ -79,7 +80,7 @@ export async function createWorkspace(
     return form;
   }
 
-  /** Opens a document for a preview or a copy, after which it gives way to no other. */
+  /** Opens a document for a preview or a copy, after which no new paper replaces it. */
   async function used(id: string): Promise<FilledForm> {
     const opened = await existing(id);
     const form = asUsed(opened);
@@ -120,13 +121,13 @@ export async function createWorkspace(
     open: queued(drafts.open),
     keepOpen: untouched.keepOpen,
     markUsed: queued(used),
-    /** A search that the typing has outrun by the time of its turn is not made. */
-    list: queued(async (query: ListQuery, outrun?: { aborted: boolean }) =>
-      outrun?.aborted ? [] : books.list(query),
+    /** A search that was aborted while it waited in the queue is skipped. */
+    list: queued(async (query: ListQuery, signal?: { aborted: boolean }) =>
+      signal?.aborted ? [] : books.list(query),
     ),
     tally: queued(books.tally),
     listFilterChoices: queued(books.listFilterChoices),
-    findNumberTwin: queued(async (form: FilledForm): Promise<NumberTwin | null> => {
+    findDuplicateNumber: queued(async (form: FilledForm): Promise<DuplicateNumber | null> => {
       const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
       return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
     }),

@@ -1,25 +1,11 @@
-import { type FilledForm, fillForm } from '@/lib/document/fillForm';
-import { withFirstReleaseMeanings } from '@/lib/document/firstReleaseMeanings';
+import type { FilledForm } from '@/lib/document/fillForm';
 import { imageNamesHeldBy } from '@/lib/document/imageNames';
 import { indexDocument } from '@/lib/document/indexDocument';
-import { fromStored, toStored } from '@/lib/document/storedDocument';
-import { withCopyTitleUntyped } from '@/lib/document/title';
-import { StorageError } from '@/lib/errors';
-import { findTemplate } from '@/templates/findTemplate';
-import type { ExportRecord, IndexedDocument, StoredDocument } from '@/types/document';
+import { toStored } from '@/lib/document/storedDocument';
+import type { ExportRecord, IndexedDocument } from '@/types/document';
 import type { Repository } from '@/types/repository';
 
-export function templateFor(id: string) {
-  const template = findTemplate(id);
-  if (!template) throw new StorageError('unreadableDocument');
-  return template;
-}
-
-export function formOf(stored: StoredDocument): FilledForm {
-  const template = templateFor(stored.document.templateId);
-  const draft = withCopyTitleUntyped(template, fromStored(stored));
-  return fillForm(template, withFirstReleaseMeanings(template, draft));
-}
+import { formOf } from './formOf';
 
 /** `writeOthers` retries whatever else is waiting to be written. */
 type Hooks = { writeOthers(): Promise<void>; onChange(): void };

@@ -2,7 +2,7 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 import { unreliableRepositories } from '@test/storage/unreliableRepositories';
 
-import { numberOf } from '@/lib/checks/numberTwin';
+import { numberOf } from '@/lib/checks/duplicateNumber';
 import { StorageError } from '@/lib/errors';
 
 const priced = (unitPrice: string, name = '볼펜') => [{ name, quantity: '1', unitPrice }];

@@ -14,7 +14,7 @@ describe.each(repositoriesUnderContract)('twenty certificates on %s', (_, openRe
     const many = await write(AWARD, { recipients });
     const nextNumber = async () => (await write(AWARD)).read('number').text;
     const cautionsOf = async (form: FilledForm) =>
-      exportWarnings(form, await workspace.findNumberTwin(form)).flatMap(({ caution, message }) =>
+      exportWarnings(form, await workspace.findDuplicateNumber(form)).flatMap(({ caution, message }) =>
         caution ? message : [],
       );
     return { ...opened, many, nextNumber, cautionsOf };

@@ -90,7 +90,7 @@ describe('picking a person', () => {
   function picked(form: FilledForm, key: string, person: Person, log = createDetailLog(form)) {
     const suggestion = personSuggestion(person);
     return valuesFromSuggestion(form, locate(form.template, key), suggestion, (at) =>
-      log.standingOf(form, at, suggestion),
+      log.originOf(form, at, suggestion),
     );
   }
 

@@ -2,7 +2,7 @@ import { indexDocument } from '@/lib/document/indexDocument';
 import { StorageError } from '@/lib/errors';
 import type { Indexer, Repository } from '@/types/repository';
 
-import { formOf } from './draftKeeper';
+import { formOf } from './formOf';
 
 export type Progress = { done: number; total: number };
 

@@ -7,7 +7,7 @@ import { openWorkspace } from '@test/logic/openWorkspace';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 import documents from '@test/storage/fixtures/format-2.json';
 
-import { numberOf } from '@/lib/checks/numberTwin';
+import { numberOf } from '@/lib/checks/duplicateNumber';
 import { placesIn } from '@/lib/document/fillForm';
 import { headlineOf } from '@/lib/pricing/headline';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';

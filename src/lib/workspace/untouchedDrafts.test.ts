@@ -1,7 +1,7 @@
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
-import { numberOf } from '@/lib/checks/numberTwin';
+import { numberOf } from '@/lib/checks/duplicateNumber';
 
 type Opened = Awaited<ReturnType<typeof openWorkspace>>;
 

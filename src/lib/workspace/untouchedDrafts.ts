@@ -19,7 +19,7 @@ export function createUntouchedDrafts(repository: Repository, drafts: DraftKeepe
       return found.find(({ id }) => ![...screens].some((screen) => screen.id === id));
     },
 
-    /** Until the function that it returns is called. */
+    /** Keeps the draft from being replaced until the returned function is called. */
     keepOpen(id: string): () => void {
       const screen = { id };
       screens.add(screen);

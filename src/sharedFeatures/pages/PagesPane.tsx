@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { Waiting } from '@/components/Waiting';
+import { Spinner } from '@/components/Spinner';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { loadPages, type Pages } from '@/lib/workspace/loadPages';
 import { loadFonts } from '@/platform/loadFonts';
@@ -45,7 +45,7 @@ export function PagesPane({ form, images, children }: Props) {
       />
     );
   }
-  if (!pages) return <Waiting />;
+  if (!pages) return <Spinner />;
   return (
     <>
       <View style={styles.desk}>

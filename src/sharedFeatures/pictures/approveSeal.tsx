@@ -3,8 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { AnswerRow } from '@/components/AnswerRow';
 import { AppText } from '@/components/AppText';
+import { Spinner } from '@/components/Spinner';
 import { useShortScreen } from '@/components/useLayout';
-import { Waiting } from '@/components/Waiting';
 import { ask } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
 
@@ -26,7 +26,7 @@ function SealReview({ preview, onAnswer, onFailure }: Props) {
             style={styles.seal}
           />
         ) : (
-          <Waiting />
+          <Spinner />
         )}
       </View>
       <AppText tone="softInk">

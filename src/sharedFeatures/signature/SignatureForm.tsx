@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { SignaturePad } from '@/components/SignaturePad';
 import { useShortScreen } from '@/components/useLayout';
 import { isSignature } from '@/lib/signature/strokes';
-import { holdSheetStill } from '@/shell/sheet';
+import { lockSheetScroll } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
 import type { Strokes } from '@/types/signature';
 
@@ -14,12 +14,12 @@ const WHAT_IT_IS = '손으로 쓴 서명을 그림으로 넣습니다. 인증서
 
 type Props = { choices?: ReactNode; note?: string; onDone(strokes: Strokes): void };
 
-/** The pad and its buttons, for a sheet that `spreads`. */
+/** The pad and its buttons, for a sheet with `twoColumns`. */
 export function SignatureForm({ choices, note, onDone }: Props) {
   const [strokes, setStrokes] = useState<Strokes>([]);
   const short = useShortScreen();
 
-  const pad = <SignaturePad strokes={strokes} onDraw={setStrokes} onHold={holdSheetStill} />;
+  const pad = <SignaturePad strokes={strokes} onDraw={setStrokes} onHold={lockSheetScroll} />;
   const notes = (
     <AppText look="note" tone="softInk">
       {note ? `${WHAT_IT_IS} ${note}` : WHAT_IT_IS}

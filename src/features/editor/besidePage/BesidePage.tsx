@@ -8,7 +8,7 @@ import type { Pages } from '@/lib/workspace/loadPages';
 import { theme } from '@/theme/theme';
 
 import { LiveSheet } from './LiveSheet';
-import { usePagesAtPauses } from './usePagesAtPauses';
+import { useDebouncedPages } from './useDebouncedPages';
 
 const GAP = theme.gap.side;
 /** The form keeps a large phone's width, and the page needs as much again to be read. */
@@ -25,7 +25,7 @@ function PaintedSheet({ pages, at, scale }: { pages: Pages; at: number; scale: n
  * its page changes, and with script off nothing can scroll it back.
  */
 function LivePages() {
-  const pages = usePagesAtPauses();
+  const pages = useDebouncedPages();
   const [view, setView] = useState({ width: 0, height: 0 });
   const [topSheet, setTopSheet] = useState(0);
   const layout = typeof pages === 'object' ? pages.layout : undefined;

@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { CheckField } from '@/components/fields/CheckField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { FieldFrame, type FrameProps } from '@/components/fields/FieldFrame';
-import { useSharesLine } from '@/components/fields/fieldRoom';
+import { useSharesLine } from '@/components/fields/fieldWidth';
 import { useEditor } from '@/features/editor/state/editorContext';
 import { nameOf, type Place } from '@/lib/document/places';
 import { typeOf, unitOf } from '@/lib/fields/fieldTypes';

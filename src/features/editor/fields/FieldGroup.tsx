@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldGrid } from '@/components/fields/FieldGrid';
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
-import { useFold } from '@/features/editor/state/useKeyToShow';
+import { useCollapsible } from '@/features/editor/state/useCollapsible';
 import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, isHidden } from '@/lib/document/fillForm';
 import { type Place, placeOf } from '@/lib/document/places';
@@ -31,13 +31,13 @@ function holdsOwnText({ draft }: FilledForm, { key, field }: Place): boolean {
 
 function FoldedFields({ places }: { places: Place[] }) {
   const { store } = useEditor();
-  const hasNews = useEditorState(({ form, numberTwin }) =>
+  const hasNews = useEditorState(({ form, duplicateNumber }) =>
     places.some(
-      (place) => holdsOwnText(form, place) || problemAt(form, place, numberTwin)?.severity === 'caution',
+      (place) => holdsOwnText(form, place) || problemAt(form, place, duplicateNumber)?.severity === 'caution',
     ),
   );
   const isEmpty = useEditorState(({ form }) => places.every(({ field }) => isHidden(form, field)));
-  const [open, setOpen] = useFold(
+  const [open, setOpen] = useCollapsible(
     () => hasNews,
     (key) => places.some((place) => place.key === key),
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { ScrollToView } from '@/components/Column';
 import { useEditorState } from '@/features/editor/state/editorContext';
-import { useShowOnRequest } from '@/features/editor/state/useKeyToShow';
+import { useShowOnRequest } from '@/features/editor/state/useShowOnRequest';
 
 /** Lets 수정하기 scroll to something that cannot take the keyboard's focus. */
 export function ScrollTarget({ id, half, children }: { id: string; half?: boolean; children: ReactNode }) {

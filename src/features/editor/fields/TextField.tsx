@@ -8,7 +8,7 @@ import { Wrap } from '@/components/Wrap';
 import { useTablePastedInto } from '@/features/editor/paste/usePasteRows';
 import { NameChips } from '@/features/editor/people/NameChips';
 import { useEditor } from '@/features/editor/state/editorContext';
-import { useShowOnRequest } from '@/features/editor/state/useKeyToShow';
+import { useShowOnRequest } from '@/features/editor/state/useShowOnRequest';
 import { Suggestions } from '@/features/editor/suggestions/Suggestions';
 import type { Place } from '@/lib/document/places';
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
@@ -33,7 +33,7 @@ function describeLength(text: string): string {
 
 /** A typed field, with its calendar, stock wording or suggestions. */
 export function TextField({ place, name, value, problem, requested, active }: Props) {
-  const { template, store, focusOrder, setValue, setValues, tidy } = useEditor();
+  const { template, store, focusOrder, setValue, setValues, formatField } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
   const set = (text: string) => setValue(key, text);
@@ -68,8 +68,8 @@ export function TextField({ place, name, value, problem, requested, active }: Pr
         takeOver={takeOver}
         onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
         onFocus={() => store.setState({ active: key })}
-        onBlur={() => tidy(key)}
-        onNext={() => focusOrder.goOnFrom(key)}
+        onBlur={() => formatField(key)}
+        onNext={() => focusOrder.onNextKey(key)}
       >
         {value === '' && <NowButton field={field} name={name} onChoose={set} />}
         {typeOf(field).hasCalendar && (

@@ -11,8 +11,8 @@ import type { Problem } from '@/lib/fields/parsedValue';
 export function useFieldState(place: Place) {
   const { key, field } = place;
   const { problemJson, ...state } = useEditorState(
-    useShallow(({ form, checked, keyToShow, active, numberTwin }) => {
-      const found = problemAt(form, place, numberTwin);
+    useShallow(({ form, checked, keyToShow, active, duplicateNumber }) => {
+      const found = problemAt(form, place, duplicateNumber);
       const problem = waitsForExport(found) && !checked ? undefined : found;
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),

@@ -4,7 +4,7 @@ import { FieldGrid } from '@/components/fields/FieldGrid';
 import { MenuRow } from '@/components/MenuRow';
 import { EditorField } from '@/features/editor/fields/EditorField';
 import { useEditorState } from '@/features/editor/state/editorContext';
-import { useFold } from '@/features/editor/state/useKeyToShow';
+import { useCollapsible } from '@/features/editor/state/useCollapsible';
 import { placeOf } from '@/lib/document/places';
 import type { Section } from '@/types/template';
 
@@ -15,7 +15,7 @@ export function AdjustmentsCard({ sections }: { sections: Section[] }) {
   const places = sections.flatMap((section) => section.fields.map((field) => placeOf(section, field)));
   // What came along from another paper is never left folded away.
   const inUse = useEditorState(({ form }) => places.some(({ key }) => form.read(key).text !== ''));
-  const [open, setOpen] = useFold(
+  const [open, setOpen] = useCollapsible(
     () => inUse,
     (key) => places.some((place) => place.key === key),
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { Card } from '@/components/Card';
 import { VatModeField } from '@/components/fields/VatModeField';
 import { ScrollTarget } from '@/features/editor/fields/ScrollTarget';
@@ -55,7 +55,7 @@ export function TotalsCard() {
             <SumLine key={label} label={label} />
           ))}
           {problem ? (
-            <Announced text={problem} look="detail" tone="error" />
+            <AnnouncedText text={problem} look="detail" tone="error" />
           ) : (
             <Figure of={whyNoTotal} look="detail" tone="error" />
           )}

@@ -6,7 +6,7 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Touch } from '@/components/Touch';
 import { Wrap } from '@/components/Wrap';
-import { takeCharacters } from '@/lib/fields/characters';
+import { truncate } from '@/lib/fields/characters';
 import type { PastedColumn } from '@/lib/paste/pasteTypes';
 import { theme } from '@/theme/theme';
 import type { FieldDef } from '@/types/template';
@@ -20,11 +20,8 @@ type Props = {
 const LEFT_OUT = '넣지 않음';
 const SAMPLE_CHARACTERS = 8;
 
-function sampleOf({ heading, sample }: PastedColumn): string {
-  const whole = (heading || sample).replace(/\s+/g, ' ');
-  const start = takeCharacters(whole, SAMPLE_CHARACTERS);
-  return start === whole ? whole : `${start}…`;
-}
+const sampleOf = ({ heading, sample }: PastedColumn) =>
+  truncate((heading || sample).replace(/\s+/g, ' '), SAMPLE_CHARACTERS);
 
 /** Each pasted column with the field that it goes to. A tap offers the others. */
 export function ColumnChoices({ columns, fields, onChoose }: Props) {

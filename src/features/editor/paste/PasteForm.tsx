@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/Input';
@@ -96,7 +96,7 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
         />
       </View>
       {tooLong && (
-        <Announced
+        <AnnouncedText
           look="detail"
           tone="error"
           text="내용이 너무 깁니다. 넣을 줄만 복사해 붙여넣어 주십시오."
@@ -121,10 +121,10 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
             />
           )}
           {warnings.map((warning) => (
-            <Announced key={warning} look="detail" tone="caution" text={warning} />
+            <AnnouncedText key={warning} look="detail" tone="caution" text={warning} />
           ))}
           <PastedRows paste={paste} fields={fields} />
-          <Announced
+          <AnnouncedText
             look="detail"
             tone={refused.length > 0 ? 'error' : 'softInk'}
             text={describePaste(paste)}

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { staysOnOneLine } from '@/components/fields/fieldRoom';
+import { staysOnOneLine } from '@/components/fields/fieldWidth';
 import { PASTE_CEILING } from '@/components/Input';
 import { useEditor } from '@/features/editor/state/editorContext';
 import type { EditorStore } from '@/features/editor/state/editorState';
 import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
-import { roomIn } from '@/lib/document/rowEdits';
+import { rowsLeftIn } from '@/lib/document/rowEdits';
 import { insertedBy, isTableFor } from '@/lib/paste/pastedTable';
 import { onPasteInto } from '@/platform/pasteEvents';
 import { useWorkspace } from '@/shell/workspaceContext';
@@ -34,7 +34,7 @@ export function usePasteRows(section: Section, title = PASTE_TABLE, complete = a
     leftInBox.set(store, boxes);
     void askForRows(title, {
       fields: section.fields.filter((field) => !isHidden(form, field)),
-      room: roomIn(form, section) - complete([]).length,
+      room: rowsLeftIn(form, section) - complete([]).length,
       today: now(),
       vatMode: form.draft.vatMode,
       text: boxes.get(section),

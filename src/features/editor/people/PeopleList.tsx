@@ -7,7 +7,7 @@ import { useFieldState } from '@/features/editor/fields/useFieldState';
 import { useTablePastedInto } from '@/features/editor/paste/usePasteRows';
 import { RowList } from '@/features/editor/rows/RowList';
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
-import { useShowOnRequest } from '@/features/editor/state/useKeyToShow';
+import { useShowOnRequest } from '@/features/editor/state/useShowOnRequest';
 import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 import { placeOf } from '@/lib/document/places';

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { tick } from '@/platform/haptics';
+import { hapticTick } from '@/platform/haptics';
 import { theme } from '@/theme/theme';
 
 import type { HeldRow } from './useRowDrag';
 
-type Props = { pickUp(y: number): HeldRow | undefined; /** The row in the hand. */ children: ReactNode };
+type Props = { pickUp(y: number): HeldRow | undefined; /** The dragged row. */ children: ReactNode };
 
 type Hold = { row: HeldRow; stop(): void };
 
@@ -19,13 +19,13 @@ const SLOP = 4;
 // A frame that was late must not jump the column.
 const LONGEST_FRAME_MS = 50;
 
-/** Follows the finger at every frame, since the column scrolls also while it rests. Returns the stopping. */
+/** Follows the finger at every frame, since the column scrolls also while it rests. Returns a function that stops it. */
 function carry(row: HeldRow, travel: () => number, show: (top: number) => void) {
   let last: { time: number; to: number } | undefined;
   let frame = requestAnimationFrame(function step(time) {
     const { top, to } = row.follow(travel(), Math.min(time - (last?.time ?? time), LONGEST_FRAME_MS));
     show(top);
-    if (to !== last?.to) tick();
+    if (to !== last?.to) hapticTick();
     last = { time, to };
     frame = requestAnimationFrame(step);
   });

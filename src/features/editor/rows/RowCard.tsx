@@ -12,11 +12,11 @@ import { summarizeRow } from '@/lib/document/rowSummary';
 import { theme } from '@/theme/theme';
 import type { Repeat, Section } from '@/types/template';
 
-import { faceOf, type RowFace } from './rowFace';
+import { rowDisplayOf, type RowDisplay } from './rowDisplay';
 import { RowNumber } from './RowNumber';
+import { RowSummaryText } from './RowSummaryText';
 import { RowTools } from './RowTools';
-import { RowWords } from './RowWords';
-import { useReveal } from './useReveal';
+import { useScrollIntoView } from './useScrollIntoView';
 
 type Props = {
   form: FilledForm;
@@ -26,7 +26,7 @@ type Props = {
   row: number;
   last: boolean;
   open: boolean;
-  /** A new object each time that it is to. */
+  /** The row takes the focus whenever this is a new object. */
   takesFocus?: object;
   /** It is being dragged, and its place is left blank. */
   carried: boolean;
@@ -50,11 +50,11 @@ function OpenName({ name, section, row }: { name: string; section: Section; row:
 /** One row of a table. Its heading is the same button open or closed, so that it keeps the focus. */
 export const RowCard = memo(function RowCard(props: Props) {
   const { section, repeat, row, last, open, takesFocus, carried, shift, onRemove } = props;
-  const { title, detail, figure, flag, wrong } = faceOf(props.form, section, row, props.checked);
+  const { title, detail, figure, flag, wrong } = rowDisplayOf(props.form, section, row, props.checked);
   const { rows } = useEditor();
   const view = useRef<ViewInstance>(null);
   const heading = useRef<ViewInstance>(null);
-  const reveal = useReveal(view);
+  const reveal = useScrollIntoView(view);
   const name = `${repeat.rowName} ${row + 1}`;
   const summary = [title, detail, figure, flag].filter(Boolean).join(', ');
 
@@ -91,7 +91,7 @@ export const RowCard = memo(function RowCard(props: Props) {
           ) : (
             <>
               <RowNumber row={row + Math.sign(shift)} movable={row > 0 || !last} />
-              <RowWords {...{ title, detail, figure, flag, wrong }} blank={`${repeat.rowName} 입력`} />
+              <RowSummaryText {...{ title, detail, figure, flag, wrong }} blank={`${repeat.rowName} 입력`} />
             </>
           )}
         </Touch>
@@ -115,12 +115,12 @@ export const RowCard = memo(function RowCard(props: Props) {
   );
 });
 
-/** The row in the hand, with the number that it would get. */
-export function CarriedRow({ face, repeat, to }: { face: RowFace; repeat: Repeat; to: number }) {
+/** The dragged row, with the number that it would get. */
+export function CarriedRow({ face, repeat, to }: { face: RowDisplay; repeat: Repeat; to: number }) {
   return (
     <View style={[styles.closed, styles.carried]}>
       <RowNumber row={to} movable />
-      <RowWords {...face} blank={`${repeat.rowName} 입력`} />
+      <RowSummaryText {...face} blank={`${repeat.rowName} 입력`} />
     </View>
   );
 }

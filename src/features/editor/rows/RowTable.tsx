@@ -9,9 +9,9 @@ import type { Repeat, Section } from '@/types/template';
 
 import { shiftOf } from './dragGeometry';
 import { CarriedRow, RowCard } from './RowCard';
-import { faceOf } from './rowFace';
+import { rowDisplayOf } from './rowDisplay';
+import { useDebouncedForm } from './useDebouncedForm';
 import { useDragHandles } from './useDragHandles';
-import { useFormAtRest } from './useFormAtRest';
 import { useRowDrag } from './useRowDrag';
 
 type Props = { section: Section; repeat: Repeat; onRemove(row: number): void };
@@ -20,7 +20,7 @@ const NO_ROWS: RowId[] = [];
 // More than a phone's screen shows on either side of a row.
 const ROWS_IN_SIGHT = 12;
 
-/** A table's rows, of which one may be open and one in the hand. */
+/** A table's rows, of which one may be open and one dragged. */
 export function RowTable({ section, repeat, onRemove }: Props) {
   const { store, rows } = useEditor();
   const table = useRef<ViewInstance>(null);
@@ -31,11 +31,11 @@ export function RowTable({ section, repeat, onRemove }: Props) {
     return cell?.table === repeat.key ? ids[cell.row] : undefined;
   });
   const checked = useEditorState((state) => state.checked);
-  const form = useFormAtRest();
+  const form = useDebouncedForm();
   const latest = { ids, form };
   const earlier = useDeferredValue<typeof latest | null>(latest, null);
   // The row that took a deleted one's place, so that the keyboard's focus is not lost with it.
-  const [heir, setHeir] = useState<{ id?: RowId }>();
+  const [rowToFocus, setRowToFocus] = useState<{ id?: RowId }>();
   const { drag, pickUp } = useRowDrag(table, ids.length, (from, to) => rows.move(section, from, to));
   const dragging = useDragHandles(ids.length > 1);
 
@@ -47,10 +47,10 @@ export function RowTable({ section, repeat, onRemove }: Props) {
   function remove(row: number) {
     onRemove(row);
     const left = store.getState().rowIds[repeat.key];
-    setHeir({ id: left?.[row] ?? left?.at(-1) });
+    setRowToFocus({ id: left?.[row] ?? left?.at(-1) });
   }
 
-  const atHand = [requestedId, openId, heir?.id].map((near) => ids.findIndex((id) => id === near));
+  const atHand = [requestedId, openId, rowToFocus?.id].map((near) => ids.findIndex((id) => id === near));
   const middle = atHand.find((row) => row >= 0) ?? 0;
 
   // Rows out of sight follow a frame later, so that a deletion, which renumbers them all, costs no more at 100.
@@ -69,7 +69,7 @@ export function RowTable({ section, repeat, onRemove }: Props) {
         row={shown.ids.indexOf(id)}
         last={id === shown.ids.at(-1)}
         open={open}
-        takesFocus={id === heir?.id ? heir : undefined}
+        takesFocus={id === rowToFocus?.id ? rowToFocus : undefined}
         carried={row === drag?.from}
         shift={drag ? shiftOf(row, drag) : 0}
         onRemove={remove}
@@ -84,7 +84,7 @@ export function RowTable({ section, repeat, onRemove }: Props) {
       {dragging && (
         <dragging.DragHandles pickUp={pickUp}>
           {drag && (
-            <CarriedRow face={faceOf(form, section, drag.from, checked)} repeat={repeat} to={drag.to} />
+            <CarriedRow face={rowDisplayOf(form, section, drag.from, checked)} repeat={repeat} to={drag.to} />
           )}
         </dragging.DragHandles>
       )}

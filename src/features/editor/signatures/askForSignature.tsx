@@ -58,7 +58,7 @@ export async function askForSignature(lines: SigningLine[], profile: IssuerProfi
   const signature = await ask<Signature>(
     `${line.role} 서명`,
     (answer) => <SignLine line={line} profile={profile} onDone={answer} />,
-    { spreads: true },
+    { twoColumns: true },
   );
   return signature && { [line.key]: signature };
 }

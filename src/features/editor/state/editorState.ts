@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import type { NumberTwin } from '@/lib/checks/numberTwin';
+import type { DuplicateNumber } from '@/lib/checks/duplicateNumber';
 import type { FilledForm } from '@/lib/document/fillForm';
 
 /** The key at which an edit was made, if it has one, and whether it only typed into that field. */
@@ -25,7 +25,7 @@ export type EditorState = {
   /** The text field that was focused last. */
   active: string | null;
   lastEdit: Edit;
-  numberTwin: NumberTwin | null;
+  duplicateNumber: DuplicateNumber | null;
   /** By table, its rows' ids in order. */
   rowIds: Record<string, RowId[]>;
   /** By table, the one row that shows its fields. */

@@ -29,7 +29,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     keyToShow: null,
     active: null,
     lastEdit: ANYWHERE,
-    numberTwin: null,
+    duplicateNumber: null,
     rowIds,
     openRows: rowsOpenAtFirst(opened, rowIds),
     rowsUndo: null,
@@ -79,7 +79,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     edit({ values: { ...draft().values, [key]: value } }, { key, typed: true });
 
   /** Commas, hyphens and the like, once the field is left. */
-  function tidy(key: string) {
+  function formatField(key: string) {
     const { form } = store.getState();
     const field = locate(template, key)?.field;
     // A field that has since been hidden reads as empty, but keeps its text.
@@ -91,7 +91,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   function leaveField() {
     const { active } = store.getState();
     if (!active) return;
-    tidy(active);
+    formatField(active);
     store.setState({ active: null });
   }
 
@@ -103,7 +103,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     edit,
     setValue,
     setValues,
-    tidy,
+    formatField,
     rows: createRowActions({
       store,
       now: workspace.now,

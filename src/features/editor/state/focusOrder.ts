@@ -54,7 +54,7 @@ export function createFocusOrder({ store, rows }: Pick<Editor, 'store' | 'rows'>
   const focusAfter = (key = '') => enter(placesAfter(key).find(takesKeys));
 
   /** The next key. It runs through a row and on to the next, or to a new one. */
-  function goOnFrom(key: string) {
+  function onNextKey(key: string) {
     const form = currentForm();
     const { section, row, field } = locate(form.template, key) ?? {};
     if (!section?.repeat || row === undefined) return focusAfter(key);
@@ -83,7 +83,7 @@ export function createFocusOrder({ store, rows }: Pick<Editor, 'store' | 'rows'>
       if (input) inputs.set(key, input);
       else inputs.delete(key);
     },
-    /** Returns the undoing, as an effect does. */
+    /** Returns a function that unregisters it. */
     registerTable(section: Section) {
       tables.add(section);
       return () => void tables.delete(section);
@@ -91,6 +91,6 @@ export function createFocusOrder({ store, rows }: Pick<Editor, 'store' | 'rows'>
     focus: (key: string) => inputs.get(key)?.focus(),
     leave: (key: string) => inputs.get(key)?.blur(),
     focusAfter,
-    goOnFrom,
+    onNextKey,
   };
 }

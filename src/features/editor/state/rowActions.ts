@@ -1,6 +1,12 @@
 import { followReceipts } from '@/lib/billing/followReceipts';
 import { initialValues } from '@/lib/document/newDraft';
-import { cellsFromAbove, endOfUsedRows, firstToType, roomIn, typedFieldsOf } from '@/lib/document/rowEdits';
+import {
+  cellsFromAbove,
+  endOfUsedRows,
+  firstToType,
+  rowsLeftIn,
+  typedFieldsOf,
+} from '@/lib/document/rowEdits';
 import { cellKey, maxRowsOf, rowsOf, withRows } from '@/lib/document/values';
 import { showToast } from '@/shell/toast';
 import type { Values } from '@/types/document';
@@ -70,7 +76,7 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     return insert(section, at, { id, cells }, opening(section, id));
   }
 
-  function replaceFrom(section: Section, at: number, replacement: Values[], said?: string) {
+  function replaceFrom(section: Section, at: number, replacement: Values[], message?: string) {
     leaveField();
     const before = rowsIn(section);
     const wasOpen = openIn(section);
@@ -80,9 +86,9 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     const fresh = replacement.map((cells) => ({ id: newRowId(), cells: { ...initial, ...cells } }));
     change(section, (rows) => rows.splice(at, rows.length, ...fresh), {
       ...opening(section),
-      rowsUndo: said ? { table: repeatOf(section).key, undo } : null,
+      rowsUndo: message ? { table: repeatOf(section).key, undo } : null,
     });
-    if (said) showToast(said, { label: '되돌리기', onPress: undo });
+    if (message) showToast(message, { label: '되돌리기', onPress: undo });
   }
 
   function isUntouched(section: Section, row: number): boolean {
@@ -105,7 +111,7 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     remove,
     /** False when the table is full. */
     restore: insertOpen,
-    /** Added in this sitting, and not typed in. */
+    /** Added since the editor opened, and not typed in. */
     isUntouched,
 
     /** No row has been opened, added, moved or deleted since the editor opened. */
@@ -151,15 +157,15 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
       change(section, (rows) => rows.splice(to, 0, ...rows.splice(from, 1))),
 
     /** Appends rows as one step that can be undone. Returns how many there was room for. */
-    addMany(section: Section, rows: Values[], said: string): number {
-      const fitting = rows.slice(0, roomIn(form(), section));
-      if (fitting.length > 0) replaceFrom(section, endOfUsedRows(form(), section), fitting, said);
+    addMany(section: Section, rows: Values[], message: string): number {
+      const fitting = rows.slice(0, rowsLeftIn(form(), section));
+      if (fitting.length > 0) replaceFrom(section, endOfUsedRows(form(), section), fitting, message);
       return fitting.length;
     },
 
-    /** With `said` it can be undone, and without it is silent. */
-    replaceAll: (section: Section, rows: Values[], said?: string) =>
-      replaceFrom(section, 0, rows.slice(0, maxRowsOf(repeatOf(section))), said),
+    /** With a `message`, a toast shows it and offers to undo. */
+    replaceAll: (section: Section, rows: Values[], message?: string) =>
+      replaceFrom(section, 0, rows.slice(0, maxRowsOf(repeatOf(section))), message),
 
     /** A row that holds only the date that it took from above would print, so it goes. */
     dropAbandoned() {

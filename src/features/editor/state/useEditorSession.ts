@@ -10,7 +10,7 @@ import { useWorkspace } from '@/shell/workspaceContext';
 import { createEditor } from './editorStore';
 import { createFocusOrder } from './focusOrder';
 import { followDetails } from './followDetails';
-import { useNumberTwin } from './useNumberTwin';
+import { useDuplicateNumberCheck } from './useDuplicateNumberCheck';
 
 export function useEditorSession(opened: FilledForm) {
   const workspace = useWorkspace();
@@ -26,7 +26,7 @@ export function useEditorSession(opened: FilledForm) {
   const { store, flush, save, template } = editor;
 
   useSaveOnLeaving(flush);
-  useNumberTwin(store);
+  useDuplicateNumberCheck(store);
 
   useEffect(
     () =>
@@ -44,9 +44,9 @@ export function useEditorSession(opened: FilledForm) {
   }, [store, save]);
 
   /** Before another screen reads the document. */
-  function handOver() {
+  function finishEditing() {
     const { active } = store.getState();
-    if (active) editor.tidy(active);
+    if (active) editor.formatField(active);
     editor.rows.dropAbandoned();
     Keyboard.dismiss();
     flush();
@@ -59,5 +59,5 @@ export function useEditorSession(opened: FilledForm) {
     store.setState({ checked: true, keyToShow: key });
   }
 
-  return { editor, handOver, goToField };
+  return { editor, finishEditing, goToField };
 }

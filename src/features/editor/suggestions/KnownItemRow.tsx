@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -66,7 +66,7 @@ export function KnownItemRow({ name, fullName, detail, quantity, problem, onChan
           </View>
         )}
       </View>
-      {problem && <Announced look="detail" tone="error" text={problem} />}
+      {problem && <AnnouncedText look="detail" tone="error" text={problem} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Announced } from '@/components/Announced';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SearchBox } from '@/components/SearchBox';
@@ -86,7 +86,7 @@ export function KnownItems({ documentId, vatMode, quantityField, room, onAdd }: 
         )}
       </ShortList>
       {chosen.length > room && (
-        <Announced look="detail" tone="error" text={`이 표에는 ${room}줄만 더 들어갑니다.`} />
+        <AnnouncedText look="detail" tone="error" text={`이 표에는 ${room}줄만 더 들어갑니다.`} />
       )}
       <Button
         kind="solid"

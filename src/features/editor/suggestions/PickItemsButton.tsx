@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useEditor } from '@/features/editor/state/editorContext';
-import { roomIn } from '@/lib/document/rowEdits';
+import { rowsLeftIn } from '@/lib/document/rowEdits';
 import { pricedFieldsOf } from '@/lib/paste/tableFields';
 import { cellsOfPicked, type PickedItem } from '@/lib/suggestions/knownItems';
 import { ask } from '@/shell/sheet';
@@ -28,7 +28,7 @@ export function PickItemsButton({ section, style }: { section: Section; style: S
         documentId={documentId}
         vatMode={vatMode}
         quantityField={quantityField}
-        room={roomIn(form, section)}
+        room={rowsLeftIn(form, section)}
         onAdd={answer}
       />
     ));

@@ -37,7 +37,7 @@ export function Suggestions({ place, kind, text }: Props) {
     else focusOrder.leave(place.key);
     const { form } = store.getState();
     setValues(
-      valuesFromSuggestion(form, place, suggestion, (key) => detailLog.standingOf(form, key, suggestion)),
+      valuesFromSuggestion(form, place, suggestion, (key) => detailLog.originOf(form, key, suggestion)),
     );
     store.setState(({ active }) => ({ active: active === place.key ? null : active }));
   }

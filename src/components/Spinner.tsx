@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { theme } from '@/theme/theme';
 
-export function Waiting() {
+export function Spinner() {
   return <ActivityIndicator aria-label="불러오는 중" color={theme.color.brand} style={styles.waiting} />;
 }
 

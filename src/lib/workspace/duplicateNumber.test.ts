@@ -8,20 +8,20 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
   test('a copy left as it is shares its number until it gets another, or its original goes', async () => {
     const { workspace, write, open, edited } = await openWorkspace(await openRepository());
     const original = await write('quotation', { partnerName: '다라물산' });
-    expect(await workspace.findNumberTwin(original)).toBeNull();
+    expect(await workspace.findDuplicateNumber(original)).toBeNull();
 
     const copy = await open(await workspace.duplicate(original.draft.id));
-    const twin = await workspace.findNumberTwin(copy);
-    expect(exportWarnings(copy, twin).filter(({ caution }) => caution)).toMatchObject([
+    const duplicate = await workspace.findDuplicateNumber(copy);
+    expect(exportWarnings(copy, duplicate).filter(({ caution }) => caution)).toMatchObject([
       { key: 'number', message: '‘다라물산’ 서류에도 같은 번호가 있습니다.' },
     ]);
 
     const renumbered = edited(copy, { number: '2027-002' });
-    expect(exportWarnings(renumbered, twin).filter(({ caution }) => caution)).toEqual([]);
-    expect(await workspace.findNumberTwin(renumbered)).toBeNull();
+    expect(exportWarnings(renumbered, duplicate).filter(({ caution }) => caution)).toEqual([]);
+    expect(await workspace.findDuplicateNumber(renumbered)).toBeNull();
 
     await workspace.remove(original.draft.id);
-    expect(await workspace.findNumberTwin(copy)).toBeNull();
+    expect(await workspace.findDuplicateNumber(copy)).toBeNull();
   });
 
   test.each([
@@ -34,7 +34,7 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
   ])('%s', async (_, otherForm, typing, number, shared) => {
     const { workspace, write } = await openWorkspace(await openRepository());
     await write(otherForm, typing);
-    expect((await workspace.findNumberTwin(await write('quotation', { number }))) !== null).toBe(shared);
+    expect((await workspace.findDuplicateNumber(await write('quotation', { number }))) !== null).toBe(shared);
   });
 });
 
@@ -45,6 +45,8 @@ test.each(unreliableRepositories)('a number that a full disk kept from %s counts
   const second = await write('quotation');
   full = true;
   await expect(workspace.save(edited(first, { number: '나' }))).rejects.toThrow();
-  expect(await workspace.findNumberTwin(edited(second, { number: '가' }))).toBeNull();
-  expect(await workspace.findNumberTwin(edited(second, { number: '나' }))).toMatchObject({ number: '나' });
+  expect(await workspace.findDuplicateNumber(edited(second, { number: '가' }))).toBeNull();
+  expect(await workspace.findDuplicateNumber(edited(second, { number: '나' }))).toMatchObject({
+    number: '나',
+  });
 });

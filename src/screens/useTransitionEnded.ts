@@ -8,7 +8,7 @@ import { useStack } from './useStack';
 const slides = Platform.OS !== 'web';
 
 /** True while this screen is on top and nothing is sliding any more, so that a field can take the focus. */
-export function useArrived(): boolean {
+export function useTransitionEnded(): boolean {
   const stack = useStack();
   const onTop = useIsFocused();
   const [atRest, setAtRest] = useState(false);

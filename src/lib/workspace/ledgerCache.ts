@@ -5,7 +5,7 @@ import type { FilledForm } from '@/lib/document/fillForm';
 import type { BillingPaper } from '@/types/billing';
 
 /** Keeps the ledger in memory, so that a change reads one customer's invoices again and not thousands. */
-export function createLedgerKeeper(readInvoices: (customer?: string) => Promise<BillingPaper[]>) {
+export function createLedgerCache(readInvoices: (customer?: string) => Promise<BillingPaper[]>) {
   let invoices: Map<string, BillingPaper> | undefined;
   let ledger: Ledger | undefined;
   /** By id, each changed invoice as it now is; null if it is gone. */

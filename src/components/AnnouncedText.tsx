@@ -6,7 +6,7 @@ import type { Tone, TypeStyle } from '@/theme/theme';
 import { AppText } from './AppText';
 
 /** Text that a screen reader speaks when it appears: by its role in a browser, by the call on a phone. */
-export function Announced({ text, look, tone }: { text: string; look: TypeStyle; tone: Tone }) {
+export function AnnouncedText({ text, look, tone }: { text: string; look: TypeStyle; tone: Tone }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
     <AppText role="alert" look={look} tone={tone}>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useEditor } from '@/features/editor/state/editorContext';
+import { runAtPauses } from '@/features/editor/state/runAtPauses';
 import { loadPages, type Pages } from '@/lib/workspace/loadPages';
 import { loadFonts } from '@/platform/loadFonts';
 import { useWorkspace } from '@/shell/workspaceContext';
@@ -9,7 +10,7 @@ import { useWorkspace } from '@/shell/workspaceContext';
 const PAUSE_MS = 250;
 
 /** The open document's pages, laid out whenever the typing pauses. A key only restarts a timer. */
-export function usePagesAtPauses() {
+export function useDebouncedPages() {
   const { store } = useEditor();
   const { images } = useWorkspace();
   const [pages, setPages] = useState<Pages | 'failed'>();
@@ -20,16 +21,7 @@ export function usePagesAtPauses() {
       const show = (result: Pages | 'failed') => store.getState().form === form && setPages(result);
       loadPages(form, images, loadFonts).then(show, () => show('failed'));
     }
-    let timer = setTimeout(layOut);
-    const unsubscribe = store.subscribe(({ form }, before) => {
-      if (form === before.form) return;
-      clearTimeout(timer);
-      timer = setTimeout(layOut, PAUSE_MS);
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
+    return runAtPauses(store, PAUSE_MS, layOut);
   }, [store, images]);
 
   return pages;

@@ -9,14 +9,14 @@ const PAUSE_MS = 250;
  * The form as closed rows show it: at once after any change but a key, and after a key when the typing pauses.
  * One digit in a ledger changes every balance under it.
  */
-export function useFormAtRest() {
+export function useDebouncedForm() {
   const { store } = useEditor();
   // A store, so that it is drawn together with the rows' ids, which React's own state might lag behind.
-  const [atRest] = useState(() => createStore(() => ({ form: store.getState().form })));
+  const [debounced] = useState(() => createStore(() => ({ form: store.getState().form })));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const catchUp = () => atRest.setState({ form: store.getState().form });
+    const catchUp = () => debounced.setState({ form: store.getState().form });
     catchUp();
     const stop = store.subscribe((now, before) => {
       const sameRowsOpen = now.openRows === before.openRows;
@@ -29,7 +29,7 @@ export function useFormAtRest() {
       stop();
       clearTimeout(timer);
     };
-  }, [store, atRest]);
+  }, [store, debounced]);
 
-  return useStore(atRest, ({ form }) => form);
+  return useStore(debounced, ({ form }) => form);
 }

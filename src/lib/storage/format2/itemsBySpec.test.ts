@@ -5,8 +5,8 @@ import path from 'node:path';
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { connectNodeSqlite } from '@test/storage/connectNodeSqlite';
 
-import { createSqlRepository } from './createSqlRepository';
-import { toJson } from './storedText';
+import { createSqlRepository } from '@/lib/storage/createSqlRepository';
+import { toJson } from '@/lib/storage/storedText';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'items-by-spec-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -3,7 +3,7 @@ import { cautionOf, type Problem, type ParsedValue } from '@/lib/fields/parsedVa
 import { HALF_A_DAY, timeAnswer } from '@/lib/fields/readTime';
 
 /** An end before its start is on the next day. After that many hours, 700 is likelier to have meant 19:00. */
-export function longNight(
+export function overnightCaution(
   { minutes: start }: ParsedValue,
   { minutes: end }: ParsedValue,
   hours: number,

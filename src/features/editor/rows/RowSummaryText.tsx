@@ -2,18 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { widthOf } from '@/components/fitText';
-import { Narrower, useLineWidth } from '@/components/lineWidth';
+import { LineWidthInset, useLineWidth } from '@/components/lineWidth';
 import { useLargeText } from '@/components/useLayout';
 import { useLimitedTextScale } from '@/components/useTypeStyle';
 import { theme } from '@/theme/theme';
 
-import type { RowFace } from './rowFace';
+import type { RowDisplay } from './rowDisplay';
 
 // A figure that needs more of the line than this goes under the words.
 const FIGURE_SHARE = 0.5;
 
 /** What a closed row says, to the right of its number. `blank` stands in for a missing title. */
-export function RowWords({ title, detail, figure, flag, wrong, blank }: RowFace & { blank: string }) {
+export function RowSummaryText({
+  title,
+  detail,
+  figure,
+  flag,
+  wrong,
+  blank,
+}: RowDisplay & { blank: string }) {
   const line = useLineWidth();
   const scale = useLimitedTextScale();
   const largeText = useLargeText();
@@ -24,7 +31,7 @@ export function RowWords({ title, detail, figure, flag, wrong, blank }: RowFace 
     </AppText>
   );
   return (
-    <Narrower by={theme.size.grip}>
+    <LineWidthInset by={theme.size.grip}>
       <View style={styles.words}>
         <AppText tone={title ? 'ink' : 'hint'}>{title || blank}</AppText>
         {detail !== '' && (
@@ -40,7 +47,7 @@ export function RowWords({ title, detail, figure, flag, wrong, blank }: RowFace 
         )}
       </View>
       {!stacked && amount}
-    </Narrower>
+    </LineWidthInset>
   );
 }
 

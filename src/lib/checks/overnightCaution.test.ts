@@ -2,7 +2,7 @@ import { filled, type Typing } from '@test/logic/forms';
 import { answersTo } from '@test/logic/readAs';
 
 import { locate, placeOf } from '@/lib/document/places';
-import { templateFor } from '@/lib/workspace/draftKeeper';
+import { templateFor } from '@/lib/workspace/formOf';
 import { formSummaries } from '@/templates/catalogue';
 
 import { problemAt } from './problems';

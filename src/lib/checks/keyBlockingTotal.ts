@@ -11,7 +11,7 @@ import { problemAt, TOTAL_KEY, waitsForExport } from './problems';
 export const isPriced = ({ repeat, fields }: Section) => repeat?.key === ITEMS || fields.some(isAdjustment);
 
 /** The first field that keeps a paper from having a total or an amount due, or else the totals, which say why. */
-export function keyAtFault(form: FilledForm): string {
+export function keyBlockingTotal(form: FilledForm): string {
   const sections = form.template.sections.filter(
     (section) => isPriced(section) || section.fields.some(({ meaning }) => isSettlement(meaning)),
   );

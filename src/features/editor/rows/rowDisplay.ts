@@ -5,10 +5,10 @@ import { type RowSummary, summarizeRow } from '@/lib/document/rowSummary';
 import type { Section } from '@/types/template';
 
 /** A closed row's words. `flag` names the fields that have a problem, and `wrong` says that one is an error. */
-export type RowFace = RowSummary & { flag: string; wrong: boolean };
+export type RowDisplay = RowSummary & { flag: string; wrong: boolean };
 
 /** `checked`: the user has tried to export, so what is missing counts too. */
-export function faceOf(form: FilledForm, section: Section, row: number, checked: boolean): RowFace {
+export function rowDisplayOf(form: FilledForm, section: Section, row: number, checked: boolean): RowDisplay {
   const flagged = section.fields.flatMap((field) => {
     const problem = problemAt(form, placeOf(section, field, row));
     return problem && (checked || !waitsForExport(problem)) ? [{ ...problem, label: field.label }] : [];

@@ -9,7 +9,7 @@ import type { DraftKeeper } from './draftKeeper';
  * The form's next number this year, after any that the user has typed into a paper by hand. Null for a form
  * without one, and on a full disk, where the paper still opens with its number left to the user.
  */
-export async function takeSerial(
+export async function takeNextNumber(
   repository: Repository,
   drafts: DraftKeeper,
   template: FormTemplate,

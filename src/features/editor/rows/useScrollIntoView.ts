@@ -6,7 +6,7 @@ import { useEditor } from '@/features/editor/state/editorContext';
 import { theme } from '@/theme/theme';
 
 /** Scrolls just far enough to show a row, once it has been laid out. */
-export function useReveal(card: RefObject<ViewInstance | null>) {
+export function useScrollIntoView(card: RefObject<ViewInstance | null>) {
   const { store } = useEditor();
   const viewport = useContext(ColumnViewport);
   return () =>
@@ -16,7 +16,7 @@ export function useReveal(card: RefObject<ViewInstance | null>) {
       const edges = viewport.edges();
       const above = top - edges.top - theme.gap.snug;
       const below = bottom - edges.bottom + theme.gap.snug;
-      // In a row that is taller than the screen, the field with the focus has the say.
+      // In a row that is taller than the screen, the focused field decides the scroll position.
       if (below > above && store.getState().active) return;
       if (above < 0 || below > 0) viewport.scrollBy(Math.min(above, Math.max(below, 0)));
     });
