@@ -15,7 +15,7 @@ function followedTitle(template: FormTemplate, { values }: Draft): string {
   const [first, ...others] = recipientNames(template, values);
   if (first) return others.length > 0 ? `${first} 외 ${others.length}명` : first;
   const parts = singleFieldsOf(template)
-    .filter(({ meaning }) => meaning === 'partner.name' || meaning === 'subject')
+    .filter(({ meaning }) => meaning === 'partner.name' || meaning === 'subject' || meaning === 'appliedTo')
     .map(({ key }) => cleanLine(typedAt(values, key)));
   return takeCharacters(parts.filter(Boolean).join(' '), TEXT_LIMIT) || template.name;
 }

@@ -2,7 +2,8 @@ import type { FilledForm } from '@/lib/document/fillForm';
 import { withFollowingTitle } from '@/lib/document/title';
 import { withRows } from '@/lib/document/values';
 import { knownTexts, personTexts, readPerson } from '@/lib/people/people';
-import type { Draft, Values } from '@/types/document';
+import { withTodaysDetails } from '@/lib/profile/ownDetails';
+import type { Draft, IssuerProfile, Values } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
 
 /** `fields` maps each `rows.column` of the new paper to one of the earlier paper's. */
@@ -17,16 +18,22 @@ function withRowsFrom(values: Values, earlier: FilledForm, fields: [string, stri
 }
 
 /** A new draft with what its form's `startsFrom` takes from an earlier paper: a 자기소개서 from the 이력서. */
-export function startFrom(template: FormTemplate, draft: Draft, earlier: FilledForm, own?: string): Draft {
+export function startFrom(
+  template: FormTemplate,
+  draft: Draft,
+  earlier: FilledForm,
+  profile: IssuerProfile,
+): Draft {
   const { writer, startsFrom } = template;
   const person = earlier.template.writer && readPerson(earlier, earlier.template.writer);
   if (!writer || !startsFrom || !person?.name) return draft;
 
   // A paper written for someone else must not be completed with the user's own details.
-  const details = (person.name === own?.trim() ? knownTexts : personTexts)(writer, person);
+  const details = (person.name === profile.person?.name?.trim() ? knownTexts : personTexts)(writer, person);
   const fields = Object.entries(startsFrom.fields);
   const columns = fields.filter(([to]) => to.includes('.'));
   const singles = fields.flatMap(([to, from]) => (to.includes('.') ? [] : [[to, earlier.read(from).text]]));
   const values = { ...draft.values, ...details, ...Object.fromEntries(singles) };
-  return withFollowingTitle(template, { ...draft, values: withRowsFrom(values, earlier, columns) });
+  const started = { ...draft, values: withRowsFrom(values, earlier, columns) };
+  return withFollowingTitle(template, withTodaysDetails(template, started, profile));
 }

@@ -32,6 +32,17 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
     expect((await started('self-introduction')).name).toBeUndefined();
   });
 
+  test("it takes today's phone number, and offers the 이력서's back", async () => {
+    const { workspace, write, open } = await setUp();
+    await write('resume', RESUME);
+    await workspace.updateProfile({ person: { name: '성춘향', phone: '010-0000-2222' } });
+    expect((await open(await workspace.start('career-description'))).draft).toMatchObject({
+      title: '성춘향',
+      values: { phone: '010-0000-2222' },
+      replacedDetails: { phone: '010-0000-5678' },
+    });
+  });
+
   test("the profile fills the gaps of the user's own 이력서, and of nobody else's", async () => {
     const { workspace, write, started } = await setUp();
     await write('resume', RESUME);

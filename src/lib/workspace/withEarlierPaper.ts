@@ -20,7 +20,7 @@ export async function withEarlierPaper(
     // One that cannot be read must not keep a new paper from being started.
     const earlier = await drafts.open(id).catch(() => null);
     if (earlier && earlier.draft.updatedAt !== earlier.draft.createdAt)
-      return startFrom(template, draft, earlier, profile.person?.name);
+      return startFrom(template, draft, earlier, profile);
   }
   return draft;
 }

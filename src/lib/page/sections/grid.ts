@@ -1,4 +1,11 @@
-import { withGap, type Block, divideEqually, divideByWeights, totalOf } from '@/lib/page/blocks/block';
+import {
+  withGap,
+  type Block,
+  keepTogether,
+  divideEqually,
+  divideByWeights,
+  totalOf,
+} from '@/lib/page/blocks/block';
 import { portrait } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
 import { framed, stack } from '@/lib/page/blocks/stack';
@@ -13,6 +20,8 @@ import { type Entry, entryRowsOf, scopesOf } from './entries';
 // 30 mm and the rule.
 const PORTRAIT_WIDTH = 115;
 const NARROW = 420;
+/** A row's grid moves to the next sheet in one piece, unless that would leave a third of a sheet empty. */
+const TALLEST_KEPT_WHOLE = 320;
 const CROWDED_LABEL_WIDTH = 80;
 
 /** Of the first label in a row, and of the others. */
@@ -58,7 +67,10 @@ export function printGrid(paper: Paper, section: SectionOf<'grid'>): Block | und
   const grids = scopesOf(paper, section).flatMap((scope) => {
     const rows = entryRowsOf(paper, scope);
     if (rows.length === 0) return [];
-    if (!photo) return withGap(10, framed(gridRows(paper, rows, style)));
+    if (!photo) {
+      const grid = framed(gridRows(paper, rows, style));
+      return withGap(10, section.repeat ? keepTogether(grid, TALLEST_KEPT_WHOLE) : grid);
+    }
     // Tight rows, which the photo then stretches to its own height.
     const tight = { ...style, padY: 3, minHeight: 0 };
     const beside = gridRows({ ...paper, width: paper.width - PORTRAIT_WIDTH }, rows, tight, 84);
