@@ -29,6 +29,7 @@ export function unprintedValues(template: FormTemplate): string[] {
     .filter(({ field }) => !field.derive && !limits.includes(field.key))
     .filter(({ field }) => hasReadableValue(field))
     .filter(({ field }) => !holdsOption(field) || field.printed !== 'elsewhere')
+    .filter(({ field }) => field.meaning !== 'agreedNetPay')
     .filter(({ key, field }) => {
       const parsed = form.read(key);
       const { text, day } = parsed;

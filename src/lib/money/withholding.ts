@@ -8,3 +8,13 @@ export function withholdingOn(total: bigint, rate: bigint): Withholding {
   const localTax = cutBelowTenWon(incomeTax / 10n);
   return { incomeTax, localTax, netPay: total - incomeTax - localTax };
 }
+
+/** The least total that leaves `netPay`. Every amount has one, since a won more never leaves two more. */
+export function totalBeforeWithholding(netPay: bigint, rate: bigint): bigint {
+  let total = netPay;
+  for (;;) {
+    const shortfall = netPay - withholdingOn(total, rate).netPay;
+    if (shortfall === 0n) return total;
+    total += shortfall;
+  }
+}

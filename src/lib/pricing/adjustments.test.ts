@@ -220,10 +220,17 @@ describe('a paper made from others keeps their own figures', () => {
     expect(figures(retyped(slip, { supply: '110,000' }))).toEqual(['100,000', '10,000', '110,000']);
   });
 
-  test('and an 입금표 offers what its source asked for, where that is not the total', () => {
+  test('and an 입금표 is for what a 청구서 asked, and only offers the balance of a 거래명세서', () => {
     const invoice = filled('invoice', { items: [item('1', '130,000')], received: '33,000' });
-    const slip = answered(carried(invoice, 'payment-slip'), 'supply', '110,000원');
-    expect([slip.read('vat').text, problemOf(slip, 'supply')]).toEqual(['10,000', undefined]);
+    expect(carried(invoice, 'payment-slip').read('paid').text).toBe('110,000');
+    expect(carried(retyped(invoice, { received: '143,000' }), 'payment-slip').read('paid').text).toBe(
+      '143,000',
+    );
+
+    const slip = carried(invoice, 'transaction-statement', 'payment-slip');
+    expect([slip.read('paid').text, problemOf(slip, 'supply')?.severity]).toEqual(['143,000', 'caution']);
+    const balance = answered(slip, 'supply', '110,000원');
+    expect([balance.read('paid').text, problemOf(balance, 'supply')]).toEqual(['110,000', undefined]);
     expect(canCarryOver(filled('invoice', { items: [returned('1', '100')] }), slip.template)).toBe(false);
     expect(canCarryOver(slip, invoice.template)).toBe(false);
   });
@@ -281,4 +288,38 @@ test('a remembered item keeps its 면세 and its price, and is no return', () =>
   expect(pick()).toMatchObject({ 'items.0.taxFree': true, 'items.0.unitPrice': '38,000' });
   expect(pick()).not.toHaveProperty(['items.0.returned']);
   expect(pick(oil)).toMatchObject({ 'items.0.taxFree': null, 'items.0.unitPrice': '57,200' });
+});
+
+describe("a freelancer's 청구서", () => {
+  const items = [item('2', '123,450'), item('1', '1,500,000')];
+  const invoice = filled('invoice', { items, withholds: true, received: '483,500' }, 'none');
+
+  test('gives an 입금표 for the money that came in, and receipts that show the tax', () => {
+    const slip = printedText(carried(invoice, 'payment-slip'));
+    for (const figure of ['₩1,205,760', '1,746,900원', '57,640원', '483,500원'])
+      expect(slip).toContain(figure);
+    expect(printedText(carried(invoice, 'simple-receipt'))).toContain('₩1,689,260');
+  });
+
+  test('has its tax and deposit pointed out on an 입금표 whose amount was typed over', () => {
+    const slip = retyped(carried(invoice, 'payment-slip'), { supply: '600,000' });
+    expect(answered(slip, 'supply', '이 금액을 그대로 받음').read('paid').text).toBe('600,000');
+  });
+
+  test.each<[Typing, string, bigint]>([
+    [{ agreedNetPay: '200만' }, '품목 2 단가를 1,821,340원으로', 2_000_000n],
+    [{ agreedNetPay: '150만' }, '합계를 1,551,180원으로', 1_500_000n],
+    [{ agreedNetPay: '100만', items: [item('4', '250,000')] }, '품목 1 단가를 258,530원으로', 1_000_000n],
+  ])('reaches an agreed take-home amount in one tap: %j', (typing, label, netPay) => {
+    const form = answered(retyped(invoice, typing), 'agreedNetPay', label);
+    expect([form.pricing().withholding?.netPay, problemOf(form, 'agreedNetPay')]).toEqual([
+      netPay,
+      undefined,
+    ]);
+  });
+
+  test('is offered no price that a 할인율 would move off the agreed amount', () => {
+    const form = retyped(invoice, { agreedNetPay: '200만', discountRate: '10' });
+    expect(problemOf(form, 'agreedNetPay')).toMatchObject({ severity: 'caution', answers: [] });
+  });
 });

@@ -5,9 +5,10 @@ import { type Answer, cautionOf, errorOf, type Problem, warningOf } from '@/lib/
 import { readNumber } from '@/lib/fields/readNumber';
 import { formatHundredths } from '@/lib/money/digits';
 import { outgrownReduction } from '@/lib/reuse/agreedReductions';
-import { dueOfSource } from '@/lib/reuse/paymentSlip';
+import { doubtAboutSlip } from '@/lib/reuse/paymentSlip';
 import type { Meaning } from '@/types/template';
 
+import { missedNetPay } from './agreedNetPay';
 import type { Refusal } from './priceItems';
 
 /** The field that each refusal is said beside. */
@@ -73,7 +74,7 @@ function combinedRate(form: FilledForm): Problem | undefined {
 /** What is wrong with a readable value in the light of the paper's figures. */
 export function pricingProblemAt(form: FilledForm, place: Place): Problem | undefined {
   const { meaning } = place.field;
-  if (!meaning) return dueOfSource(form, place);
+  if (!meaning) return doubtAboutSlip(form, place);
   const { state } = form.pricing();
   const refusal = REFUSALS[state];
   if (refusal?.beside === meaning)
@@ -81,6 +82,7 @@ export function pricingProblemAt(form: FilledForm, place: Place): Problem | unde
       ...errorOf(refusal.message),
       ...(state === 'twoDiscounts' && { answers: eitherDiscount(form) }),
     };
+  if (meaning === 'agreedNetPay') return missedNetPay(form);
   if (meaning === 'cutBelow' && form.read(place.key).text && readMeaning(form, 'fixedTotal').text)
     return warningOf('맞출 합계가 있어 절사는 하지 않습니다.');
   return meaning === 'withholdingRate' ? combinedRate(form) : outgrownReduction(form, meaning);

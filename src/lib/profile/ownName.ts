@@ -16,5 +16,6 @@ export function isOnlyForBusiness(
     return false;
   const has = (detail: ProfileKey) =>
     section.fields.some(({ key, prefillFrom }) => prefillFrom === detail && read(key).text !== '');
-  return has('representative') && !has('bizNo');
+  // A receipt in a shop's name still needs that shop's number.
+  return has('representative') && !has('bizNo') && !(field.required && has('companyName'));
 }

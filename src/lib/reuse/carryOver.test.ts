@@ -244,7 +244,8 @@ test.each(['quotation', 'invoice'])(
     expect(targets.length).toBeGreaterThan(4);
     for (const target of targets) {
       const next = carried(source, target);
-      expect([target.id, hidesWithholding(next)]).toEqual([target.id, !next.pricing().withholding]);
+      const isShown = next.pricing().withholding ?? next.read('withheld').text;
+      expect([target.id, hidesWithholding(next)]).toEqual([target.id, !isShown]);
       expect(hidesWithholding(carried(sourceWith(false), target))).toBe(false);
     }
   },

@@ -90,10 +90,11 @@ function dealValuesOf({ template, draft: { values, handedOn = {} } }: FilledForm
   return { ...unseen, ...shown };
 }
 
-/** Whether the deal has 원천징수 that this form has no place for. */
+/** Whether the deal has 원천징수 that this paper does not show. */
 export const hidesWithholding = (form: FilledForm): boolean =>
   Boolean(form.draft.handedOn?.withholds && dealValuesOf(form).withholds) &&
-  !fieldMeaning(form.template, 'withholds');
+  !fieldMeaning(form.template, 'withholds') &&
+  !readMeaning(form, 'withheld').text;
 
 /** A row with no date of its own prints its paper's, which the next paper does not share. */
 function datedRowsOf(source: FilledForm): Values[] {

@@ -2,13 +2,22 @@ import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
 import { fieldMeaning, type Place, singleFieldsOf } from '@/lib/document/places';
 import { SETTLED, settledIn, splitOf, writeSplit } from '@/lib/document/settled';
 import { ITEMS, typedAt } from '@/lib/document/values';
-import { type Problem, warningOf } from '@/lib/fields/parsedValue';
+import { cautionOf, type Problem } from '@/lib/fields/parsedValue';
 import { formatWon, groupDigits } from '@/lib/money/digits';
 import { MAX_TOTAL } from '@/lib/money/totals';
+import { headlineOf } from '@/lib/pricing/headline';
 import type { Values } from '@/types/document';
-import type { FormTemplate } from '@/types/template';
+import type { FormTemplate, Meaning } from '@/types/template';
 
 const SOURCE_DUE = 'sourceDue';
+
+/** What stands between a slip's total and the money that came in. */
+const ADDED_OR_TAKEN: Meaning[] = ['withheld', 'owedBefore', 'received'];
+
+const valuesByMeaning = (template: FormTemplate, meanings: Meaning[], text: string): Values =>
+  Object.fromEntries(
+    meanings.flatMap((meaning) => fieldMeaning(template, meaning) ?? []).map(({ key }) => [key, text]),
+  );
 
 /** A form of one amount names the fields that hold it in the rule for its VAT. */
 const vatRuleOf = (template: FormTemplate) =>
@@ -29,29 +38,45 @@ export function slipValuesFor(source: FilledForm, target: FormTemplate): Values 
     return undefined;
 
   const noVat = source.draft.vatMode === 'none';
-  const subject = fieldMeaning(target, 'subject');
-  const { due = split.total } = source.pricing();
+  const { due = split.total, withholding } = source.pricing();
+  const netPay = withholding?.netPay ?? split.total;
+  // A 청구서 asks for its amount due. The balance of another paper is only offered.
+  const paysDue = due > 0n && headlineOf(source).won === due;
+  const setMeaning = (meaning: Meaning, text: string) => valuesByMeaning(target, [meaning], text);
   return {
     [amount]: groupDigits(split.total),
     [includedIf]: true,
     [unless]: noVat,
     [exempt]: noVat || split.exempt === 0n ? '' : groupDigits(split.exempt),
     [SETTLED]: writeSplit(split),
-    ...(subject && !readMeaning(source, 'subject').text && { [subject.key]: itemsInBrief(source) }),
-    ...(due > 0n && due !== split.total && { [SOURCE_DUE]: String(due) }),
+    ...(!readMeaning(source, 'subject').text && setMeaning('subject', itemsInBrief(source))),
+    ...(netPay < split.total && setMeaning('withheld', groupDigits(split.total - netPay))),
+    ...(!paysDue && valuesByMeaning(target, ['owedBefore', 'received'], '')),
+    ...(!paysDue && due > 0n && due !== netPay && { [SOURCE_DUE]: String(due) }),
   };
 }
 
-/** The slip starts as its source's total, which is not what was paid if that paper asked for another sum. */
-export function dueOfSource(
-  { template, draft: { values }, read }: FilledForm,
-  { key }: Place,
-): Problem | undefined {
-  const due = typedAt(values, SOURCE_DUE);
-  if (!due || key !== vatRuleOf(template)?.of[0]) return undefined;
-  if (read(key).hundredths !== (settledIn(values)?.total ?? 0n) * 100n) return undefined;
+/** Where the amount of a slip that was made from another paper may not be the money that came in. */
+export function doubtAboutSlip(form: FilledForm, { key }: Place): Problem | undefined {
+  const { template, draft, read } = form;
+  const settled = settledIn(draft.values);
+  const { text, hundredths } = read(key);
+  if (!settled || !text || key !== vatRuleOf(template)?.of[0]) return undefined;
+
+  if (hundredths === settled.total * 100n) {
+    const due = typedAt(draft.values, SOURCE_DUE);
+    if (!due) return undefined;
+    return {
+      ...cautionOf(`앞 서류의 합계입니다. 그 서류에서 받을 금액은 ${formatWon(due)}이었습니다.`),
+      answers: [{ label: formatWon(due), text: groupDigits(due) }],
+    };
+  }
+
+  const filled = ADDED_OR_TAKEN.filter((meaning) => readMeaning(form, meaning).hundredths);
+  if (filled.length === 0) return undefined;
+  const labels = filled.map((meaning) => fieldMeaning(template, meaning)?.label).join(', ');
   return {
-    ...warningOf(`앞 서류의 합계입니다. 그 서류에서 받을 금액은 ${formatWon(due)}이었습니다.`),
-    answers: [{ label: formatWon(due), text: groupDigits(due) }],
+    ...cautionOf(`${labels} 칸이 채워져 있어 입금액은 이 금액과 다르게 나옵니다.`),
+    answers: [{ label: '이 금액을 그대로 받음', text, alsoSets: valuesByMeaning(template, filled, '') }],
   };
 }

@@ -6,7 +6,7 @@ import { hidesWithholding } from '@/lib/reuse/carryOver';
 export function WithholdingNotice() {
   return (
     useEditorState(({ form }) => hidesWithholding(form)) && (
-      <Notice text="앞 서류의 원천징수는 이 서식에 칸이 없어 나오지 않습니다. 옮겨 온 금액은 세금을 떼기 전의 합계입니다." />
+      <Notice text="앞 서류의 원천징수는 이 서류에 나오지 않습니다. 옮겨 온 금액은 세금을 떼기 전의 합계입니다." />
     )
   );
 }
