@@ -22,7 +22,7 @@ const SAME_COLUMN = [
   '거래처 거래처명 업체 업체명 상호 가맹점 가맹점명 사용처',
   '담당자 담당',
   '기한 마감 마감일 완료예정일',
-  '면세 면세여부 과세구분',
+  '면세 면세여부 과세구분 과세여부',
   '반품 반품여부',
 ].map((words) => words.split(' '));
 
@@ -47,12 +47,14 @@ export const isHeadingFor = (heading: string, field: FieldDef) => distanceOf(hea
 
 export const isSerialHeading = (heading: string) => /^(no|번호|순번|연번|순서|#)$/.test(bare(heading));
 
+export const isVatHeading = (heading: string) => /^(세액|부가세액?|부가가치세|vat)$/.test(bare(heading));
+
 export const isSumWord = (cell: string) =>
   /^(총?합계(금액)?|[총소누월일]?계|총액|총합|총금액|공급가액|부가세|부가가치세|세액|이하여백|vat|(sub|grand)?total|sum)$/.test(
     bare(cell),
   );
 
 export const UNIT_WORDS =
-  '개월|개|박스|상자|box|ea|set|세트|셋트|권|장|매|대|병|캔|팩|봉지|봉|포|통|롤|묶음|다스|타|자루|켤레|벌|식|건|회|명|인분|인|부|판|마리|단|근|말|본|조|곽|갑|잔|쌍|시간|일|평|톤|kg|㎏|m|㎡|루베|헤베|망|포기|페이지|쪽|p|컷|편';
+  '개월|개|박스|상자|box|ea|set|세트|셋트|권|장|매|대|병|캔|팩|봉지|봉|포|통|롤|묶음|다스|타|자루|켤레|벌|식|건|회|명|인분|인|부|판|마리|단|근|말|본|조|곽|갑|잔|쌍|시간|일|평|톤|kg|㎏|m|㎡|루베|헤베|망|포기|페이지|쪽|p|컷|편|포대|가마|모|손|짝|톳|쾌|두름|접|줄|되|다발|키로|킬로';
 
 export const isUnitWord = (cell: string) => new RegExp(`^(${UNIT_WORDS})$`, 'i').test(cell);

@@ -9,9 +9,11 @@ import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
 import type { PastedColumn, Reassigned } from './pasteTypes';
 import { readPersonLine } from './readPersonLine';
+import { markHeadingOf, marksFromHeadings } from './rowMarks';
+import { withOneItemEach } from './splitItems';
 import { type SourceLine, splitLines } from './splitLines';
 import { splitPeriods } from './splitPeriods';
-import { isBlank, mainFieldOf } from './tableFields';
+import { isBlank, mainFieldOf, pricedFieldsOf } from './tableFields';
 
 /** A pasted text's lines, sorted by what they are. A message has no columns. */
 export type PastedTable = {
@@ -20,6 +22,8 @@ export type PastedTable = {
   skipped: SourceLine[];
   assigned?: Assignment;
   columns: PastedColumn[];
+  /** 면세, 과세 or 반품, for each line that stands under such a heading. */
+  marksAbove: Map<SourceLine, string>;
 };
 
 const MOST_COLUMNS = 50;
@@ -61,13 +65,15 @@ export function findTable(
   today: Date,
   reassigned: Reassigned,
 ): PastedTable {
-  const { lines: whole, delimiter } = splitLines(text);
+  const { lines: whole, delimiter } = splitLines(pricedFieldsOf(fields) ? withOneItemEach(text) : text);
   const listed = withOnePersonEach(whole, fields);
   const lines = splitPeriods(listed, fields).map((line) => ({
     ...line,
     cells: line.cells.slice(0, MOST_COLUMNS),
   }));
-  const header = findHeader(lines, fields);
+  const found = findHeader(lines, fields);
+  // A lone 면세 names a column, but heads the lines under it.
+  const header = found && markHeadingOf(found, fields) ? undefined : found;
   // In 복사용지 3박스, 15,000원 the comma is punctuation.
   const isMessage =
     !delimiter || listed !== whole || (delimiter === ', ' && !header && fields.some(holdsNumber));
@@ -75,11 +81,18 @@ export function findTable(
   const isAboveRows = (line: SourceLine) =>
     header && (line.number <= header.number || line.source === header.source);
   const others = new Set(
-    lines.filter((line) => isAboveRows(line) || isSum(line, fields) || (!isMessage && isRuling(line))),
+    lines.filter(
+      (line) =>
+        isAboveRows(line) ||
+        isSum(line, fields) ||
+        markHeadingOf(line, fields) ||
+        (!isMessage && isRuling(line)),
+    ),
   );
   const body = lines.filter((line) => !others.has(line));
   const skipped = [...others].filter((line) => line !== header);
-  if (isMessage) return { header, body, skipped, columns: [] };
+  const marksAbove = marksFromHeadings(lines, fields);
+  if (isMessage) return { header, body, skipped, columns: [], marksAbove };
 
   // A title among the rows says nothing about the columns.
   const wide = body.filter((line) => filledCells(line).length > 1);
@@ -90,5 +103,5 @@ export function findTable(
     const sample = typical.find((cells) => !isBlank(cells[at]))?.[at];
     return sample ? { at, field, sample, heading: header?.cells[at] ?? '' } : [];
   });
-  return { header, body, skipped, assigned, columns };
+  return { header, body, skipped, assigned, columns, marksAbove };
 }

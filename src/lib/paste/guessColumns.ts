@@ -14,6 +14,7 @@ import {
   mainFieldOf,
   type PricedFields,
   pricedFieldsOf,
+  splitCount,
   fieldAccepts,
   unitFieldOf,
 } from './tableFields';
@@ -60,6 +61,8 @@ function multiplyOut(a: Column, b: Column, product: Column): boolean {
   });
 }
 
+/** The 20kg of a sack of rice, once another column is its quantity. */
+const holdsSizes = ({ filled }: Column) => filled.some((cell) => splitCount(cell).unit);
 const isMoney = ({ filled }: Column) => mostly(filled, (cell) => /[원₩\\]/.test(cell));
 const isSmall = ({ figures }: Column) => figures.every((figure = 0n) => figure < LEAST_LIKELY_PRICE);
 
@@ -130,7 +133,9 @@ export function guessColumns(rows: string[][], fields: FieldDef[], today: Date):
     : pairFigures(lacksColumns ? withGaps : figures, figureFields);
   for (const { column, field } of pairs) assign(column, field);
 
-  const unplaced = freeColumns().filter((column) => figureFields.length === 0 || !figures.includes(column));
+  const unplaced = freeColumns().filter(
+    (column) => figureFields.length === 0 || !figures.includes(column) || holdsSizes(column),
+  );
   // Days before the names, where the table has no place for them. Further on, 1/2 may be a size.
   const words = unplaced.slice(unplaced.length > 1 && holdsDays(unplaced[0]) ? 1 : 0);
   const wordFields = freeFields().filter((field) => isTypedText(field) && field !== unitFieldOf(fields));

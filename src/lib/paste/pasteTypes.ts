@@ -1,10 +1,18 @@
+import type { ItemSuggestion } from '@/lib/suggestions/suggestions';
 import type { FieldDef, VatMode } from '@/types/template';
 
 import type { Row } from './readRow';
 import type { SourceLine } from './splitLines';
 
 /** What is pasted into: a table's fields, how many more rows it takes, and how its prices treat VAT. */
-export type PasteTarget = { fields: FieldDef[]; room: number; today: Date; vatMode?: VatMode };
+export type PasteTarget = {
+  fields: FieldDef[];
+  room: number;
+  today: Date;
+  vatMode?: VatMode;
+  /** Items from the user's other papers, the latest first. */
+  known?: ItemSuggestion[];
+};
 
 export type PastedColumn = { at: number; heading: string; sample: string; field?: FieldDef };
 

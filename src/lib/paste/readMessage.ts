@@ -9,7 +9,7 @@ import { LEAST_LIKELY_PRICE } from './guessColumns';
 import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
 import { readTaskLine } from './readTaskLine';
-import { marksOf } from './rowMarks';
+import { takeMarks } from './rowMarks';
 import { DATE, figureIn, mainFieldOf, pricedFieldsOf, splitCount } from './tableFields';
 
 type Figure = { text: string; start: number; kind: 'count' | 'money' | 'total' | 'bare' };
@@ -25,12 +25,34 @@ const MEASURE = /^(kg|㎏|m|㎡|톤|평|인|인분|단|개월|p)$/i;
 /** The 시간당 of 4시간 시간당 8만원, and the /kg of 3kg 9,000원/kg. Only the count's own unit: 식당 is a word. */
 const PER_UNIT_BEFORE = new RegExp(String.raw`(\d\s?(${UNIT_WORDS})[\s,]+)(1?\2당)`, 'i');
 const PER_UNIT_AFTER = new RegExp(String.raw`(\d\s?(${UNIT_WORDS})[\s,].*)/\s?\2$`, 'i');
-const ENDING = /\s*(?:씩|입니다|이요|요|주세요|부탁드립니다|부탁합니다)?[\s.,)]*$/;
+const REQUEST =
+  '(?:좀 ?)?(?:(?:보내|넣어|갖다|가져다) ?)?(?:주세요|주십시오)|부탁 ?(?:드립니다|드려요|합니다|해요)';
+const ENDING = new RegExp(String.raw`\s*(?:씩|입니다|이요|요|${REQUEST})?[\s.,)~!^ㅎ]*$`);
+const SPOKEN_COUNTS = ['반', '한', '두', '세', '네', '다섯', '여섯', '일곱', '여덟', '아홉', '열'];
+/** Only units that make no word with a numeral, as 부 does in 두부. */
+const SPOKEN_UNITS = '박스|상자|망|판|단|포대|포기|봉지|봉|팩|개|마리|병|짝|모';
+const SPOKEN_COUNT = new RegExp(
+  String.raw`(?<=\S )(?:(${SPOKEN_COUNTS.join('|')})( ?(?:${SPOKEN_UNITS})| (?:${UNIT_WORDS}))|(\d+)(${SPOKEN_UNITS}) ?반)(?= +[\d₩]|${ENDING.source})`,
+);
 
 const BEFORE = String.raw`(?:[\s,/:(]+|^|(?<=[가-힣])(?<!\d[십백천만억])|(?=[×*@=])|(?<=\d)(?=x))`;
 const SIGN = String.raw`([x×*@=]|수량|단가|개당|각|총|합계|금액)?[\s:]*`;
 const NUMBER = String.raw`-?[₩\\]?\d(?:[\d.,]*\d)?(?:\s?[십백천만억]+(?:\s?\d+[십백천]+|\d+|\s\d{4}(?=원))?)*`;
 const LAST_FIGURE = new RegExp(`${BEFORE}${SIGN}(${NUMBER}(?:\\s?(?:원|${UNIT_WORDS}))?)$`, 'i');
+
+export const endsInFigure = (line: string) =>
+  /\d\D{0,3}$/.test(line.slice(-LONGEST_LINE).replace(ENDING, ''));
+
+/** 양파 두 망 as 양파 2망, and 1박스 반 as 1.5박스. Not where a count follows, as in 수박 반 통 2개. */
+function withCountInDigits(line: string): string {
+  const match = SPOKEN_COUNT.exec(line);
+  if (!match) return line;
+  const [whole, word = '', unit = '', digits, halvedUnit] = match;
+  const after = endingFigures(line.slice(match.index + whole.length).replace(ENDING, ''));
+  if (after.some((figure) => figure.kind === 'count' || isSmall(figure))) return line;
+  const count = digits ? `${digits}.5${halvedUnit}` : `${SPOKEN_COUNTS.indexOf(word) || 0.5}${unit.trim()}`;
+  return line.replace(SPOKEN_COUNT, count);
+}
 
 function kindOf(sign: string, text: string): Figure['kind'] {
   if (/=|총|합계|금액/.test(sign)) return 'total';
@@ -95,18 +117,16 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   take(typed.find(holdsDate), new RegExp(`^${DATE.source}(?=\\s)`));
   take(typed.find(holdsPhone), PHONE);
 
-  for (const mark of marksOf(fields)) {
-    const last = new RegExp(`[\\s,]+[([]?${mark.label}[)\\]]?$`);
-    if (last.test(line)) texts.set(mark, mark.label);
-    line = line.replace(last, '');
-  }
+  line = takeMarks(line, texts, fields);
 
   const priced = pricedFieldsOf(fields);
+  if (priced) line = withCountInDigits(line);
   const countField = typed.find(holdsQuantity);
   const moneyFields = typed.filter(holdsMoney);
   // Character for character, so that a place in it is a place in the line.
   const plain = line
     .replace(/[！-～￦]/g, toPlainSymbols)
+    .replace(/(?<=\d ?)(?:키로|킬로)|(?:키로|킬로)(?=당)/g, 'kg')
     .replace(SIZE_SIGN, '_')
     .replace(PER_UNIT_BEFORE, (_, count: string, _unit, per: string) => count + '@'.padStart(per.length))
     .replace(PER_UNIT_AFTER, '$1');

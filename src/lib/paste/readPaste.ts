@@ -6,12 +6,14 @@ import { cautionsAbout } from './cautionsAbout';
 import { isHeadingFor } from './columnWords';
 import type { Assignment } from './findHeader';
 import { findTable, type PastedTable } from './findTable';
+import { knownDetailsFiller } from './knownDetails';
 import type { Paste, PasteTarget, Reassigned } from './pasteTypes';
-import { readMessage } from './readMessage';
+import { endsInFigure, readMessage } from './readMessage';
 import { readRow, type Refusal, type Row, type RowText } from './readRow';
-import { refuseReduction, tickMarks } from './rowMarks';
+import { markField, refuseReduction, tickMarks } from './rowMarks';
 import type { SourceLine } from './splitLines';
 import { figureIn, mainFieldOf } from './tableFields';
+import { taxReaderFor } from './taxColumns';
 
 const MOST_REFUSED = 100;
 const OTHER_MONEY = /[([:]\s*(천\s?원|백?만\s?원|usd|달러|\$|엔|위안|유로)/i;
@@ -28,7 +30,11 @@ function textsInColumns({ cells }: SourceLine, assigned: Assignment, fields: Fie
   return { texts, notes: [] };
 }
 
-function textsOf(line: SourceLine, { header, assigned }: PastedTable, fields: FieldDef[]): RowText | Refusal {
+function textsOf(
+  line: SourceLine,
+  { header, assigned, marksAbove }: PastedTable,
+  fields: FieldDef[],
+): RowText | Refusal {
   if (assigned && header && line.cells.slice(header.cells.length).some(Boolean))
     return { problem: '칸이 머리글보다 많습니다.' };
   const texts = assigned
@@ -36,7 +42,7 @@ function textsOf(line: SourceLine, { header, assigned }: PastedTable, fields: Fi
     : readMessage(line.cells.join(', '), fields);
   if ('problem' in texts) return texts;
   const remarks = line.cells.filter((_, at) => assigned && !assigned[at]);
-  return refuseReduction(texts, fields) ?? tickMarks(texts, fields, remarks);
+  return refuseReduction(texts, fields) ?? tickMarks(texts, fields, remarks, marksAbove.get(line));
 }
 
 /** A table in 천원 or dollars, of which every amount would be wrong. */
@@ -74,18 +80,24 @@ function completed(
 
 /** Reads cells from a spreadsheet, or lines from a message, as rows of a table. */
 export function readPaste(text: string, target: PasteTarget, reassigned: Reassigned = {}): Paste {
-  const { room, today } = target;
+  const { room, today, known = [], vatMode = 'none' } = target;
   const fields = target.fields.filter((field) => !holdsPicture(field));
   const table = findTable(text, fields, today, reassigned);
   const { header, body, skipped, columns } = table;
   const otherMoney = otherMoneyIn(table, fields);
   const hasFullRows = table.assigned
     ? columns.filter(({ field }) => field).length > 1
-    : fields.some(holdsNumber) && body.some(({ source }) => /\d\D{0,3}$/.test(source));
+    : fields.some(holdsNumber) && body.some(({ source }) => endsInFigure(source));
+  const taxFree = markField(fields, '면세');
+  const taxOf = taxFree && taxReaderFor(table, fields, taxFree);
+  const withKnownDetails = knownDetailsFiller(known, fields, vatMode);
 
   function read(line: SourceLine, above?: Values): Row | Refusal {
-    const texts = otherMoney ?? textsOf(line, table, fields);
-    const row = 'problem' in texts ? texts : readRow(texts, fields, today);
+    const written = otherMoney ?? textsOf(line, table, fields);
+    if ('problem' in written) return written;
+    const tax = taxOf?.(line);
+    if (taxFree && tax) written.texts.set(taxFree, tax);
+    const row = readRow(withKnownDetails(written), fields, today);
     return 'problem' in row ? row : completed(row, above, fields, hasFullRows);
   }
 

@@ -42,7 +42,11 @@ function readCell(
   return refuse(problem?.message ?? '읽을 수 없습니다.');
 }
 
-/** Moves the 박스 of 3박스 to the unit's column, and the minus of a returned quantity to its tick. */
+/** An accountant's format shows nothing as a dash, and a negative figure in brackets. */
+const withoutAccountingSigns = (cell: string) =>
+  isBlank(cell) ? '' : cell.replace(/^[₩\\]?\s*\(([₩\\]?[\d,.]+)\)$/, '-$1');
+
+/** Moves the 박스 of 3박스 to the unit's column, and the minus of a returned quantity or amount to its tick. */
 function spreadQuantity(texts: RowText['texts'], fields: FieldDef[]) {
   const unitField = unitFieldOf(fields);
   const returned = fields.find(({ label }) => label === '반품');
@@ -55,6 +59,9 @@ function spreadQuantity(texts: RowText['texts'], fields: FieldDef[]) {
     if (isReturn) texts.set(returned, returned.label);
     texts.set(field, isReturn ? figure.slice(1) : figure);
   }
+  const priced = pricedFieldsOf(fields);
+  if (!returned || !priced || !texts.get(priced.price)) return;
+  if ((figureIn(texts.get(priced.amount) ?? '') ?? 0n) < 0n) texts.set(returned, returned.label);
 }
 
 /** Holds a priced row to the amount that came with it, or finds its price from that. */
@@ -88,7 +95,7 @@ function settleAmount(row: Row, stated: string, fields: FieldDef[], priced: Pric
 /** A row as its fields would hold it had it been typed, or why it cannot be added. */
 export function readRow(line: RowText, fields: FieldDef[], today: Date): Row | Refusal {
   const texts = new Map(
-    [...line.texts].map(([field, cell]) => [field, holdsNumber(field) && isBlank(cell) ? '' : cell]),
+    [...line.texts].map(([field, cell]) => [field, holdsNumber(field) ? withoutAccountingSigns(cell) : cell]),
   );
   spreadQuantity(texts, fields);
 
