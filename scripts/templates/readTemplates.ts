@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { sectionSchema } from '@/schema/sectionSchema';
-import { templateSchema, templateSourceSchema } from '@/schema/templateSchema';
+import { sectionSchema, sharedSection } from '@/schema/sectionSchema';
+import { templateSchema } from '@/schema/templateSchema';
 import type { FormTemplate } from '@/types/template';
 
 import { checkPeople } from './checkPeople';
@@ -13,15 +13,16 @@ import { checkTemplate } from './checkTemplate';
 
 export const templatesFolder = path.join(__dirname, '../../src/templates');
 
-type SectionSource = z.output<typeof templateSourceSchema>['sections'][number];
+// The rest is checked once shared sections are filled in: a union of both kinds would not name the key at fault.
+const withSections = z.looseObject({ sections: z.array(z.looseObject({})).min(1) });
 
 const readJson = (...parts: string[]): unknown =>
   JSON.parse(readFileSync(path.join(templatesFolder, ...parts), 'utf8'));
 
 /** Unchecked: the form's schema then says whether the overrides suit the section's kind. */
-function expandSection(source: SectionSource): unknown {
+function expandSection(source: object): unknown {
   if (!('use' in source)) return source;
-  const { use, omit = [], change = {}, add = [], ...overrides } = source;
+  const { use, omit = [], change = {}, add = [], ...overrides } = sharedSection.parse(source);
   const shared = sectionSchema.parse(readJson('sections', `${use}.json`));
   const stray = [...omit, ...Object.keys(change)].find((key) => !shared.fields.some((f) => f.key === key));
   if (stray) throw new Error(`the shared section ${use} has no field ${stray}`);
@@ -41,7 +42,7 @@ function expandSection(source: SectionSource): unknown {
 
 function readTemplate(file: string): FormTemplate {
   try {
-    const source = templateSourceSchema.parse(readJson('forms', file));
+    const source = withSections.parse(readJson('forms', file));
     const template = templateSchema.parse({ ...source, sections: source.sections.map(expandSection) });
     const faults = [...checkTemplate(template, file), ...checkReuse(template), ...checkPeople(template)];
     if (faults.length > 0) throw new Error(faults.join('\n  '));

@@ -2,7 +2,7 @@ import { holds } from '@test/logic/holds';
 import * as fc from 'fast-check';
 import { numToKorean } from 'num-to-korean';
 
-import { amountInWords, numberInWords } from './amountInWords';
+import { amountInWords } from './amountInWords';
 
 test.each([
   [52_250n, '일금 오만이천이백오십원정'],
@@ -24,7 +24,7 @@ test('agrees with num-to-korean, also where zeros and ones crowd together', () =
   const sparse = fc.string({ unit: fc.constantFrom('0', '0', '1', '7'), maxLength: 15 }).map(Number);
   holds(
     fc.property(fc.oneof(fc.maxSafeNat(), sparse).filter(Boolean), (won) => {
-      expect(numberInWords(BigInt(won))).toBe(numToKorean(won));
+      expect(amountInWords(BigInt(won))).toBe(`일금 ${numToKorean(won)}원정`);
     }),
     2000,
   );

@@ -16,7 +16,7 @@ function groupInWords(group: bigint): string {
 }
 
 /** The written style, which keeps 일 before every unit. Null below zero and past 9,999조. */
-export function numberInWords(won: bigint): string | null {
+function numberInWords(won: bigint): string | null {
   if (won < 0n || won >= 1_0000_0000_0000_0000n) return null;
   const groups = GROUPS.map(({ word, size }) => {
     const group = (won / size) % 10_000n;

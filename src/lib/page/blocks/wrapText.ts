@@ -29,11 +29,13 @@ function breakLines(paragraph: string, ems: number, font: Font): string[] {
   if (emsOf(paragraph, font) <= room) return [paragraph];
 
   const lines: string[] = [];
-  let [line, used] = ['', 0];
+  let line = '';
+  let used = 0;
   function add(piece: string, width: number) {
     if (line !== '' && used + width > room) {
       lines.push(line.trimEnd());
-      [line, used] = ['', 0];
+      line = '';
+      used = 0;
       if (piece.startsWith(' ')) return;
     }
     line += piece;

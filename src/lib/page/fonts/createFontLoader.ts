@@ -7,21 +7,21 @@ export type FontLoader = (files: string[]) => Promise<Fonts>;
  * and tried again next time: its few characters are then drawn in a font of the system.
  */
 export function createFontLoader(read: (file: string) => Promise<string>): FontLoader {
-  const loads = new Map<string, Promise<[file: string, font: string][]>>();
+  const loads = new Map<string, Promise<Fonts>>();
 
   function load(file: string) {
     const loading =
       loads.get(file) ??
       read(file).then(
-        (font): [string, string][] => [[file, font]],
+        (font) => ({ [file]: font }),
         () => {
           loads.delete(file);
-          return [];
+          return {};
         },
       );
     loads.set(file, loading);
     return loading;
   }
 
-  return async (files) => Object.fromEntries((await Promise.all(files.map(load))).flat());
+  return async (files) => Object.assign({}, ...(await Promise.all(files.map(load))));
 }
