@@ -1,5 +1,6 @@
 import { disk, photoPicker } from '@test/phone';
 import {
+  actOn,
   button,
   field,
   killAndRelaunch,
@@ -40,6 +41,18 @@ test('on a full disk the edit stays in memory, also outside the editor, and the 
   await type({ '수량 1': '2' });
   await sees(SAVED);
   expect(await storedTitles()).toEqual(['공간이 없을 때']);
+});
+
+test('a copy that cannot be renewed says so, and still offers it', async () => {
+  await launch();
+  await writeQuotation('원본');
+  await showDocuments();
+  await actOn('원본', '복제');
+  await tap('사본 열기');
+  await runSql('DROP TABLE document_numbers');
+  await tap('오늘 날짜와 새 번호로 바꾸기');
+  await sees(/^새 서류로 바꾸지 못했습니다/);
+  await button('오늘 날짜와 새 번호로 바꾸기');
 });
 
 test('a cancelled picker changes nothing, and a full disk refuses the seal clearly', async () => {

@@ -4,7 +4,8 @@ export function createTaskQueue() {
   return <Args extends unknown[], Result>(task: (...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> => {
       const result = lastInLine.then(() => task(...args));
-      lastInLine = result.catch(() => undefined);
+      // The caller gets a failure; the next task only waits.
+      lastInLine = Promise.allSettled([result]);
       return result;
     };
 }

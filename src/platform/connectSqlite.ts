@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
+import { rethrowAfter } from '@/lib/errors';
 import type { SqlDriver, SqlValue } from '@/lib/storage/driver';
 
 export async function connectSqlite(): Promise<SqlDriver> {
@@ -10,8 +11,7 @@ export async function connectSqlite(): Promise<SqlDriver> {
   async function discard(sql: string) {
     const statement = statements.get(sql);
     statements.delete(sql);
-    // Finalizing only repeats a failure, on the web in words that would hide its cause.
-    await statement?.finalizeAsync().catch(() => undefined);
+    await statement?.finalizeAsync();
   }
 
   return {
@@ -24,14 +24,13 @@ export async function connectSqlite(): Promise<SqlDriver> {
         const result = await statement.executeAsync<Row>(params);
         return await result.getAllAsync();
       } catch (error) {
-        await discard(sql);
-        throw error;
+        // Finalizing repeats the failure, on the web in words that would hide its cause.
+        return rethrowAfter(discard(sql), error);
       }
     },
 
     async close() {
-      await Promise.all([...statements.keys()].map(discard));
-      await database.closeAsync();
+      await Promise.all([...statements.keys()].map(discard)).finally(() => database.closeAsync());
     },
   };
 }

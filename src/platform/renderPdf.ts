@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
+import { housekeeping } from '@/lib/errors';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { ExportJob } from '@/types/ports';
 
@@ -30,7 +31,7 @@ function printToFileInTime(job: ExportJob): Promise<File> {
     const printing = printToFile(job);
     const timer = setTimeout(() => {
       reject(new Error('The PDF took too long'));
-      printing.then(removeIfPresent).catch(() => undefined);
+      void housekeeping(printing.then(removeIfPresent));
     }, RENDER_TIMEOUT_MS);
     printing.then(resolve, reject).finally(() => clearTimeout(timer));
   });

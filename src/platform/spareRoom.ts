@@ -1,3 +1,4 @@
+import { housekeeping } from '@/lib/errors';
 import type { SpareRoom } from '@/lib/storage/deleteWhenFull';
 
 const FILE = 'spare-room';
@@ -16,10 +17,6 @@ async function resize(...sizes: number[]) {
 /** An empty file that holds part of a browser's quota. Without it a deletion takes its last resort. */
 export const spareRoom: SpareRoom = {
   // Browsers blur their estimates, so asking for twice as much is the way to learn that there is plenty.
-  setAside: () => resize(2 * BYTES, BYTES).catch(() => undefined),
-  giveBack: () =>
-    navigator.storage
-      .getDirectory()
-      .then((root) => root.removeEntry(FILE))
-      .catch(() => undefined),
+  setAside: () => housekeeping(resize(2 * BYTES, BYTES)),
+  giveBack: () => housekeeping(navigator.storage.getDirectory().then((root) => root.removeEntry(FILE))),
 };

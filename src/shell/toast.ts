@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { ImageError, StorageError } from '@/lib/errors';
+import { hasFault, ImageError } from '@/lib/errors';
 
 type Toast = {
   message: string;
@@ -24,7 +24,7 @@ export const hideActionToast = () =>
 
 export const DISK_FULL = '기기의 저장 공간이 부족합니다.';
 
-export const isDiskFull = (error: unknown) => error instanceof StorageError && error.fault === 'diskFull';
+export const isDiskFull = (error: unknown) => hasFault(error, 'diskFull');
 
 const IMAGE_FAULTS: Record<ImageError['fault'], string> = {
   tooLarge: '사진이 너무 큽니다. 더 작은 사진을 골라 주십시오.',

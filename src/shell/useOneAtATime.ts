@@ -1,13 +1,17 @@
 import { useRef } from 'react';
 
-/** Drops a second tap that comes while the first is still at work. */
-export function useOneAtATime() {
+import { reportFailure } from './toast';
+
+/** Drops a second tap that comes while the first is still at work. If the work fails, a toast says `failure`. */
+export function useOneAtATime(failure: string) {
   const busy = useRef(false);
   return (work: () => Promise<unknown>) => {
     if (busy.current) return;
     busy.current = true;
-    void work().finally(() => {
-      busy.current = false;
-    });
+    work()
+      .catch(reportFailure(failure))
+      .finally(() => {
+        busy.current = false;
+      });
   };
 }

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { housekeeping } from '@/lib/errors';
+
 import { useWorkspace } from './workspaceContext';
 
 /** Android stops timers in the background and iOS may never wake the app again, so no save may wait. */
@@ -12,7 +14,7 @@ export function useSaveOnLeaving(flush: () => void) {
       subscription.remove();
       flush();
       // Pictures that were replaced on this screen. What cannot go now goes at the next start.
-      removeUnusedImages().catch(() => undefined);
+      void housekeeping(removeUnusedImages());
     };
   }, [flush, removeUnusedImages]);
 }

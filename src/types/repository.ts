@@ -76,8 +76,6 @@ export type Repository = {
 
   /** Marks the document exported at the record's time, and its later numbers taken. Does nothing if it is gone. */
   recordExport(record: ExportRecord): Promise<void>;
-  /** Newest first. No screen shows these; the contract tests check `recordExport` through it. */
-  listExports(documentId: string): Promise<ExportRecord[]>;
 
   /** In no order. A paper with no `billing` in its index is left out. */
   listBillingPapers(query: BillingQuery, unsaved?: Unsaved): Promise<BillingPaper[]>;

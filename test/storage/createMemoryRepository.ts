@@ -14,7 +14,6 @@ import type { Payment } from '@/types/billing';
 import type {
   DocumentIndex,
   DocumentRecord,
-  ExportRecord,
   Favourite,
   IndexedDocument,
   IssuerProfile,
@@ -66,14 +65,10 @@ function merged(newestFirst: Suggestion[]): Suggestion[] {
 /** The in-memory stand-in. It passes the same contract tests as the SQL repository. */
 export function createMemoryRepository(): Repository {
   const entries = new Map<string, Entry>();
-  const exportRecords = new Map<string, ExportRecord>();
   const payments = new Map<string, Payment | null>();
   const favourites = new Map<string, Favourite>();
   const numbers = new Map<string, number>();
   let profile: IssuerProfile | null = null;
-
-  const exportsOf = (documentId: string) =>
-    [...exportRecords.values()].filter((record) => record.documentId === documentId);
 
   function listed(unsaved: IndexedDocument[] = []): IndexedDocument[] {
     const all = new Map(
@@ -134,23 +129,17 @@ export function createMemoryRepository(): Repository {
 
     async deleteDocument(...ids) {
       for (const table of [entries, payments]) for (const id of ids) table.delete(id);
-      for (const record of ids.flatMap(exportsOf)) exportRecords.delete(record.id);
     },
 
     async recordExport(record) {
       const document = entries.get(record.documentId)?.stored.document;
       if (!document) return;
       Object.assign(document, { status: 'exported', lastExportedAt: record.createdAt });
-      exportRecords.set(record.id, copy(record));
       const later = entries.get(document.id)?.index.laterNumbers ?? [];
       const year = parseInt(later[0] ?? '', 10);
       const series = `${document.templateId} ${year}`;
       numbers.set(series, Math.max(numbers.get(series) ?? 0, ...later.map((each) => serialOf(year, each))));
     },
-    listExports: async (documentId) =>
-      copy(exportsOf(documentId)).sort(
-        (a, b) => descending(a.createdAt, b.createdAt) || descending(a.id, b.id),
-      ),
 
     listBillingPapers: async ({ templateId, customer, among }, unsaved) =>
       listed(unsaved).flatMap(({ document: { id, title, ...document }, index: { billing } }) =>
@@ -229,7 +218,7 @@ export function createMemoryRepository(): Repository {
     },
 
     async wipe() {
-      for (const table of [entries, payments, exportRecords, favourites, numbers]) table.clear();
+      for (const table of [entries, payments, favourites, numbers]) table.clear();
       profile = null;
     },
   };

@@ -16,6 +16,7 @@ export function StaleNotice({ live }: { live: boolean }) {
     queryKey: ['documents', 'stale'],
     queryFn: () => countStale(),
     enabled: live,
+    meta: { failure: '목록을 불러오지 못했습니다.' },
   });
   if (!count) return null;
   return (

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { formatWon } from '@/lib/money/digits';
 import { askAboutRebilling } from '@/sharedFeatures/carryOver/askAboutRebilling';
 import { ask } from '@/shell/sheet';
-import { reportFailure, showToast } from '@/shell/toast';
+import { showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
@@ -12,7 +12,7 @@ import { askAboutReceipts } from './askAboutReceipts';
 /** Makes one invoice of the chosen statements, or says why not. */
 export function useBundleStatements(onCreated: (id: string) => void) {
   const workspace = useWorkspace();
-  const once = useOneAtATime();
+  const once = useOneAtATime('청구서를 만들지 못했습니다.');
 
   async function bundle(ids: string[]) {
     const check = await workspace.checkBundle(ids);
@@ -38,5 +38,5 @@ export function useBundleStatements(onCreated: (id: string) => void) {
     }
   }
 
-  return (ids: string[]) => once(() => bundle(ids).catch(reportFailure('청구서를 만들지 못했습니다.')));
+  return (ids: string[]) => once(() => bundle(ids));
 }

@@ -19,6 +19,7 @@ export function useShownDocument({ rows, loadedFilter, filter, change, live }: D
     queryKey: ['documents', 'listed', loadedFilter, chosen?.id],
     queryFn: async () => (await list({ text: '', ...loadedFilter, id: chosen?.id, limit: 1 })).length > 0,
     enabled: live && isOutOfSight,
+    meta: { failure: '목록을 불러오지 못했습니다.' },
   });
   const shown = wide ? (loaded ?? (isOutOfSight && isListed ? chosen : rows[0])) : undefined;
 

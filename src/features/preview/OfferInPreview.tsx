@@ -5,6 +5,7 @@ import { Bar } from '@/components/Bar';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { answered, partsToOffer } from '@/lib/profile/profileOffer';
 import { ProfileOffer } from '@/sharedFeatures/profileOffer/ProfileOffer';
+import { reportUnsaved } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 
@@ -14,8 +15,7 @@ export function OfferInPreview({ form }: { form: FilledForm }) {
   const [parts, setParts] = useState(() => partsToOffer(form, profile()));
 
   useEffect(() => {
-    // The profile is held in memory, and the next save tries again.
-    if (parts.length > 0) updateProfile(answered(parts)).catch(() => undefined);
+    if (parts.length > 0) updateProfile(answered(parts)).catch(reportUnsaved);
   }, [parts, updateProfile]);
 
   if (parts.length === 0) return null;

@@ -13,6 +13,7 @@ import { isOnlyForBusiness } from '@/lib/profile/ownName';
 
 import { cautionAt, UNANSWERED } from './cautions';
 import { type DuplicateNumber, duplicateNumberCaution } from './duplicateNumber';
+import { missingNumberCaution } from './missingNumber';
 
 const MISSING = errorOf('필수 항목입니다.');
 export const TOTAL_KEY = 'totals.total';
@@ -72,7 +73,10 @@ export function problemAt(
   if (parsed.text === '')
     return isNeeded(form, place)
       ? MISSING
-      : (parsed.problem ?? pricingProblemAt(form, place) ?? cautionAt(form, place));
+      : (parsed.problem ??
+          missingNumberCaution(form, place) ??
+          pricingProblemAt(form, place) ??
+          cautionAt(form, place));
   return (
     pricingProblemAt(form, place) ??
     failedCheck(form, place) ??

@@ -7,7 +7,10 @@ import { fieldMeaning } from './places';
 import { withFollowingTitle } from './title';
 import { withRows } from './values';
 
-export type DraftSeed = { id: string; now: Date; profile: IssuerProfile | null; serial: number | null };
+/** Null for a form with no number. On a full disk the counter cannot move, and a guess might be handed out twice. */
+export type Serial = number | null | 'diskFull';
+
+export type DraftSeed = { id: string; now: Date; profile: IssuerProfile | null; serial: Serial };
 
 function initialValueOf({ initial }: FieldDef, now: Date): StoredValue {
   if (initial === '@today') return dottedDate(now);
@@ -36,9 +39,14 @@ export const initialRows = (section: Section, repeat: Repeat, now: Date, profile
 /** 2027-001 */
 const numberText = (now: Date, serial: number) => `${now.getFullYear()}-${String(serial).padStart(3, '0')}`;
 
-export function numberValues(template: FormTemplate, now: Date, serial: number | null): Values {
+/** The key of a mark that makes the empty number field say why it is empty. */
+export const NUMBER_NOT_TAKEN = 'numberNotTaken';
+
+export function numberValues(template: FormTemplate, now: Date, serial: Serial): Values {
   const field = fieldMeaning(template, 'documentNumber');
-  return field && serial ? { [field.key]: numberText(now, serial) } : {};
+  if (!field || !serial) return {};
+  if (serial === 'diskFull') return { [field.key]: '', [NUMBER_NOT_TAKEN]: true };
+  return { [field.key]: numberText(now, serial) };
 }
 
 function startingVatMode({ vatMode }: FormTemplate, preferred: VatMode = 'separate'): VatMode {

@@ -42,6 +42,15 @@ afterEach(async () => {
   rmSync(folder, { recursive: true });
 });
 
+it('keeps a record of each export until its document is deleted', async () => {
+  const records = () => db.query('SELECT created_at AS at FROM export_records ORDER BY created_at');
+  await repository.recordExport(sampleExport('a', 1));
+  await repository.recordExport(sampleExport('a', 2));
+  expect(await records()).toEqual([{ at: atMinute(1) }, { at: atMinute(2) }]);
+  await repository.deleteDocument('a');
+  expect(await records()).toEqual([]);
+});
+
 describe('a save that fails', () => {
   it('on a really full database changes nothing, and works once there is room', async () => {
     const before = await repository.getDocument('a');

@@ -1,3 +1,4 @@
+import { rethrowAfter } from '@/lib/errors';
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { Repository } from '@/types/repository';
 
@@ -7,7 +8,7 @@ import { listDocuments, listFilterChoices, listRecentTemplateIds, tallyDocuments
 import { findNumbered, takeNumber } from './documentNumbers';
 import { deleteDocuments, getDocument, upsertDocument } from './documents';
 import type { SqlDriver } from './driver';
-import { listExports, recordExport } from './exportRecords';
+import { recordExport } from './exportRecords';
 import { deleteFavourite, listFavourites, upsertFavourite } from './favourites';
 import { listImageNames } from './imageNames';
 import { inTransaction } from './inTransaction';
@@ -54,7 +55,6 @@ export async function createSqlRepository(
       deleting(() => inTransaction(db, () => deleteDocuments(db, ids))),
     ),
     recordExport: atomic(recordExport),
-    listExports: queued(listExports),
     listBillingPapers: queued(listBillingPapers),
     setPayment: queued(setPayment),
     listFavourites: queued(listFavourites),
@@ -77,7 +77,6 @@ async function openPrepared(connect: () => Promise<SqlDriver>): Promise<SqlDrive
     await prepareDatabase(db);
     return db;
   } catch (error) {
-    await db?.close().catch(() => undefined);
-    throw toStorageError(error);
+    return rethrowAfter(db?.close(), toStorageError(error));
   }
 }

@@ -2,7 +2,7 @@ import type { ExportRecord } from '@/types/document';
 
 import { keepLaterNumbers } from './documentNumbers';
 import type { SqlDriver } from './driver';
-import { textFromJson, toJson } from './storedText';
+import { toJson } from './storedText';
 
 export async function recordExport(db: SqlDriver, record: ExportRecord): Promise<void> {
   await db.query(`UPDATE documents SET status = 'exported', last_exported_at = ?2 WHERE id = ?1`, [
@@ -15,13 +15,4 @@ export async function recordExport(db: SqlDriver, record: ExportRecord): Promise
     [record.id, record.documentId, toJson(record.fileName), record.action, record.createdAt],
   );
   await keepLaterNumbers(db, record.documentId);
-}
-
-export async function listExports(db: SqlDriver, documentId: string): Promise<ExportRecord[]> {
-  const rows = await db.query<ExportRecord>(
-    `SELECT id, document_id AS documentId, file_name AS fileName, action, created_at AS createdAt
-     FROM export_records WHERE document_id = ?1 ORDER BY created_at DESC, id DESC`,
-    [documentId],
-  );
-  return rows.map((row) => ({ ...row, fileName: textFromJson(row.fileName) }));
 }

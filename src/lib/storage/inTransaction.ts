@@ -1,3 +1,5 @@
+import { rethrowAfter } from '@/lib/errors';
+
 import type { SqlDriver } from './driver';
 
 export async function inTransaction(db: SqlDriver, work: () => Promise<unknown>): Promise<void> {
@@ -6,8 +8,7 @@ export async function inTransaction(db: SqlDriver, work: () => Promise<unknown>)
     await work();
     await db.exec('COMMIT');
   } catch (error) {
-    // On a full disk SQLite has already rolled back, and the complaint about that must not hide the cause.
-    await db.exec('ROLLBACK').catch(() => undefined);
-    throw error;
+    // On a full disk SQLite has already rolled back, so this fails as well.
+    return rethrowAfter(db.exec('ROLLBACK'), error);
   }
 }

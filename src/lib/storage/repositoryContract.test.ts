@@ -64,7 +64,6 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
           rank: 1,
         },
       ]);
-      expect(await repository.listExports('a')).toEqual([sampleExport('a', 2), sampleExport('a', 1)]);
     });
 
     it('take everything of theirs along when deleted, in the order of the calls', async () => {
@@ -75,7 +74,6 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
 
       expect(await repository.getDocument('a')).toBeNull();
       expect(await find('')).toEqual([]);
-      expect(await repository.listExports('a')).toEqual([]);
       expect(await repository.listImageNames()).toEqual([]);
       expect(await suggest('볼')).toEqual([]);
     });
@@ -176,13 +174,7 @@ describe.each(repositoriesUnderContract)('%s', (_, open) => {
     await repository.takeNumber('quotation', 2026);
     await repository.wipe();
 
-    const lists = [
-      find(''),
-      suggest(''),
-      repository.listExports('a'),
-      repository.listFavourites(),
-      repository.listImageNames(),
-    ];
+    const lists = [find(''), suggest(''), repository.listFavourites(), repository.listImageNames()];
     expect((await Promise.all(lists)).flat()).toEqual([]);
     expect(await repository.getProfile()).toBeNull();
     expect(await repository.takeNumber('quotation', 2026)).toBe(1);

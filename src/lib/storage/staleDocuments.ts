@@ -1,4 +1,4 @@
-import { StorageError } from '@/lib/errors';
+import { hasFault } from '@/lib/errors';
 import type { Indexer } from '@/types/repository';
 
 import { indexColumns, valuesOf } from './documentRow';
@@ -22,7 +22,7 @@ async function reindex(db: SqlDriver, id: string, indexOf: Indexer) {
     await writeIndexTables(db, { document: stored.document, index });
   } catch (error) {
     // Such a document keeps the index that it had, so that it can still be found and deleted.
-    if (!(error instanceof StorageError && error.fault === 'unreadableDocument')) throw error;
+    if (!hasFault(error, 'unreadableDocument')) throw error;
   }
 }
 

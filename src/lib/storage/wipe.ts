@@ -1,3 +1,5 @@
+import { housekeeping } from '@/lib/errors';
+
 import type { SqlDriver } from './driver';
 import { inTransaction } from './inTransaction';
 
@@ -14,5 +16,5 @@ export async function wipe(db: SqlDriver): Promise<void> {
     await db.exec('PRAGMA foreign_keys = ON');
   }
   // secure_delete has zeroed the text by now, so the wipe stands even if the file cannot be shrunk.
-  await db.exec('VACUUM').catch(() => undefined);
+  await housekeeping(db.exec('VACUUM'));
 }

@@ -4,7 +4,7 @@ import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { type DraftSeed, newDraft } from '@/lib/document/newDraft';
 import { withTypedTitle } from '@/lib/document/title';
-import { StorageError } from '@/lib/errors';
+import { housekeeping, StorageError } from '@/lib/errors';
 import { numbersOf } from '@/lib/people/sheetForms';
 import { canCarryOver, carryOver } from '@/lib/reuse/carryOver';
 import { copyDraft } from '@/lib/reuse/copyDraft';
@@ -70,7 +70,7 @@ export async function createWorkspace(
   /** A new document that could not be written still opens; the editor says that it is unsaved. */
   async function add(template: FormTemplate, draft: Draft): Promise<string> {
     drafts.hold(fillForm(template, draft));
-    await drafts.write(draft.id).catch(() => undefined);
+    await drafts.writeWaiting();
     return draft.id;
   }
 
@@ -162,7 +162,7 @@ export async function createWorkspace(
 
     renewalSeed: queued(async ({ template, draft }: FilledForm): Promise<RenewalSeed> => {
       // A copy can be renewed without its original, which only tells what has been typed since.
-      const source = await drafts.open(draft.sourceDocumentId ?? '').catch(() => null);
+      const source = await drafts.openIfReadable(draft.sourceDocumentId ?? '');
       const original = source && source.draft.updatedAt <= draft.createdAt ? source : undefined;
       const seed = await seedFor(template);
       // The copy keeps its own id, so the untouched draft whose number it takes is removed.
@@ -203,7 +203,7 @@ export async function createWorkspace(
     remove: queued(async (...ids: string[]) => {
       await drafts.remove(...ids);
       // The documents are gone whatever becomes of their files, which the next start sweeps.
-      await Promise.allSettled([...ids.map((id) => exporter.forget(id)), removeUnusedImages()]);
+      await housekeeping(...ids.map((id) => exporter.forget(id)), removeUnusedImages());
     }),
 
     recordExport: queued((record: Omit<ExportRecord, 'id' | 'createdAt'>) =>

@@ -2,6 +2,7 @@ import type { FilledForm } from '@/lib/document/fillForm';
 import { imageNamesHeldBy } from '@/lib/document/imageNames';
 import { indexDocument } from '@/lib/document/indexDocument';
 import { toStored } from '@/lib/document/storedDocument';
+import { hasFault } from '@/lib/errors';
 import type { ExportRecord, IndexedDocument } from '@/types/document';
 import type { Repository } from '@/types/repository';
 
@@ -84,6 +85,12 @@ export function createDraftKeeper(repository: Repository, { writeOthers, onChang
     write: (id: string) => writeHeld(id).finally(() => retryAndAnnounce(id)),
     writeWaiting: () => retryAndAnnounce(),
     open,
+    /** For a paper that another only borrows from, whose lasting damage must not block that other for good. */
+    openIfReadable: (id: string) =>
+      open(id).catch((error) => {
+        if (hasFault(error, 'unreadableDocument', 'damaged')) return null;
+        throw error;
+      }),
     /** For the repository's lists, which lay them over what is stored. */
     unsavedDocuments,
     isUnsaved: (id: string) => unsaved.has(id),

@@ -3,7 +3,10 @@ import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContra
 import { unreliableRepositories } from '@test/storage/unreliableRepositories';
 
 import { numberOf } from '@/lib/checks/duplicateNumber';
+import { exportWarnings } from '@/lib/checks/problems';
+import { fillForm } from '@/lib/document/fillForm';
 import { StorageError } from '@/lib/errors';
+import { renewDraft } from '@/lib/reuse/renewDraft';
 
 const priced = (unitPrice: string, name = '볼펜') => [{ name, quantity: '1', unitPrice }];
 
@@ -142,3 +145,18 @@ test.each(unreliableRepositories)(
     expect(await listed('다라')).toEqual([]);
   },
 );
+
+test.each(unreliableRepositories)('a paper that %s had no room to number says so', async (_, open) => {
+  let full = false;
+  const opened = await openWorkspace((await open(() => full)).repository);
+  const { workspace } = opened;
+  const copy = await opened.open(await workspace.duplicate((await opened.write('quotation')).draft.id));
+  full = true;
+  const started = await opened.open(await workspace.start('invoice'));
+  const renewed = fillForm(copy.template, renewDraft(copy, await workspace.renewalSeed(copy)));
+
+  for (const form of [started, renewed]) {
+    expect(numberOf(form)).toBe('');
+    expect(exportWarnings(form).find(({ key }) => key === 'number')?.message).toMatch('저장 공간이 부족해');
+  }
+});

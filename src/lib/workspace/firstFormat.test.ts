@@ -103,12 +103,14 @@ test('the profile, favourites, export records and images are there', async () =>
     { templateId: 'resume', createdAt: at(2) },
     { templateId: 'quotation', createdAt: at(1) },
   ]);
-  expect([
-    ...(await repository.listExports('id-1')),
-    ...(await repository.listExports('id-3')),
-  ]).toMatchObject([
-    { action: 'share', fileName: '견적서_다라물산 사무용품 납품_20270106.pdf', createdAt: at(5) },
-    { action: 'file', fileName: '거래명세서.pdf', createdAt: at(8) },
+  expect(await db.query('SELECT * FROM export_records ORDER BY created_at')).toMatchObject([
+    {
+      document_id: 'id-1',
+      action: 'share',
+      file_name: '"견적서_다라물산 사무용품 납품_20270106.pdf"',
+      created_at: at(5),
+    },
+    { document_id: 'id-3', action: 'file', file_name: '"거래명세서.pdf"', created_at: at(8) },
   ]);
   expect(await repository.listImageNames()).toEqual(['photo-1.jpeg', 'seal-1.png']);
 });

@@ -1,6 +1,8 @@
 import { openWorkspace } from '@test/logic/openWorkspace';
 import { repositoriesUnderContract } from '@test/storage/repositoriesUnderContract';
 
+import { StorageError } from '@/lib/errors';
+
 const RESUME = {
   name: '성춘향',
   phone: '010-0000-5678',
@@ -41,6 +43,21 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
       values: { phone: '010-0000-2222' },
       replacedDetails: { phone: '010-0000-5678' },
     });
+  });
+
+  test('an unreadable 이력서 is passed over, and any other failure is passed on', async () => {
+    const repository = await openRepository();
+    const { workspace, write, open } = await openWorkspace(repository);
+    await write('resume', RESUME);
+    await write('quotation');
+    const getDocument = jest.spyOn(repository, 'getDocument');
+
+    getDocument.mockRejectedValueOnce(new StorageError('other'));
+    await expect(workspace.start('self-introduction')).rejects.toThrow('other');
+
+    getDocument.mockRejectedValueOnce(new StorageError('unreadableDocument'));
+    const started = await open(await workspace.start('self-introduction'));
+    expect(started.draft.values.name).toBeUndefined();
   });
 
   test("the profile fills the gaps of the user's own 이력서, and of nobody else's", async () => {

@@ -17,8 +17,7 @@ export async function withEarlierPaper(
   if (!template.startsFrom) return draft;
   const query = { text: '', templateId: template.startsFrom.form, limit: LOOKED_AT };
   for (const { id } of await repository.listDocuments(query, drafts.unsavedDocuments())) {
-    // One that cannot be read must not keep a new paper from being started.
-    const earlier = await drafts.open(id).catch(() => null);
+    const earlier = await drafts.openIfReadable(id);
     if (earlier && earlier.draft.updatedAt !== earlier.draft.createdAt)
       return startFrom(template, draft, earlier, profile);
   }

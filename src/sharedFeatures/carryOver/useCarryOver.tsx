@@ -2,7 +2,6 @@ import { AppText } from '@/components/AppText';
 import { MenuRow } from '@/components/MenuRow';
 import { INVOICE } from '@/lib/billing/papers';
 import { ask } from '@/shell/sheet';
-import { reportFailure } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
@@ -13,7 +12,7 @@ export const CARRY_OVER = '다른 서식으로 이어 쓰기';
 /** Asks which form to go on in, and makes the new draft. */
 export function useCarryOver(onCreated: (id: string) => void) {
   const workspace = useWorkspace();
-  const once = useOneAtATime();
+  const once = useOneAtATime('이어 쓰지 못했습니다.');
 
   async function carry(id: string) {
     const targets = await workspace.carryOverTargets(id);
@@ -38,5 +37,5 @@ export function useCarryOver(onCreated: (id: string) => void) {
     if (templateId) onCreated(await workspace.carryOver(id, templateId));
   }
 
-  return (id: string) => once(() => carry(id).catch(reportFailure('이어 쓰지 못했습니다.')));
+  return (id: string) => once(() => carry(id));
 }

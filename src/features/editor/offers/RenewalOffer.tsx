@@ -36,7 +36,7 @@ function Offer() {
   // Worded once, so that the form does not jump while it is typed in.
   const [question] = useState(() => questionFor(store.getState().form, now()));
   const hasPlans = useEditorState(({ form }) => plansAsResults(form) !== null);
-  const once = useOneAtATime();
+  const once = useOneAtATime('새 서류로 바꾸지 못했습니다.');
 
   async function renew(fromPlans: boolean) {
     const seed = await renewalSeed(store.getState().form);

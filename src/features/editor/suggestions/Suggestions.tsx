@@ -29,6 +29,7 @@ export function Suggestions({ place, kind, text }: Props) {
     queryKey: ['suggestions', query],
     queryFn: () => listSuggestions(query),
     placeholderData: keepPreviousData,
+    meta: { failure: '전에 쓴 이름을 불러오지 못했습니다.' },
   });
 
   function accept(suggestion: Suggestion) {
