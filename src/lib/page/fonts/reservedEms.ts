@@ -17,6 +17,8 @@ const EMS_BY_SCRIPT: [last: number, ems: number][] = [
   [0x1fff, 0.66],
   [0x209f, 0.5], // Spaces, punctuation and raised figures
   [0x2e7f, 0.85], // Symbols
+  [0xff60, 1],
+  [0xffdf, 0.5], // Half-width forms, such as the ｢｣ that 한글 puts around a law's name
 ];
 
 /** The room kept for a character that the face lacks. Painters stretch it to that, so a guess spills nothing. */

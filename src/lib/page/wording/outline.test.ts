@@ -53,3 +53,26 @@ test.each([
 ])('%j has an end mark: %s', (typed, expected) => {
   expect(hasEndMark(typed)).toBe(expected);
 });
+
+test('bullets under an item keep the steps that they were typed with', () => {
+  expect(indented('1. 일', '    ○ 이', '      - 삼', '', '    ○ 사', '2. 오', '  잇는 줄')).toEqual([
+    '1. 일',
+    '___○ 이',
+    '___  - 삼',
+    '',
+    '___○ 사',
+    '2. 오',
+    '___잇는 줄',
+  ]);
+});
+
+test('a typed 붙임 starts at the margin, with its numbers one under another', () => {
+  expect(indented('1. 일', '가. 이', '붙임  1. 일정표 1부.', '    2. 약도 1부.  끝.').slice(2)).toEqual([
+    '붙임  1. 일정표 1부.',
+    '____2. 약도 1부.  끝.',
+  ]);
+  expect(indented('1. 일', '붙임 파일을 참고하십시오.', '붙임 일정표 1부.').slice(1)).toEqual([
+    '___붙임 파일을 참고하십시오.',
+    '붙임 일정표 1부.',
+  ]);
+});

@@ -13,6 +13,8 @@ type Line = {
 };
 
 const DIVIDER = /^[-–—]* *(?:아\s*래|다\s*음) *[-–—]*$/;
+// 붙임 before its list, unlike that of 붙임 파일을 참고하십시오.
+const ATTACHMENTS = /^(?:붙 {0,4}임|첨 {0,4}부)(?:\s?[:：]\s{0,4}|$|\s{1,4}(?=1[.)]|.*\d ?[부매](?:\.|$)))/;
 const SENTENCE_END = /[다요오까함음임됨][.?!]$/;
 // More would only make blank sheets.
 const LONG_GAP = /\n(?:[^\S\n]*\n){4,}/g;
@@ -21,6 +23,10 @@ const LONG_GAP = /\n(?:[^\S\n]*\n){4,}/g;
 export function outlineOf(body: string): Line[] {
   // The marker of the last item at each open level.
   let open: Marker[] = [];
+  // A typed 붙임, which the rest of its list lines up after.
+  let label = '';
+  // The typed indent of the item's first line without a marker. Later ones keep what they have beyond it.
+  let margin: number | undefined;
   const lines = body.replace(LONG_GAP, '\n\n\n\n').split('\n');
   return lines.map((typed, at) => {
     const text = typed.trim();
@@ -28,13 +34,29 @@ export function outlineOf(body: string): Line[] {
     const line = { text, depth: 0, under: '', opensParagraph: DIVIDER.test(above), centred: false };
     if (DIVIDER.test(text)) return { ...line, opensParagraph: true, centred: true };
 
+    const attachments = ATTACHMENTS.exec(text)?.[0];
+    if (attachments) {
+      open = [];
+      label = attachments.replace(/\t/g, '    ');
+      return { ...line, opensParagraph: true };
+    }
+    // Anything but the next attachment ends the list.
+    if (text && !/^\d/.test(text)) label = '';
+    if (label) return { ...line, under: label };
+
     const marker = markerOf(text);
     if (marker) {
       open = [...open.filter(({ level }) => level < marker.level), marker];
+      margin = undefined;
       return { ...line, depth: open.length - 1, opensParagraph: line.opensParagraph || open.length === 1 };
     }
     const item = open.at(-1);
-    if (item) return { ...line, depth: open.length - 1, under: item.text };
+    if (item && text) {
+      const indent = typed.indexOf(text);
+      margin = Math.min(margin ?? indent, indent);
+      return { ...line, text: typed.slice(margin).trimEnd(), depth: open.length - 1, under: item.text };
+    }
+    if (item) return line;
     return {
       ...line,
       text: typed.trimEnd(),
