@@ -7,6 +7,7 @@ import { isHeadingFor } from './columnWords';
 import type { Assignment } from './findHeader';
 import { findTable, type PastedTable } from './findTable';
 import { knownDetailsFiller } from './knownDetails';
+import { ledgerCautions, readLedgerLine } from './ledgerLines';
 import type { Paste, PasteTarget, Reassigned } from './pasteTypes';
 import { endsInFigure, readMessage } from './readMessage';
 import { readRow, type Refusal, type Row, type RowText } from './readRow';
@@ -80,7 +81,7 @@ function completed(
 
 /** Reads cells from a spreadsheet, or lines from a message, as rows of a table. */
 export function readPaste(text: string, target: PasteTarget, reassigned: Reassigned = {}): Paste {
-  const { room, today, known = [], vatMode = 'none' } = target;
+  const { room, today, ledger, known = [], vatMode = 'none' } = target;
   const fields = target.fields.filter((field) => !holdsPicture(field));
   const table = findTable(text, fields, today, reassigned);
   const { header, body, skipped, columns } = table;
@@ -92,8 +93,7 @@ export function readPaste(text: string, target: PasteTarget, reassigned: Reassig
   const taxOf = taxFree && taxReaderFor(table, fields, taxFree);
   const withKnownDetails = knownDetailsFiller(known, fields, vatMode);
 
-  function read(line: SourceLine, above?: Values): Row | Refusal {
-    const written = otherMoney ?? textsOf(line, table, fields);
+  function read(line: SourceLine, written: RowText | Refusal, above?: Values): Row | Refusal {
     if ('problem' in written) return written;
     const tax = taxOf?.(line);
     if (taxFree && tax) written.texts.set(taxFree, tax);
@@ -104,15 +104,30 @@ export function readPaste(text: string, target: PasteTarget, reassigned: Reassig
   const paste: Paste = { columns, header, skipped, rows: [], refused: [], overflow: [], cautions: [] };
   let above: Values | undefined;
   for (const line of body) {
-    const isOver = paste.rows.length >= room || paste.refused.length >= MOST_REFUSED;
-    const row = isOver ? undefined : read(line, above);
-    if (!row) paste.overflow.push(line);
-    else if ('problem' in row) paste.refused.push({ line, problem: row.problem });
-    else paste.rows.push({ ...row, line });
+    if (paste.rows.length >= room || paste.refused.length >= MOST_REFUSED) {
+      paste.overflow.push(line);
+      continue;
+    }
+    const texts = otherMoney ?? textsOf(line, table, fields);
+    const inLedger = 'problem' in texts ? undefined : readLedgerLine(texts, fields);
+    const row = read(line, texts, above);
+    if (inLedger && inLedger.kind !== 'entry') {
+      paste.skipped.push(line);
+      if (!ledger?.hasRows && paste.rows.length === 0) paste.openingBalance ??= inLedger.balance;
+    } else if ('problem' in row) {
+      paste.refused.push({ line, problem: row.problem });
+    } else {
+      paste.rows.push({ ...row, line });
+      paste.lastBalance = inLedger?.balance;
+    }
     // A refused line may have held a new date.
-    above = row && 'cells' in row ? row.cells : undefined;
+    above = 'cells' in row ? row.cells : undefined;
   }
-  return { ...paste, cautions: cautionsAbout(paste, fields, target.vatMode) };
+  const cautions = [
+    ...cautionsAbout(paste, fields, target.vatMode),
+    ...ledgerCautions(paste, fields, ledger),
+  ];
+  return { ...paste, cautions };
 }
 
 /** What stays in the box once the rows are added, under its header. */

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Input } from '@/components/Input';
 import { holdsPicture } from '@/lib/fields/fieldTypes';
 import { describePaste, exampleFor } from '@/lib/paste/describePaste';
+import { openingValuesOf } from '@/lib/paste/ledgerLines';
 import type { PasteTarget, Reassigned } from '@/lib/paste/pasteTypes';
 import { leftoverOf, readPaste } from '@/lib/paste/readPaste';
 import { useFocusInSheet } from '@/shell/useFocusInSheet';
@@ -21,8 +22,8 @@ export type PasteRequest = PasteTarget & {
   text?: string;
   /** The paste that led here was cut short by the system. */
   tooLong?: boolean;
-  /** Each row's cells by field key, and how many lines were left in the box. */
-  onAdd(rows: Values[], left: number): void;
+  /** Each row's cells by field key, how many lines were left in the box, and values for outside the table. */
+  onAdd(rows: Values[], left: number, alsoSets: Values): void;
   /** Whatever is in the box, to start with next time. */
   onText?(text: string): void;
   /** Offered where the text was pasted into a single field, and may have been meant for it. */
@@ -34,14 +35,14 @@ const LONGEST_TEXT = 100_000;
 const LEAST_PASTE = 10;
 
 export function PasteForm({ request, onDone }: { request: PasteRequest; onDone(): void }) {
-  const { fields, today, vatMode, onKeepInField } = request;
+  const { fields, today, vatMode, ledger, onKeepInField } = request;
   const startsCut = request.tooLong || (request.text ?? '').length >= LONGEST_TEXT;
   const [text, setText] = useState(startsCut ? '' : (request.text ?? ''));
   const [tooLong, setTooLong] = useState(startsCut);
   const [room, setRoom] = useState(request.room);
   const [reassigned, setReassigned] = useState<Reassigned>({});
   const input = useFocusInSheet();
-  const paste = readPaste(text, { fields, room, today, vatMode }, reassigned);
+  const paste = readPaste(text, { fields, room, today, vatMode, ledger }, reassigned);
   const { rows, refused, overflow, columns, cautions } = paste;
 
   function show(next: string) {
@@ -64,6 +65,7 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
     request.onAdd(
       rows.map(({ cells }) => cells),
       refused.length + overflow.length,
+      openingValuesOf(paste, ledger),
     );
     if (overflow.length === 0) {
       request.onText?.(leftoverOf(paste));

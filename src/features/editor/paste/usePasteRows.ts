@@ -7,6 +7,7 @@ import type { EditorStore } from '@/features/editor/state/editorState';
 import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
 import { rowsLeftIn } from '@/lib/document/rowEdits';
+import { ledgerOf } from '@/lib/paste/ledgerLines';
 import { insertedBy, isTableFor } from '@/lib/paste/pastedTable';
 import { onPasteInto } from '@/platform/pasteEvents';
 import { useWorkspace } from '@/shell/workspaceContext';
@@ -37,14 +38,15 @@ export function usePasteRows(section: Section, title = PASTE_TABLE, complete = a
       room: rowsLeftIn(form, section) - complete([]).length,
       today: now(),
       vatMode: form.draft.vatMode,
+      ledger: ledgerOf(form, section),
       text: boxes.get(section),
       ...start,
       onText: (text) => boxes.set(section, text),
-      onAdd(cells, left) {
+      onAdd(cells, left, alsoSets) {
         const rest = left > 0 ? ` 넣지 않은 ${left}줄은 ${PASTE_TABLE}에 남아 있습니다.` : '';
         const all = complete(cells);
         const kept = all.length > cells.length ? '먼저 적은 내용과 함께 ' : '';
-        rows.addMany(section, all, `${kept}${all.length}줄을 넣었습니다.${rest}`);
+        rows.addMany(section, all, `${kept}${all.length}줄을 넣었습니다.${rest}`, alsoSets);
       },
     });
   };

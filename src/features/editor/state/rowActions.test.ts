@@ -85,3 +85,11 @@ test("a ledger's new row takes the date above it, and goes if nothing else is ty
   rows.dropAbandoned();
   expect(column('summary')).toEqual(['매출', '택배비', '매출']);
 });
+
+test('an opening balance that came with pasted rows is undone with them', async () => {
+  const { rows, section, state } = await openTable('cash-book', { opening: '100' });
+  rows.addMany(section, [{ outgo: '300' }], '1줄을 넣었습니다.', { opening: '1,000' });
+  expect(state().form.read('closing').text).toBe('700');
+  state().rowsUndo?.undo();
+  expect(state().form.read('closing').text).toBe('100');
+});

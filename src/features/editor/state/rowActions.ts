@@ -47,13 +47,18 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     return idsIn(section).map((id, row) => ({ id, cells: cells[row] ?? {} }));
   }
 
-  function change(section: Section, arrange: (rows: Row[]) => void, state: Partial<EditorState> = {}) {
+  function change(
+    section: Section,
+    arrange: (rows: Row[]) => void,
+    state: Partial<EditorState> = {},
+    alsoSets: Values = {},
+  ) {
     leaveField();
     const { key } = repeatOf(section);
     const rows = rowsIn(section);
     arrange(rows);
     const values = withRows(
-      form().draft.values,
+      { ...form().draft.values, ...alsoSets },
       key,
       rows.map(({ cells }) => cells),
     );
@@ -76,18 +81,25 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
     return insert(section, at, { id, cells }, opening(section, id));
   }
 
-  function replaceFrom(section: Section, at: number, replacement: Values[], message?: string) {
+  /** `alsoSets` are values outside the table that change with its rows, and are undone with them. */
+  function replaceFrom(
+    section: Section,
+    at: number,
+    replacement: Values[],
+    message?: string,
+    alsoSets: Values = {},
+  ) {
     leaveField();
     const before = rowsIn(section);
     const wasOpen = openIn(section);
+    const { values } = form().draft;
+    const former = Object.fromEntries(Object.keys(alsoSets).map((key) => [key, values[key] ?? null]));
     const undo = () =>
-      change(section, (rows) => rows.splice(0, rows.length, ...before), opening(section, wasOpen));
+      change(section, (rows) => rows.splice(0, rows.length, ...before), opening(section, wasOpen), former);
     const initial = initialValues(section, now());
     const fresh = replacement.map((cells) => ({ id: newRowId(), cells: { ...initial, ...cells } }));
-    change(section, (rows) => rows.splice(at, rows.length, ...fresh), {
-      ...opening(section),
-      rowsUndo: message ? { table: repeatOf(section).key, undo } : null,
-    });
+    const state = { ...opening(section), rowsUndo: message ? { table: repeatOf(section).key, undo } : null };
+    change(section, (rows) => rows.splice(at, rows.length, ...fresh), state, alsoSets);
     if (message) showToast(message, { label: '되돌리기', onPress: undo });
   }
 
@@ -157,15 +169,16 @@ export function createRowActions({ store, now, commit, leaveField }: Host) {
       change(section, (rows) => rows.splice(to, 0, ...rows.splice(from, 1))),
 
     /** Appends rows as one step that can be undone. Returns how many there was room for. */
-    addMany(section: Section, rows: Values[], message: string): number {
+    addMany(section: Section, rows: Values[], message: string, alsoSets?: Values): number {
       const fitting = rows.slice(0, rowsLeftIn(form(), section));
-      if (fitting.length > 0) replaceFrom(section, endOfUsedRows(form(), section), fitting, message);
+      if (fitting.length > 0)
+        replaceFrom(section, endOfUsedRows(form(), section), fitting, message, alsoSets);
       return fitting.length;
     },
 
     /** With a `message`, a toast shows it and offers to undo. */
-    replaceAll: (section: Section, rows: Values[], message?: string) =>
-      replaceFrom(section, 0, rows.slice(0, maxRowsOf(repeatOf(section))), message),
+    replaceAll: (section: Section, rows: Values[], message?: string, alsoSets?: Values) =>
+      replaceFrom(section, 0, rows.slice(0, maxRowsOf(repeatOf(section))), message, alsoSets),
 
     /** A row that holds only the date that it took from above would print, so it goes. */
     dropAbandoned() {
