@@ -14,6 +14,7 @@ import { isOnlyForBusiness } from '@/lib/profile/ownName';
 import { cautionAt, UNANSWERED } from './cautions';
 import { type DuplicateNumber, duplicateNumberCaution } from './duplicateNumber';
 import { missingNumberCaution } from './missingNumber';
+import { outsidePeriod, repeatedRecipient } from './strayRows';
 
 const MISSING = errorOf('필수 항목입니다.');
 export const TOTAL_KEY = 'totals.total';
@@ -84,6 +85,8 @@ export function problemAt(
     overCount(form, place) ??
     duplicateNumberCaution(form, place, duplicate) ??
     billedTwice(form, place) ??
+    outsidePeriod(form, place) ??
+    repeatedRecipient(form, place) ??
     cautionAt(form, place)
   );
 }
