@@ -27,3 +27,10 @@ test('the next certificate follows its numbers, and suggests its people', async 
   await tap(/^이몽룡/);
   expect((await field('소속')).props.value).toBe('총무팀');
 });
+
+test('the list can be emptied for another group, and brought back', async () => {
+  await tap('명단 비우기');
+  expect((await field('성명')).props.value).toBe('');
+  await tap('비운 명단 되돌리기');
+  await sees(/^2명에게 한 장씩/);
+});

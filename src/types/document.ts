@@ -113,6 +113,8 @@ export type IssuerProfile = Record<ProfileTextKey, string> & {
   logoImagePath?: string | null;
   /** The user's own. It goes on a paper only when asked for there. */
   signature?: Strokes;
+  /** The 결재란 that new papers start with, in place of their form's. Empty for none at all. */
+  approvalTitles?: string[];
   defaultVatMode: VatMode;
   /** The editor offers only once to keep a typed company as the profile. */
   keepOfferAnswered: boolean;

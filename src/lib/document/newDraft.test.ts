@@ -7,6 +7,7 @@ import { formSummaries } from '@/templates/catalogue';
 
 import { placesIn } from './fillForm';
 import { newDraft } from './newDraft';
+import { rowsOf } from './values';
 
 const quotation = templateFor('quotation');
 
@@ -79,4 +80,17 @@ test('a company typed into a document can become the profile', () => {
     partnerName: '다라물산',
   });
   expect(profileTypedIn(form)).toEqual({ companyName: '가나상사', bizNo: '123-45-67891' });
+});
+
+test.each([
+  [undefined, ['담당', '팀장', '대표']],
+  [
+    ['기안', '원장'],
+    ['기안', '원장'],
+  ],
+  [[], []],
+])('with %j kept as the 결재란, a new paper has %j', (approvalTitles, titles) => {
+  const profile = { ...sampleProfile(), approvalTitles };
+  const { values } = newDraft(templateFor('leave-request'), seedOf({ profile }));
+  expect(rowsOf(values, 'approvers').map(({ title }) => title)).toEqual(titles);
 });

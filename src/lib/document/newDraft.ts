@@ -30,11 +30,16 @@ export function initialValues(section: Section, now: Date, profile: IssuerProfil
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
-export const initialRows = (section: Section, repeat: Repeat, now: Date, profile?: IssuerProfile | null) =>
-  (repeat.initialRows ?? [{}]).map((cells): Values => ({
-    ...initialValues(section, now, profile),
-    ...cells,
-  }));
+export function initialRows(
+  section: Section,
+  repeat: Repeat,
+  now: Date,
+  profile?: IssuerProfile | null,
+): Values[] {
+  const ownTitles = section.print === 'approval' ? profile?.approvalTitles : undefined;
+  const rows = ownTitles?.map((title) => ({ title })) ?? repeat.initialRows ?? [{}];
+  return rows.map((cells) => ({ ...initialValues(section, now, profile), ...cells }));
+}
 
 /** 2027-001 */
 const numberText = (now: Date, serial: number) => `${now.getFullYear()}-${String(serial).padStart(3, '0')}`;

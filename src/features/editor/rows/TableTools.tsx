@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Wrap } from '@/components/Wrap';
+import { KeepApprovalButton } from '@/features/editor/offers/KeepApprovalButton';
 import { PASTE_TABLE, usePasteRows } from '@/features/editor/paste/usePasteRows';
 import { useEditor } from '@/features/editor/state/editorContext';
 import { PickItemsButton } from '@/features/editor/suggestions/PickItemsButton';
@@ -29,6 +30,7 @@ export function TableTools({ section, repeat }: { section: Section; repeat: Repe
           onPress={() => pasteRows()}
         />
       )}
+      {section.print === 'approval' && <KeepApprovalButton section={section} repeat={repeat} />}
       {repeat.key === ITEMS && <PickItemsButton section={section} style={styles.tool} />}
     </Wrap>
   );
