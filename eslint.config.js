@@ -53,6 +53,24 @@ const missingFromHermes = [
   ),
 ].map((builtIn) => ({ ...builtIn, message: 'Hermes, which runs the app on phones, may lack it.' }));
 
+const denseTuples = [
+  "VariableDeclarator[id.type='ArrayPattern'][init.type='ArrayExpression']",
+  "VariableDeclarator[id.type='ArrayPattern'][init.consequent.type='ArrayExpression']",
+  "AssignmentExpression[left.type='ArrayPattern'][right.type='ArrayExpression']",
+].map((selector) => ({ selector, message: 'Give each variable its own statement.' }));
+
+const swallowedError = {
+  selector:
+    "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression:matches([body.type='Identifier'][body.name='undefined'], [body.body.length=0])",
+  message: 'Show the failure, retry it or pass it on.',
+};
+
+const branchOnFieldType = {
+  selector:
+    "BinaryExpression:matches([left.name='type'], [left.property.name='type'], [left.expression.property.name='type'])[right.value=/^(text|multiline|date|birthDate|yearMonth|time|number|won|phone|bizNo|email|checkbox|choice|image)$/]",
+  message: "Ask the type's definition in lib/fields/fieldTypes.ts.",
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'test-results', 'src/templates/generated'] },
   expoConfig,
@@ -60,6 +78,8 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-nested-ternary': 'error',
+      'no-restricted-syntax': ['error', ...denseTuples],
       'import/order': [
         'error',
         {
@@ -93,6 +113,11 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['**/*.test.*', '**/*.web.*'],
     rules: { 'no-restricted-properties': ['error', ...networkProperties, ...missingFromHermes] },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*', 'src/lib/fields/**'],
+    rules: { 'no-restricted-syntax': ['error', ...denseTuples, swallowedError, branchOnFieldType] },
   },
   ...importRules,
 ]);

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { referencesOfRule } from '@/lib/checks/cautions';
 import { fieldMeaning, repeatingSection, singleFieldsOf } from '@/lib/document/places';
+import { holdsOption, holdsPicture, holdsText } from '@/lib/fields/fieldTypes';
 import { casesOf } from '@/lib/page/wording/conditions';
 import { isFormatName } from '@/lib/page/wording/formats';
 import { isParticle } from '@/lib/page/wording/particles';
@@ -82,8 +83,8 @@ function wordingFaults(template: FormTemplate, sentence: string, rows?: Section)
   if (/[{}]|\[\[/.test(sentence.replace(SLOT, '').replace(/\[\[[^]*?\]\]/g, '')))
     faults.push('unmatched bracket');
   for (const [, name = ''] of sentence.matchAll(PARTICLE_AFTER_SLOT)) {
-    const type = fieldReferredTo(template, name, rows)?.type;
-    if (type === 'text' || type === 'multiline')
+    const field = fieldReferredTo(template, name, rows);
+    if (field && holdsText(field))
       faults.push(`a particle follows the typed text {${name}}: write it as {${name}:은/는}`);
   }
   return faults.map((fault) => `${fault} in "${sentence}"`);
@@ -108,11 +109,11 @@ function sectionFaults(template: FormTemplate, section: Section): string[] {
   const rows = repeat && section;
   const isTable = print === 'table' || print === 'items';
   return [
-    ...(isTable && fields.some(({ type }) => type === 'image') ? ['a table cannot hold an image'] : []),
+    ...(isTable && fields.some(holdsPicture) ? ['a table cannot hold an image'] : []),
 
     ...(repeat ? repeated(fields.map(({ key }) => key)) : []).map((key) => `the key ${key} is used twice`),
     ...fields
-      .filter(({ type, options }) => type === 'choice' && !options)
+      .filter((field) => holdsOption(field) && !field.options)
       .map(({ key }) => `${key} needs options`),
     ...fields
       .filter((field) => derivesFromItself(template, field))

@@ -98,7 +98,8 @@ describe('saving to a folder', () => {
   it('never overwrites a file', async () => {
     for (const html of ['하나', '둘', '셋']) await run('file', { html });
     expect(disk.text(`/chosen/${fileName}`)).toContain('하나');
-    const [second, third] = onAndroid ? [1, 2] : [2, 3];
+    const second = onAndroid ? 1 : 2;
+    const third = second + 1;
     expect(disk.text(`/chosen/견적서_한빛 상사_20270106 (${second}).pdf`)).toContain('둘');
     expect(disk.text(`/chosen/견적서_한빛 상사_20270106 (${third}).pdf`)).toContain('셋');
   });

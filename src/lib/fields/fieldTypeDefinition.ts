@@ -37,6 +37,15 @@ export type FieldTypeDefinition = {
   /** Mends the app's own commas, dots or hyphens after digits were added or deleted among them. */
   regroup?(edited: string): string;
 
+  // On the page
+
+  /** A column's share of its table's width. */
+  columnWeight: number;
+  /** Its cells are set to the left and may break; others stay whole. */
+  wrapsInColumn?: boolean;
+  /** Stands for an empty value in a sentence, in place of a plain line. */
+  blank?(field: FieldDef): string;
+
   // In a pasted table
 
   /** Whether a cell can be told to be of this type without a heading. */

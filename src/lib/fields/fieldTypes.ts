@@ -4,6 +4,7 @@ import { dottedDate, timeOfDay } from './dateText';
 import type { FieldTypeDefinition } from './fieldTypeDefinition';
 import { EMPTY, type ParsedValue } from './parsedValue';
 import { looksLikeDay, looksLikeMonth, readPastedOption, readPastedTick } from './pastedCells';
+import { BLANK_DAY, BLANK_MONTH, penLines } from './penBlanks';
 import { readBizNo } from './readBizNo';
 import { readBirthDate, readDate, readYearMonth } from './readDate';
 import { readNumber, withoutCommas } from './readNumber';
@@ -16,8 +17,17 @@ export const TEXT_LIMIT = 200;
 
 /** The one definition of each type. No code outside this folder compares a field's type with a name. */
 export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
-  text: { holds: 'text', read: readLine, control: 'input' },
-  multiline: { holds: 'text', read: readLines, multiline: true, maxLength: 5000, control: 'input' },
+  text: { holds: 'text', read: readLine, control: 'input', columnWeight: 2, wrapsInColumn: true },
+  multiline: {
+    holds: 'text',
+    read: readLines,
+    multiline: true,
+    maxLength: 5000,
+    control: 'input',
+    columnWeight: 4,
+    wrapsInColumn: true,
+    blank: ({ lines = 2 }) => penLines(lines),
+  },
   date: {
     holds: 'date',
     read: (typed, _, today) => readDate(typed, today),
@@ -30,6 +40,8 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     longValue: '2027. 12. 28.',
     nowButton: { label: '오늘', textOf: dottedDate },
     regroup: regroupDate,
+    columnWeight: 1.5,
+    blank: () => BLANK_DAY,
     looksLike: looksLikeDay,
   },
   birthDate: {
@@ -40,6 +52,8 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     example: '19951015',
     longValue: '1995. 12. 28.',
     regroup: regroupDate,
+    columnWeight: 1.5,
+    blank: () => BLANK_DAY,
     looksLike: looksLikeDay,
   },
   yearMonth: {
@@ -52,6 +66,8 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     example: '202403',
     longValue: '2027. 12.',
     regroup: regroupYearMonth,
+    columnWeight: 1.5,
+    blank: () => BLANK_MONTH,
     looksLike: looksLikeMonth,
   },
   time: {
@@ -64,6 +80,8 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     longValue: '14:30',
     nowButton: { label: '지금', textOf: timeOfDay },
     regroup: regroupTime,
+    columnWeight: 1,
+    blank: () => '___:___',
     looksLike: (cell) => /[:시]/.test(cell),
   },
   number: {
@@ -74,6 +92,8 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     longValue: '999,999.99',
     selectsInitial: true,
     regroup: withoutCommas,
+    columnWeight: 1,
+    blank: () => '_____',
   },
   won: {
     holds: 'money',
@@ -83,6 +103,7 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     keyboard: 'numeric',
     longValue: '9,999,999,999',
     regroup: withoutCommas,
+    columnWeight: 1.5,
   },
   phone: {
     holds: 'phone',
@@ -92,6 +113,7 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     example: '02-000-0000',
     longValue: '010-0000-0000',
     regroup: regroupPhone,
+    columnWeight: 2,
     looksLike: (cell) => /^[0+]|-/.test(cell),
   },
   bizNo: {
@@ -101,6 +123,7 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     keyboard: 'numeric',
     example: '000-00-00000',
     longValue: '000-00-00000',
+    columnWeight: 2,
   },
   email: {
     holds: 'identifier',
@@ -108,11 +131,14 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     control: 'input',
     keyboard: 'email',
     example: 'hong@example.com',
+    columnWeight: 3,
+    wrapsInColumn: true,
   },
   checkbox: {
     holds: 'tick',
     read: readLine,
     control: 'checkbox',
+    columnWeight: 0.8,
     looksLike: (cell, { label }) => cell === label || (label === '면세' && cell === '과세'),
     readPasted: readPastedTick,
   },
@@ -120,10 +146,11 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     holds: 'option',
     read: readLine,
     control: 'choice',
+    columnWeight: 1.5,
     looksLike: (cell, { options = [] }) => options.includes(cell),
     readPasted: readPastedOption,
   },
-  image: { holds: 'picture', read: readLine, control: 'image' },
+  image: { holds: 'picture', read: readLine, control: 'image', columnWeight: 1.5 },
 };
 
 type Typed = Pick<FieldDef, 'type'>;

@@ -4,14 +4,14 @@ import { type Markup, markup } from './markup';
 
 function unicodeRangeOf({ widths }: FontFile): string {
   const codes = widths.flatMap(({ characters }) => [...characters].map((one) => one.charCodeAt(0)));
-  const spans: [first: number, last: number][] = [];
+  const spans: { first: number; last: number }[] = [];
   for (const code of codes.sort((a, b) => a - b)) {
     const span = spans.at(-1);
-    if (span?.[1] === code - 1) span[1] = code;
-    else spans.push([code, code]);
+    if (span?.last === code - 1) span.last = code;
+    else spans.push({ first: code, last: code });
   }
   return spans
-    .map(([first, last]) => `U+${first.toString(16)}${last > first ? `-${last.toString(16)}` : ''}`)
+    .map(({ first, last }) => `U+${first.toString(16)}${last > first ? `-${last.toString(16)}` : ''}`)
     .join();
 }
 

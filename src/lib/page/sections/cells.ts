@@ -1,3 +1,4 @@
+import { holdsPicture, isMultiline } from '@/lib/fields/fieldTypes';
 import { blank, type Block } from '@/lib/page/blocks/block';
 import { picture } from '@/lib/page/blocks/picture';
 import { ruledRow } from '@/lib/page/blocks/row';
@@ -62,8 +63,8 @@ export function valueCell(
   usualLines = 3,
 ): Block {
   const { size = BODY_SIZE, padY = 0 } = style;
-  const isProse = entry.field?.type === 'multiline';
-  const isPicture = entry.field?.type === 'image';
+  const isProse = entry.field !== undefined && isMultiline(entry.field);
+  const isPicture = entry.field !== undefined && holdsPicture(entry.field);
   const textLines = isProse ? usualLines : 1;
   const lines = entry.lines ?? (isPicture ? PICTURE_LINES : textLines);
   const heightOf = (count: number) => Math.round(count * size * PROSE_LEADING) + 2 * padY;

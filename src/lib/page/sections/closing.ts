@@ -1,3 +1,4 @@
+import { typeOf } from '@/lib/fields/fieldTypes';
 import { withGap, type Block, keepTogether, keepWithPrevious } from '@/lib/page/blocks/block';
 import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
@@ -12,7 +13,7 @@ const TALLEST_UNBROKEN_CLOSING = 800;
 /** 2026년 10월 14일, or room to write it. */
 export function signingDateOf(paper: Paper): string {
   const [statement] = sectionsOf(paper, 'statement');
-  const date = statement?.fields.find((field) => field.type === 'date' && hasOwnCell(field));
+  const date = statement?.fields.find((field) => typeOf(field).eventDay && hasOwnCell(field));
   return date ? fillSentence(paper.form, `{${date.key}:long}`) : '';
 }
 

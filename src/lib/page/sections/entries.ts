@@ -1,4 +1,5 @@
 import { locate } from '@/lib/document/places';
+import { holdsOption, holdsPicture, holdsTick } from '@/lib/fields/fieldTypes';
 import type { Seal } from '@/lib/page/blocks/drawLine';
 import { holdsSeal, imageNamed, type Paper, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { chooseWording, meetsCondition } from '@/lib/page/wording/conditions';
@@ -40,20 +41,20 @@ export function scopesOf({ form }: Paper, section: Section): Scope[] {
 
 function fieldEntry(paper: Paper, field: FieldDef, scope: Scope): Entry | undefined {
   const { form } = paper;
-  const { key, type, printAs, half, lines, align, weight, strong } = field;
+  const { key, printAs, half, lines, align, weight, strong } = field;
   const typed = form.lookUp(key, scope)[0]?.text ?? '';
   const label = labelOf(paper, field, scope);
   const optional = field.printed === 'whenFilled' || isOnlyForBusiness(form, { ...scope, field });
-  if (type === 'image') {
+  if (holdsPicture(field)) {
     const image = imageNamed(paper, typed);
     return optional && !image ? undefined : { label, text: '', half, lines, field, image };
   }
-  const boxes = type === 'checkbox' || (type === 'choice' && typed === '');
+  const boxes = holdsTick(field) || (holdsOption(field) && typed === '');
   const said = fillOrEmpty(form, printAs ?? (boxes ? `{${key}:boxes}` : `{${key}}`), scope);
   if (optional && (printAs ? said : typed) === '') return undefined;
   const { text, mark } = splitSigningMark(said, field.mark);
   const seal = mark ? sealOf(paper, scope.section, SEAL_SIZES.boxed, mark.length) : undefined;
-  const ownLabel = type === 'checkbox' && !printAs && field.printLabel === undefined;
+  const ownLabel = holdsTick(field) && !printAs && field.printLabel === undefined;
   const style = { half, lines, align, mark, weight, strong, ...(mark && signingAt(paper, key)) };
   return { ...style, label: ownLabel ? '' : label, text, field, seal, takesSeal: holdsSeal(scope.section) };
 }

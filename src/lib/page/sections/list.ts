@@ -1,3 +1,4 @@
+import { penSpace } from '@/lib/fields/penBlanks';
 import { withGap, blank, type Block } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
@@ -5,7 +6,6 @@ import { stack } from '@/lib/page/blocks/stack';
 import { BODY_SIZE, text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { emsOf } from '@/lib/page/fonts/measureText';
 import { SEAL_SIZES } from '@/lib/page/paper';
-import { penSpace } from '@/lib/page/wording/formats';
 import type { Face } from '@/types/marks';
 
 import { letterSpacingFor } from './cells';

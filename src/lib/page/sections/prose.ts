@@ -1,3 +1,4 @@
+import { isMultiline } from '@/lib/fields/fieldTypes';
 import { withGap, type Block, keepTogether, keepWithPrevious } from '@/lib/page/blocks/block';
 import { framed, stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle } from '@/lib/page/blocks/text';
@@ -44,13 +45,13 @@ function boxHeading(entry: Entry | undefined, number?: number): string {
 function rowBox(paper: Paper, [first, ...entries]: Entry[], number?: number): Block {
   const parts = entries.flatMap((entry) => {
     if (entry.label !== '') return gridRows(paper, [[entry]]);
-    if (entry.field?.type === 'multiline') return box(paper, entry);
+    if (entry.field && isMultiline(entry.field)) return box(paper, entry);
     return keepTogether(
       text(entry.text, paper.width, { padX: 12, minHeight: 30, face: 'sansBold', role: 'heading' }),
     );
   });
   const leadsIn = (at: number) =>
-    at < 0 || (entries[at]?.label === '' && entries[at].field?.type !== 'multiline');
+    at < 0 || (entries[at]?.label === '' && !(entries[at].field && isMultiline(entries[at].field)));
   return framed([
     shadedHeading(paper, boxHeading(first, number)),
     ...parts.map((part, at) => (leadsIn(at - 1) ? keepWithPrevious(part) : part)),

@@ -1,3 +1,4 @@
+import { penSpace } from '@/lib/fields/penBlanks';
 import { withGap, blank, type Block, keepTogether } from '@/lib/page/blocks/block';
 import { row } from '@/lib/page/blocks/row';
 import { SIGNATURE, withSignature } from '@/lib/page/blocks/signature';
@@ -5,7 +6,6 @@ import { stack } from '@/lib/page/blocks/stack';
 import { text, type TextStyle, widthFor } from '@/lib/page/blocks/text';
 import { holdsSeal, type Paper, stretchBetween, SEAL_SIZES, sealOf, signingAt } from '@/lib/page/paper';
 import { casesOf, chooseWording } from '@/lib/page/wording/conditions';
-import { penSpace } from '@/lib/page/wording/formats';
 import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import { splitSigningMark } from '@/lib/page/wording/signingMark';
 import { slotsIn } from '@/lib/page/wording/slots';

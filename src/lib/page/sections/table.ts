@@ -1,33 +1,24 @@
 import { columnSum } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
+import { holdsNumber, typeOf } from '@/lib/fields/fieldTypes';
 import type { Block } from '@/lib/page/blocks/block';
 import type { Paper } from '@/lib/page/paper';
 import { numberedRow } from '@/lib/page/wording/numbering';
-import { isFigure, fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
+import { fillOrEmpty, fillSentence } from '@/lib/page/wording/sentence';
 import type { Scope } from '@/lib/page/wording/slots';
-import type { FieldDef, FieldType, Section, SectionOf } from '@/types/template';
+import type { FieldDef, Section, SectionOf } from '@/types/template';
 
 import { hasOwnCell, labelOf } from './entries';
 import { type Column, NUMBER_COLUMN, ruledTable } from './ruledTable';
 
 const USUAL_ROWS = 5;
-const WEIGHTS: Partial<Record<FieldType, number>> = {
-  text: 2,
-  multiline: 4,
-  email: 3,
-  phone: 2,
-  bizNo: 2,
-  number: 1,
-  time: 1,
-  checkbox: 0.8,
-};
-const USUAL_WEIGHT = 1.5;
+const PEN_COLUMN_WEIGHT = 1.5;
 
-const isWords = ({ type }: FieldDef) => type === 'text' || type === 'multiline' || type === 'email';
+const wraps = (field: FieldDef) => typeOf(field).wrapsInColumn === true;
 
 function usualAlignOf(field: FieldDef): Column['align'] {
-  if (isFigure(field)) return 'right';
-  return isWords(field) ? 'left' : 'center';
+  if (holdsNumber(field)) return 'right';
+  return wraps(field) ? 'left' : 'center';
 }
 
 /** A percentage keeps its sign in the cell; any other unit goes in the header. */
@@ -43,11 +34,11 @@ export function columnOf(paper: Paper, { repeat }: Section, field: FieldDef): Co
     unit && unit !== '%' && printLabel === undefined && !printAs && !field.label.includes(unit);
   return {
     label: labelOf(paper, field) + (namesUnit ? `(${unit})` : ''),
-    weight: field.weight ?? WEIGHTS[field.type] ?? USUAL_WEIGHT,
+    weight: field.weight ?? typeOf(field).columnWeight,
     align: field.align ?? usualAlignOf(field),
-    unbroken: !isWords(field),
+    unbroken: !wraps(field),
     strong: field.strong,
-    namesRow: isWords(field) && field.key === repeat?.requires,
+    namesRow: wraps(field) && field.key === repeat?.requires,
   };
 }
 
@@ -71,7 +62,7 @@ function openingRow(paper: Paper, fields: FieldDef[]): string[] | undefined {
   const key = balance?.derive?.op === 'balance' ? balance.derive.opening : undefined;
   const opening = key && locate(paper.form.template, key)?.field;
   if (!opening) return undefined;
-  const description = fields.find(isWords);
+  const description = fields.find(wraps);
   return fields.map((field) => {
     if (field === balance) return fillOrEmpty(paper.form, `{${opening.key}:bare}`);
     return field === description ? labelOf(paper, opening) : '';
@@ -103,7 +94,7 @@ export function printTable(paper: Paper, section: SectionOf<'table'>): Block {
     columns: [
       ...(numbered ? [NUMBER_COLUMN] : []),
       ...fields.map((field) => ({ ...columnOf(paper, section, field), sum: sumOf(paper, section, field) })),
-      ...pen.map(({ label, weight = USUAL_WEIGHT, align = 'center' }) => ({
+      ...pen.map(({ label, weight = PEN_COLUMN_WEIGHT, align = 'center' }) => ({
         label: fillSentence(form, label),
         weight,
         align,

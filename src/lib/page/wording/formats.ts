@@ -1,20 +1,15 @@
 import { dottedDate, longDate, longMonth, WEEKDAYS } from '@/lib/fields/dateText';
-import { unitOf } from '@/lib/fields/fieldTypes';
+import { holdsTick, typeOf, unitOf } from '@/lib/fields/fieldTypes';
 import type { ParsedValue } from '@/lib/fields/parsedValue';
+import { PEN_LINE } from '@/lib/fields/penBlanks';
 import { amountInWords } from '@/lib/money/amountInWords';
 import { groupDigits } from '@/lib/money/digits';
 import type { FieldDef } from '@/types/template';
 
 type Format = (parsed: ParsedValue, field: FieldDef) => string;
 
-const PEN_LINE = '__________';
-// Most of a clause's width, so that two of them never share a line.
-const LONG_PEN_LINE = '_'.repeat(66);
-/** Room for a pen that draws no line. */
-export const penSpace = (ems: number) => '\u3000'.repeat(ems);
-
 const box = (ticked: boolean) => (ticked ? '■' : '□');
-const bare: Format = ({ text }, field) => (field.type === 'checkbox' ? box(text !== '') : text);
+const bare: Format = ({ text }, field) => (holdsTick(field) ? box(text !== '') : text);
 const withUnit: Format = (parsed, field) =>
   bare(parsed, field) + (parsed.hundredths === undefined ? '' : unitOf(field));
 
@@ -35,7 +30,7 @@ export const formats = {
   plain: withUnit,
   once: withUnit,
   bare,
-  long: dateFormat((day, { type }) => (type === 'yearMonth' ? longMonth(day) : longDate(day))),
+  long: dateFormat((day, field) => (typeOf(field).monthOnly ? longMonth(day) : longDate(day))),
   weekday: dateFormat((day) => `${dottedDate(day)}(${WEEKDAYS[day.getDay()]})`),
   monthDay: dateFormat((day) => `${day.getMonth() + 1}. ${day.getDate()}.`),
   sign: wonFormat(withWonSign),
@@ -43,8 +38,9 @@ export const formats = {
     const words = amountInWords(won);
     return words ? `${words} (${withWonSign(won)})` : withWonSign(won);
   }),
-  boxes: ({ text }, { options = [], type, label }) => {
-    if (type === 'checkbox') return `${box(text !== '')}\u00a0${label}`;
+  boxes: ({ text }, field) => {
+    const { options = [], label } = field;
+    if (holdsTick(field)) return `${box(text !== '')}\u00a0${label}`;
     const all = text === '' || options.includes(text) ? options : [...options, text];
     return all.map((option) => `${box(option === text)} ${option}`.replace(/ /g, '\u00a0')).join('    ');
   },
@@ -56,18 +52,10 @@ export const isFormatName = (name: string): name is FormatName => Object.hasOwn(
 
 /** What stands where a sentence needs a value that is empty. */
 export function blankFor(field: FieldDef, format: FormatName): string {
-  if (format === 'boxes' || field.type === 'checkbox') {
+  if (format === 'boxes' || holdsTick(field)) {
     return formats[format]({ text: '' }, field);
   }
   if (format === 'words') return `일금 ${PEN_LINE}${PEN_LINE}원정 (₩${PEN_LINE})`;
-  if (field.type === 'yearMonth') return `${penSpace(3)}년${penSpace(2)}월`;
-  if (field.type === 'date' || field.type === 'birthDate') {
-    return `${penSpace(3)}년${penSpace(2)}월${penSpace(2)}일`;
-  }
-  if (field.type === 'multiline')
-    return Array<string>(field.lines ?? 2)
-      .fill(LONG_PEN_LINE)
-      .join(' ');
-  if (field.type === 'time') return '___:___';
-  return (field.type === 'number' ? '_____' : PEN_LINE) + (format === 'bare' ? '' : unitOf(field));
+  const blank = typeOf(field).blank?.(field) ?? PEN_LINE;
+  return blank + (format === 'bare' ? '' : unitOf(field));
 }

@@ -1,5 +1,5 @@
 // Where the user typed a word that the form would add, the form leaves out its own and the user's stays.
-import { unitOf } from '@/lib/fields/fieldTypes';
+import { holdsQuantity, holdsText, unitOf } from '@/lib/fields/fieldTypes';
 import type { FieldDef } from '@/types/template';
 
 import { hasHonorific } from './honorific';
@@ -25,7 +25,7 @@ function endsWithWord(text: string, word: string): boolean {
 export function isInNeighbour({ text, field }: Piece, before: string, after: string): boolean {
   if (!field) return false;
   const isProposed = text === `${field.initial}${unitOf(field)}`;
-  if (field.type === 'number') {
+  if (holdsQuantity(field)) {
     const [, count, unit] = CLOSING_COUNT.exec(before) ?? [];
     return count !== undefined && (isProposed || text === count + unit);
   }
@@ -56,8 +56,7 @@ function withoutRepeatedFirstWord(typed: string, own: string): string {
   return isRepeated ? own.slice(found.length) : own;
 }
 
-const typedIn = (piece?: Piece) =>
-  piece?.field?.type === 'text' || piece?.field?.type === 'multiline' ? piece.text : '';
+const typedIn = (piece?: Piece) => (piece?.field && holdsText(piece.field) ? piece.text : '');
 
 /** The pieces as one text. No value is touched. */
 export function joinWithoutRepeats(pieces: Piece[]): string {

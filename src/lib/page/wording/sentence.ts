@@ -1,5 +1,6 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { repeatingSection } from '@/lib/document/places';
+import { holdsNumber } from '@/lib/fields/fieldTypes';
 import { EMPTY, type ParsedValue, UNKNOWN } from '@/lib/fields/parsedValue';
 import { parsedNumber } from '@/lib/fields/readNumber';
 import { addUp } from '@/lib/money/totals';
@@ -18,11 +19,9 @@ type Part = { optional: boolean; runs: Run[] };
 
 const OPTIONAL_PART = /\[\[([^]*?)\]\](?!\])/;
 
-export const isFigure = ({ type }: FieldDef) => type === 'won' || type === 'number';
-
 /** A whole column as one value: figures added up, anything else listed. */
 function combineColumn(parsedValues: ParsedValue[], field: FieldDef): ParsedValue {
-  if (!isFigure(field)) return { text: parsedValues.flatMap(({ text }) => text || []).join(', ') };
+  if (!holdsNumber(field)) return { text: parsedValues.flatMap(({ text }) => text || []).join(', ') };
   if (parsedValues.some(({ unreadable }) => unreadable)) return UNKNOWN;
   const figures = parsedValues.flatMap(({ hundredths }) => hundredths ?? []);
   return figures.length > 0 ? parsedNumber(addUp(figures)) : EMPTY;
