@@ -35,15 +35,15 @@ test('a renewed report moves on a week and starts empty, which can be undone', a
   await user.start('업무보고서');
   await user.fill({ '보고기간 시작일': '2026. 12. 28.', '보고기간 종료일': '2027. 1. 1.', 요약: '지난주' });
   await user.showDocuments();
-  await user.actOn('2026. 12. 28.', '복제');
+  await user.actOn('2026. 12. 28.~2027. 1. 1.', '복제');
   await user.tap('사본 열기');
   await expect(user.text(/비우는 칸: 요약$/)).toBeVisible();
   await user.tap('오늘 날짜로 바꾸기');
-  await expect(user.field('문서 제목')).toHaveValue('2027. 1. 4.');
+  await expect(user.field('문서 제목')).toHaveValue('2027. 1. 4.~1. 8.');
   await expect(user.field('요약')).toHaveValue('');
 
   await user.tap('되돌리기');
-  await expect(user.field('문서 제목')).toHaveValue('2026. 12. 28. 사본');
+  await expect(user.field('문서 제목')).toHaveValue('2026. 12. 28.~2027. 1. 1. 사본');
   await expect(user.field('요약')).toHaveValue('지난주');
 });
 

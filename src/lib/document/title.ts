@@ -5,18 +5,20 @@ import { recipientNames } from '@/lib/people/recipients';
 import type { Draft } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
 
+import { periodNameAt } from './periodName';
 import { singleFieldsOf } from './places';
 import { typedAt } from './values';
 
 const COPY_MARK = ' 사본';
 
 /** The recipients, or the customer and the subject, or else the form's name. */
-function followedTitle(template: FormTemplate, { values }: Draft): string {
+function followedTitle(template: FormTemplate, draft: Draft): string {
+  const { values } = draft;
   const [first, ...others] = recipientNames(template, values);
   if (first) return others.length > 0 ? `${first} 외 ${others.length}명` : first;
   const parts = singleFieldsOf(template)
     .filter(({ meaning }) => meaning === 'partner.name' || meaning === 'subject' || meaning === 'appliedTo')
-    .map(({ key }) => cleanLine(typedAt(values, key)));
+    .map(({ key }) => periodNameAt(template, draft, key) ?? cleanLine(typedAt(values, key)));
   return takeCharacters(parts.filter(Boolean).join(' '), TEXT_LIMIT) || template.name;
 }
 
