@@ -1,4 +1,6 @@
-import { after, linesOf } from '@test/pages/paperOf';
+import { after, formOf, linesOf } from '@test/pages/paperOf';
+
+import { layOutPages } from '@/lib/page/layOutPages';
 
 const letter = (typed) => linesOf('official-letter', { body: '협조하여 주시기 바랍니다.', ...typed });
 const endings = (typed) => letter(typed).filter((line) => line.includes('끝.'));
@@ -40,3 +42,18 @@ test('names the sender without (인) and gives a number to quote', () => {
   expect(lines.join()).not.toMatch(/\(인\)|공문/);
   expect(letter({ sealOmitted: true })).toContain('가나상사 대표이사 (직인 생략)');
 });
+
+test('lines up the columns of a pasted table', () => {
+  const body = '1. 일정\n구분\t마감일\n매입 세금계산서\t월요일\n경비\t화요일\n2. 문의';
+  const starts = layOutPages(formOf('official-letter', { body }), {})
+    .sheets.flat()
+    .flatMap((mark) => (mark.kind === 'text' && /^(마감일|.요일)$/.test(mark.text) ? mark.x : []));
+  expect(starts).toEqual(Array(3).fill(starts[0]));
+});
+
+test.each(['일시\t\t월요일\n모이는 곳\t강당', `구분\t내용\n경비\t${'긴 설명 '.repeat(30)}`])(
+  'makes no columns of tabs that only space words, or that would not fit',
+  (body) => {
+    expect(letter({ body })).toContain(body.split('\n')[0]?.replaceAll('\t', '    '));
+  },
+);

@@ -10,11 +10,13 @@ import { flowOverSheets, printableAreaOf, type Sheet } from '@/lib/page/sheets';
 import { numberedItem } from '@/lib/page/wording/numbering';
 import { hasEndMark, outlineOf } from '@/lib/page/wording/outline';
 import { fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sentence';
+import { tabbedTablesIn } from '@/lib/page/wording/tabbedTables';
 import type { Section, SectionOf } from '@/types/template';
 
 const SIZE = 15;
 const BODY: TextStyle = { size: SIZE, leading: 1.75, hanging: true, alignTop: true };
 const LABEL_WIDTH = 46;
+const BETWEEN_COLUMNS = 24;
 // No-break spaces keep the mark on the line of the words before it.
 const END_MARK = '\u00a0\u00a0끝.';
 const TALLEST_UNBROKEN_FOOT = 560;
@@ -47,14 +49,31 @@ function printHead(paper: Paper, section: Section): Block {
   ]);
 }
 
+/** A line of a table, in the table's columns. Undefined where they would pass the margin. */
+function inColumns(line: string, table: string[][], width: number): Block | undefined {
+  const widths = (table[0] ?? []).map(
+    (_, column) => Math.max(...table.map((cells) => widthFor(cells[column] ?? '', BODY))) + BETWEEN_COLUMNS,
+  );
+  const widthOf = (columns: number[]) => columns.reduce((sum, column) => sum + column, 0);
+  if (widthOf(widths) > width) return undefined;
+  const cells = line.split('\t');
+  // The last cell takes the rest of the line, since 끝. may follow it.
+  const before = widths.slice(0, cells.length - 1);
+  return row(cells.map((cell, column) => text(cell, before[column] ?? width - widthOf(before), BODY)));
+}
+
 function printBody(paper: Paper, body: string, ending: string): Block[] {
   const lines = outlineOf(body);
+  const tables = tabbedTablesIn(lines.map((line) => line.text));
   return lines.map(({ text: content, depth, under, opensParagraph, centred }, at) => {
     const indent = depth * SIZE + widthFor(under, BODY) - widthFor('', BODY);
     const words = content + (at === lines.length - 1 && content ? ending : '');
+    const width = paper.width - indent;
+    const table = tables[at];
     const block = row([
       blank(indent),
-      text(words, paper.width - indent, { ...BODY, align: centred ? 'center' : 'justify' }),
+      (table && inColumns(words, table, width)) ??
+        text(words, width, { ...BODY, align: centred ? 'center' : 'justify' }),
     ]);
     return {
       ...block,
