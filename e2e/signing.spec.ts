@@ -65,6 +65,7 @@ test('on a phone on its side the buttons are in sight, and a stray touch loses n
 
   await user.start('휴가신청서');
   await user.tap('서명하기');
+  await user.answer('신청인');
   await expect(user.button('보관한 내 서명 넣기')).toBeInViewport({ ratio: 1 });
   await expect(user.button('이대로 쓰기')).toBeInViewport({ ratio: 1 });
   await signWithFinger(page);

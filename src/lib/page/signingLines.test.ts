@@ -21,7 +21,7 @@ const signatureCountOn = (form: FilledForm) =>
   marksOf(form).filter((mark) => mark.kind === 'path' && mark.stroke?.color === '#101a40').length;
 
 test.each(formSummaries.map(({ id }) => id))(
-  'every (인) and (서명) of %s can be signed, on as many sheets',
+  'every (인), (서명) and 담당 cell of %s can be signed, on as many sheets',
   (id) => {
     const form = sampleForm(findTemplate(id)!, 'typical');
     const keys = signingLinesOf(form).map(({ key }) => key);
@@ -29,11 +29,13 @@ test.each(formSummaries.map(({ id }) => id))(
     const places = plain.sheets
       .flat()
       .filter((mark) => mark.kind === 'text' && /\((인|서명|서명 또는 인)\)$/.test(mark.text));
+    const approvalBoxes = form.template.sections.filter(({ print }) => print === 'approval');
+    const count = places.length + approvalBoxes.length;
     const layout = layOutPages(signedOn(form), sampleImages);
 
     expect(new Set(keys).size).toBe(keys.length);
-    expect(keys.length * (form.template.copies?.length ?? 1)).toBe(places.length);
-    expect(signatureCountOn(signedOn(form))).toBe(places.length);
+    expect(keys.length * (form.template.copies?.length ?? 1)).toBe(count);
+    expect(signatureCountOn(signedOn(form))).toBe(count);
     expect([layoutFaults(layout), layout.sheets.length]).toEqual([[], plain.sheets.length]);
   },
 );
@@ -58,7 +60,10 @@ test("the issuer's line, the writer's and one with the user's name start as the 
     ['대표자', true],
     ['인수자', false],
   ]);
-  expect(guesses(formOf('leave-request'))).toEqual([['신청인', true]]);
+  expect(guesses(formOf('leave-request'))).toEqual([
+    ['신청인', true],
+    ['결재란 담당', true],
+  ]);
   expect(guesses(formOf('loan-note', { lenderName: '심청' }))).toEqual([
     ['채권자', true],
     ['채무자', false],
@@ -79,4 +84,14 @@ test("a line in another person's name starts as theirs, whatever its role", () =
     isOwn('신청인', '성춘(영업팀)'),
     isOwn('신청인', ''),
   ]).not.toContain(false);
+});
+
+test("the writer's signature never stands in an approver's cell", () => {
+  const countUnder = (...titles: string[]) =>
+    signatureCountOn(
+      signedOn(formOf('work-report', { approvers: titles.map((title) => ({ title })) }), ['approval']),
+    );
+  expect([countUnder('기안자', '팀장'), countUnder('팀장', '대표'), countUnder('팀장', '담당')]).toEqual([
+    1, 0, 0,
+  ]);
 });

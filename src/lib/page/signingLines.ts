@@ -1,7 +1,9 @@
 import type { FilledForm } from '@/lib/document/fillForm';
+import { readPerson } from '@/lib/people/people';
 import type { IssuerProfile } from '@/types/document';
 
 import type { Paper } from './paper';
+import { writersCellOf } from './sections/approval';
 import { entriesOf, type Entry, scopesOf } from './sections/entries';
 import { printedSectionsOf } from './sections/printSections';
 import { signersOf } from './sections/signers';
@@ -12,7 +14,15 @@ export type SigningLine = { key: string; role: string; name: string; isIssuers: 
 const ISSUER = '대표자';
 
 /** Those who sign a paper that they write themselves. */
-const WRITERS = /^(작성|신청|제출|지원|보고|요청|출장|정산|지시)[자인]$/;
+const WRITERS = /^(작성|신청|제출|지원|보고|요청|출장|정산|지시)[자인]$|^결재란 /;
+
+function approvalLinesOf(paper: Paper): SigningLine[] {
+  const cell = writersCellOf(paper);
+  if (!cell) return [];
+  const { writer } = paper.form.template;
+  const name = (writer && readPerson(paper.form, writer).name) ?? '';
+  return [{ key: cell.signingKey, role: `결재란 ${cell.title}`, name, isIssuers: false }];
+}
 
 /** Read off the same entries that the page prints, so no form declares anything for it. */
 export function signingLinesOf(form: FilledForm): SigningLine[] {
@@ -23,7 +33,8 @@ export function signingLinesOf(form: FilledForm): SigningLine[] {
     .filter(({ repeat }) => !repeat)
     .flatMap((section) => scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope)))
     .flatMap((entry) => lineOf(entry, entry.takesSeal ? ISSUER : (entry.field?.label ?? entry.label)));
-  return [...cells, ...signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || ISSUER))];
+  const signers = signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || ISSUER));
+  return [...cells, ...signers, ...approvalLinesOf(paper)];
 }
 
 const asWords = (text: string) =>

@@ -1,19 +1,17 @@
 import { fieldMeaning } from '@/lib/document/places';
 import { withGap, blank, type Block } from '@/lib/page/blocks/block';
-import { row, ruledRow } from '@/lib/page/blocks/row';
-import { framed, stack } from '@/lib/page/blocks/stack';
+import { row } from '@/lib/page/blocks/row';
+import { stack } from '@/lib/page/blocks/stack';
 import { text } from '@/lib/page/blocks/text';
-import { type Paper, stretchBetween, sectionsOf } from '@/lib/page/paper';
+import { type Paper, stretchBetween } from '@/lib/page/paper';
 import { isWordedNumber } from '@/lib/page/wording/numbering';
-import { fillSentence, fillOrEmpty, rowPhrasesOf } from '@/lib/page/wording/sentence';
+import { fillSentence, fillOrEmpty } from '@/lib/page/wording/sentence';
 import type { Face } from '@/types/marks';
 
-import { labelCell, sideLabel } from './cells';
+import { approvalBox } from './approval';
 import { labelOf } from './entries';
 import { besideLogo, logoOf } from './logo';
 
-// About 18 × 15 mm for a stamp.
-const STAMP = { width: 66, height: 56 };
 const TITLE_SPACING = [0, 0, 1.2, 0.9, 0.6, 0.45, 0.3, 0.2, 0.12, 0.08];
 
 export const titleOf = ({ form }: Paper): string =>
@@ -47,16 +45,6 @@ export function titleBlock(title: string, width: number, size: number, face: Fac
     tone: 'label',
     role: 'title',
   });
-}
-
-function approvalBox(paper: Paper): Block | undefined {
-  const titles = sectionsOf(paper, 'approval').flatMap((section) => rowPhrasesOf(paper.form, section));
-  if (titles.length === 0) return undefined;
-  const cells = stack([
-    ruledRow(titles.map((title) => labelCell(title, STAMP.width, { size: 12, padY: 3, minHeight: 23 }, 3))),
-    ruledRow(titles.map(() => blank(STAMP.width, STAMP.height, 'cell'))),
-  ]);
-  return framed([ruledRow([sideLabel('결재', 26, 12), cells])]);
 }
 
 /** The number at top left, or opposite a logo, the title, and the approval box level with it. */
