@@ -107,6 +107,9 @@ export type Favourite = { templateId: string; createdAt: string };
 
 export type ProfileTextKey = Exclude<ProfileKey, 'sealImagePath' | 'logoImagePath'>;
 
+/** What a paper may offer for keeping in the profile. */
+export type ProfilePart = 'company' | 'account' | 'seal' | 'person';
+
 export type IssuerProfile = Record<ProfileTextKey, string> & {
   /** A name in the image store, never an absolute path. */
   sealImagePath: string | null;
@@ -118,9 +121,13 @@ export type IssuerProfile = Record<ProfileTextKey, string> & {
   defaultVatMode: VatMode;
   /** The editor offers only once to keep a typed company as the profile. */
   keepOfferAnswered: boolean;
-  /** The user's own details, for the forms that have a `writer`. Version 1.1.0 stored neither of these. */
+  /** The user's own details, for the forms that have a `writer`. Version 1.1.0 stored nothing from here on. */
   person?: Person;
   personOfferAnswered?: boolean;
+  accountOfferAnswered?: boolean;
+  sealOfferAnswered?: boolean;
+  /** The last offer that a preview showed, while it has no answer. */
+  passedOverOffer?: { documentId: string; parts: ProfilePart[] };
 };
 
 export type ExportAction = 'file' | 'share' | 'print';

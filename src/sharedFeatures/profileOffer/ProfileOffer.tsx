@@ -1,19 +1,34 @@
+import { josa } from 'es-hangul';
+
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { FilledForm } from '@/lib/document/fillForm';
-import { answered, keptFrom, type ProfilePart } from '@/lib/profile/profileOffer';
+import { answered, keptFrom } from '@/lib/profile/profileOffer';
 import { reportFailure, showToast } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
+import type { ProfilePart } from '@/types/document';
 
 type Props = { parts: ProfilePart[]; form(): FilledForm; onAnswer(kept: boolean): void };
 
+const PART_NAMES: Record<ProfilePart, string> = {
+  company: '회사 정보',
+  account: '입금계좌',
+  seal: '도장',
+  person: '내 인적사항',
+};
+
 function describe(parts: ProfilePart[]): string {
-  if (!parts.includes('person')) return '회사나 내 정보를 저장해 두면 다음 서류부터 자동으로 채웁니다.';
-  const details = parts.includes('company') ? '회사 정보와 내 인적사항을' : '내 인적사항으로';
-  return `본인이 쓰는 서류라면 ${details} 저장해 두십시오. 다음 서류부터 자동으로 채웁니다.`;
+  const names = parts
+    .map((part) => PART_NAMES[part])
+    .reduce((list, name) => `${josa(list, '와/과')} ${name}`);
+  const what = josa(names, '을/를');
+  if (parts.includes('person'))
+    return `본인이 쓰는 서류라면 ${what} 저장해 두십시오. 다음 서류부터 자동으로 채웁니다.`;
+  // The issuer may be a person with no company.
+  return `${parts.includes('company') ? '이 서류에 적은 내 정보를' : what} 저장해 두면 다음 서류부터 자동으로 들어갑니다.`;
 }
 
-/** Offers to keep the company or the writer that was typed into a document as the profile. */
+/** Offers to keep the user's own details that were typed into a document as the profile. */
 export function ProfileOffer({ parts, form, onAnswer }: Props) {
   const { profile, updateProfile } = useWorkspace();
 

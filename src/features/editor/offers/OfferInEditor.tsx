@@ -2,18 +2,19 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
-import { keptFrom, partsToOffer, type ProfilePart } from '@/lib/profile/profileOffer';
+import { keptFrom, partsToOfferUnder } from '@/lib/profile/profileOffer';
 import { ProfileOffer } from '@/sharedFeatures/profileOffer/ProfileOffer';
 import { reportFailure } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
+import type { ProfilePart } from '@/types/document';
 import type { Section } from '@/types/template';
 
-/** The profile offer, under the section that names the company or the writer. */
+/** The profile offer, under the section that holds what it would keep. */
 export function OfferInEditor({ section }: { section: Section }) {
   const { profile, updateProfile, subscribe } = useWorkspace();
   const { store } = useEditor();
   const current = useSyncExternalStore((listener) => subscribe('profile', listener), profile);
-  const parts = useEditorState(useShallow(({ form }) => partsToOffer(form, current, [section])));
+  const parts = useEditorState(useShallow(({ form }) => partsToOfferUnder(section, form, current)));
   const [kept, setKept] = useState<ProfilePart[]>([]);
 
   // The address or account that is typed after saying yes is kept too.
