@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { drawSeal } from '@test/browser/drawSeal';
 import { expect, test } from '@test/browser/fixtures';
 import { setTextScale } from '@test/browser/textScale';
 
@@ -110,4 +111,27 @@ test('a phone on its side gives the lists most of its height, and keeps the sear
   await expect(user.field('서식 검색')).toBeFocused();
   await user.tab('내 서류').click();
   expect(await between(user.field('서류 검색'))).toBeGreaterThan(250);
+});
+
+test('at large text on a small or sideways phone, selecting has the screen and a seal its buttons', async ({
+  user,
+  page,
+}) => {
+  await user.writeQuotation();
+  await user.showDocuments();
+  await setTextScale(page, 2);
+  for (const size of [
+    { width: 320, height: 568 },
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(size);
+    await user.tap('선택');
+    await expect(user.tab('서식')).toBeHidden();
+    await expect(user.documentCard('다라물산')).toBeInViewport({ ratio: 0.99 });
+    await user.tap('선택 취소');
+    await expect(user.tab('서식')).toBeVisible();
+  }
+  await user.tap('설정');
+  await user.pickPicture('도장 사진에서 고르기', await drawSeal(page));
+  await expect(user.button('이대로 쓰기')).toBeInViewport({ ratio: 0.99 });
 });

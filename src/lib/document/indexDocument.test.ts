@@ -39,3 +39,13 @@ test('it has the total, and every image, even one that the form no longer shows'
   expect(index).toMatchObject({ total: '52250', imageNames: ['seal.png', 'old.jpeg'] });
   expect(indexDocument(filled('resume')).total).toBeNull();
 });
+
+test.each([
+  ['payment-slip', { supply: '100,000', vatIncluded: false }, '110000'],
+  ['payment-slip', {}, null],
+  ['money-receipt', { amount: '50,000' }, '50000'],
+  ['expense-resolution', { costs: [{ amount: '1,000' }, { amount: '2,500' }] }, '3500'],
+  ['expense-resolution', { costs: [{ amount: '1,000' }, { amount: '2,5' }] }, null],
+])('a %s with %j is listed with the amount at the head of its page', (form, typing, total) => {
+  expect(indexDocument(filled(form, typing))).toMatchObject({ total, ownTotal: total });
+});

@@ -13,7 +13,7 @@ import { searchTextOf } from './searchText';
 /** What is added here reaches older documents through a migration that marks them stale (docs/storage.md). */
 export function indexDocument(form: FilledForm): DocumentIndex {
   const total = headlineOf(form).won;
-  const ownTotal = form.pricing().totals?.total;
+  const ownTotal = form.template.hasLineItems ? form.pricing().totals?.total : total;
   const { day } = readMeaning(form, 'documentDate');
   return {
     searchText: searchTextOf(form, [total, ownTotal]),
