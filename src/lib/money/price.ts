@@ -30,6 +30,8 @@ export type Priced = {
   lines: PricedRow[];
   /** The lines' amounts added up, before any adjustment. */
   itemsSum: bigint;
+  /** The grand total after the discount, before 절사 or a fixed total. */
+  totalBeforeRounding: bigint;
   adjustments: Adjustment[];
   /** After the adjustments. */
   subtotals: Parts;
@@ -94,8 +96,8 @@ export function price(lines: readonly Line[], mode: VatMode, { discount, total }
     if ('won' in discount && discount.won > 0n && discount.won > itemsSum) fault = 'discountTooLarge';
     adjust('discount', 'won' in discount ? discount.won : percentOf(itemsSum, discount.rate), mode);
   }
+  const reached = wholeOf(parts).total;
   if (total && !fault) {
-    const reached = wholeOf(parts).total;
     if ('fixedAt' in total && total.fixedAt > reached) fault = 'fixedTotalTooLarge';
     // Adding a tenth to a whole supply skips one total in eleven, so a fixed total is split as one with VAT in it.
     else {
@@ -105,5 +107,13 @@ export function price(lines: readonly Line[], mode: VatMode, { discount, total }
   }
 
   const { exempt: _, ...totals } = wholeOf(parts);
-  return { lines: priced, itemsSum, adjustments, subtotals: parts, totals, fault };
+  return {
+    lines: priced,
+    itemsSum,
+    totalBeforeRounding: reached,
+    adjustments,
+    subtotals: parts,
+    totals,
+    fault,
+  };
 }

@@ -31,7 +31,7 @@ export type Refusal =
   | 'noWithholdingRate'
   | 'settledWithVat';
 
-export type Pricing = Pick<Priced, 'adjustments'> & {
+export type Pricing = Pick<Priced, 'adjustments' | 'totalBeforeRounding'> & {
   /** One for each used row; undefined while it has no amount. */
   lines: (PricedRow | undefined)[];
   /** Less withholding and what was received, plus what was owed before. Undefined if any of it is in doubt. */
@@ -96,6 +96,7 @@ export function priceItems(form: Readable): Pricing {
     draft.vatMode,
     reductions,
   );
+  const { totalBeforeRounding } = priced;
   const lines = priced.lines.map((line, at) => found[at] && line);
 
   const withholds = of('withholds').text !== '';
@@ -117,9 +118,10 @@ export function priceItems(form: Readable): Pricing {
     const adjustments = priced.adjustments.filter(
       ({ kind }) => kind === 'discount' && of('discount').hundredths,
     );
-    return { state: refusal, lines, adjustments };
+    return { state: refusal, lines, adjustments, totalBeforeRounding };
   }
-  if (!lines.some(Boolean)) return { state: 'empty', lines, adjustments: [], due: dueOn(undefined, of) };
+  if (!lines.some(Boolean))
+    return { state: 'empty', lines, adjustments: [], totalBeforeRounding, due: dueOn(undefined, of) };
 
   const withholding = withholds && rate !== undefined ? withholdingOn(priced.totals.total, rate) : undefined;
   const due = dueOn(withholding?.netPay ?? priced.totals.total, of);

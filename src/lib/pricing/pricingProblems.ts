@@ -9,13 +9,13 @@ import { doubtAboutSlip } from '@/lib/reuse/paymentSlip';
 import type { Meaning } from '@/types/template';
 
 import { missedNetPay } from './agreedNetPay';
+import { fixedTotalProblem } from './fixedTotalProblem';
 import type { Refusal } from './priceItems';
 
-/** The field that each refusal is said beside. */
+/** The refusals that are said in fixed words, and the field that each is said beside. */
 const REFUSALS: Partial<Record<Refusal | 'priced' | 'empty', { beside: Meaning; message: string }>> = {
   discountTooLarge: { beside: 'discount', message: '할인이 품목 금액의 합보다 큽니다.' },
   twoDiscounts: { beside: 'discountRate', message: '할인 금액과 할인율 가운데 하나만 쓸 수 있습니다.' },
-  fixedTotalTooLarge: { beside: 'fixedTotal', message: '맞출 합계가 조정하기 전의 합계보다 큽니다.' },
   withholdsWithVat: { beside: 'withholds', message: '원천징수는 부가세가 없는 서류에만 쓸 수 있습니다.' },
   noWithholdingRate: { beside: 'withholdingRate', message: '소득세율을 입력해 주십시오.' },
 };
@@ -85,7 +85,9 @@ export function pricingProblemAt(form: FilledForm, place: Place): Problem | unde
   if (meaning === 'agreedNetPay') return missedNetPay(form);
   if (meaning === 'cutBelow' && form.read(place.key).text && readMeaning(form, 'fixedTotal').text)
     return warningOf('맞출 합계가 있어 절사는 하지 않습니다.');
-  return meaning === 'withholdingRate' ? combinedRate(form) : outgrownReduction(form, meaning);
+  if (meaning === 'fixedTotal') return fixedTotalProblem(form);
+  if (meaning === 'discount') return outgrownReduction(form, meaning);
+  return meaning === 'withholdingRate' ? combinedRate(form) : undefined;
 }
 
 const WHY_NO_TOTAL: Record<Refusal, string> = {

@@ -5,6 +5,7 @@ import { type FilledForm, fillForm, isHidden } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
 import { typedAt } from '@/lib/document/values';
+import { withAgreedReductions } from '@/lib/reuse/agreedReductions';
 import { createAutosave } from '@/lib/workspace/autosave';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
 import { hideActionToast, reportUnsaved } from '@/shell/toast';
@@ -72,8 +73,11 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     if (!lastEdit.reverted) void signatureGuard.afterEdit(before);
   }
 
-  const edit = (change: Partial<Draft>, how = ANYWHERE, state?: Partial<EditorState>) =>
-    replace(editDraft(template, { ...draft(), ...change }, workspace.now()), how, state);
+  function edit(change: Partial<Draft>, how = ANYWHERE, state?: Partial<EditorState>) {
+    const { form } = store.getState();
+    const edited = withAgreedReductions({ ...form.draft, ...change }, form, form === opened);
+    replace(editDraft(template, edited, workspace.now()), how, state);
+  }
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
   const setValue = (key: string, value: StoredValue) =>
     edit({ values: { ...draft().values, [key]: value } }, { key, typed: true });
