@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { FieldGrid } from '@/components/fields/FieldGrid';
@@ -21,6 +23,8 @@ const hasControl = (section: Section, field: FieldDef) =>
 
 const controlsFor = (places: Place[]) => places.map((place) => <EditorField key={place.key} place={place} />);
 
+const followsOthers = ({ derive, showWhen }: FieldDef) => Boolean(derive || showWhen);
+
 /** More than the app put there itself. */
 function holdsOwnText({ draft }: FilledForm, { key, field }: Place): boolean {
   const typed = typedAt(draft.values, key);
@@ -31,24 +35,47 @@ function holdsOwnText({ draft }: FilledForm, { key, field }: Place): boolean {
 
 function FoldedFields({ places }: { places: Place[] }) {
   const { store } = useEditor();
-  const hasNews = useEditorState(({ form, duplicateNumber }) =>
-    places.some(
-      (place) => holdsOwnText(form, place) || problemAt(form, place, duplicateNumber)?.severity === 'caution',
+  // What a suggestion or a moved row brings in is shown, never filled in unseen, and so is a caution.
+  const inUse = useEditorState(
+    useShallow(({ form, duplicateNumber }) =>
+      places
+        .filter(
+          (place) =>
+            holdsOwnText(form, place) || problemAt(form, place, duplicateNumber)?.severity === 'caution',
+        )
+        .map(({ field }) => field),
     ),
   );
-  const isEmpty = useEditorState(({ form }) => places.every(({ field }) => isHidden(form, field)));
+  // A field stays in sight while it is emptied.
+  const [shown, setShown] = useState(inUse);
+  const newlyUsed = inUse.filter((field) => !shown.includes(field));
+  if (newlyUsed.length > 0) setShown([...shown, ...newlyUsed]);
   const [open, setOpen] = useCollapsible(
-    () => hasNews,
+    () => false,
     (key) => places.some((place) => place.key === key),
   );
-  // What a suggestion or a moved row brings in is shown, never filled in unseen, and so is a caution.
-  if (hasNews && !open) setOpen(true);
-  if (open) return controlsFor(places);
-  if (isEmpty) return null;
 
-  const labels = places
-    .filter(({ field }) => !field.derive && !field.showWhen)
-    .map(({ field }) => field.label);
+  // What is worked out from other fields, or switched on by them, comes out with the first.
+  const isFolded = (field: FieldDef) =>
+    !open && (followsOthers(field) ? shown.length === 0 : !shown.includes(field));
+  const folded = places.map(({ field }) => field).filter(isFolded);
+  const hasMore = useEditorState(({ form }) => folded.some((field) => !isHidden(form, field)));
+
+  function unfold() {
+    store.setState({ active: null });
+    setOpen(true);
+  }
+
+  return (
+    <>
+      {controlsFor(places.filter(({ field }) => !isFolded(field)))}
+      {hasMore && <MoreButton fields={folded} onPress={unfold} />}
+    </>
+  );
+}
+
+function MoreButton({ fields, onPress }: { fields: FieldDef[]; onPress(): void }) {
+  const labels = fields.filter((field) => !followsOthers(field)).map(({ label }) => label);
   const fitting = labels.filter(
     (_, at) => at === 0 || labels.slice(0, at + 1).join(', ').length <= NAMES_LENGTH,
   );
@@ -60,10 +87,7 @@ function FoldedFields({ places }: { places: Place[] }) {
       label={`더 보기 · ${named}`}
       aria-expanded={false}
       style={styles.more}
-      onPress={() => {
-        store.setState({ active: null });
-        setOpen(true);
-      }}
+      onPress={onPress}
     />
   );
 }
