@@ -16,5 +16,7 @@ export function Caption({ children, place = 'column' }: { children: string; plac
 const styles = StyleSheet.create({
   column: { marginLeft: 4, marginBottom: -theme.gap.tight },
   list: { marginLeft: 4, marginTop: theme.gap.tight, marginBottom: theme.gap.snug },
+  /** For screen readers alone, which move from heading to heading. */
+  unseen: { height: 1, marginBottom: -1 - theme.gap.snug, overflow: 'hidden' },
   sheet: { marginTop: theme.gap.tight },
 });

@@ -8,6 +8,7 @@ import { useCollapsible } from '@/features/editor/state/useCollapsible';
 import { problemAt } from '@/lib/checks/problems';
 import { type FilledForm, isHidden, placesIn } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
+import { ITEMS } from '@/lib/document/values';
 import { truncate } from '@/lib/fields/characters';
 import { hasReadableValue, unitOf } from '@/lib/fields/fieldTypes';
 import { cleanLine } from '@/lib/fields/readText';
@@ -40,6 +41,12 @@ function summaryOf(form: FilledForm, section: Section): string {
     });
   return texts.join(' · ') || '필요할 때 입력합니다';
 }
+
+/** The customer's field and 품목 1 say what their cards are, and the first item needs the room above the keyboard. */
+const namesItself = ({ title, repeat, fields }: Section) =>
+  repeat
+    ? repeat.key === ITEMS && repeat.rowName === title
+    : fields[0]?.meaning === 'partner.name' && fields.some(({ meaning }) => meaning === 'documentDate');
 
 function ClosedSection({ section, onOpen }: { section: Section; onOpen(): void }) {
   const summary = useEditorState(({ form }) => summaryOf(form, section));
@@ -85,7 +92,7 @@ export function SectionCard({ section }: { section: Section }) {
 
   return (
     <>
-      <Caption>{section.title}</Caption>
+      <Caption place={namesItself(section) ? 'unseen' : 'column'}>{section.title}</Caption>
       {section.hint && (
         <AppText look="note" tone="softInk" style={styles.hint}>
           {section.hint}

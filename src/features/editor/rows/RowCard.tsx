@@ -141,8 +141,8 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.card,
     boxShadow: theme.lift.floating,
   },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: 2, paddingRight: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingRight: 2 },
   opened: { flexGrow: 1, maxWidth: '100%', paddingLeft: theme.gap.card },
   name: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  fields: { marginTop: -4, paddingHorizontal: theme.gap.card, paddingBottom: theme.gap.tight },
+  fields: { marginTop: -theme.gap.tight, paddingHorizontal: theme.gap.card, paddingBottom: theme.gap.tight },
 });
