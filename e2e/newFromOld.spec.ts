@@ -58,9 +58,9 @@ test('a renewed copy shows what the profile changed, and goes out under its own 
   await user.tap('사본 열기');
   await user.tap('오늘 날짜와 새 번호로 바꾸기');
 
-  const restore = await user.button('원래 서류의 정보로 되돌리기').boundingBox();
+  const notice = await user.text(/바뀐 칸/).boundingBox();
   const undo = await user.button('되돌리기').boundingBox();
-  expect(undo!.y).toBeGreaterThan(restore!.y + restore!.height);
+  expect(undo!.y + undo!.height).toBeLessThan(notice!.y);
 
   await user.fill({ 수신: '마바유통' });
   await user.preview();

@@ -12,13 +12,11 @@ import { hideToast, useToast } from './toast';
 const BRIEF_MS = 2500;
 const MS_PER_CHARACTER = 60;
 const WITH_ACTION_MS = 8000;
-// Past any header or foot bar, also at large text.
-const CLEAR_OF_BARS = 2 * theme.size.bar;
 
-/** Usually at the top, where the keyboard cannot hide it. Taps go through, except on its button. */
+/** Over the screen's title, where it hides no control and the keyboard cannot hide it. Taps go through, except on its button. */
 export function ToastHost() {
   const { toast } = useToast();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -28,10 +26,9 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action, place } = toast;
-  const edge = place === 'foot' ? { bottom: bottom + CLEAR_OF_BARS } : { top: top + CLEAR_OF_BARS };
+  const { message, action } = toast;
   return (
-    <Bar aria-live="polite" style={[styles.area, edge]}>
+    <Bar aria-live="polite" style={[styles.area, { top: top + 2 }]}>
       <View style={styles.toast}>
         <View style={styles.message}>
           <AnnouncedText text={message} look="control" tone="onFill" />
@@ -62,8 +59,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    padding: theme.gap.tight,
-    borderRadius: theme.corner.card,
+    minHeight: theme.size.target + 6,
+    padding: 3,
+    borderRadius: theme.size.target / 2 + 3,
     backgroundColor: theme.color.ink,
     boxShadow: theme.lift.floating,
     pointerEvents: 'box-none',
@@ -71,7 +69,7 @@ const styles = StyleSheet.create({
   message: {
     flexShrink: 1,
     maxWidth: theme.size.dialog,
-    paddingHorizontal: theme.gap.snug,
+    paddingHorizontal: theme.gap.card,
     paddingVertical: theme.gap.tight,
     pointerEvents: 'none',
   },

@@ -5,14 +5,12 @@ import { hasFault, ImageError } from '@/lib/errors';
 type Toast = {
   message: string;
   action?: { label: string; onPress(): void };
-  /** The foot is for when the top of the screen has something that must be read. */
-  place?: 'top' | 'foot';
 };
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export const showToast = (message: string, action?: Toast['action'], place?: Toast['place']) =>
-  useToast.setState({ toast: { message, action, place } });
+export const showToast = (message: string, action?: Toast['action']) =>
+  useToast.setState({ toast: { message, action } });
 
 /** Hides the given toast if it is still the one on show. */
 export const hideToast = (toast: Toast) =>

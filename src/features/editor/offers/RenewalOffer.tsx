@@ -44,9 +44,7 @@ function Offer() {
     const renewed = renewDraft(copy, seed);
     edit({ ...renewed, values: (fromPlans && plansAsResults(copy, renewed.values)) || renewed.values });
     const undo = () => edit({ replacedDetails: undefined, ...copy.draft });
-    // The notice of replaced details appears just where a toast does.
-    const place = renewed.replacedDetails ? 'foot' : 'top';
-    showToast('새 서류로 바꾸었습니다.', { label: '되돌리기', onPress: undo }, place);
+    showToast('새 서류로 바꾸었습니다.', { label: '되돌리기', onPress: undo });
     // Undoing after a later edit would take that edit with it.
     const stop = store.subscribe(({ form }, before) => {
       if (form === before.form) return;
