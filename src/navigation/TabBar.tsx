@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Bar } from '@/components/Bar';
@@ -15,14 +15,16 @@ const TABS = [
   { route: 'Documents', label: '내 서류', icon: 'folder-open' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const openSheet = useNewDocumentSheet(
     (id) => navigation.navigate('Editor', { id }),
     () => navigation.navigate('Catalogue', { showAllAt: Date.now() }),
   );
   const short = useShortScreen();
+  const screenStyle = descriptors[state.routes[state.index]?.key ?? '']?.options
+    .tabBarStyle as ViewProps['style'];
   return (
-    <Bar role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Bar role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }, screenStyle]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, label, icon }, index) => {
           const current = index === state.index;

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
-import { useShortScreen } from '@/components/useLayout';
 import { STATEMENT } from '@/lib/billing/papers';
 import { theme } from '@/theme/theme';
 import type { DocumentSummary } from '@/types/document';
@@ -11,21 +10,20 @@ import { useBundleStatements } from './useBundleStatements';
 import { usePayment } from './usePayment';
 import type { Selection } from './useSelection';
 
-type Props = { rows: DocumentSummary[]; selection: Selection; onOpen(id: string): void };
+type Props = { rows: DocumentSummary[]; selection: Selection; overTabBar: boolean; onOpen(id: string): void };
 
 const isStatement = ({ templateId }: DocumentSummary) => templateId === STATEMENT;
 const isUnpaid = ({ standing }: DocumentSummary) => standing?.state === 'unpaid';
 
 /** Bills the ticked statements, or marks the ticked invoices paid. Under the list, so that no row moves when it comes. */
-export function BillingBar({ rows, selection: { selected, end }, onOpen }: Props) {
+export function BillingBar({ rows, selection: { selected, end }, overTabBar, onOpen }: Props) {
   const bundle = useBundleStatements(onOpen);
   const payment = usePayment();
-  const short = useShortScreen();
   const inSight = [...rows, ...selected];
   if (!inSight.some(isStatement) && !inSight.some(isUnpaid)) return null;
   const canMarkPaid = selected.length > 0 && selected.every(isUnpaid);
   return (
-    <Bar style={[styles.bar, short && styles.thin]}>
+    <Bar style={[styles.bar, !overTabBar && styles.thin]}>
       {canMarkPaid || !inSight.some(isStatement) ? (
         <Button
           kind="solid"

@@ -32,7 +32,7 @@ export function SelectionBar({ selection: { selected, selectAll, end } }: { sele
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: theme.gap.side, paddingBottom: theme.gap.tight },
+  bar: { paddingHorizontal: theme.gap.side, paddingBottom: 4 },
   line: { justifyContent: 'flex-end' },
   count: { marginLeft: 4, marginRight: 'auto' },
 });
