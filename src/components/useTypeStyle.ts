@@ -2,13 +2,12 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { styleHints } from '@/platform/styleHints';
-import { useTextScale } from '@/platform/textScale';
 import { theme, type Tone, type TypeStyle } from '@/theme/theme';
 
-/** Set by the bars that stay on screen. */
-export const TextScaleLimit = createContext(Infinity);
+/** The system's text size, which bars limit. A context, so that no text needs a subscription of its own. */
+export const LimitedTextScale = createContext(1);
 
-export const useLimitedTextScale = () => Math.min(useTextScale(), useContext(TextScaleLimit));
+export const useLimitedTextScale = () => useContext(LimitedTextScale);
 
 const styles = new Map<string, TextStyle>();
 

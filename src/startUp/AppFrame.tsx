@@ -3,8 +3,10 @@ import { type ComponentType, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/TapShield';
+import { LimitedTextScale } from '@/components/useTypeStyle';
 import { StorageError } from '@/lib/errors';
 import { KeyboardProvider } from '@/platform/keyboard';
+import { useTextScale } from '@/platform/textScale';
 import { StartFailureScreen } from '@/screens/StartFailureScreen';
 
 export type StartProps = { onFailure(error: Error): void };
@@ -12,20 +14,23 @@ export type StartProps = { onFailure(error: Error): void };
 /** What stands around every screen. 다시 시도 mounts `Start` afresh. */
 export function AppFrame({ Start }: { Start: ComponentType<StartProps> }) {
   const [error, setError] = useState<Error | null>(null);
+  const textScale = useTextScale();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
-        <StatusBar style="dark" />
-        {error === null ? (
-          <Start onFailure={setError} />
-        ) : (
-          <StartFailureScreen
-            fault={error instanceof StorageError ? error.fault : 'other'}
-            onRetry={() => setError(null)}
-          />
-        )}
-        <TapShield />
-      </KeyboardProvider>
+      <LimitedTextScale value={textScale}>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          {error === null ? (
+            <Start onFailure={setError} />
+          ) : (
+            <StartFailureScreen
+              fault={error instanceof StorageError ? error.fault : 'other'}
+              onRetry={() => setError(null)}
+            />
+          )}
+          <TapShield />
+        </KeyboardProvider>
+      </LimitedTextScale>
     </SafeAreaProvider>
   );
 }
