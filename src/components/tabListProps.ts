@@ -10,6 +10,8 @@ const styles = StyleSheet.create({
 /** What the two tabs' lists have in common. */
 export const tabListProps = {
   keyExtractor: ({ id }: { id: string }) => id,
+  // Otherwise every cell is redrawn whenever the list scrolls or draws a few more.
+  strictMode: true,
   keyboardShouldPersistTaps: 'handled',
   // A browser would take the scroll of a shrinking result list for a drag.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',

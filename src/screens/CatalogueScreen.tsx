@@ -21,7 +21,8 @@ function Resume({ onOpen }: { onOpen(id: string): void }) {
 export function CatalogueScreen() {
   const stack = useStack();
   const catalogue = useCatalogue(useRoute<RouteProp<TabRoutes, 'Catalogue'>>().params?.showAllAt);
-  const { filter, searching } = catalogue;
+  // The list gets nothing that holds the box's text, or it would be redrawn before each letter could show.
+  const { filter, searching, foundInAll, dropFilter, clearSearch } = catalogue;
   const open = (id: string) => stack.navigate('Editor', { id });
   const start = useStartDocument(open);
 
@@ -46,7 +47,7 @@ export function CatalogueScreen() {
         request={catalogue.request}
         caption={searching ? '검색 결과' : `${filter.name} 서식`}
         favourites={catalogue.favourites}
-        empty={<NoForms catalogue={catalogue} />}
+        empty={<NoForms {...{ filter, searching, foundInAll, dropFilter, clearSearch }} />}
         onStart={start}
         onSample={(templateId) => stack.navigate('Sample', { templateId })}
         onStar={catalogue.setFavourite}

@@ -26,7 +26,7 @@ type Props = FormActions & {
   half: boolean;
 };
 
-// The list re-renders every cell whenever it scrolls or its data changes.
+// The list re-renders every cell whenever its forms or a star change.
 export const FormCard = memo(function FormCard(props: Props) {
   const { form, starred, stacked, half, onStart, onSample, onStar } = props;
   const category = categoryNameOf(form);

@@ -2,8 +2,9 @@ import { EmptyState } from '@/components/EmptyState';
 
 import type { Catalogue } from './useCatalogue';
 
-export function NoForms({ catalogue }: { catalogue: Catalogue }) {
-  const { filter, searching, foundInAll, dropFilter, clearSearch } = catalogue;
+type Props = Pick<Catalogue, 'filter' | 'searching' | 'foundInAll' | 'dropFilter' | 'clearSearch'>;
+
+export function NoForms({ filter, searching, foundInAll, dropFilter, clearSearch }: Props) {
   if (!searching) {
     return (
       <EmptyState

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { searchForms } from '@/lib/search/searchForms';
 import { useOnWipe } from '@/shell/useOnWipe';
@@ -29,8 +29,12 @@ export function useCatalogue(showAllAt?: number) {
   // The letter appears first and the list follows.
   const searched = useDeferredValue(query);
   const searching = searched.trim() !== '';
-  const found = searchForms(featuredFirst, searched);
-  const listed = formsUnder(filter, favourites);
+  const { forms, foundInAll } = useMemo(() => {
+    const listed = formsUnder(filter, favourites);
+    if (!searching) return { forms: listed, foundInAll: featuredFirst.length };
+    const found = searchForms(featuredFirst, searched);
+    return { forms: found.filter((form) => listed.includes(form)), foundInAll: found.length };
+  }, [filter, favourites, searching, searched]);
 
   function showAll() {
     setFilter(ALL);
@@ -55,8 +59,8 @@ export function useCatalogue(showAllAt?: number) {
     clearSearch: () => setQuery(''),
     dropFilter: () => setFilter(ALL),
     searching,
-    forms: searching ? found.filter((form) => listed.includes(form)) : listed,
-    foundInAll: found.length,
+    forms,
+    foundInAll,
     /** Changes when other forms are asked for, and not when a star does. */
     request: `${lastShownAll} ${searched}`,
     favourites,
