@@ -22,6 +22,7 @@ export function DocumentGate({ id, header, children }: Props) {
   const { data: form, isError: failed } = useQuery({
     queryKey: ['opened', id, useId()],
     queryFn: () => workspace.open(id),
+    initialData: () => workspace.justMade(id),
   });
   if (form) return children(form);
   return (

@@ -23,7 +23,7 @@ export function useDocumentList(live: boolean) {
   const [filter, setFilter] = useState(EVERYTHING);
   useOnWipe(() => setFilter(EVERYTHING));
 
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['documents', 'list', filter],
     queryFn: async ({ pageParam: after, signal }) => ({
       filter,
@@ -52,6 +52,6 @@ export function useDocumentList(live: boolean) {
     rows: data?.pages.flatMap(({ rows }) => rows) ?? [],
     failed: isError,
     reload: () => void refetch(),
-    loadMore: () => hasNextPage && !isFetching && void fetchNextPage(),
+    loadMore: () => hasNextPage && void fetchNextPage({ cancelRefetch: false }),
   };
 }

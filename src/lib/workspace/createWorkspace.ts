@@ -74,6 +74,14 @@ export async function createWorkspace(
     return draft.id;
   }
 
+  let justMade: FilledForm | null = null;
+
+  /** For a document that goes straight to its editor, which then need not queue behind the lists that it changed. */
+  async function addToEdit(template: FormTemplate, draft: Draft): Promise<string> {
+    justMade = await drafts.open(await add(template, draft));
+    return draft.id;
+  }
+
   async function existing(id: string): Promise<FilledForm> {
     const form = await drafts.open(id);
     if (!form) throw new StorageError('unreadableDocument');
@@ -119,7 +127,12 @@ export async function createWorkspace(
     ...createPicturePicker({ images, drafts, profile, queued, now }),
 
     open: queued(drafts.open),
-    keepOpen: untouched.keepOpen,
+    /** A new document, with no wait, until a screen has it open. */
+    justMade: (id: string) => (justMade?.draft.id === id ? justMade : undefined),
+    keepOpen(id: string) {
+      justMade = null;
+      return untouched.keepOpen(id);
+    },
     markUsed: queued(used),
     /** A search that was aborted while it waited in the queue is skipped. */
     list: queued(async (query: ListQuery, signal?: { aborted: boolean }) =>
@@ -152,7 +165,7 @@ export async function createWorkspace(
       const template = templateFor(templateId);
       const fresh = newDraft(template, await seedFor(template));
       const known = { repository, drafts, profile: profile.current() };
-      return add(template, { ...(await withEarlierPaper(known, template, fresh)), untouched: true });
+      return addToEdit(template, { ...(await withEarlierPaper(known, template, fresh)), untouched: true });
     }),
 
     duplicate: queued(async (id: string) => {
@@ -178,7 +191,7 @@ export async function createWorkspace(
     carryOver: queued(async (id: string, templateId: string) => {
       const source = await used(id);
       const target = templateFor(templateId);
-      return add(target, carryOver(source, target, await seedFor(target)));
+      return addToEdit(target, carryOver(source, target, await seedFor(target)));
     }),
 
     paymentDoubts: queued(books.paymentDoubts),
@@ -191,7 +204,7 @@ export async function createWorkspace(
     bundle: queued(async (ids: string[], paidEarlier: string[] = []) => {
       const invoice = templateFor(INVOICE);
       const { draft, leftOut } = await books.bundle(ids, paidEarlier, await seedFor(invoice));
-      return { id: await add(invoice, draft), leftOut };
+      return { id: await addToEdit(invoice, draft), leftOut };
     }),
 
     rename: queued(async (id: string, title: string) => {

@@ -35,6 +35,17 @@ describe.each(repositoriesUnderContract)('on %s', (_, openRepository) => {
     expect(await listed()).toHaveLength(1);
   });
 
+  test('a new paper is at hand for its editor, and later screens read it afresh', async () => {
+    const { workspace, open } = await begin();
+    const id = await workspace.start('quotation');
+    expect(workspace.justMade(id)).toBe(await open(id));
+    expect(workspace.justMade('another')).toBeUndefined();
+    workspace.keepOpen(id);
+    expect(workspace.justMade(id)).toBeUndefined();
+    // A copy stays in the list, where it can be renamed before it is opened.
+    expect(workspace.justMade(await workspace.duplicate(id))).toBeUndefined();
+  });
+
   const uses: Record<string, (opened: Opened, id: string) => unknown> = {
     edited: async ({ workspace, open, edited }, id) => workspace.save(edited(await open(id), {})),
     previewed: ({ workspace }, id) => workspace.markUsed(id),
