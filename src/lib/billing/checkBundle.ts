@@ -50,7 +50,7 @@ export function refusalToBundle(forms: FilledForm[]): string | undefined {
 
 /** A statement that would be asked for a second time. */
 export type Rebilling = { statement: PaperName } & (
-  { as: 'line' | 'arrears'; invoice: PaperName } | { as: 'copy' }
+  { as: 'line' | 'arrears' | 'maybeTyped'; invoice: PaperName } | { as: 'copy' }
 );
 
 /** `statements` are all of the customer's. */
@@ -69,6 +69,18 @@ export function rebillingsAmong(ids: string[], statements: BillingPaper[], ledge
     return undefined;
   }
 
+  // An invoice that was typed by hand does not say which statements it is for.
+  const statementIds = new Set(statements.map(({ id }) => id));
+  const typedByHand = ledger.invoices
+    .filter(
+      (each) =>
+        each.customer === inOrder[0]?.customer &&
+        !each.statements.some(({ id, total }) => total || statementIds.has(id)),
+    )
+    .sort(byDate);
+  const typedInvoiceFor = ({ date, total }: BillingPaper) =>
+    typedByHand.find((invoice) => invoice.date >= date && BigInt(invoice.total) >= BigInt(total));
+
   return inOrder.flatMap((each, at): Rebilling | [] => {
     if (!isChosen(each)) return [];
     const statement = nameOfPaper(each);
@@ -76,6 +88,8 @@ export function rebillingsAmong(ids: string[], statements: BillingPaper[], ledge
     if (billedIn) return { statement, as: 'line', invoice: nameOfPaper(billedIn) };
     if (!distinct.includes(each)) return { statement, as: 'copy' };
     const carrier = carrierOf(at);
-    return carrier ? { statement, as: 'arrears', invoice: nameOfPaper(carrier) } : [];
+    if (carrier) return { statement, as: 'arrears', invoice: nameOfPaper(carrier) };
+    const typed = typedInvoiceFor(each);
+    return typed ? { statement, as: 'maybeTyped', invoice: nameOfPaper(typed) } : [];
   });
 }

@@ -420,6 +420,18 @@ describe('묶어서 청구하기', () => {
     });
   });
 
+  test('doubts a statement that a later invoice typed by hand could hold', async () => {
+    const { workspace, statement, invoice } = await openShop();
+    const held = await statement('2026. 11. 1.', 100);
+    const tooLarge = await statement('2026. 11. 2.', 900);
+    const later = await statement('2026. 12. 1.', 100);
+    const typed = await invoice('2026. 11. 30.', 150);
+    await invoice('2026. 12. 31.', 5000, { partnerName: '마바상회' });
+    expect(await workspace.checkBundle([held, tooLarge, later])).toMatchObject({
+      rebillings: [{ statement: { id: held }, as: 'maybeTyped', invoice: { id: typed } }],
+    });
+  });
+
   test("a renewed copy does not bill last month's statements again", async () => {
     const { workspace, open, statement, bill } = await openShop();
     const copy = await open(await workspace.duplicate(await bill(await statement('2026. 12. 1.', 100))));
