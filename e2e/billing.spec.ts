@@ -68,4 +68,11 @@ test('a bundle opens with what is still owed from before in sight', async ({ use
   await expect(user.button('전월 미수금 5,000원 넣기')).toBeInViewport();
   await user.tap('전월 미수금 5,000원 넣기');
   await expect(user.text('청구금액 16,000원')).toBeVisible();
+
+  await user.fill({ '문서 제목': '청구' });
+  await user.tap('다른 서식으로 이어 쓰기');
+  await user.answer('입금표');
+  await user.tap('입금 확인');
+  await user.showDocuments();
+  await expect(user.documentCard('청구')).toContainText(/입금 \d{4}\./);
 });

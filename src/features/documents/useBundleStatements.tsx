@@ -33,8 +33,9 @@ export function useBundleStatements(onCreated: (id: string) => void) {
     if (!paidEarlier) return;
     const { id, leftOut } = await workspace.bundle(chosen, paidEarlier);
     onCreated(id);
-    if (leftOut) {
-      showToast(`입금액 ${formatWon(leftOut)}은 지난 청구서의 대금으로 처리했습니다.`);
+    // Someone who has just said so need not be told.
+    if (leftOut && paidEarlier.length === 0) {
+      showToast(`입금액 ${formatWon(leftOut)}은 지난 청구서의 대금이어서 빼지 않았습니다.`);
     }
   }
 

@@ -3,6 +3,8 @@ import type { BillingFigures, BillingPaper, PaperName } from '@/types/billing';
 
 export const STATEMENT = 'transaction-statement';
 export const INVOICE = 'invoice';
+/** The forms that say that money has come. */
+export const RECEIPTS = ['payment-slip', 'simple-receipt'];
 
 const COMPANY_MARKS = /\([주유]\)|㈜|주식회사|유한회사/g;
 

@@ -1,7 +1,8 @@
 import { AppText } from '@/components/AppText';
 import { MenuRow } from '@/components/MenuRow';
-import { INVOICE } from '@/lib/billing/papers';
+import { INVOICE, RECEIPTS } from '@/lib/billing/papers';
 import { ask } from '@/shell/sheet';
+import { reportFailure, showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
@@ -13,6 +14,17 @@ export const CARRY_OVER = '다른 서식으로 이어 쓰기';
 export function useCarryOver(onCreated: (id: string) => void) {
   const workspace = useWorkspace();
   const once = useOneAtATime('이어 쓰지 못했습니다.');
+
+  /** A receipt may be for a part, or be written ahead, so it marks nothing by itself. */
+  async function offerToMarkPaid(id: string) {
+    const [source] = await workspace.list({ text: '', id, limit: 1 });
+    if (source?.standing?.state !== 'unpaid') return;
+    const markPaid = () =>
+      workspace
+        .markPaid(id, workspace.now())
+        .then(() => showToast('입금을 확인했습니다.'), reportFailure('입금 확인을 저장하지 못했습니다.'));
+    showToast('청구서는 아직 미수로 남아 있습니다.', { label: '입금 확인', onPress: markPaid });
+  }
 
   async function carry(id: string) {
     const targets = await workspace.carryOverTargets(id);
@@ -34,7 +46,9 @@ export function useCarryOver(onCreated: (id: string) => void) {
       </>
     ));
     if (templateId === INVOICE && (await askAboutRebilling([id], rebillings)).length === 0) return;
-    if (templateId) onCreated(await workspace.carryOver(id, templateId));
+    if (!templateId) return;
+    onCreated(await workspace.carryOver(id, templateId));
+    if (RECEIPTS.includes(templateId)) await offerToMarkPaid(id);
   }
 
   return (id: string) => once(() => carry(id));

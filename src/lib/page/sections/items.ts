@@ -1,5 +1,6 @@
 import { type FilledForm, readMeaning } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
+import { settledIn } from '@/lib/document/settled';
 import { cellKey, ITEMS } from '@/lib/document/values';
 import { groupDigits } from '@/lib/money/digits';
 import { type Adjustment, isTaxFree, type Split } from '@/lib/money/price';
@@ -44,6 +45,9 @@ function basisRemark(paper: Paper, section: Items): string {
   const { draft, template } = paper.form;
   // A small copy has room only for what its reader would not assume.
   if (draft.vatMode === 'none' || (paper.compact && draft.vatMode === template.vatMode)) return '';
+  // Lines that bill other papers have no 단가.
+  const rows = paper.form.usedRows(section);
+  if (rows.length > 0 && rows.every((row) => settledIn(draft.values, row))) return '';
   if (draft.vatMode === 'separate') return '단가는 부가세 별도';
   // Split in two, a row's amount no longer looks like its quantity times its price.
   const isSplit = moneyColumns(paper, section).length > 1;
