@@ -67,7 +67,15 @@ export type Suggestion =
   | {
       kind: 'item';
       name: string;
-      details: { spec: string; unit: string; unitPrice: string; vatMode: VatMode; taxFree?: true };
+      details: {
+        spec: string;
+        unit: string;
+        unitPrice: string;
+        vatMode: VatMode;
+        taxFree?: true;
+        /** The price is one that the user paid, as on a 발주서. */
+        bought?: true;
+      };
     };
 
 /** Derived at each save, so that lists and look-ups never read a whole document. */

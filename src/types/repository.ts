@@ -104,6 +104,8 @@ export type Repository = {
     exceptDocumentId: string;
     /** People are then taken from papers of these forms only. */
     templateIds?: string[];
+    /** Items then come with prices that the user paid, and otherwise with those that they charged. */
+    buying?: boolean;
     limit: number;
   }): Promise<Suggestion[]>;
   /** Every image that a document or the profile uses. */

@@ -1,6 +1,7 @@
 import { toJson } from '@/lib/storage/storedText';
 import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
 import {
+  asOfferedTo,
   eachOnce,
   identityOf,
   inheritsFrom,
@@ -183,7 +184,7 @@ export function createMemoryRepository(): Repository {
       return taken;
     },
 
-    async listSuggestions({ kind, text, exceptDocumentId, limit, templateIds }) {
+    async listSuggestions({ kind, text, exceptDocumentId, limit, templateIds, buying = false }) {
       const uses = [...entries.values()]
         .filter(
           ({ stored: { document } }) =>
@@ -200,7 +201,11 @@ export function createMemoryRepository(): Repository {
         );
       const groupOf = (use: Use) => (kind === 'person' ? use.suggestion.name : identityOfUse(use));
       const known = unique(uses.map(groupOf)).flatMap((group) =>
-        merged(uses.filter((use) => groupOf(use) === group).map(({ suggestion }) => suggestion)),
+        merged(
+          uses
+            .filter((use) => groupOf(use) === group)
+            .map(({ suggestion }) => asOfferedTo(buying, suggestion)),
+        ),
       );
       const isBare = (each: Suggestion) =>
         lacksPrice(each) &&

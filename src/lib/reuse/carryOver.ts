@@ -31,6 +31,8 @@ function sideOf(form: FilledForm): string {
   return side ? SIDE_NAMES[side] : readMeaning(form, 'ownSide').text;
 }
 
+export const isBuying = (form: FilledForm) => sideOf(form) === SIDE_NAMES.buyer;
+
 /** Whether the other form has room for the rows, and a place for all else that makes the total. */
 function canPriceAlike(source: FilledForm, target: FormTemplate): boolean {
   const { draft } = source;

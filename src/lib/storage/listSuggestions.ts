@@ -5,7 +5,7 @@ import type { SqlDriver } from './driver';
 import { listPeople } from './listPeople';
 import { fromJson, isRecord, textFromJson } from './storedText';
 import { keyPrefixOf } from './suggestionKeys';
-import { mergePartnerDetails } from './suggestionUses';
+import { asOfferedTo, mergePartnerDetails } from './suggestionUses';
 
 type SuggestionQuery = Parameters<Repository['listSuggestions']>[0];
 
@@ -19,14 +19,15 @@ const isBare = `kind = 'item' AND spec = '""' AND NOT EXISTS (SELECT 1 ${pricedU
   WHERE other.name = names.name AND other.spec <> names.spec AND document_id <> ?3)`;
 
 // One JSON text per line, newest first. A regular customer's thousand papers hold only a few variants.
-const detailsSql = {
+const detailsSql = (buying: boolean) => ({
   item: `SELECT coalesce(
-    (SELECT details ${pricedUses} ${newestFirst} LIMIT 1), (SELECT details ${otherUses} ${newestFirst} LIMIT 1))`,
+    (SELECT details ${pricedUses} AND ${buying ? '' : 'NOT'} instr(details, '"bought":true') ${newestFirst} LIMIT 1),
+    (SELECT details ${otherUses} ${newestFirst} LIMIT 1))`,
   partner: `SELECT group_concat(details, char(10)) FROM (SELECT DISTINCT details ${otherUses} ${newestFirst})`,
-};
+});
 
 export async function listSuggestions(db: SqlDriver, query: SuggestionQuery): Promise<Suggestion[]> {
-  const { kind, text, exceptDocumentId, limit } = query;
+  const { kind, text, exceptDocumentId, limit, buying = false } = query;
   if (kind === 'person') return listPeople(db, query);
   const rows = await db.query<{ name: string; variants: string }>(
     `WITH matches AS MATERIALIZED (
@@ -34,7 +35,7 @@ export async function listSuggestions(db: SqlDriver, query: SuggestionQuery): Pr
        FROM suggestion_names AS names WHERE kind = ?1 AND instr(keys, ?2) AND NOT (${isBare})
        ORDER BY last_used_at DESC, name, spec LIMIT ?4
      )
-     SELECT name, (${detailsSql[kind]}) AS variants FROM matches
+     SELECT name, (${detailsSql(buying)[kind]}) AS variants FROM matches
      WHERE last_used_at IS NOT NULL ORDER BY last_used_at DESC, name, spec`,
     [kind, keyPrefixOf(text), exceptDocumentId, limit],
   );
@@ -42,6 +43,6 @@ export async function listSuggestions(db: SqlDriver, query: SuggestionQuery): Pr
     const variants = row.variants.split('\n').map(fromJson).filter(isRecord);
     if (variants.length === 0) return [];
     const details = kind === 'item' ? variants[0] : mergePartnerDetails(variants);
-    return { kind, name: textFromJson(row.name), details } as Suggestion;
+    return asOfferedTo(buying, { kind, name: textFromJson(row.name), details } as Suggestion);
   });
 }

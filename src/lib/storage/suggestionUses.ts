@@ -15,6 +15,13 @@ export const personSuggestion = (details: Person): Suggestion => ({
 
 export const lacksPrice = ({ kind, details }: Suggestion) => kind === 'item' && details.unitPrice === '';
 
+/** An item that was only ever bought is offered for sale without its price, and the other way round. */
+export function asOfferedTo(buying: boolean, suggestion: Suggestion): Suggestion {
+  if (suggestion.kind !== 'item') return suggestion;
+  const { bought = false, ...details } = suggestion.details;
+  return { ...suggestion, details: bought === buying ? details : { ...details, unitPrice: '' } };
+}
+
 /** One for each customer or item in a document: its last row, or its last with a price. */
 export function eachOnce(suggestions: Suggestion[]): Map<string, Suggestion> {
   const pricedLast = [...suggestions.filter(lacksPrice), ...suggestions.filter((each) => !lacksPrice(each))];

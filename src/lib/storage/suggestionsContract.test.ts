@@ -49,6 +49,15 @@ describe.each(repositoriesUnderContract)('suggestions from %s', (_, open) => {
     expect(await suggestNames('', { limit: 1 })).toEqual(['봉투']);
   });
 
+  it('keep what was paid for an item apart from what was charged', async () => {
+    const bought = (item) => ({ ...item, details: { ...item.details, bought: true } });
+    await save('sale', { updatedAt: atMinute(1), suggestions: [sampleItem('볼펜', '500')] });
+    const ordered = [sampleItem('볼펜', '300'), sampleItem('봉투', '40')];
+    await save('order', { updatedAt: atMinute(2), suggestions: ordered.map(bought) });
+    expect(await suggest('보')).toEqual([sampleItem('볼펜', '500'), sampleItem('봉투', '')]);
+    expect(await suggest('보', { buying: true })).toEqual(ordered);
+  });
+
   it('take the price that was typed last, not that of the paper that was touched last', async () => {
     await save('old', { updatedAt: atMinute(1), suggestions: [sampleItem('볼펜', '500')] });
     await save('new', { updatedAt: atMinute(2), suggestions: [sampleItem('볼펜', '600')] });

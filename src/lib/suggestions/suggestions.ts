@@ -6,6 +6,7 @@ import { convertPrice } from '@/lib/money/convertPrice';
 import { groupDigits } from '@/lib/money/digits';
 import { peopleIn, personTexts } from '@/lib/people/people';
 import { personAt } from '@/lib/people/personFields';
+import { isBuying } from '@/lib/reuse/carryOver';
 import { personSuggestion } from '@/lib/storage/suggestionUses';
 import type { StoredValue, Suggestion, Values } from '@/types/document';
 import type { FormTemplate, VatMode } from '@/types/template';
@@ -61,6 +62,7 @@ export function suggestionsFrom(form: FilledForm): Suggestion[] {
         unitPrice: cell('unitPrice'),
         vatMode: draft.vatMode,
         ...(cell('taxFree') !== '' && { taxFree: true }),
+        ...(isBuying(form) && { bought: true }),
       },
     };
   });

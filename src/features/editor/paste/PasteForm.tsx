@@ -5,6 +5,7 @@ import { AnnouncedText } from '@/components/AnnouncedText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/Input';
+import { type AskingPaper, useKnownItems } from '@/features/editor/suggestions/useKnownItems';
 import { holdsPicture } from '@/lib/fields/fieldTypes';
 import { describePaste, exampleFor } from '@/lib/paste/describePaste';
 import { openingValuesOf } from '@/lib/paste/ledgerLines';
@@ -18,6 +19,8 @@ import { ColumnChoices } from './ColumnChoices';
 import { PastedRows } from './PastedRows';
 
 export type PasteRequest = PasteTarget & {
+  /** Where the rows are a paper's line items, which known items can complete. */
+  itemsOf?: AskingPaper;
   /** What the box starts with. */
   text?: string;
   /** The paste that led here was cut short by the system. */
@@ -33,6 +36,7 @@ export type PasteRequest = PasteTarget & {
 // Thousands of rows. The system drops the rest of a longer paste, so none of it can be trusted to be whole.
 const LONGEST_TEXT = 100_000;
 const LEAST_PASTE = 10;
+const MOST_KNOWN_ITEMS = 1000;
 
 export function PasteForm({ request, onDone }: { request: PasteRequest; onDone(): void }) {
   const { fields, today, vatMode, ledger, onKeepInField } = request;
@@ -42,7 +46,8 @@ export function PasteForm({ request, onDone }: { request: PasteRequest; onDone()
   const [room, setRoom] = useState(request.room);
   const [reassigned, setReassigned] = useState<Reassigned>({});
   const input = useFocusInSheet();
-  const paste = readPaste(text, { fields, room, today, vatMode, ledger }, reassigned);
+  const known = useKnownItems(request.itemsOf, '', MOST_KNOWN_ITEMS);
+  const paste = readPaste(text, { fields, room, today, vatMode, ledger, known }, reassigned);
   const { rows, refused, overflow, columns, cautions } = paste;
 
   function show(next: string) {

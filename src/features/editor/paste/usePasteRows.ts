@@ -7,8 +7,10 @@ import type { EditorStore } from '@/features/editor/state/editorState';
 import { isHidden } from '@/lib/document/fillForm';
 import type { Place } from '@/lib/document/places';
 import { rowsLeftIn } from '@/lib/document/rowEdits';
+import { ITEMS } from '@/lib/document/values';
 import { ledgerOf } from '@/lib/paste/ledgerLines';
 import { insertedBy, isTableFor } from '@/lib/paste/pastedTable';
+import { isBuying } from '@/lib/reuse/carryOver';
 import { onPasteInto } from '@/platform/pasteEvents';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { Values } from '@/types/document';
@@ -39,6 +41,8 @@ export function usePasteRows(section: Section, title = PASTE_TABLE, complete = a
       today: now(),
       vatMode: form.draft.vatMode,
       ledger: ledgerOf(form, section),
+      itemsOf:
+        section.repeat?.key === ITEMS ? { documentId: form.draft.id, buying: isBuying(form) } : undefined,
       text: boxes.get(section),
       ...start,
       onText: (text) => boxes.set(section, text),

@@ -15,10 +15,10 @@ import type { FieldDef, VatMode } from '@/types/template';
 
 import { describeSuggestion } from './describeSuggestion';
 import { KnownItemRow } from './KnownItemRow';
-import { useKnownItems } from './useKnownItems';
+import { type AskingPaper, useKnownItems } from './useKnownItems';
 
 type Props = {
-  documentId: string;
+  paper: AskingPaper;
   vatMode: VatMode;
   quantityField: FieldDef;
   room: number;
@@ -28,11 +28,11 @@ type Props = {
 const LISTED = 100;
 
 /** A searchable list to pick several items from, each with its quantity. */
-export function KnownItems({ documentId, vatMode, quantityField, room, onAdd }: Props) {
+export function KnownItems({ paper, vatMode, quantityField, room, onAdd }: Props) {
   const today = useWorkspace().now();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<ReadonlyMap<string, PickedItem>>(new Map());
-  const found = useKnownItems(documentId, search, LISTED);
+  const found = useKnownItems(paper, search, LISTED);
 
   function set(item: ItemSuggestion, quantity?: string) {
     const next = new Map(picked);

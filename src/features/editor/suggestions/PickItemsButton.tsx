@@ -1,9 +1,10 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { useEditor } from '@/features/editor/state/editorContext';
+import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
 import { rowsLeftIn } from '@/lib/document/rowEdits';
 import { pricedFieldsOf } from '@/lib/paste/tableFields';
+import { isBuying } from '@/lib/reuse/carryOver';
 import { cellsOfPicked, type PickedItem } from '@/lib/suggestions/knownItems';
 import { ask } from '@/shell/sheet';
 import type { Section } from '@/types/template';
@@ -16,7 +17,9 @@ const TITLE = '여러 품목 고르기';
 /** Shown once there is anything to pick. */
 export function PickItemsButton({ section, style }: { section: Section; style: StyleProp<ViewStyle> }) {
   const { store, rows, documentId } = useEditor();
-  const known = useKnownItems(documentId, '', 1);
+  const buying = useEditorState(({ form }) => isBuying(form));
+  const paper = { documentId, buying };
+  const known = useKnownItems(paper, '', 1);
   const quantityField = pricedFieldsOf(section.fields)?.quantity;
   if (!known?.length || !quantityField) return null;
 
@@ -25,7 +28,7 @@ export function PickItemsButton({ section, style }: { section: Section; style: S
     const { vatMode } = form.draft;
     const picked = await ask<PickedItem[]>(TITLE, (answer) => (
       <KnownItems
-        documentId={documentId}
+        paper={paper}
         vatMode={vatMode}
         quantityField={quantityField}
         room={rowsLeftIn(form, section)}

@@ -5,6 +5,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
 import type { Place } from '@/lib/document/places';
 import { formsToSuggestFrom } from '@/lib/people/personFields';
+import { isBuying } from '@/lib/reuse/carryOver';
 import { valuesFromSuggestion } from '@/lib/suggestions/suggestions';
 import { useWorkspace } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
@@ -22,8 +23,9 @@ export function Suggestions({ place, kind, text }: Props) {
   const { template, store, setValues, focusOrder, detailLog } = useEditor();
   const documentId = useEditorState(({ form }) => form.draft.id);
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
+  const buying = useEditorState(({ form }) => isBuying(form));
   const templateIds = formsToSuggestFrom(template);
-  const query = { kind, text, exceptDocumentId: documentId, limit: SHOWN, templateIds };
+  const query = { kind, text, exceptDocumentId: documentId, limit: SHOWN, templateIds, buying };
   // Without suggestions the field works as ever, so a failure is not worth a toast at every key.
   const { data: found = [] } = useQuery({
     queryKey: ['suggestions', query],
