@@ -28,9 +28,10 @@ const PER_UNIT_AFTER = new RegExp(String.raw`(\d\s?(${UNIT_WORDS})[\s,].*)/\s?\2
 const REQUEST =
   '(?:좀 ?)?(?:(?:보내|넣어|갖다|가져다) ?)?(?:주세요|주십시오)|부탁 ?(?:드립니다|드려요|합니다|해요)';
 const ENDING = new RegExp(String.raw`\s*(?:씩|입니다|이요|요|${REQUEST})?[\s.,)~!^ㅎ]*$`);
-const SPOKEN_COUNTS = ['반', '한', '두', '세', '네', '다섯', '여섯', '일곱', '여덟', '아홉', '열'];
+/** Each at the place of its number, after a half. */
+export const SPOKEN_COUNTS = ['반', '한', '두', '세', '네', '다섯', '여섯', '일곱', '여덟', '아홉', '열'];
 /** Only units that make no word with a numeral, as 부 does in 두부. */
-const SPOKEN_UNITS = '박스|상자|망|판|단|포대|포기|봉지|봉|팩|개|마리|병|짝|모';
+export const SPOKEN_UNITS = '박스|상자|망|판|단|포대|포기|봉지|봉|팩|개|마리|병|짝|모';
 const SPOKEN_COUNT = new RegExp(
   String.raw`(?<=\S )(?:(${SPOKEN_COUNTS.join('|')})( ?(?:${SPOKEN_UNITS})| (?:${UNIT_WORDS}))|(\d+)(${SPOKEN_UNITS}) ?반)(?= +[\d₩]|${ENDING.source})`,
 );

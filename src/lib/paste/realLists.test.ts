@@ -75,15 +75,17 @@ it.each(['전잔금 120,000원', '입금 50,000원', '미수금 30만원'])('nev
   expect(paste(text)).toMatchObject({ rows: [], refused: [{ problem: expect.stringContaining('받은 돈') }] });
 });
 
-it.each(['양파 2망, 계란 3판', '양파2망/계란3판', '양파 2망 부탁드려요\n계란 세 판 보내주세요^^'])(
-  'reads the order %j',
-  (text) => {
-    expect(paste(text).rows.map(({ cells }) => cells)).toEqual([
-      { name: '양파', quantity: '2', unit: '망' },
-      { name: '계란', quantity: '3', unit: '판' },
-    ]);
-  },
-);
+it.each([
+  '양파 2망, 계란 3판',
+  '양파 두 망, 계란 3판',
+  '양파2망/계란3판',
+  '양파 2망 부탁드려요\n계란 세 판 보내주세요^^',
+])('reads the order %j', (text) => {
+  expect(paste(text).rows.map(({ cells }) => cells)).toEqual([
+    { name: '양파', quantity: '2', unit: '망' },
+    { name: '계란', quantity: '3', unit: '판' },
+  ]);
+});
 
 describe('a known item', () => {
   const known = [

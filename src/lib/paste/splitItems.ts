@@ -1,8 +1,9 @@
 import { UNIT_WORDS } from './columnWords';
+import { SPOKEN_COUNTS, SPOKEN_UNITS } from './readMessage';
 
 const LONGEST_ORDER = 1000;
 const BETWEEN_ITEMS = /\s*[,/]\s*(?!수량|총)(?=[가-힣])/;
-const COUNT = String.raw`[가-힣].*\d\s?(?:${UNIT_WORDS})`;
+const COUNT = String.raw`^.+(?:\d\s?(?:${UNIT_WORDS})| (?:${SPOKEN_COUNTS.join('|')}) ?(?:${SPOKEN_UNITS}))`;
 const WITHOUT_PRICE = new RegExp(String.raw`${COUNT}\D*$`, 'i');
 const WITH_PRICE = new RegExp(String.raw`${COUNT}\s+\d[\d,.만천]*\D*$`, 'i');
 
