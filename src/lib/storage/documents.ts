@@ -4,9 +4,8 @@ import type { DocumentIndex, DocumentRecord, IndexedDocument, StoredDocument } f
 import { savedColumns, savedValuesOf } from './documentRow';
 import type { SqlDriver } from './driver';
 import { writeDocumentImages } from './imageNames';
-import { readLineItems, writeLineItems } from './lineItems';
+import { LINE_ITEMS, parseLineItems, writeLineItems } from './lineItems';
 import { fromJson, isRecord, textFromJson, toJson } from './storedText';
-import { inheritsFrom } from './suggestionUses';
 import { dropUnusedNames, writeSuggestions } from './writeSuggestions';
 
 type Columns = Pick<
@@ -20,21 +19,24 @@ export const documentColumns = `
 
 const isContent = (content: unknown): content is Content => isRecord(content) && isRecord(content.values);
 
-export async function getDocument(db: SqlDriver, id: string): Promise<StoredDocument | null> {
-  const [row] = await db.query<Columns & { json: string | null }>(
-    `SELECT ${documentColumns}, content AS json
-     FROM documents LEFT JOIN document_contents ON document_id = id WHERE id = ?1`,
-    [id],
-  );
-  if (!row) return null;
+export type WholeRow = Columns & { json: string | null; items: string };
 
-  const { json, ...columns } = row;
+export const WHOLE_DOCUMENTS = `
+  SELECT ${documentColumns}, content AS json, ${LINE_ITEMS} AS items
+  FROM documents LEFT JOIN document_contents ON document_id = id`;
+
+export function parseDocument({ json, items, ...columns }: WholeRow): StoredDocument {
   const content = fromJson(json);
   if (!isContent(content)) throw new StorageError('unreadableDocument');
   return {
     document: { ...content, ...columns, title: textFromJson(columns.title) },
-    lineItems: await readLineItems(db, id),
+    lineItems: parseLineItems(columns.id, items),
   };
+}
+
+export async function getDocument(db: SqlDriver, id: string): Promise<StoredDocument | null> {
+  const [row] = await db.query<WholeRow>(`${WHOLE_DOCUMENTS} WHERE id = ?1`, [id]);
+  return row ? parseDocument(row) : null;
 }
 
 const UPSERT = `
@@ -42,11 +44,10 @@ const UPSERT = `
   ON CONFLICT (id) DO UPDATE
   SET ${savedColumns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`)}`;
 
-/** The part of a document's index that has tables of its own. */
-export async function writeIndexTables(db: SqlDriver, { document, index }: IndexedDocument): Promise<void> {
-  const when = { savedAt: document.updatedAt, sourceId: inheritsFrom(document) };
-  await writeDocumentImages(db, document.id, index.imageNames);
-  await writeSuggestions(db, document.id, index.suggestions, when);
+/** The part of the index that has tables of its own. */
+export async function writeIndexTables(db: SqlDriver, documents: IndexedDocument[]): Promise<void> {
+  await writeDocumentImages(db, documents);
+  await writeSuggestions(db, documents);
 }
 
 export async function upsertDocument(
@@ -62,7 +63,7 @@ export async function upsertDocument(
     [id, toJson(content)],
   );
   await writeLineItems(db, id, lineItems);
-  await writeIndexTables(db, { document, index });
+  await writeIndexTables(db, [{ document, index }]);
 }
 
 const TABLES_OF_A_DOCUMENT = [

@@ -1,18 +1,23 @@
+import type { IndexedDocument } from '@/types/document';
+
 import { withDistinctValues } from './distinctValues';
 import type { SqlDriver } from './driver';
 import { toJson } from './storedText';
 
-export async function writeDocumentImages(db: SqlDriver, documentId: string, names: string[]): Promise<void> {
-  const params = [documentId, toJson(names)];
-  await db.query(
-    'DELETE FROM document_images WHERE document_id = ?1 AND name NOT IN (SELECT value FROM json_each(?2))',
-    params,
+const HELD_IMAGES =
+  'SELECT holder.key, image.value FROM json_each(?1) AS holder, json_each(holder.value) AS image';
+
+export async function writeDocumentImages(db: SqlDriver, documents: IndexedDocument[]): Promise<void> {
+  const namesById = toJson(
+    Object.fromEntries(documents.map(({ document, index }) => [document.id, index.imageNames])),
   );
-  if (names.length === 0) return;
   await db.query(
-    'INSERT OR IGNORE INTO document_images (document_id, name) SELECT ?1, value FROM json_each(?2)',
-    params,
+    `DELETE FROM document_images
+     WHERE document_id IN (SELECT key FROM json_each(?1)) AND (document_id, name) NOT IN (${HELD_IMAGES})`,
+    [namesById],
   );
+  if (documents.every(({ index }) => index.imageNames.length === 0)) return;
+  await db.query(`INSERT OR IGNORE INTO document_images (document_id, name) ${HELD_IMAGES}`, [namesById]);
 }
 
 export async function listImageNames(db: SqlDriver): Promise<string[]> {

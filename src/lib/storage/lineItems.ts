@@ -11,15 +11,15 @@ const typedTexts = ['name', 'spec', 'unit', 'dateText', 'quantityText', 'unitPri
 const isItem = (item: unknown): item is Item =>
   isRecord(item) && typedTexts.every((key) => typeof item[key] === 'string');
 
-export async function readLineItems(db: SqlDriver, documentId: string): Promise<LineItem[]> {
-  const rows = await db.query<{ position: number; json: string }>(
-    'SELECT position, item AS json FROM line_items WHERE document_id = ?1 ORDER BY position',
-    [documentId],
-  );
-  return rows.map(({ position, json }) => {
+/** For a `SELECT` from `documents`: each one's line items, by position. */
+export const LINE_ITEMS = '(SELECT json_group_object(position, item) FROM line_items WHERE document_id = id)';
+
+export function parseLineItems(documentId: string, itemsByPosition: string): LineItem[] {
+  // Whole-number keys come out in ascending order.
+  return Object.entries<string>(JSON.parse(itemsByPosition)).map(([position, json]) => {
     const item = fromJson(json);
     if (!isItem(item)) throw new StorageError('unreadableDocument');
-    return { ...item, documentId, position };
+    return { ...item, documentId, position: Number(position) };
   });
 }
 

@@ -1,11 +1,16 @@
 import { hasFault } from '@/lib/errors';
+import type { IndexedDocument } from '@/types/document';
 import type { Indexer } from '@/types/repository';
 
 import { indexColumns, valuesOf } from './documentRow';
-import { getDocument, writeIndexTables } from './documents';
+import { parseDocument, WHOLE_DOCUMENTS, type WholeRow, writeIndexTables } from './documents';
 import type { SqlDriver } from './driver';
+import { toJson } from './storedText';
 
-const UPDATE = `UPDATE documents SET ${Object.keys(indexColumns).map((column) => `${column} = ?`)} WHERE id = ?`;
+/** Takes an object that has, under each document's id, the values of `indexColumns`. */
+const UPDATE = `
+  UPDATE documents SET ${Object.keys(indexColumns).map((column, at) => `${column} = indexed.value ->> ${at}`)}
+  FROM json_each(?1) AS indexed WHERE documents.id = indexed.key`;
 const OLDEST = 'FROM stale_documents ORDER BY position LIMIT ?1';
 
 export async function countStale(db: SqlDriver): Promise<number> {
@@ -13,22 +18,29 @@ export async function countStale(db: SqlDriver): Promise<number> {
   return row?.count ?? 0;
 }
 
-async function reindex(db: SqlDriver, id: string, indexOf: Indexer) {
+function indexIfReadable(row: WholeRow, indexOf: Indexer): IndexedDocument | null {
   try {
-    const stored = await getDocument(db, id);
-    if (!stored) return;
-    const index = indexOf(stored);
-    await db.query(UPDATE, [...valuesOf(indexColumns, index), id]);
-    await writeIndexTables(db, { document: stored.document, index });
+    const stored = parseDocument(row);
+    return { document: stored.document, index: indexOf(stored) };
   } catch (error) {
     // Such a document keeps the index that it had, so that it can still be found and deleted.
-    if (!hasFault(error, 'unreadableDocument')) throw error;
+    if (hasFault(error, 'unreadableDocument')) return null;
+    throw error;
   }
 }
 
-/** Oldest first, so that a copy finds the remembered names of its original in place. */
+/**
+ * Oldest first, so that a copy finds the remembered names of its original in place. Each statement takes the
+ * whole batch, because a trip to SQLite's thread costs more than one document's share of the work.
+ */
 export async function reindexStale(db: SqlDriver, limit: number, indexOf: Indexer): Promise<void> {
-  const stale = await db.query<{ id: string }>(`SELECT document_id AS id ${OLDEST}`, [limit]);
-  for (const { id } of stale) await reindex(db, id, indexOf);
+  const rows = await db.query<WholeRow>(
+    `${WHOLE_DOCUMENTS} WHERE id IN (SELECT document_id ${OLDEST}) ORDER BY updated_at, id`,
+    [limit],
+  );
+  const documents = rows.flatMap((row) => indexIfReadable(row, indexOf) ?? []);
+  const values = documents.map(({ document, index }) => [document.id, valuesOf(indexColumns, index)]);
+  await db.query(UPDATE, [toJson(Object.fromEntries(values))]);
+  await writeIndexTables(db, documents);
   await db.query(`DELETE FROM stale_documents WHERE position IN (SELECT position ${OLDEST})`, [limit]);
 }

@@ -1,33 +1,35 @@
-import type { Suggestion } from '@/types/document';
+import type { IndexedDocument, Suggestion } from '@/types/document';
 
 import type { SqlDriver } from './driver';
 import { fromJson, isRecord, textFromJson, toJson } from './storedText';
 import { specOf, suggestionKeysOf } from './suggestionKeys';
-import { eachOnce, identityOf, isSameUse } from './suggestionUses';
+import { eachOnce, identityOf, inheritsFrom, isSameUse } from './suggestionUses';
 
 /** `name`, `spec` and `details` are JSON, as in their columns. */
-type Use = { id: number; kind: string; name: string; spec: string; details: string };
+type Use = { id: number; documentId: string; kind: string; name: string; spec: string; details: string };
 
 /** `sourceId` is a document whose own time holds for the names that it has too. */
 type When = { savedAt: string; sourceId: string | null };
+
+export async function writeSuggestions(db: SqlDriver, documents: IndexedDocument[]): Promise<void> {
+  const stored = await db.query<Use>(
+    `SELECT id, document_id AS documentId, kind, name, spec, details
+     FROM suggestion_uses JOIN suggestion_names ON id = name_id
+     WHERE document_id IN (SELECT value FROM json_each(?1))`,
+    [toJson(documents.map(({ document }) => document.id))],
+  );
+  const usesById = new Map<string, Use[]>(documents.map(({ document }) => [document.id, []]));
+  for (const use of stored) usesById.get(use.documentId)?.push(use);
+  for (const each of documents) await writeChangedUses(db, each, usesById.get(each.document.id) ?? []);
+}
 
 /**
  * Writes only what differs from the last save. A name therefore keeps the time at which it or its details
  * were typed, and neither mending a typo in an old paper nor copying it makes its prices the latest.
  */
-export async function writeSuggestions(
-  db: SqlDriver,
-  documentId: string,
-  suggestions: Suggestion[],
-  { savedAt, sourceId }: When,
-): Promise<void> {
-  const changed = eachOnce(suggestions);
+async function writeChangedUses(db: SqlDriver, { document, index }: IndexedDocument, stored: Use[]) {
+  const changed = eachOnce(index.suggestions);
   const droppedIds: number[] = [];
-  const stored = await db.query<Use>(
-    `SELECT id, kind, name, spec, details FROM suggestion_uses JOIN suggestion_names ON id = name_id
-     WHERE document_id = ?1`,
-    [documentId],
-  );
   for (const use of stored) {
     const identity = identityOf(use.kind, textFromJson(use.name), textFromJson(use.spec));
     const latest = changed.get(identity);
@@ -36,9 +38,9 @@ export async function writeSuggestions(
     else if (isRecord(details) && isSameUse(details, latest.details)) changed.delete(identity);
   }
 
-  if (droppedIds.length > 0) await dropUses(db, documentId, droppedIds);
-  const when = { savedAt, sourceId: stored.length === 0 ? sourceId : null };
-  if (changed.size > 0) await addUses(db, documentId, [...changed.values()], when);
+  if (droppedIds.length > 0) await dropUses(db, document.id, droppedIds);
+  const when = { savedAt: document.updatedAt, sourceId: stored.length === 0 ? inheritsFrom(document) : null };
+  if (changed.size > 0) await addUses(db, document.id, [...changed.values()], when);
 }
 
 async function dropUses(db: SqlDriver, documentId: string, nameIds: number[]) {
