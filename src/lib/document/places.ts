@@ -12,9 +12,14 @@ export const placeOf = (section: Section, field: FieldDef, row?: number): Place 
   row,
 });
 
+const singleFields = new WeakMap<FormTemplate, FieldDef[]>();
+
 /** The fields outside any repeating section. */
-export const singleFieldsOf = (template: FormTemplate): FieldDef[] =>
-  template.sections.flatMap((section) => (section.repeat ? [] : section.fields));
+export function singleFieldsOf(template: FormTemplate): readonly FieldDef[] {
+  const fields = singleFields.get(template) ?? template.sections.flatMap((section) => (section.repeat ? [] : section.fields));
+  singleFields.set(template, fields);
+  return fields;
+}
 
 export const fieldMeaning = (template: FormTemplate, meaning: Meaning): FieldDef | undefined =>
   singleFieldsOf(template).find((field) => field.meaning === meaning);

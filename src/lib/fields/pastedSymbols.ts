@@ -58,9 +58,9 @@ const QUOTED_CHARACTERS = 8;
 
 /** Says where the first one is, since the field may show it as nothing at all. */
 export function unprintableSymbolIn(text: string): Problem | undefined {
-  const found = [...text.matchAll(UNPRINTABLE)];
-  if (!found[0]) return undefined;
-  const lines = text.slice(0, found[0].index).split('\n');
+  const found = text.match(UNPRINTABLE);
+  if (!found) return undefined;
+  const lines = text.slice(0, text.search(UNPRINTABLE)).split('\n');
   const before = charactersOf(lines.at(-1) ?? '')
     .slice(-QUOTED_CHARACTERS)
     .join('')
