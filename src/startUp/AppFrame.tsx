@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/TapShield';
@@ -9,6 +10,12 @@ import { KeyboardProvider } from '@/platform/keyboard';
 import { useTextScale } from '@/platform/textScale';
 import { StartFailureScreen } from '@/screens/StartFailureScreen';
 
+// A browser has none, and the provider would draw a blank page until it had measured.
+const initialMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export type StartProps = { onFailure(error: Error): void };
 
 /** What stands around every screen. 다시 시도 mounts `Start` afresh. */
@@ -16,7 +23,7 @@ export function AppFrame({ Start }: { Start: ComponentType<StartProps> }) {
   const [error, setError] = useState<Error | null>(null);
   const textScale = useTextScale();
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialMetrics}>
       <LimitedTextScale value={textScale}>
         <KeyboardProvider>
           <StatusBar style="dark" />
