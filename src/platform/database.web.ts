@@ -1,5 +1,6 @@
 import { StorageError } from '@/lib/errors';
 import { createSqlRepository } from '@/lib/storage/createSqlRepository';
+import type { OnUpgrade } from '@/types/ports';
 import type { Repository } from '@/types/repository';
 
 import { connectSqlite } from './connectSqlite';
@@ -26,11 +27,13 @@ function claimDatabase(): Promise<void> {
   });
 }
 
-export async function openRepository(): Promise<Repository> {
-  const repository = await createSqlRepository(async () => {
-    if (!claimed) await claimDatabase();
-    return connectSqlite();
-  }, spareRoom);
+async function connect() {
+  if (!claimed) await claimDatabase();
+  return connectSqlite();
+}
+
+export async function openRepository(onUpgrade?: OnUpgrade): Promise<Repository> {
+  const repository = await createSqlRepository(connect, { room: spareRoom, onUpgrade });
   void spareRoom.setAside();
   return repository;
 }

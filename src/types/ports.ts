@@ -72,10 +72,13 @@ export type RescueStore = {
 
 export type Ports = {
   /** Rejects with a `StorageError`. */
-  openRepository(): Promise<Repository>;
+  openRepository(onUpgrade?: OnUpgrade): Promise<Repository>;
   exporter: Exporter;
   images: ImageStore;
   rescueStore: RescueStore;
   now(): Date;
   newId(): string;
 };
+
+/** Called before the tables of an earlier format are changed, which takes seconds in a large archive. */
+export type OnUpgrade = (documentCount: number) => void;

@@ -1,5 +1,6 @@
 import { rethrowAfter } from '@/lib/errors';
 import { createTaskQueue } from '@/lib/taskQueue';
+import type { OnUpgrade } from '@/types/ports';
 import type { Repository } from '@/types/repository';
 
 import { listBillingPapers, setPayment } from './billingPapers';
@@ -27,9 +28,9 @@ type Operation<Args extends unknown[], Result> = (db: SqlDriver, ...args: Args) 
  */
 export async function createSqlRepository(
   connect: () => Promise<SqlDriver>,
-  room?: SpareRoom,
+  { room, onUpgrade }: { room?: SpareRoom; onUpgrade?: OnUpgrade } = {},
 ): Promise<Repository> {
-  const db = await openPrepared(connect);
+  const db = await openPrepared(connect, onUpgrade);
   const inQueue = createTaskQueue();
 
   // With one connection, a call that ran beside another would land inside that one's transaction.
@@ -70,11 +71,11 @@ export async function createSqlRepository(
   };
 }
 
-async function openPrepared(connect: () => Promise<SqlDriver>): Promise<SqlDriver> {
+async function openPrepared(connect: () => Promise<SqlDriver>, onUpgrade?: OnUpgrade): Promise<SqlDriver> {
   let db: SqlDriver | undefined;
   try {
     db = await connect();
-    await prepareDatabase(db);
+    await prepareDatabase(db, onUpgrade);
     return db;
   } catch (error) {
     return rethrowAfter(db?.close(), toStorageError(error));

@@ -1,4 +1,5 @@
 import { StorageError } from '@/lib/errors';
+import type { OnUpgrade } from '@/types/ports';
 
 import type { SqlDriver } from './driver';
 import { inTransaction } from './inTransaction';
@@ -14,7 +15,7 @@ const connectionSettings = `
 `;
 
 /** Brings the database to the current format, all the way or not at all. */
-export async function prepareDatabase(db: SqlDriver): Promise<void> {
+export async function prepareDatabase(db: SqlDriver, onUpgrade?: OnUpgrade): Promise<void> {
   await db.exec(connectionSettings);
   const [header] = await db.query<{ user_version: number }>('PRAGMA user_version');
   const version = header?.user_version ?? 0;
@@ -22,6 +23,10 @@ export async function prepareDatabase(db: SqlDriver): Promise<void> {
   if (version > migrations.length) throw new StorageError('newerRelease');
   if (version === migrations.length) return;
 
+  if (version > 0) {
+    const [documents] = await db.query<{ count: number }>('SELECT count(*) AS count FROM documents');
+    onUpgrade?.(documents?.count ?? 0);
+  }
   const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
   await inTransaction(db, () => db.exec(steps.join(';')));
 }

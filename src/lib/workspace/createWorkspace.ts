@@ -21,7 +21,7 @@ import { createDraftKeeper } from './draftKeeper';
 import { templateFor } from './formOf';
 import { createPicturePicker } from './pickPicture';
 import { createProfileKeeper } from './profileKeeper';
-import { type Progress, reindexDocuments } from './reindexDocuments';
+import { needsProgress, type Progress, reindexDocuments } from './reindexDocuments';
 import { rescueCopyOf, restoreRescueCopy } from './rescueCopy';
 import { takeNextNumber } from './takeNextNumber';
 import { asUsed, createUntouchedDrafts } from './untouchedDrafts';
@@ -34,7 +34,9 @@ export async function createWorkspace(
   { openRepository, exporter, images, rescueStore, now, newId }: Ports,
   onProgress?: (progress: Progress) => void,
 ) {
-  const repository = await openRepository();
+  const repository = await openRepository((total) => {
+    if (needsProgress(total)) onProgress?.({ done: 0, total });
+  });
   // If this fails the app still opens, so that room can be made. 내 서류 says how many are left, and offers to go on.
   await Promise.allSettled([reindexDocuments(repository, onProgress)]);
   const changes = createChanges();

@@ -73,9 +73,13 @@ test('every document is indexed again, but for those that cannot be read, which 
   await db.close();
 });
 
-test('progress is told by the batch, and not at all once there is nothing to do', async () => {
+test('progress is told before the tables change, then by the batch, and not at all once there is nothing to do', async () => {
   const db = connectTo(copyOf(original));
-  const repository = await createSqlRepository(async () => db);
+  const onUpgrade = jest.fn();
+  await createSqlRepository(async () => db, { onUpgrade });
+  const repository = await createSqlRepository(async () => db, { onUpgrade });
+  expect(onUpgrade.mock.calls).toEqual([[COUNT]]);
+
   const told = jest.fn();
   await reindexDocuments(repository, told);
   await reindexDocuments(repository, told);

@@ -9,6 +9,9 @@ export type Progress = { done: number; total: number };
 /** Documents to a transaction: what a kill can undo, and all that the journal needs room for. */
 const BATCH = 200;
 
+/** Up to one batch is done before a progress bar could be read. */
+export const needsProgress = (documentCount: number) => documentCount > BATCH;
+
 const indexOf: Indexer = (stored) => {
   try {
     return indexDocument(formOf(stored));
@@ -18,14 +21,11 @@ const indexOf: Indexer = (stored) => {
   }
 };
 
-/**
- * Gives the documents of an earlier format today's index, going on from where the last start stopped.
- * Progress is told only if there is more than one batch.
- */
+/** Gives the documents of an earlier format today's index, going on from where the last start stopped. */
 export async function reindexDocuments(repository: Repository, onProgress?: (progress: Progress) => void) {
   const total = await repository.countStale();
   for (let done = 0; done < total; done += BATCH) {
-    if (total > BATCH) onProgress?.({ done, total });
+    if (needsProgress(total)) onProgress?.({ done, total });
     await repository.reindexStale(BATCH, indexOf);
   }
 }
