@@ -14,6 +14,7 @@ import {
 } from '@test/phone/phoneUser';
 import { damageDatabase, runSql, setDiskFull } from '@test/storage/expoSqliteDouble';
 import { screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 
 import * as amountInWords from '@/lib/money/amountInWords';
 
@@ -90,13 +91,16 @@ test('모든 데이터 삭제 leaves no picture and no cached PDF', async () => 
   expect(await storedTitles()).toEqual([]);
 });
 
-test('a damaged database gets its own screen', async () => {
+test('a damaged database gets its own screen, which the splash screen does not hide', async () => {
   await launch();
   await writeQuotation();
   await sees(SAVED);
+  expect(SplashScreen.hide).toHaveBeenCalled();
+  jest.mocked(SplashScreen.hide).mockClear();
   await damageDatabase();
   await killAndRelaunch();
   expect(await sees('저장된 데이터가 손상되었습니다')).toBeOnTheScreen();
+  expect(SplashScreen.hide).toHaveBeenCalled();
 });
 
 test('a rendering error shows a way back, with the draft saved', async () => {

@@ -25,6 +25,7 @@ jest.mock('expo-print', () => mockPrint);
 jest.mock('expo-sharing', () => mockSharing);
 jest.mock('expo-image-picker', () => mockPicker);
 jest.mock('expo-image-manipulator', () => mockManipulator);
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: async () => true, hide: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }));
 
 jest.mock('react-native-webview', () => jest.requireActual('./WebView'));

@@ -16,7 +16,9 @@ const singleFields = new WeakMap<FormTemplate, FieldDef[]>();
 
 /** The fields outside any repeating section. */
 export function singleFieldsOf(template: FormTemplate): readonly FieldDef[] {
-  const fields = singleFields.get(template) ?? template.sections.flatMap((section) => (section.repeat ? [] : section.fields));
+  const fields =
+    singleFields.get(template) ??
+    template.sections.flatMap((section) => (section.repeat ? [] : section.fields));
   singleFields.set(template, fields);
   return fields;
 }
