@@ -11,6 +11,7 @@ const fieldType = z.enum([
   'date',
   'birthDate',
   'yearMonth',
+  'dateOrMonth',
   'time',
   'number',
   'won',

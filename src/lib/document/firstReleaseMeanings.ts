@@ -13,6 +13,7 @@ const joined = (text: string) =>
 /** Spells out what version 1.1.0 took a text for. What it refused stays unclear. */
 const spellOut: Partial<Record<FieldType, (text: string) => string>> = {
   date: yearFirst,
+  dateOrMonth: yearFirst,
   birthDate: yearFirst,
   time: (text) => (text.includes('시') ? text : `오전 ${text}`),
   number: joined,

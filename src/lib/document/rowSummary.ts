@@ -56,15 +56,18 @@ function describe({ field, text }: Cell): string {
   return holdsNumber(field) ? `${field.label} ${text}${unitOf(field)}` : text;
 }
 
-/** Two neighbouring dates or times read as a period. */
+/** Two neighbouring dates or times read as a period, and a first month alone as one that goes on. */
 function describeAll(cells: Cell[], { fields }: Section): string[] {
+  const isPeriod = (start?: FieldDef, end?: FieldDef) =>
+    start && typeOf(start).pairsAsPeriod && end?.type === start.type && end === fieldAfter(start);
+  const fieldAfter = (field: FieldDef) => fields[fields.indexOf(field) + 1];
+
   return cells.reduce((parts: string[], cell, at) => {
-    const before = cells[at - 1]?.field;
-    const ends =
-      typeOf(cell.field).pairsAsPeriod &&
-      before?.type === cell.field.type &&
-      fields.indexOf(before) === fields.indexOf(cell.field) - 1;
-    return ends ? [...parts.slice(0, -1), `${parts.at(-1)} ~ ${cell.text}`] : [...parts, describe(cell)];
+    const { field, text } = cell;
+    if (isPeriod(cells[at - 1]?.field, field)) return [...parts.slice(0, -1), `${parts.at(-1)} ~ ${text}`];
+    const isOpen =
+      typeOf(field).monthOnly && isPeriod(field, fieldAfter(field)) && !isPeriod(field, cells[at + 1]?.field);
+    return [...parts, isOpen ? `${text} ~` : describe(cell)];
   }, []);
 }
 

@@ -3,10 +3,10 @@ import type { FieldDef, FieldType } from '@/types/template';
 import { dottedDate, timeOfDay } from './dateText';
 import type { FieldTypeDefinition } from './fieldTypeDefinition';
 import { EMPTY, type ParsedValue } from './parsedValue';
-import { looksLikeDay, looksLikeMonth, readPastedOption, readPastedTick } from './pastedCells';
+import { looksLikeDay, looksLikeMonth, optionIn, readPastedOption, readPastedTick } from './pastedCells';
 import { BLANK_DAY, BLANK_MONTH, penLines } from './penBlanks';
 import { readBizNo } from './readBizNo';
-import { readBirthDate, readDate, readYearMonth } from './readDate';
+import { readBirthDate, readDate, readDateOrMonth, readYearMonth } from './readDate';
 import { readNumber, withoutCommas } from './readNumber';
 import { readPhone, regroupPhone } from './readPhone';
 import { cleanLine, readEmail, readLine, readLines } from './readText';
@@ -68,6 +68,18 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     regroup: regroupYearMonth,
     columnWeight: 1.5,
     blank: () => BLANK_MONTH,
+    looksLike: looksLikeMonth,
+  },
+  dateOrMonth: {
+    holds: 'date',
+    read: (typed, _, today) => readDateOrMonth(typed, today),
+    control: 'input',
+    keyboard: 'decimal',
+    example: '2024.3',
+    longValue: '2027. 12. 28.',
+    regroup: regroupDate,
+    columnWeight: 1.5,
+    blank: () => BLANK_DAY,
     looksLike: looksLikeMonth,
   },
   time: {
@@ -147,7 +159,7 @@ export const fieldTypes: Record<FieldType, FieldTypeDefinition> = {
     read: readLine,
     control: 'choice',
     columnWeight: 1.5,
-    looksLike: (cell, { options = [] }) => options.includes(cell),
+    looksLike: (cell, field) => optionIn(cell, field) !== undefined,
     readPasted: readPastedOption,
   },
   image: { holds: 'picture', read: readLine, control: 'image', columnWeight: 1.5 },

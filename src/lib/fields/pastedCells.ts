@@ -11,10 +11,19 @@ export function readPastedTick(cell: string, { label }: FieldDef): PastedCell {
   return value || UNTICKED.test(cell) ? { value } : { problem: 'O 또는 X로 적어 주십시오.' };
 }
 
-export const readPastedOption = (cell: string, { options = [] }: FieldDef): PastedCell =>
-  cell === '' || options.includes(cell)
-    ? { value: cell }
-    : { problem: `${options.join(', ')} 중 하나로 적어 주십시오.` };
+/** 졸업 예정 is the option 졸업예정, and 재학 중 is 재학. */
+export function optionIn(cell: string, { options = [] }: FieldDef): string | undefined {
+  const squeezed = (text: string) => text.replace(/\s/g, '');
+  const named = (text: string) => options.find((option) => squeezed(option) === squeezed(text));
+  return named(cell) ?? named(cell.replace(/(?<=학)\s?중$/, ''));
+}
+
+export function readPastedOption(cell: string, field: FieldDef): PastedCell {
+  const value = cell && optionIn(cell, field);
+  return value === undefined
+    ? { problem: `${field.options?.join(', ')} 중 하나로 적어 주십시오.` }
+    : { value };
+}
 
 export const looksLikeMonth = (cell: string) =>
   /\d\s*[./년월-]\s*\d|^(19|20)\d\d[01]\d([0-3]\d)?$/.test(cell);

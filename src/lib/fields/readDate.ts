@@ -138,3 +138,10 @@ export function readYearMonth(typed: string, today: Date): ParsedValue {
   const day = toDay(parts.slice(0, 2), yearsAhead(today));
   return day ? { text: dottedMonth(day), day } : refuse(typed, '달력에 없는 달입니다.');
 }
+
+/** A day, or only its month where that is all that people remember. 201105 is still 5 November 2020. */
+export function readDateOrMonth(typed: string, today: Date): ParsedValue {
+  const date = readDate(typed, today);
+  const isMonth = date.unreadable && /^\d{4}\D*\d\d?\D*$/.test(toPlainSymbols(typed));
+  return isMonth ? readYearMonth(typed, today) : date;
+}

@@ -8,6 +8,7 @@ import { type Assignment, assignByHeadings, findHeader } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
 import type { PastedColumn, Reassigned } from './pasteTypes';
+import { isHistoryLine } from './readHistoryLine';
 import { readPersonLine } from './readPersonLine';
 import { markHeadingOf, marksFromHeadings } from './rowMarks';
 import { withOneItemEach } from './splitItems';
@@ -75,8 +76,9 @@ export function findTable(
   // A lone 면세 names a column, but heads the lines under it.
   const header = found && markHeadingOf(found, fields) ? undefined : found;
   // In 복사용지 3박스, 15,000원 the comma is punctuation.
-  const isMessage =
-    !delimiter || listed !== whole || (delimiter === ', ' && !header && fields.some(holdsNumber));
+  const isProse =
+    fields.some(holdsNumber) || whole.some(({ cells: [first = ''] }) => isHistoryLine(first, fields));
+  const isMessage = !delimiter || listed !== whole || (delimiter === ', ' && !header && isProse);
 
   const isAboveRows = (line: SourceLine) =>
     header && (line.number <= header.number || line.source === header.source);

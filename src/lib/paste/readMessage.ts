@@ -6,6 +6,7 @@ import type { FieldDef } from '@/types/template';
 
 import { isHeadingFor, UNIT_WORDS } from './columnWords';
 import { LEAST_LIKELY_PRICE } from './guessColumns';
+import { readHistoryLine } from './readHistoryLine';
 import { readPersonLine } from './readPersonLine';
 import type { Refusal, RowText } from './readRow';
 import { readTaskLine } from './readTaskLine';
@@ -108,6 +109,8 @@ export function readMessage(source: string, fields: FieldDef[]): RowText | Refus
   const notes: string[] = [];
   const typed = fields.filter(({ derive }) => !derive);
   let line = source.trim().replace(SENDER, '').replace(BULLET, '');
+  const history = readHistoryLine(line, typed);
+  if (history) return history;
 
   function take(field: FieldDef | undefined, pattern: RegExp) {
     const found = field && pattern.exec(line);

@@ -4,8 +4,14 @@ import type { FieldDef } from '@/types/template';
 import type { SourceLine } from './splitLines';
 import { LONGEST_FIGURE } from './tableFields';
 
-const PERIOD =
-  /^(\d{2,4}\s?[./년-][\d./년월일 -]*?)\s*(?:[~∼～]|\s[-–]\s)\s*(?:(\d.*)|현재|재[직학]\s?중?)?$/;
+export const OPEN_END = String.raw`현재|(?:재직|재학|진행)\s?중?`;
+/** The (2년 6개월) after a period. */
+export const TIME_SERVED = String.raw`\s*\((?:\d+\s?(?:년|개월)\s?)+\)`;
+
+// A bare hyphen parts two dates only where it is not also inside them.
+const PERIOD = new RegExp(
+  String.raw`^(\d{2,4}\s?[./년-][\d./년월일 -]*?)\s*(?:[~∼～–]|\s-\s|(?<=[./]\s?\d+\.?)-)\s*(?:(\d[\d./년월일 -]*?)|${OPEN_END})?(?:${TIME_SERVED})?$`,
+);
 
 const periodIn = (cell = '') => (cell.length <= LONGEST_FIGURE ? PERIOD.exec(cell) : null);
 
