@@ -8,6 +8,9 @@ export type StoredValue = string | number | boolean | null;
 /** Text as typed. A repeating section's cells are `career.0.company`, its length `career.rows`. */
 export type Values = Record<string, StoredValue>;
 
+/** As the original read when it was copied. */
+export type CopiedFrom = { addressee: string; subject: string; date: string };
+
 export type DocumentRecord = {
   id: string;
   templateId: string;
@@ -17,6 +20,8 @@ export type DocumentRecord = {
   titleTyped: boolean;
   /** The customer or subject that a copy began with. It stays "… 사본" for as long as that is the same. */
   nameWhenCopied?: string;
+  /** For pointing out what a copy still says of its original. */
+  copiedFrom?: CopiedFrom;
   values: Values;
   vatMode: VatMode;
   status: 'draft' | 'exported';

@@ -13,6 +13,7 @@ import { isOnlyForBusiness } from '@/lib/profile/ownName';
 
 import { cautionAt, UNANSWERED } from './cautions';
 import { type DuplicateNumber, duplicateNumberCaution } from './duplicateNumber';
+import { leftFromOriginal } from './leftFromOriginal';
 import { missingNumberCaution } from './missingNumber';
 import { outsidePeriod, repeatedRecipient } from './strayRows';
 
@@ -87,6 +88,7 @@ export function problemAt(
     billedTwice(form, place) ??
     outsidePeriod(form, place) ??
     repeatedRecipient(form, place) ??
+    leftFromOriginal(form, place) ??
     cautionAt(form, place)
   );
 }

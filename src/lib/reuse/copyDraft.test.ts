@@ -29,6 +29,7 @@ test('a copy is a new draft with the same values, date and number included', () 
     title: '1월 대금 사본',
     titleTyped: false,
     nameWhenCopied: '다라물산',
+    copiedFrom: { addressee: '다라물산', subject: '', date: '2027. 1. 6.' },
     status: 'draft',
     createdAt: LATER.toISOString(),
     updatedAt: LATER.toISOString(),

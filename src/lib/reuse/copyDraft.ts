@@ -1,3 +1,4 @@
+import { copiedFrom } from '@/lib/checks/leftFromOriginal';
 import type { FilledForm } from '@/lib/document/fillForm';
 import { freshRecord } from '@/lib/document/newDraft';
 import { withCopyTitle } from '@/lib/document/title';
@@ -12,6 +13,7 @@ export function copyDraft(original: FilledForm, id: string, now: Date): Draft {
     ...freshRecord(id, now),
     values: { ...source.values, ...agreedReductionsOf(original) },
     sourceDocumentId: source.id,
+    copiedFrom: copiedFrom(original),
     offersRenewal: true,
     replacedDetails: undefined,
     signatures: undefined,
