@@ -20,7 +20,7 @@ import { useTyping } from './useTyping';
 // Half-typed values are mostly wrong, so a message waits for a pause.
 const PAUSE_MS = 700;
 
-type Props = Pick<FrameProps, 'problem' | 'hint' | 'onAnswer'> & {
+type Props = Pick<FrameProps, 'problem' | 'required' | 'hint' | 'onAnswer'> & {
   field: FieldDef;
   /** The accessible name, where the label alone is not enough. */
   name?: string;
@@ -59,6 +59,7 @@ const systemClock = () => new Date();
 
 /** Echoes the text exactly as typed, because any change mid-syllable breaks the Korean keyboard. */
 export function TypedField({ field, name, value, proposed, problem, children, ref, ...props }: Props) {
+  const required = props.required ?? field.required;
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   const [leftOut, setLeftOut] = useState<string>();
@@ -95,7 +96,7 @@ export function TypedField({ field, name, value, proposed, problem, children, re
   return (
     <FieldFrame
       label={field.label}
-      required={field.required}
+      required={required}
       hint={props.hint ?? field.hint}
       half={half}
       problem={shown}
@@ -106,11 +107,11 @@ export function TypedField({ field, name, value, proposed, problem, children, re
         <Input
           ref={ref}
           aria-label={name ?? field.label}
-          aria-required={field.required || undefined}
+          aria-required={required || undefined}
           aria-invalid={shown?.severity === 'error' || undefined}
           accessibilityHint={spokenState({
             example: value ? undefined : example,
-            required: field.required,
+            required,
             unit,
             problem: shown,
           })}

@@ -1,5 +1,6 @@
 import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
 import { knownTexts } from '@/lib/people/people';
+import { profileForParty } from '@/lib/profile/ownName';
 import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Repeat, Section, VatMode } from '@/types/template';
 
@@ -24,8 +25,9 @@ const fromProfile = ({ meaning, prefillFrom }: FieldDef, profile: IssuerProfile)
   meaning === 'noVat' ? profile.defaultVatMode === 'none' : prefillFrom && profile[prefillFrom];
 
 export function initialValues(section: Section, now: Date, profile: IssuerProfile | null = null): Values {
+  const party = profile && profileForParty(section, profile);
   const entries = section.fields.map((field) => {
-    return [field.key, (profile && fromProfile(field, profile)) || initialValueOf(field, now)] as const;
+    return [field.key, (party && fromProfile(field, party)) || initialValueOf(field, now)] as const;
   });
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }

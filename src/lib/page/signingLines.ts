@@ -1,5 +1,6 @@
 import type { FilledForm } from '@/lib/document/fillForm';
 import { readPerson } from '@/lib/people/people';
+import { isIssuedByPerson } from '@/lib/profile/ownName';
 import type { IssuerProfile } from '@/types/document';
 
 import type { Paper } from './paper';
@@ -10,8 +11,6 @@ import { signersOf } from './sections/signers';
 
 /** A place on the paper that can be signed. `key` is its key in a draft's `signatures`. */
 export type SigningLine = { key: string; role: string; name: string; isIssuers: boolean };
-
-const ISSUER = '대표자';
 
 /** Those who sign a paper that they write themselves. */
 const WRITERS = /^(작성|신청|제출|지원|보고|요청|출장|정산|지시)[자인]$|^결재란 /;
@@ -26,14 +25,15 @@ function approvalLinesOf(paper: Paper): SigningLine[] {
 
 /** Read off the same entries that the page prints, so no form declares anything for it. */
 export function signingLinesOf(form: FilledForm): SigningLine[] {
+  const issuer = isIssuedByPerson(form) ? '발행인' : '대표자';
   const paper: Paper = { form, images: {}, width: 0, spare: 0 };
   const lineOf = ({ signingKey: key, text: name, takesSeal = false }: Entry, role: string) =>
     key ? { key, role, name, isIssuers: takesSeal } : [];
   const cells = printedSectionsOf(paper, form.template.sections)
     .filter(({ repeat }) => !repeat)
     .flatMap((section) => scopesOf(paper, section).flatMap((scope) => entriesOf(paper, scope)))
-    .flatMap((entry) => lineOf(entry, entry.takesSeal ? ISSUER : (entry.field?.label ?? entry.label)));
-  const signers = signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || ISSUER));
+    .flatMap((entry) => lineOf(entry, entry.takesSeal ? issuer : (entry.field?.label ?? entry.label)));
+  const signers = signersOf(paper).flatMap(({ line, role }) => lineOf(line, role || issuer));
   return [...cells, ...signers, ...approvalLinesOf(paper)];
 }
 

@@ -4,6 +4,7 @@ import { cellKey, ITEMS, typedAt } from '@/lib/document/values';
 import { type Answer, cautionOf, errorOf, type Problem, warningOf } from '@/lib/fields/parsedValue';
 import { readNumber } from '@/lib/fields/readNumber';
 import { formatHundredths } from '@/lib/money/digits';
+import { taxUnlikeIssuer } from '@/lib/profile/ownName';
 import { outgrownReduction } from '@/lib/reuse/agreedReductions';
 import { doubtAboutSlip } from '@/lib/reuse/paymentSlip';
 import type { Meaning } from '@/types/template';
@@ -74,7 +75,7 @@ function combinedRate(form: FilledForm): Problem | undefined {
 /** What is wrong with a readable value in the light of the paper's figures. */
 export function pricingProblemAt(form: FilledForm, place: Place): Problem | undefined {
   const { meaning } = place.field;
-  if (!meaning) return doubtAboutSlip(form, place);
+  if (!meaning) return doubtAboutSlip(form, place) ?? taxUnlikeIssuer(form, place);
   const { state } = form.pricing();
   const refusal = REFUSALS[state];
   if (refusal?.beside === meaning)
@@ -82,6 +83,7 @@ export function pricingProblemAt(form: FilledForm, place: Place): Problem | unde
       ...errorOf(refusal.message),
       ...(state === 'twoDiscounts' && { answers: eitherDiscount(form) }),
     };
+  if (meaning === 'withholds') return taxUnlikeIssuer(form, place);
   if (meaning === 'agreedNetPay') return missedNetPay(form);
   if (meaning === 'cutBelow' && form.read(place.key).text && readMeaning(form, 'fixedTotal').text)
     return warningOf('맞출 합계가 있어 절사는 하지 않습니다.');

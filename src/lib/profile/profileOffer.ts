@@ -6,6 +6,7 @@ import type { Person, PersonDetail } from '@/types/person';
 import type { FieldDef, ProfileKey, Section } from '@/types/template';
 
 import { ownDetailOf } from './ownDetails';
+import { isIssuedByPerson } from './ownName';
 import { profileTypedIn } from './profile';
 
 /** Each part, with the mark that the profile gets once it has been offered. */
@@ -102,8 +103,10 @@ export function keptFrom(
   // The company's account and seal go with it, unless they have had an answer of their own.
   const keeps = (part: ProfilePart) =>
     parts.includes(part) || (parts.includes('company') && !profile[OFFERED_MARKS[part]]);
+  const chargesNoVat = isIssuedByPerson(form) && form.template.hasLineItems && form.draft.vatMode === 'none';
   return {
     ...(parts.includes('company') && company),
+    ...(parts.includes('company') && chargesNoVat && { defaultVatMode: 'none' }),
     ...(keeps('account') && accountNumber && { bankName, accountHolder, accountNumber }),
     ...(keeps('seal') && sealImagePath && { sealImagePath }),
     ...(parts.includes('person') && { person: { ...profile.person, ...writerOf(form, profile) } }),

@@ -32,7 +32,7 @@ function describeLength(text: string): string {
 }
 
 /** A typed field, with its calendar, stock wording or suggestions. */
-export function TextField({ place, name, value, problem, requested, active }: Props) {
+export function TextField({ place, name, value, problem, required, requested, active }: Props) {
   const { template, store, focusOrder, setValue, setValues, formatField } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
@@ -61,6 +61,7 @@ export function TextField({ place, name, value, problem, requested, active }: Pr
         name={name}
         value={value}
         problem={problem}
+        required={required}
         hint={field.counter && describeLength(value)}
         proposed={typeOf(field).selectsInitial && value === field.initial}
         now={now}

@@ -7,6 +7,7 @@ import type { Place } from '@/lib/document/places';
 import { isSettledCell } from '@/lib/document/settled';
 import { typedAt } from '@/lib/document/values';
 import type { Problem } from '@/lib/fields/parsedValue';
+import { isOnlyForBusiness } from '@/lib/profile/ownName';
 
 export function useFieldState(place: Place) {
   const { key, field } = place;
@@ -17,6 +18,7 @@ export function useFieldState(place: Place) {
       return {
         value: field.derive ? form.read(key).text : typedAt(form.draft.values, key),
         hidden: isHidden(form, field) || isSettledCell(form.draft.values, place),
+        required: field.required && !isOnlyForBusiness(form, place),
         // As text, so that the same problem found anew redraws nothing.
         problemJson: problem && JSON.stringify(problem),
         requested: keyToShow === key,
