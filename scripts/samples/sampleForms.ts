@@ -75,6 +75,7 @@ export function valueFor(field: FieldDef, atCap: boolean, serial: number): Store
       return `값${serial}호 ${atCap ? FILLER.repeat(limit / FILLER.length + 1) : ''}`.slice(0, limit);
     }
     case 'date':
+    case 'dateOrMonth':
       return `2026-12-${day}`;
     case 'birthDate':
       return `1995-12-${day}`;

@@ -8,7 +8,7 @@ import { type Assignment, assignByHeadings, findHeader } from './findHeader';
 import { guessColumns } from './guessColumns';
 import { filledCells, isRuling, isSum } from './otherLines';
 import type { PastedColumn, Reassigned } from './pasteTypes';
-import { isHistoryLine } from './readHistoryLine';
+import { isHistoryLine, joinDuties } from './readHistoryLine';
 import { readPersonLine } from './readPersonLine';
 import { markHeadingOf, marksFromHeadings } from './rowMarks';
 import { withOneItemEach } from './splitItems';
@@ -94,7 +94,7 @@ export function findTable(
   const body = lines.filter((line) => !others.has(line));
   const skipped = [...others].filter((line) => line !== header);
   const marksAbove = marksFromHeadings(lines, fields);
-  if (isMessage) return { header, body, skipped, columns: [], marksAbove };
+  if (isMessage) return { header, body: joinDuties(body, fields), skipped, columns: [], marksAbove };
 
   // A title among the rows says nothing about the columns.
   const wide = body.filter((line) => filledCells(line).length > 1);

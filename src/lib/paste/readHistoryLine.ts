@@ -1,11 +1,12 @@
 // A line of a résumé: 2014.03 ~ 2019.02 가나대학교 경영학과 졸업, or 다라물산 (2021.03 ~ 재직 중) 대리.
-import { holdsDate, holdsNumber, typeOf } from '@/lib/fields/fieldTypes';
+import { holdsDate, holdsNumber, isMultiline, typeOf } from '@/lib/fields/fieldTypes';
 import { optionIn } from '@/lib/fields/pastedCells';
 import { isPosition } from '@/lib/fields/personWords';
 import type { FieldDef } from '@/types/template';
 
 import { isHeadingFor } from './columnWords';
 import type { RowText } from './readRow';
+import type { SourceLine } from './splitLines';
 import { OPEN_END, TIME_SERVED } from './splitPeriods';
 import { isTypedText, mainFieldOf } from './tableFields';
 
@@ -15,6 +16,7 @@ const PERIOD = new RegExp(
   String.raw`\(?(${MONTH})\s*[~∼～–-]\s*(?:(${MONTH})|${OPEN_END})?(?:${TIME_SERVED})?\)?`,
 );
 const SEPARATOR = /(?:^|\s)[/·:–-](?:\s|$)|^,|,\s*$/;
+const BULLET = /^\s*[-*•·ㆍ▪○●]/;
 const SCHOOL = /(학교|대학|대학원)(\(.*\))?$/;
 
 /** A period among other words, for a table that has a field for each of its ends. */
@@ -25,13 +27,29 @@ export const isHistoryLine = (cell: string, fields: FieldDef[]) =>
   PERIOD.test(cell) &&
   cell.replace(PERIOD, '').trim() !== '';
 
+/** The bullets under a job are its duties, and no jobs of their own. */
+export function joinDuties(lines: SourceLine[], fields: FieldDef[]): SourceLine[] {
+  if (!fields.some(isMultiline)) return lines;
+  const joined: SourceLine[] = [];
+  for (const line of lines) {
+    const job = joined.at(-1);
+    const isDuty = BULLET.test(line.source) && !isHistoryLine(line.source, fields);
+    if (job && isDuty && isHistoryLine(job.source, fields)) {
+      const source = `${job.source}\n${line.source.trim()}`;
+      joined[joined.length - 1] = { ...job, source, cells: [source] };
+    } else joined.push(line);
+  }
+  return joined;
+}
+
 /** Takes 졸업 or 재학 중 off the end of the words. */
 function takeOption(words: string[], field: FieldDef): string | undefined {
   const count = [2, 1].find((last) => optionIn(words.slice(-last).join(' '), field));
   return count ? words.splice(-count).join(' ') : undefined;
 }
 
-export function readHistoryLine(line: string, fields: FieldDef[]): RowText | undefined {
+export function readHistoryLine(source: string, fields: FieldDef[]): RowText | undefined {
+  const [line = '', ...duties] = source.split('\n');
   const [from, to] = fields.filter(holdsDate);
   const main = mainFieldOf(fields);
   if (!from || !to || !main || !isHistoryLine(line, fields)) return undefined;
@@ -68,6 +86,7 @@ export function readHistoryLine(line: string, fields: FieldDef[]): RowText | und
   const detail = fields.find((field) => isTypedText(field) && field !== main && field !== position);
   texts.set(main, name);
   const last = detail ?? position ?? main;
-  if (others.length > 0) texts.set(last, [texts.get(last), ...others].filter(Boolean).join(' / '));
+  const rest = [texts.get(last), ...others].filter(Boolean).join(' / ');
+  texts.set(last, [rest, ...duties].filter(Boolean).join('\n'));
   return { texts, notes: [] };
 }

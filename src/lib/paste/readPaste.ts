@@ -9,6 +9,7 @@ import { findTable, type PastedTable } from './findTable';
 import { knownDetailsFiller } from './knownDetails';
 import { ledgerCautions, readLedgerLine } from './ledgerLines';
 import type { Paste, PasteTarget, Reassigned } from './pasteTypes';
+import { isHistoryLine } from './readHistoryLine';
 import { endsInFigure, readMessage } from './readMessage';
 import { readRow, type Refusal, type Row, type RowText } from './readRow';
 import { markField, refuseReduction, tickMarks } from './rowMarks';
@@ -88,7 +89,8 @@ export function readPaste(text: string, target: PasteTarget, reassigned: Reassig
   const otherMoney = otherMoneyIn(table, fields);
   const hasFullRows = table.assigned
     ? columns.filter(({ field }) => field).length > 1
-    : fields.some(holdsNumber) && body.some(({ source }) => endsInFigure(source));
+    : (fields.some(holdsNumber) && body.some(({ source }) => endsInFigure(source))) ||
+      body.some(({ source }) => isHistoryLine(source, fields));
   const taxFree = markField(fields, '면세');
   const taxOf = taxFree && taxReaderFor(table, fields, taxFree);
   const withKnownDetails = knownDetailsFiller(known, fields, vatMode);

@@ -52,3 +52,12 @@ test('a licence may be dated by its day or only by its month', () => {
     '영어||2025. 8.|마바원',
   ]);
 });
+
+test('a heading is no job, and the bullets under one are its duties', () => {
+  const text =
+    '경력사항\n2016.01 ~ 2016.06 사아전자 인턴\n - 재고 정리, 발주\n - 주문 접수\n다라물산 (2017.03 ~ 2018.02)';
+  expect(pasted('경력', text)).toEqual([
+    '사아전자|2016. 1.|2016. 6.|인턴|- 재고 정리, 발주\n- 주문 접수',
+    '다라물산|2017. 3.|2018. 2.||',
+  ]);
+});
