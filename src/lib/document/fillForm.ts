@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { holdsQuantity, readField } from '@/lib/fields/fieldTypes';
 import { EMPTY, type ParsedValue } from '@/lib/fields/parsedValue';
 import { parsedNumber } from '@/lib/fields/readNumber';
@@ -28,6 +30,8 @@ export type FilledForm = {
   /** The rows that hold more than their initial values. The others are neither checked nor printed. */
   usedRows(section: Section): number[];
   pricing(): Pricing;
+  /** The texts of a field that have been parsed so far. */
+  parsedTextsOf(field: FieldDef): Map<string, ParsedValue>;
 };
 
 function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
@@ -58,7 +62,22 @@ export const isHidden = (
 export const readMeaning = ({ template, read }: Pick<FilledForm, 'template' | 'read'>, meaning: Meaning) =>
   read(fieldMeaning(template, meaning)?.key ?? '');
 
-export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
+const noParsedTexts = () => memoize((_: FieldDef) => new Map<string, ParsedValue>());
+
+export const fillForm = (template: FormTemplate, draft: Draft) =>
+  createForm(template, draft, noParsedTexts());
+
+/** The form after an edit. Only the texts that changed are parsed, unless the day has too, which dates depend on. */
+export function refillForm(before: FilledForm, draft: Draft): FilledForm {
+  const sameDay = isSameDay(before.draft.updatedAt, draft.updatedAt);
+  return createForm(before.template, draft, sameDay ? before.parsedTextsOf : noParsedTexts());
+}
+
+function createForm(
+  template: FormTemplate,
+  draft: Draft,
+  parsedBefore: FilledForm['parsedTextsOf'],
+): FilledForm {
   // Only for messages and their answers: typing has already fixed whatever the day decides.
   const today = new Date(draft.updatedAt);
   /** By field, and then by row. */
@@ -75,6 +94,14 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
     return Array.from({ length: count }, (_, row) => row).filter((row) => isUsed(section, row));
   });
 
+  const parsedTextsOf = noParsedTexts();
+
+  function parse(field: FieldDef, typed: string): ParsedValue {
+    const parsed = parsedBefore(field).get(typed) ?? readField(field, typed, today);
+    parsedTextsOf(field).set(typed, parsed);
+    return parsed;
+  }
+
   function readTyped(place: Place): ParsedValue {
     const { key, field } = place;
     const typed = typedAt(draft.values, key);
@@ -82,7 +109,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
     const parsed =
       isHidden({ template, draft, read }, field) || isSettledCell(draft.values, place)
         ? EMPTY
-        : readField(field, typed, today);
+        : parse(field, typed);
     if (!parsed.unreadable || !holdsQuantity(field) || field.unit) return parsed;
     // 3포 is 3 where the row, or a ledger of one item, counts in 포.
     return readField({ ...field, unit: lookUp(UNIT, place)[0]?.text }, typed, today);
@@ -136,7 +163,7 @@ export function fillForm(template: FormTemplate, draft: Draft): FilledForm {
     return [sibling ? readAt(scope.section, sibling, scope.row) : read(head)];
   }
 
-  return { template, draft, read, lookUp, usedRows, pricing };
+  return { template, draft, read, lookUp, usedRows, pricing, parsedTextsOf };
 }
 
 /** Every place that counts: single fields, and the cells of used rows, in the editor's order. */

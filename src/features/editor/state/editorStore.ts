@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { editDraft } from '@/lib/document/editDraft';
-import { type FilledForm, fillForm, isHidden } from '@/lib/document/fillForm';
+import { type FilledForm, isHidden, refillForm } from '@/lib/document/fillForm';
 import { locate } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
 import { typedAt } from '@/lib/document/values';
@@ -58,7 +58,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
 
   function replace(next: Draft, lastEdit: Edit, state: Partial<EditorState> = {}) {
     const before = store.getState();
-    const form = fillForm(template, next);
+    const form = refillForm(before.form, next);
     // Undoing after a later edit would take that edit with it.
     if (before.rowsUndo) hideActionToast();
     store.setState({
