@@ -166,8 +166,11 @@ describe('a cash book', () => {
   });
 
   it('says which year it gave December, and that a balance alone is no row', () => {
-    const read = paste('일자→적요→수입→지출→잔액\n12/1→시재 확인→→→9000\n12/28→회비→500→→9500', 'cash-book');
-    expect(read.rows).toMatchObject([{ notes: ['연도가 없어 2026년으로 읽었습니다.'] }]);
+    const read = paste(
+      '일자→적요→수입→지출→잔액\n12/1→시재 확인→→→9000\n12/28→회비→500→→9500\n1229→회비→500→→10000',
+      'cash-book',
+    );
+    expect(read.rows).toMatchObject(Array(2).fill({ notes: ['연도가 없어 2026년으로 읽었습니다.'] }));
     expect(read.refused).toMatchObject([{ problem: expect.stringContaining('잔액') }]);
   });
 });

@@ -17,7 +17,7 @@ export type Row = { cells: Values; notes: string[]; amount?: bigint };
 
 export type Refusal = { problem: string };
 
-const NO_YEAR = /^\d{1,2}\s*[월./-]\s*\d{1,2}\s*[일.]?\s*(\(.\))?$/;
+const NO_YEAR = /^\d{1,2}\s*[월./-]\s*\d{1,2}\s*[일.]?\s*(\(.\))?$|^[01]\d{3}$/;
 
 function readCell(
   field: FieldDef,

@@ -26,5 +26,5 @@ export function KeepApprovalButton({ section, repeat }: { section: Section; repe
       reportFailure('결재란을 저장하지 못했습니다.'),
     );
   const label = titles.length > 0 ? '다음 서류에도 이 결재란 쓰기' : '다음 서류에도 결재란 넣지 않기';
-  return <Button kind="quiet" label={label} onPress={keep} />;
+  return <Button kind="plain" label={label} onPress={keep} />;
 }

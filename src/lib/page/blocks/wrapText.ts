@@ -12,7 +12,7 @@ export type Line = {
 };
 
 // ㅇ and ㆍ are the bullets that a Korean keyboard has at hand. A symbol needs no space before Hangul.
-const BULLET = /^(?:[-*•·ㆍ○●◦□■▪▶※◆◇❖★✓](?: +|(?=[가-힣]))|ㅇ +)/;
+const BULLET = /^(?:[-*•·ㆍ○●◦□■▪▶※◆◇❖★✓❍❏❑◎◯∙▷☞–](?: +|(?=[가-힣]))|ㅇ +)/;
 // A dotted date counts as one word, spaces and all.
 const WORD_OR_SPACE = /(?:(?:\d{4}\. )?\d{1,2}\. \d{1,2}\.|\d{4}\. \d{1,2}\.|[^ ])+| /g;
 
