@@ -9,6 +9,7 @@ import { useTablePastedInto } from '@/features/editor/paste/usePasteRows';
 import { NameChips } from '@/features/editor/people/NameChips';
 import { useEditor } from '@/features/editor/state/editorContext';
 import { useShowOnRequest } from '@/features/editor/state/useShowOnRequest';
+import { LeftDetailsQuestion } from '@/features/editor/suggestions/LeftDetailsQuestion';
 import { Suggestions } from '@/features/editor/suggestions/Suggestions';
 import type { Place } from '@/lib/document/places';
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
@@ -49,7 +50,7 @@ export function TextField({ place, name, value, problem, required, requested, ac
   }
 
   const period = template.renewal?.period;
-  const suggested = active && suggestionKindAt(template, place);
+  const kind = suggestionKindAt(template, place);
   // Stock wording replaces the text, so it is offered only while none of that is the user's own.
   const stock = field.options && ['', field.initial, ...field.options].includes(value) ? field.options : [];
 
@@ -84,7 +85,8 @@ export function TextField({ place, name, value, problem, required, requested, ac
         )}
       </TypedField>
       {period?.to === key && <PeriodChips from={period.from} to={key} />}
-      {suggested && <Suggestions place={place} kind={suggested} text={value} />}
+      {active && kind && <Suggestions place={place} kind={kind} text={value} />}
+      {(kind === 'person' || kind === 'partner') && <LeftDetailsQuestion nameKey={key} />}
       {field.pickFrom && <NameChips from={field.pickFrom} name={name} value={value} onChange={set} />}
       {stock.length > 0 && (
         <Wrap role="group" aria-label={`${name} 자주 쓰는 문구`} style={styles.stock}>
