@@ -4,7 +4,7 @@ import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform, View } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { tick } from '@/platform/haptics';
+import { hapticTick } from '@/platform/haptics';
 
 jest.mock('expo-haptics', () => ({
   AndroidHaptics: {},
@@ -65,6 +65,6 @@ test('a drag moves a row', async () => {
 
 test("a tick needs no permission, so on Android it is not the vibrator's", () => {
   jest.clearAllMocks();
-  tick();
+  hapticTick();
   expect(Platform.OS === 'android' ? performAndroidHapticsAsync : selectionAsync).toHaveBeenCalledTimes(1);
 });
