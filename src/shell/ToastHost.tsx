@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AnnouncedText } from '@/components/AnnouncedText';
 import { Bar } from '@/components/Bar';
 import { Button } from '@/components/Button';
+import { useLargeText } from '@/components/useLayout';
 import { theme } from '@/theme/theme';
 
 import { hideToast, useToast } from './toast';
@@ -16,6 +17,7 @@ const WITH_ACTION_MS = 8000;
 /** Over the screen's title, where it hides no control and the keyboard cannot hide it. Taps go through, except on its button. */
 export function ToastHost() {
   const { toast } = useToast();
+  const largeText = useLargeText();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -28,7 +30,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <Bar aria-live="polite" style={[styles.area, { top: top + 2 }]}>
+    <Bar aria-live="polite" style={[styles.area, !largeText && styles.betweenButtons, { top: top + 2 }]}>
       <View style={styles.toast}>
         <View style={styles.message}>
           <AnnouncedText text={message} look="control" tone="onFill" />
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Clear of 뒤로 and 설정. Large text needs the whole width.
+  betweenButtons: { left: theme.size.target + theme.gap.tight, right: theme.size.target + theme.gap.tight },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
