@@ -9,7 +9,8 @@ import type { ExportWarning } from '@/lib/checks/problems';
 // More would push the two answers out of sight.
 const LISTED = 6;
 
-const ABOUT_ERRORS = '그대로 내보내면 비운 칸은 빈칸으로, 읽지 못한 값은 입력한 그대로 인쇄됩니다.';
+const ABOUT_ERRORS =
+  '그대로 내보내면 적지 않은 칸과 계산하지 못한 금액은 빈칸으로, 잘못 적은 값은 적은 그대로 인쇄됩니다.';
 const ABOUT_CAUTIONS = '아래 내용은 한 번 더 살펴봐 주십시오. 맞다면 그대로 내보내도 됩니다.';
 
 type GroupProps = { about: string; warnings: ExportWarning[]; onFix(key: string): void };
