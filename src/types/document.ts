@@ -139,7 +139,7 @@ export type IssuerProfile = Record<ProfileTextKey, string> & {
   personOfferAnswered?: boolean;
   accountOfferAnswered?: boolean;
   sealOfferAnswered?: boolean;
-  /** The last offer that a preview showed, while it has no answer. */
+  /** What has had no answer of the last offer that a preview showed. */
   passedOverOffer?: { documentId: string; parts: ProfilePart[] };
 };
 

@@ -74,7 +74,7 @@ describe('the offer to keep the details', () => {
   it('is made once, also to a user who has answered for the company', () => {
     const old = { ...EMPTY_PROFILE, keepOfferAnswered: true };
     expect(partsToOffer(report, old)).toEqual(['person']);
-    expect(partsToOffer(report, { ...old, ...answered(['person']) })).toEqual([]);
+    expect(partsToOffer(report, { ...old, ...answered(['person'], old) })).toEqual([]);
     expect(partsToOffer(report, profile)).toEqual([]);
   });
 

@@ -19,7 +19,7 @@ test("an offer that was passed over in the preview stays in that paper's editor 
   expect(inEditor(quotation, seen)).toEqual(['company']);
   expect(partsToOffer(quotation, seen)).toEqual([]);
   expect(inEditor(changed({ id: 'another' }), seen)).toEqual([]);
-  expect(inEditor(quotation, { ...seen, ...answered(['company']) })).toEqual([]);
+  expect(inEditor(quotation, { ...seen, ...answered(['company'], seen) })).toEqual([]);
 });
 
 describe('an account and a seal that the profile lacks', () => {
@@ -27,8 +27,13 @@ describe('an account and a seal that the profile lacks', () => {
     expect(partsToOffer(quotation, SHOP)).toEqual(['account', 'seal']);
     expect(keptFrom(quotation, ['account'], SHOP)).toEqual(ACCOUNT);
     expect(keptFrom(quotation, ['seal'], SHOP)).toEqual({ sealImagePath: 'seal-1.png' });
-    expect(partsToOffer(quotation, { ...SHOP, ...answered(['seal']) })).toEqual(['account']);
+    expect(partsToOffer(quotation, { ...SHOP, ...answered(['seal'], SHOP) })).toEqual(['account']);
     expect(partsToOffer(quotation, { ...SHOP, accountNumber: '111' })).toEqual(['seal']);
+  });
+
+  test('are answered one at a time after a preview has shown both', () => {
+    const seen = { ...SHOP, ...passedOver(['account', 'seal'], quotation.draft.id) };
+    expect(inEditor(quotation, { ...seen, ...answered(['seal'], seen) })).toEqual(['account']);
   });
 
   test("are not offered from another company's paper, or from one that was handed over", () => {

@@ -70,9 +70,12 @@ export function partsToOffer(
 const marksFor = (parts: ProfilePart[], offered: boolean): Partial<IssuerProfile> =>
   Object.fromEntries(parts.map((part) => [OFFERED_MARKS[part], offered]));
 
-export const answered = (parts: ProfilePart[]): Partial<IssuerProfile> => ({
+export const answered = (
+  parts: ProfilePart[],
+  { passedOverOffer: offer }: IssuerProfile,
+): Partial<IssuerProfile> => ({
   ...marksFor(parts, true),
-  passedOverOffer: undefined,
+  ...(offer && { passedOverOffer: { ...offer, parts: offer.parts.filter((part) => !parts.includes(part)) } }),
 });
 
 /** An offer that a preview has shown is made for no other paper. */

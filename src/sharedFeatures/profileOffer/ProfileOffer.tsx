@@ -34,7 +34,7 @@ export function ProfileOffer({ parts, form, onAnswer }: Props) {
 
   function answer(kept: boolean) {
     onAnswer(kept);
-    updateProfile({ ...(kept && keptFrom(form(), parts, profile())), ...answered(parts) }).then(
+    updateProfile({ ...(kept && keptFrom(form(), parts, profile())), ...answered(parts, profile()) }).then(
       () => kept && showToast('내 정보로 저장했습니다. 설정에서 고칠 수 있습니다.'),
       reportFailure('내 정보를 저장하지 못했습니다.'),
     );
