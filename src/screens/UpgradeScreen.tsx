@@ -30,7 +30,7 @@ export function UpgradeScreen({ done, total }: Progress) {
           <View style={[styles.filled, { width: `${(100 * done) / total}%` }]} />
         </View>
         <AppText look="detail" tone="softInk" style={styles.count}>
-          {`${groupDigits(String(done))} / ${groupDigits(String(total))}건`}
+          {`${groupDigits(String(total - done))}건 남았습니다`}
         </AppText>
       </Column>
     </ScreenFrame>
