@@ -46,6 +46,8 @@ export const exporter: Exporter = {
   saveHint: null,
 
   prepare(layout, fonts) {
+    // Fetching and parsing happen off this thread, so they need not wait. A tap reports a failure.
+    void Promise.allSettled([import('./makePdf')]);
     const timer = setTimeout(() => pdfOf(layout, fonts), PREPARE_DELAY_MS);
     return () => clearTimeout(timer);
   },
