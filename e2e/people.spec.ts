@@ -65,7 +65,10 @@ test('two people of one name are offered apart, and a pick replaces the other wh
   await expect(user.field('직위')).toHaveValue('');
 
   await user.fill({ 성명: '이몽룡' });
-  await expect(user.text('‘김민수’의 정보가 남아 있습니다: 소속, 생년월일')).toBeVisible();
+  await user.tap('미리보기');
+  await user.tap('성명: ‘김민수’의 정보가 남아 있습니다: 소속, 생년월일');
   await user.tap('남은 정보 지우기');
   await expect(user.field('생년월일')).toHaveValue('');
+  await user.tap('되돌리기');
+  await expect(user.field('생년월일')).toHaveValue('1999. 3. 4.');
 });

@@ -1,4 +1,4 @@
-import { locate } from '@/lib/document/places';
+import { locate, repeatingSection, singleFieldsOf } from '@/lib/document/places';
 import { fieldReferredTo } from '@/lib/page/wording/slots';
 import { peopleOf, tableOf } from '@/lib/people/personFields';
 import { recipientsSection } from '@/lib/people/recipients';
@@ -24,7 +24,11 @@ export function checkPeople(template: FormTemplate): string[] {
   const scattered = peopleOf(template).filter((fields) =>
     Object.values(fields).some((name) => tableOf({ name }) !== tableOf(fields)),
   );
+  const unowned = singleFieldsOf(template)
+    .flatMap(({ owns = [] }) => owns)
+    .filter((key) => !locate(template, key) && !repeatingSection(template, key));
   return [
+    ...unowned.map((key) => `owns: ${key} names no field or table`),
     ...unknown.map((reference) => `people: ${reference} names no typed field of a person`),
     ...scattered.map(({ name }) => `people: the details of ${name} must be in the same row as it`),
     ...(writer && tableOf(writer) ? ['the writer cannot be a row'] : []),

@@ -134,6 +134,10 @@ export const field = z.strictObject({
     .describe("A new row starts with the value of the row above: a ledger's date"),
   options: z.array(z.string()).optional().describe("A choice's options, or stock wording for a text"),
   pickFrom: reference.optional().describe('A column of names that the editor offers for this field'),
+  owns: z
+    .array(key)
+    .optional()
+    .describe('For a name: fields and tables about that person, besides their remembered details'),
   folded: z.boolean().optional().describe('Rarely used, so behind 더 보기 in the editor'),
   showWhen: key.optional().describe('Shown in the editor only once that field has a value'),
   hideWhen: key.optional().describe('Hidden in the editor while that field has a value'),

@@ -9,7 +9,7 @@ export type StoredValue = string | number | boolean | null;
 export type Values = Record<string, StoredValue>;
 
 /** As the original read when it was copied. */
-export type CopiedFrom = { addressee: string; subject: string; date: string };
+export type CopiedFrom = { subject: string; date: string };
 
 export type DocumentRecord = {
   id: string;

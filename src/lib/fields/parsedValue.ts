@@ -13,6 +13,8 @@ export type Answer = {
   text: string;
   /** Other values of the paper that belong to the answer, by key. */
   alsoSets?: Values;
+  /** For an answer that erases those: what the toast says that offers to undo it. */
+  undoNotice?: string;
 };
 
 export type Problem = { message: string; severity: Severity; answers?: Answer[] };

@@ -9,6 +9,7 @@ import type { Draft, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Meaning } from '@/types/template';
 
 import { agreedReductionsOf } from './agreedReductions';
+import { ownersCarriedTo } from './owners';
 import { slipValuesFor } from './paymentSlip';
 
 /** The options of a choice with the meaning `ownSide`. */
@@ -137,6 +138,7 @@ export function carryOver(source: FilledForm, target: FormTemplate, seed: DraftS
     if (handedOn[identity] !== undefined) values[key] = handedOn[identity];
     if (identity !== ISSUER && identity !== PARTNER) delete handedOn[identity];
   }
+  Object.assign(values, ownersCarriedTo(target, source));
   if (!target.hasLineItems) Object.assign(values, slipValuesFor(source, target));
   const side = fieldMeaning(target, 'ownSide');
   if (side) values[side.key] = sideOf(source);

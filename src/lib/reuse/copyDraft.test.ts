@@ -29,7 +29,7 @@ test('a copy is a new draft with the same values, date and number included', () 
     title: '1월 대금 사본',
     titleTyped: false,
     nameWhenCopied: '다라물산',
-    copiedFrom: { addressee: '다라물산', subject: '', date: '2027. 1. 6.' },
+    copiedFrom: { subject: '', date: '2027. 1. 6.' },
     status: 'draft',
     createdAt: LATER.toISOString(),
     updatedAt: LATER.toISOString(),
@@ -49,7 +49,7 @@ describe('a title that was typed on the original', () => {
 
   test('does not go out with another customer’s paper, or a renewed one', () => {
     expect(forAnother(copy).title).toBe('마바유통');
-    expect(JSON.stringify({ ...forAnother(copy), copiedFrom: undefined })).not.toContain('다라물산');
+    expect(JSON.stringify(forAnother(copy))).not.toContain('다라물산');
     expect(renewed(copy).title).toBe('다라물산');
   });
 

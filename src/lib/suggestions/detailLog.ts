@@ -1,13 +1,13 @@
 import type { FilledForm } from '@/lib/document/fillForm';
-import { fieldMeaning, locate } from '@/lib/document/places';
+import { fieldMeaning } from '@/lib/document/places';
 import { cellKey, ITEMS, rowCountOf, rowOfKey, typedAt } from '@/lib/document/values';
 import { everyPersonIn, personAt } from '@/lib/people/personFields';
-import { foldForSearch } from '@/lib/search/foldForSearch';
+import { isSomeoneElses, partnerDetailsOf } from '@/lib/reuse/owners';
 import { keyPrefixOf, specOf, suggestionKeysOf } from '@/lib/storage/suggestionKeys';
 import type { Suggestion } from '@/types/document';
 import type { PersonFields } from '@/types/person';
 
-import { ITEM_DETAILS, partnerDetailsOf, type DetailOrigin } from './suggestions';
+import { ITEM_DETAILS, type DetailOrigin } from './suggestions';
 
 /** The keys of a customer, of a person or of an item's row. */
 type Entry = { name: string; spec?: string; details: string[] };
@@ -70,20 +70,8 @@ export function createDetailLog(opened: FilledForm) {
       typedFor.set(key, typedFor.has(name) ? form.read(name).text : '');
     },
 
-    /** Once another name is typed over a name: who was there, and the keys that still hold their details. */
-    leftBehind(form: FilledForm, nameKey: string): { owner: string; keys: string[] } {
-      const owner = owners.get(nameKey)?.name ?? '';
-      const before = foldForSearch(owner);
-      const after = foldForSearch(form.read(nameKey).text);
-      // (주)다라물산 is still 다라물산, and an emptied name is nobody else yet.
-      if (before.includes(after) || after.includes(before)) return { owner, keys: [] };
-      const isLeft = (key: string) =>
-        !typedFor.has(key) && !['', locate(form.template, key)?.field.initial].includes(form.read(key).text);
-      return { owner, keys: [...new Set(entryWith(form, nameKey).details)].filter(isLeft) };
-    },
-
     originOf(form: FilledForm, key: string, picked: Suggestion): DetailOrigin {
-      if (form.read(key).text === '') return 'foreign';
+      if (form.read(key).text === '' || isSomeoneElses(form, key, picked.name)) return 'foreign';
       const typedName = typedFor.get(key);
       if (typedName !== undefined) {
         const keys = suggestionKeysOf(picked.name, specOf(picked));

@@ -1,5 +1,5 @@
 import type { FilledForm } from '@/lib/document/fillForm';
-import { fieldMeaning, type Place, repeatingSection, singleFieldsOf } from '@/lib/document/places';
+import { fieldMeaning, type Place, repeatingSection } from '@/lib/document/places';
 import { settledIn } from '@/lib/document/settled';
 import { cellKey, ITEMS } from '@/lib/document/values';
 import { convertPrice } from '@/lib/money/convertPrice';
@@ -7,6 +7,7 @@ import { groupDigits } from '@/lib/money/digits';
 import { peopleIn, personTexts } from '@/lib/people/people';
 import { personAt } from '@/lib/people/personFields';
 import { isBuying } from '@/lib/reuse/carryOver';
+import { partnerDetailsOf, withoutLeftDetails } from '@/lib/reuse/owners';
 import { personSuggestion } from '@/lib/storage/suggestionUses';
 import type { StoredValue, Suggestion, Values } from '@/types/document';
 import type { FormTemplate, VatMode } from '@/types/template';
@@ -20,11 +21,6 @@ export type DetailOrigin = 'typed' | 'own' | 'foreign';
 
 export const ITEM_DETAILS = ['spec', 'unit', 'unitPrice', 'taxFree'] as const;
 
-export const partnerDetailsOf = (template: FormTemplate) =>
-  singleFieldsOf(template).filter(
-    ({ meaning }) => meaning?.startsWith('partner.') && meaning !== 'partner.name',
-  );
-
 export function suggestionKindAt(template: FormTemplate, place: Place): Suggestion['kind'] | undefined {
   const { key, field, section } = place;
   // A field that offers this paper's own people needs no others.
@@ -34,7 +30,8 @@ export function suggestionKindAt(template: FormTemplate, place: Place): Suggesti
 }
 
 /** What a document offers to later ones. An unreadable value is not passed on. */
-export function suggestionsFrom(form: FilledForm): Suggestion[] {
+export function suggestionsFrom(written: FilledForm): Suggestion[] {
+  const form = withoutLeftDetails(written);
   const { template, draft } = form;
   const clean = (key = '') => (form.read(key).unreadable ? '' : form.read(key).text);
 

@@ -9,12 +9,12 @@ import { useTablePastedInto } from '@/features/editor/paste/usePasteRows';
 import { NameChips } from '@/features/editor/people/NameChips';
 import { useEditor } from '@/features/editor/state/editorContext';
 import { useShowOnRequest } from '@/features/editor/state/useShowOnRequest';
-import { LeftDetailsQuestion } from '@/features/editor/suggestions/LeftDetailsQuestion';
 import { Suggestions } from '@/features/editor/suggestions/Suggestions';
 import type { Place } from '@/lib/document/places';
 import { countWithAndWithoutSpaces } from '@/lib/fields/characters';
 import { dottedDate } from '@/lib/fields/dateText';
 import { typeOf } from '@/lib/fields/fieldTypes';
+import type { Answer } from '@/lib/fields/parsedValue';
 import { groupDigits } from '@/lib/money/digits';
 import { suggestionKindAt } from '@/lib/suggestions/suggestions';
 import { ask } from '@/shell/sheet';
@@ -34,7 +34,7 @@ function describeLength(text: string): string {
 
 /** A typed field, with its calendar, stock wording or suggestions. */
 export function TextField({ place, name, value, problem, required, requested, active }: Props) {
-  const { template, store, focusOrder, setValue, setValues, formatField } = useEditor();
+  const { template, store, focusOrder, setValue, setValues, setValuesWithUndo, formatField } = useEditor();
   const { now } = useWorkspace();
   const { key, field } = place;
   const set = (text: string) => setValue(key, text);
@@ -47,6 +47,12 @@ export function TextField({ place, name, value, problem, required, requested, ac
       <Calendar chosen={chosen} today={now()} onChoose={answer} />
     ));
     if (day) set(dottedDate(day));
+  }
+
+  function takeAnswer({ text, alsoSets, undoNotice }: Answer) {
+    if (!alsoSets) return set(text);
+    const values = { ...alsoSets, [key]: text };
+    return undoNotice ? setValuesWithUndo(values, undoNotice) : setValues(values);
   }
 
   const period = template.renewal?.period;
@@ -68,7 +74,7 @@ export function TextField({ place, name, value, problem, required, requested, ac
         now={now}
         onChange={set}
         takeOver={takeOver}
-        onAnswer={({ text, alsoSets }) => (alsoSets ? setValues({ ...alsoSets, [key]: text }) : set(text))}
+        onAnswer={takeAnswer}
         onFocus={() => store.setState({ active: key })}
         onBlur={() => formatField(key)}
         onNext={() => focusOrder.onNextKey(key)}
@@ -86,7 +92,6 @@ export function TextField({ place, name, value, problem, required, requested, ac
       </TypedField>
       {period?.to === key && <PeriodChips from={period.from} to={key} />}
       {active && kind && <Suggestions place={place} kind={kind} text={value} />}
-      {(kind === 'person' || kind === 'partner') && <LeftDetailsQuestion nameKey={key} />}
       {field.pickFrom && <NameChips from={field.pickFrom} name={name} value={value} onChange={set} />}
       {stock.length > 0 && (
         <Wrap role="group" aria-label={`${name} 자주 쓰는 문구`} style={styles.stock}>

@@ -2,13 +2,14 @@ import { createStore } from 'zustand';
 
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, isHidden, refillForm } from '@/lib/document/fillForm';
-import { locate } from '@/lib/document/places';
+import { locate, type Place } from '@/lib/document/places';
 import { withTypedTitle } from '@/lib/document/title';
 import { typedAt } from '@/lib/document/values';
 import { withAgreedReductions } from '@/lib/reuse/agreedReductions';
+import { ownedBy, ownerAfterTyping, ownersBeforeRenaming, rememberedWith } from '@/lib/reuse/owners';
 import { createAutosave } from '@/lib/workspace/autosave';
 import type { Workspace } from '@/lib/workspace/createWorkspace';
-import { hideActionToast, reportUnsaved } from '@/shell/toast';
+import { hideActionToast, reportUnsaved, showToast } from '@/shell/toast';
 import type { Draft, StoredValue, Values } from '@/types/document';
 
 import type { Edit, EditorState } from './editorState';
@@ -56,11 +57,14 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }
   const autosave = createAutosave(save);
 
+  /** The form whose last edit a toast offers to undo. */
+  let undoable: FilledForm | undefined;
+
   function replace(next: Draft, lastEdit: Edit, state: Partial<EditorState> = {}) {
     const before = store.getState();
     const form = refillForm(before.form, next);
     // Undoing after a later edit would take that edit with it.
-    if (before.rowsUndo) hideActionToast();
+    if (before.rowsUndo || before.form === undoable) hideActionToast();
     store.setState({
       form,
       lastEdit,
@@ -79,8 +83,35 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     replace(editDraft(template, edited, workspace.now()), how, state);
   }
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
-  const setValue = (key: string, value: StoredValue) =>
-    edit({ values: { ...draft().values, [key]: value } }, { key, typed: true });
+
+  function setValuesWithUndo(values: Values, message: string) {
+    const former = draft().values;
+    setValues(values);
+    undoable = store.getState().form;
+    showToast(message, { label: '되돌리기', onPress: () => edit({ values: former }) });
+  }
+
+  /** Only the first key finds a name whole. */
+  function ownersBeforeEditing(key: string): Values {
+    const { form, lastEdit } = store.getState();
+    return lastEdit.key === key ? {} : ownersBeforeRenaming(form, key);
+  }
+
+  function setValue(key: string, value: StoredValue) {
+    const owner = ownerAfterTyping(store.getState().form, key, String(value ?? ''));
+    edit(
+      { values: { ...draft().values, ...ownersBeforeEditing(key), ...owner, [key]: value } },
+      { key, typed: true },
+    );
+  }
+
+  /** Fills in a suggested name with the details that come with it. */
+  const pick = (name: Place, values: Values) =>
+    setValues({
+      ...ownersBeforeEditing(name.key),
+      ...ownedBy(null, rememberedWith(template, name)),
+      ...values,
+    });
 
   /** Commas, hyphens and the like, once the field is left. */
   function formatField(key: string) {
@@ -107,6 +138,8 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     edit,
     setValue,
     setValues,
+    setValuesWithUndo,
+    pick,
     formatField,
     rows: createRowActions({
       store,

@@ -20,7 +20,7 @@ type Props = { place: Place; kind: Suggestion['kind']; text: string };
 /** Customers, people or items from the user's other documents. They stay until another field is entered. */
 export function Suggestions({ place, kind, text }: Props) {
   const { listSuggestions } = useWorkspace();
-  const { template, store, setValues, focusOrder, detailLog } = useEditor();
+  const { template, store, pick, focusOrder, detailLog } = useEditor();
   const documentId = useEditorState(({ form }) => form.draft.id);
   const vatMode = useEditorState(({ form }) => form.draft.vatMode);
   const buying = useEditorState(({ form }) => isBuying(form));
@@ -39,7 +39,8 @@ export function Suggestions({ place, kind, text }: Props) {
     if (kind === 'item') focusOrder.focusAfter(place.key);
     else focusOrder.leave(place.key);
     const { form } = store.getState();
-    setValues(
+    pick(
+      place,
       valuesFromSuggestion(form, place, suggestion, (key) => detailLog.originOf(form, key, suggestion)),
     );
     store.setState(({ active }) => ({ active: active === place.key ? null : active }));
