@@ -42,10 +42,14 @@ export function joinDuties(lines: SourceLine[], fields: FieldDef[]): SourceLine[
   return joined;
 }
 
-/** Takes 졸업 or 재학 중 off the end of the words. */
+/** Takes 졸업 or 재학 중 off the end of the words, or from before a closing remark such as (학점 3.8/4.5). */
 function takeOption(words: string[], field: FieldDef): string | undefined {
-  const count = [2, 1].find((last) => optionIn(words.slice(-last).join(' '), field));
-  return count ? words.splice(-count).join(' ') : undefined;
+  const remark = words.at(-1)?.endsWith(')') ? words.findLastIndex((word) => word.startsWith('(')) : -1;
+  for (const end of [words.length, remark]) {
+    const start = [end - 2, end - 1].find((at) => at >= 0 && optionIn(words.slice(at, end).join(' '), field));
+    if (start !== undefined) return words.splice(start, end - start).join(' ');
+  }
+  return undefined;
 }
 
 export function readHistoryLine(source: string, fields: FieldDef[]): RowText | undefined {
