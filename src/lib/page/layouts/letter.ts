@@ -95,12 +95,14 @@ function printFoot(paper: Paper, section: SectionOf<'signature'>): Block {
   const { form, width } = paper;
   const senders = signersOf(paper, SEAL_SIZES.large).map((signer) => printIssuerName(signer, width, 27));
   const recipients = fillOrEmpty(form, section.text);
+  // A line none of whose values is filled takes no room.
+  const contacts = fillOrEmpty(form, section.note).replace(/\n+/g, '\n');
   const parts = [
     ...senders,
     blank(width, 36),
     recipients ? text(recipients, width, { size: 13, padY: 2 }) : undefined,
     blank(width, 6, 'thickUnderline'),
-    withGap(8, text(fillOrEmpty(form, section.note), width, { size: 12, leading: 1.75 })),
+    withGap(8, text(contacts, width, { size: 12, leading: 1.75 })),
   ];
   return keepTogether(stack(parts, { role: 'closing' }), TALLEST_UNBROKEN_FOOT);
 }
