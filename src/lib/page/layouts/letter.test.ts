@@ -57,3 +57,14 @@ test.each(['일시\t\t월요일\n모이는 곳\t강당', `구분\t내용\n경비
     expect(letter({ body })).toContain(body.split('\n')[0]?.replaceAll('\t', '    '));
   },
 );
+
+test('keeps no line in its foot for an address that it lacks', () => {
+  const distanceToPhone = (issuerAddress: string) => {
+    const form = formOf('official-letter', { issuerAddress, issuerPhone: '02-123-4567' });
+    const [number = 0, phone = 0] = layOutPages(form, {})
+      .sheets.flat()
+      .flatMap((mark) => (mark.kind === 'text' && /^(시행|전화)/.test(mark.text) ? mark.baseline : []));
+    return phone - number;
+  };
+  expect(distanceToPhone('가나구 다라로 12') / distanceToPhone('')).toBeCloseTo(2);
+});
