@@ -18,6 +18,11 @@ export function rowOfKey(key: string): { table: string; row: number } | undefine
 
 export const countKey = (rows: string) => `${rows}.rows`;
 
+export const OWNER = 'WrittenFor';
+
+/** Holds the name that a value was written for. */
+export const ownerKey = (key: string) => key + OWNER;
+
 /** A ticked checkbox reads as "true" and an unticked one as empty. */
 export function typedAt(values: Values, key: string): string {
   const value = Object.hasOwn(values, key) ? values[key] : null;

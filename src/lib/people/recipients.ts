@@ -1,6 +1,6 @@
 // One certificate for many: a form's `sheetEach` table has a sheet for each row.
 import { locate, repeatingSection } from '@/lib/document/places';
-import { cellKey, rowCountOf, typedAt } from '@/lib/document/values';
+import { cellKey, ownerKey, rowCountOf, typedAt } from '@/lib/document/values';
 import { cleanLine } from '@/lib/fields/readText';
 import type { Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Section } from '@/types/template';
@@ -41,5 +41,6 @@ export function withSingleRecipient(template: FormTemplate, values: Values, rows
     textIn(row, 'name') === name &&
     columns.every((key) => !textIn(row, key) || ['', textIn(row, key)].includes(textIn(values, key)));
   if (name === '' || recipientNames(template, values).length > 0 || rows.some(isSamePerson)) return rows;
-  return [Object.fromEntries(columns.map((key) => [key, typedAt(values, key)])), ...rows];
+  const moved = [...columns, ...columns.map(ownerKey).filter((key) => values[key])];
+  return [Object.fromEntries(moved.map((key) => [key, typedAt(values, key)])), ...rows];
 }

@@ -2,16 +2,12 @@
 import { customerKeyOf } from '@/lib/billing/papers';
 import { type FilledForm, placesIn } from '@/lib/document/fillForm';
 import { fieldMeaning, locate, type Place, repeatingSection, singleFieldsOf } from '@/lib/document/places';
-import { typedAt } from '@/lib/document/values';
+import { OWNER, ownerKey, typedAt } from '@/lib/document/values';
 import { holdsText } from '@/lib/fields/fieldTypes';
 import { UNKNOWN } from '@/lib/fields/parsedValue';
 import { personAt } from '@/lib/people/personFields';
 import type { Values } from '@/types/document';
 import type { FormTemplate } from '@/types/template';
-
-const OWNER = 'WrittenFor';
-
-const ownerKey = (key: string) => key + OWNER;
 
 export const ownerOf = ({ draft }: FilledForm, key: string) => typedAt(draft.values, ownerKey(key));
 

@@ -5,6 +5,7 @@ import { createMemoryRepository } from '@test/storage/createMemoryRepository';
 import { exportWarnings, problemAt } from '@/lib/checks/problems';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
 import { locate, repeatingSection } from '@/lib/document/places';
+import { withSingleRecipient } from '@/lib/people/recipients';
 import { carryOver } from '@/lib/reuse/carryOver';
 import { suggestionsFrom } from '@/lib/suggestions/suggestions';
 
@@ -89,6 +90,17 @@ test('a pick brings its own details, even equal ones, and leaves the rows in dou
   editor.pick(locate(editor.template, 'name')!, { ...PERSON, name: '이몽룡' });
   editor.rows.remove(repeatingSection(editor.template, 'posts')!, 0);
   expect(editor.left()).toEqual(hers('경력 사항'));
+});
+
+test('an unanswered question goes with the person who comes to head a list', async () => {
+  const { template, rows, form, type, left } = await open('completion-certificate', {
+    name: '성춘향',
+    department: '영업팀',
+  });
+  type({ name: '이몽룡' });
+  const listed = withSingleRecipient(template, form().draft.values, [{ name: '심청' }]);
+  rows.replaceAll(repeatingSection(template, 'recipients')!, listed);
+  expect(left()).toEqual(hers('소속'));
 });
 
 test('an unanswered question goes on to the next paper of the deal', async () => {
