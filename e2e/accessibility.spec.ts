@@ -4,7 +4,7 @@ import type { AppUser } from '@test/browser/AppUser';
 import { expect, test } from '@test/browser/fixtures';
 import { setTextScale } from '@test/browser/textScale';
 
-const DEEP_FORMS = [
+const COMMON_FORMS = [
   '견적서',
   '간이영수증',
   '거래명세서',
@@ -142,7 +142,7 @@ test('the catalogue and the featured editors fit at 357% text', async ({ user, p
   await setTextScale(page, 3.57);
   await expect(user.text('견적서')).toHaveCSS('font-size', '54px');
   expect.soft(await layoutFaults(page), 'catalogue').toEqual([]);
-  for (const name of DEEP_FORMS) {
+  for (const name of COMMON_FORMS) {
     await user.start(name);
     await user.unfoldAll();
     expect.soft(await layoutFaults(page), name).toEqual([]);
