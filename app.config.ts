@@ -30,7 +30,7 @@ const apiReasons = {
 const config: ExpoConfig = {
   name: '서류뚝딱',
   slug: 'korean-business-document-maker',
-  version: '1.1.0',
+  version: '2.0.0',
   orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: brand.page,
@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: appId,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // The system's sheets speak the language that the app declares.
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
