@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useShortScreen } from '@/components/useLayout';
 import { truncate } from '@/lib/fields/characters';
-import type { ListStatus } from '@/lib/workspace/bookkeeper';
+import type { ListStatus } from '@/lib/workspace/documentFinder';
 import { ask } from '@/shell/sheet';
 import { reportFailure } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { formatWon } from '@/lib/money/digits';
-import type { ListFilter } from '@/lib/workspace/bookkeeper';
+import type { ListFilter } from '@/lib/workspace/documentFinder';
 import type { Tally } from '@/types/repository';
 
 import { countText } from './describeDocument';

@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/EmptyState';
 import { Spinner } from '@/components/Spinner';
-import type { ListStatus } from '@/lib/workspace/bookkeeper';
+import type { ListStatus } from '@/lib/workspace/documentFinder';
 
 import { type DocumentList, hasChoices, isSearching } from './useDocumentList';
 

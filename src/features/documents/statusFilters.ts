@@ -1,4 +1,4 @@
-import type { ListStatus } from '@/lib/workspace/bookkeeper';
+import type { ListStatus } from '@/lib/workspace/documentFinder';
 
 import { BADGES } from './Badge';
 

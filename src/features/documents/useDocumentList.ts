@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ListFilter } from '@/lib/workspace/bookkeeper';
+import type { ListFilter } from '@/lib/workspace/documentFinder';
 import { useOnWipe } from '@/shell/useOnWipe';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { DocumentSummary } from '@/types/document';

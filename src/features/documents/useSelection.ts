@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { ListFilter } from '@/lib/workspace/bookkeeper';
+import type { ListFilter } from '@/lib/workspace/documentFinder';
 import { reportFailure } from '@/shell/toast';
 import { useOnWipe } from '@/shell/useOnWipe';
 import { useWorkspace } from '@/shell/workspaceContext';

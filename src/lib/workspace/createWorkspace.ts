@@ -15,8 +15,9 @@ import type { Draft, ExportRecord, IssuerProfile } from '@/types/document';
 import type { Ports } from '@/types/ports';
 import type { FormTemplate } from '@/types/template';
 
-import { createBookkeeper, type ListQuery } from './bookkeeper';
+import { createBookkeeper } from './bookkeeper';
 import { createChanges } from './changes';
+import { createDocumentFinder, type ListQuery } from './documentFinder';
 import { createDraftKeeper } from './draftKeeper';
 import { templateFor } from './formOf';
 import { createPicturePicker } from './pickPicture';
@@ -107,6 +108,7 @@ export async function createWorkspace(
     now,
     onChange: () => changes.announce('documents'),
   });
+  const finder = createDocumentFinder({ repository, drafts, readLedger: books.readLedger, now });
 
   const saveProfile = queued(() => profile.write().then(drafts.writeWaiting));
 
@@ -138,10 +140,10 @@ export async function createWorkspace(
     markUsed: queued(used),
     /** A search that was aborted while it waited in the queue is skipped. */
     list: queued(async (query: ListQuery, signal?: { aborted: boolean }) =>
-      signal?.aborted ? [] : books.list(query),
+      signal?.aborted ? [] : finder.list(query),
     ),
-    tally: queued(books.tally),
-    listFilterChoices: queued(books.listFilterChoices),
+    tally: queued(finder.tally),
+    listFilterChoices: queued(finder.listFilterChoices),
     findDuplicateNumber: queued(async (form: FilledForm): Promise<DuplicateNumber | null> => {
       const query = { templateId: form.template.id, numbers: numbersOf(form), exceptId: form.draft.id };
       return query.numbers.length > 0 ? repository.findNumbered(query, drafts.unsavedDocuments()) : null;
