@@ -599,3 +599,17 @@ test("a statement's second line in one invoice is cautioned", async () => {
     { key: 'items.2.name', caution: true, message: expect.stringMatching(/1번.*두 번 청구/) },
   ]);
 });
+
+test('미청구 leaves out what was paid on the spot, unless that may have paid an invoice', async () => {
+  const { workspace, invoice, statement } = await openShop();
+  await invoice('2026. 11. 30.', 100);
+  await statement('2026. 12. 1.', 70, { paid: '70', previous: '100' });
+  const listed = [
+    await statement('2026. 12. 2.', 70, { paid: '69' }),
+    await statement('2026. 12. 3.', 70, { paid: '71' }),
+    await statement('2026. 12. 4.', 100, { paid: '100' }),
+  ];
+  await statement('2026. 12. 5.', 100, { paid: '100', partnerName: '마바상회' });
+  const unbilled = await workspace.list({ text: '', status: 'unbilled', limit: 9 });
+  expect(unbilled.map(({ id }) => id).reverse()).toEqual(listed);
+});

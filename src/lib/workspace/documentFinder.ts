@@ -1,5 +1,6 @@
 import { isOverdue, type Ledger, owedOn } from '@/lib/billing/ledger';
-import { customerKeyOf, distinctPapers, INVOICE, STATEMENT } from '@/lib/billing/papers';
+import { customerKeyOf, INVOICE, STATEMENT } from '@/lib/billing/papers';
+import { unbilledAmong } from '@/lib/billing/unbilled';
 import { isoDate } from '@/lib/fields/dateText';
 import type { BillingFilter, BillingPaper, Owed } from '@/types/billing';
 import type { DocumentSummary } from '@/types/document';
@@ -32,11 +33,12 @@ export function createDocumentFinder({ repository, drafts, readLedger, now }: Pa
     repository.listBillingPapers({ templateId: STATEMENT, among }, drafts.unsavedDocuments());
 
   async function idsWith(status: BillingFilter): Promise<string[]> {
-    const { invoices, ofInvoice, billOf } = await readLedger();
+    const ledger = await readLedger();
+    const { invoices, ofInvoice } = ledger;
     const today = isoDate(now());
     const found =
       status === 'unbilled'
-        ? distinctPapers(await readStatements()).filter(({ id, total }) => total !== '0' && !billOf(id))
+        ? unbilledAmong(await readStatements(), ledger)
         : invoices.filter(({ id }) =>
             status === 'overdue' ? isOverdue(ofInvoice(id), today) : ofInvoice(id)?.state === 'unpaid',
           );
