@@ -100,6 +100,16 @@ describe('청구서', () => {
     ]);
   });
 
+  test('does not call an amount free of VAT when it holds a 전월 미수금', () => {
+    const taxFree = items.map((row) => ({ ...row, taxFree: true }));
+    const remarkWith = (arrears) => after(linesOf('invoice', { items: taxFree, arrears }), '청구금액');
+    expect(['', '0', '11000'].flatMap(remarkWith)).toEqual([
+      '(부가세 없음)',
+      '(부가세 없음)',
+      '(미수금 포함)',
+    ]);
+  });
+
   test('keeps the 경칭, terms and contact of a 견적서 by way of a 거래명세서', () => {
     const typed = { honorific: '귀중', paymentTerms: '월말 결제', issuerContact: '임꺽정' };
     const next = (source, id) => fillForm(findTemplate(id), carryOver(source, findTemplate(id), seedOf()));

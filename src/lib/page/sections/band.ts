@@ -1,3 +1,4 @@
+import { readMeaning } from '@/lib/document/fillForm';
 import { isTaxFree } from '@/lib/money/price';
 import type { Block } from '@/lib/page/blocks/block';
 import { ruledRow } from '@/lib/page/blocks/row';
@@ -15,7 +16,10 @@ function taxRemark({ form }: Paper, of: string): string {
   if (form.template.vatMode === 'none') return '';
   const { lines } = form.pricing();
   const isAllTaxFree = lines.some(Boolean) && lines.every((line) => !line || isTaxFree(line.share));
-  return form.draft.vatMode === 'none' || isAllTaxFree ? '(부가세 없음)' : '(부가세 포함)';
+  if (form.draft.vatMode !== 'none' && !isAllTaxFree) return '(부가세 포함)';
+  // What was owed before may hold VAT of its own.
+  const holdsArrears = of !== 'totals.total' && readMeaning(form, 'owedBefore').hundredths;
+  return holdsArrears ? '(미수금 포함)' : '(부가세 없음)';
 }
 
 /** A headline amount in words and digits. */
