@@ -14,6 +14,7 @@ type Debt = {
   invoice: BillingPaper;
   /** What it asks for, less what came in on later statements and what later invoices have taken over in part. */
   asked: bigint;
+  paidOnStatements: bigint;
   credits: Credit[];
   /** The part of its 전월 미수금 that no earlier invoice accounts for. */
   fromElsewhere: bigint;
@@ -88,6 +89,7 @@ function debtsOf(invoices: BillingPaper[], laterLines: BilledStatement[]): Map<s
     const debt: Debt = {
       invoice,
       asked: BigInt(invoice.due ?? 0) - paid,
+      paidOnStatements: paid,
       credits: [],
       fromElsewhere: carried,
     };
@@ -155,6 +157,11 @@ export function ledgerOf(invoices: BillingPaper[], laterLines: BilledStatement[]
     askedBy(id: string): bigint {
       const debt = debts.get(id);
       return debt ? most(0n, debt.asked - sumOf(debt.credits.map(({ won }) => won))) : 0n;
+    },
+    /** What has come in of its amount through other papers: later statements, and the invoices that it carries. */
+    receivedElsewhere(id: string): bigint {
+      const debt = debts.get(id);
+      return debt ? debt.paidOnStatements + sumOf(debt.credits.map(({ won }) => won)) : 0n;
     },
     /** Undefined for an invoice that asks for nothing. */
     ofInvoice: (id: string) => standings.get(id),

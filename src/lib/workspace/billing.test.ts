@@ -613,3 +613,17 @@ test('미청구 leaves out what was paid on the spot, unless that may have paid 
   const unbilled = await workspace.list({ text: '', status: 'unbilled', limit: 9 });
   expect(unbilled.map(({ id }) => id).reverse()).toEqual(listed);
 });
+
+test('an 입금표 is for what the books say was left of its invoice', async () => {
+  const { workspace, open, invoice, statement, pay, takeOffer } = await openShop();
+  const slipFor = async (id: string) =>
+    (await open(await workspace.carryOver(id, 'payment-slip'))).read('paid').text;
+  const november = await invoice('2026. 11. 30.', 100);
+  const delivery = await statement('2026. 12. 5.', 300, { paid: '40' });
+  const { id: december } = await workspace.bundle([delivery], [delivery]);
+  await takeOffer(december, 'arrears');
+  expect([await slipFor(november), await slipFor(december)]).toEqual(['60', '360']);
+  await pay(november);
+  expect([await slipFor(november), await slipFor(december)]).toEqual(['60', '300']);
+  expect((await open(december)).pricing().due).toBe(360n);
+});

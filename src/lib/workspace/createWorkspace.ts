@@ -1,4 +1,5 @@
-import { INVOICE } from '@/lib/billing/papers';
+import { INVOICE, RECEIPTS } from '@/lib/billing/papers';
+import { withKnownReceipts } from '@/lib/billing/withKnownReceipts';
 import type { DuplicateNumber } from '@/lib/checks/duplicateNumber';
 import { editDraft } from '@/lib/document/editDraft';
 import { type FilledForm, fillForm } from '@/lib/document/fillForm';
@@ -193,7 +194,10 @@ export async function createWorkspace(
     }),
 
     carryOver: queued(async (id: string, templateId: string) => {
-      const source = await used(id);
+      const paper = await used(id);
+      const source = RECEIPTS.includes(templateId)
+        ? withKnownReceipts(paper, await books.readLedger())
+        : paper;
       const target = templateFor(templateId);
       return addToEdit(target, carryOver(source, target, await seedFor(target)));
     }),
