@@ -2,12 +2,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { formatWon } from '@/lib/money/digits';
 import { askAboutRebilling } from '@/sharedFeatures/carryOver/askAboutRebilling';
+import { askAboutReceipts } from '@/sharedFeatures/carryOver/askAboutReceipts';
 import { ask } from '@/shell/sheet';
 import { showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
-
-import { askAboutReceipts } from './askAboutReceipts';
 
 /** Makes one invoice of the chosen statements, or says why not. */
 export function useBundleStatements(onCreated: (id: string) => void) {

@@ -3,12 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { owedOn } from '@/lib/billing/ledger';
 import { mergeDoubts } from '@/lib/billing/receiptDoubts';
 import { formatWon } from '@/lib/money/digits';
+import { askAboutReceipts } from '@/sharedFeatures/carryOver/askAboutReceipts';
 import { ask } from '@/shell/sheet';
 import { reportFailure, showToast } from '@/shell/toast';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { DocumentSummary } from '@/types/document';
 
-import { askAboutReceipts } from './askAboutReceipts';
 import { countText, titleOf } from './describeDocument';
 import { PaymentForm } from './PaymentForm';
 

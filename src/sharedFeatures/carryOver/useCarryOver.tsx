@@ -7,6 +7,7 @@ import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
 import { askAboutRebilling } from './askAboutRebilling';
+import { askAboutReceipts } from './askAboutReceipts';
 
 export const CARRY_OVER = '다른 서식으로 이어 쓰기';
 
@@ -15,15 +16,21 @@ export function useCarryOver(onCreated: (id: string) => void) {
   const workspace = useWorkspace();
   const once = useOneAtATime('이어 쓰지 못했습니다.');
 
+  async function markPaid(id: string) {
+    const paidOn = await askAboutReceipts(await workspace.paymentDoubts(id));
+    if (!paidOn) return;
+    await workspace.markPaid(id, workspace.now(), paidOn);
+    showToast('입금을 확인했습니다.');
+  }
+
   /** A receipt may be for a part, or be written ahead, so it marks nothing by itself. */
   async function offerToMarkPaid(id: string) {
     const [source] = await workspace.list({ text: '', id, limit: 1 });
     if (source?.standing?.state !== 'unpaid') return;
-    const markPaid = () =>
-      workspace
-        .markPaid(id, workspace.now())
-        .then(() => showToast('입금을 확인했습니다.'), reportFailure('입금 확인을 저장하지 못했습니다.'));
-    showToast('청구서는 아직 미수로 남아 있습니다.', { label: '입금 확인', onPress: markPaid });
+    showToast('청구서는 아직 미수로 남아 있습니다.', {
+      label: '입금 확인',
+      onPress: () => markPaid(id).catch(reportFailure('입금 확인을 저장하지 못했습니다.')),
+    });
   }
 
   async function carry(id: string) {

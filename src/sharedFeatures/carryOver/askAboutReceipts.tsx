@@ -10,9 +10,10 @@ import { listOf } from '@/lib/billing/checkBundle';
 import type { ReceiptDoubt } from '@/lib/billing/receiptDoubts';
 import { dottedDate } from '@/lib/fields/dateText';
 import { formatWon } from '@/lib/money/digits';
-import { nameOf } from '@/sharedFeatures/carryOver/askAboutRebilling';
 import { ask } from '@/shell/sheet';
 import { theme } from '@/theme/theme';
+
+import { nameOf } from './askAboutRebilling';
 
 type Props = { doubts: ReceiptDoubt[]; onAnswer(statementIds: string[]): void };
 
