@@ -330,6 +330,9 @@ describe("a freelancer's 청구서", () => {
 
   test('is offered no price that a 할인율 would move off the agreed amount', () => {
     const form = retyped(invoice, { agreedNetPay: '200만', discountRate: '10' });
-    expect(problemOf(form, 'agreedNetPay')).toMatchObject({ severity: 'caution', answers: [] });
+    expect(problemOf(form, 'agreedNetPay')).toMatchObject({
+      severity: 'caution',
+      answers: [{ label: '지우기' }],
+    });
   });
 });

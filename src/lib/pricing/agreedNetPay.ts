@@ -45,6 +45,9 @@ export function missedNetPay(form: FilledForm): Problem | undefined {
     total;
   return {
     ...cautionOf(`세금을 떼고 ${text}원을 받으려면 합계가 ${formatWon(total)}이어야 합니다.`),
-    answers: changes.flatMap((change) => (change && reachesTotal(change) ? { ...change, text } : [])),
+    answers: [
+      ...changes.flatMap((change) => (change && reachesTotal(change) ? { ...change, text } : [])),
+      { label: '지우기', text: '' },
+    ],
   };
 }
