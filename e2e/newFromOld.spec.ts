@@ -29,6 +29,14 @@ test('an invoice from a statement asks for its balance, into today’s account',
   await user.tap('원래 서류의 정보로 되돌리기');
   await user.preview();
   await expect(user.paper()).toContainText('000-1234-567890');
+
+  await user.showDocuments();
+  await user.tap(/^다라물산, 거래명세서/);
+  await user.tap('미리보기');
+  await user.tap(/^입금계좌: .*999-9999/);
+  await user.tap('지금 계좌로 바꾸기');
+  await user.tap('미리보기');
+  await expect(user.paper()).toContainText('999-9999');
 });
 
 test('a renewed report moves on a week and starts empty, which can be undone', async ({ user }) => {

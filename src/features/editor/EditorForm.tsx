@@ -13,6 +13,7 @@ import { AdjustmentsCard } from './money/AdjustmentsCard';
 import { BalanceOffer } from './money/BalanceOffer';
 import { TotalsCard } from './money/TotalsCard';
 import { WithholdingNotice } from './money/WithholdingNotice';
+import { FormerAccountNotice } from './offers/FormerAccountNotice';
 import { OfferInEditor } from './offers/OfferInEditor';
 import { RenewalOffer } from './offers/RenewalOffer';
 import { ReplacedDetailsNotice } from './offers/ReplacedDetailsNotice';
@@ -55,6 +56,7 @@ export function EditorForm({ children }: { children?: ReactNode }) {
         <Fragment key={index}>
           {cardOf(section)}
           {!section.repeat && <OfferInEditor section={section} />}
+          <FormerAccountNotice section={section} />
           <BalanceOffer section={section} />
           {index === lastPriced && <TotalsCard />}
         </Fragment>

@@ -163,6 +163,11 @@ export function ledgerOf(invoices: BillingPaper[], laterLines: BilledStatement[]
       const debt = debts.get(id);
       return debt ? debt.paidOnStatements + sumOf(debt.credits.map(({ won }) => won)) : 0n;
     },
+    /** Whether nothing is left to pay of an invoice, or of the one that bills a statement. */
+    isSettled(id: string): boolean {
+      const debt = debts.get(id) ?? bills.get(id)?.debt;
+      return debt !== undefined && isSettled(debt);
+    },
     /** Undefined for an invoice that asks for nothing. */
     ofInvoice: (id: string) => standings.get(id),
 

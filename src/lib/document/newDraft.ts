@@ -1,5 +1,6 @@
 import { dottedDate, dottedMonth } from '@/lib/fields/dateText';
 import { knownTexts } from '@/lib/people/people';
+import { accountMark } from '@/lib/profile/ownDetails';
 import { profileForParty } from '@/lib/profile/ownName';
 import type { Draft, IssuerProfile, StoredValue, Values } from '@/types/document';
 import type { FieldDef, FormTemplate, Repeat, Section, VatMode } from '@/types/template';
@@ -86,7 +87,12 @@ export function newDraft(template: FormTemplate, { id, now, profile, serial }: D
     templateVersion: template.version,
     title: '',
     titleTyped: false,
-    values: { ...values, ...writer, ...numberValues(template, now, serial) },
+    values: {
+      ...values,
+      ...writer,
+      ...accountMark(template, profile),
+      ...numberValues(template, now, serial),
+    },
     vatMode: startingVatMode(template, profile?.defaultVatMode),
     sourceDocumentId: null,
     offersRenewal: false,

@@ -10,8 +10,16 @@ import type { FieldDef, FormTemplate, ProfileKey } from '@/types/template';
 export const ownDetailOf = ({ prefillFrom, prefillOnly }: FieldDef): ProfileKey | undefined =>
   prefillFrom && !prefillOnly ? prefillFrom : undefined;
 
-const ACCOUNT: ProfileKey[] = ['bankName', 'accountNumber', 'accountHolder'];
+export const ACCOUNT: ProfileKey[] = ['bankName', 'accountNumber', 'accountHolder'];
 const PICTURES: ProfileKey[] = ['sealImagePath', 'logoImagePath'];
+
+/** The unseen value that holds the profile's account number as it was when the paper was written. */
+export const PROFILE_ACCOUNT = 'profileAccount';
+
+export const accountMark = (template: FormTemplate, profile: IssuerProfile | null): Values =>
+  profile?.accountNumber && singleFieldsOf(template).some((field) => ownDetailOf(field) === 'accountNumber')
+    ? { [PROFILE_ACCOUNT]: profile.accountNumber }
+    : {};
 
 /** What has changed about the user since. A paper in another's name, and a field left blank, stay as they are. */
 function writersChanges(template: FormTemplate, draft: Draft, profile: IssuerProfile | null) {
@@ -62,7 +70,7 @@ export function withTodaysDetails(
   const isWorthSaying = changes.some(({ key }) => draft.values[key] !== undefined);
   return {
     ...draft,
-    values: { ...draft.values, ...todaysValues },
+    values: { ...draft.values, ...todaysValues, ...accountMark(template, profile) },
     replacedDetails: isWorthSaying ? formerValues : undefined,
   };
 }

@@ -29,3 +29,8 @@ export const profileTypedIn = ({ template, read }: FilledForm): Partial<IssuerPr
       .filter((field) => ownDetailOf(field) && read(field.key).text !== '')
       .map((field) => [ownDetailOf(field), read(field.key).text]),
   );
+
+export function isIssuedBy(form: FilledForm, profile: IssuerProfile): boolean {
+  const { companyName, representative } = profileTypedIn(form);
+  return (companyName ?? representative) === (profile.companyName || profile.representative).trim();
+}

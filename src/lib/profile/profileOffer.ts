@@ -7,7 +7,7 @@ import type { FieldDef, ProfileKey, Section } from '@/types/template';
 
 import { ownDetailOf } from './ownDetails';
 import { isIssuedByPerson } from './ownName';
-import { profileTypedIn } from './profile';
+import { isIssuedBy, profileTypedIn } from './profile';
 
 /** Each part, with the mark that the profile gets once it has been offered. */
 const OFFERED_MARKS = {
@@ -34,11 +34,6 @@ function writerOf(form: FilledForm, { representative, phone, email, address }: I
   const employers: Person = person.name === representative ? {} : { phone, email, address };
   const isOwn = (detail: PersonDetail) => person[detail] && person[detail] !== employers[detail];
   return Object.fromEntries(OWN_DETAILS.filter(isOwn).map((detail) => [detail, person[detail]]));
-}
-
-function isIssuedBy(form: FilledForm, profile: IssuerProfile): boolean {
-  const { companyName, representative } = profileTypedIn(form);
-  return (companyName ?? representative) === (profile.companyName || profile.representative).trim();
 }
 
 /** The parts that these sections name. Each is offered once, to a user who has not filled it in. */

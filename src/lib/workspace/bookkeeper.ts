@@ -68,6 +68,7 @@ export function createBookkeeper({ repository, drafts, existing, now, onChange }
     forget,
     setPayment,
 
+    isSettled: async (id: string) => (await readLedger()).isSettled(id),
     paymentDoubts: async (id: string) => (await receiptsAround(id))?.doubtsOnPaying(id) ?? [],
 
     /**

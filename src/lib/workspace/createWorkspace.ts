@@ -202,6 +202,7 @@ export async function createWorkspace(
       return addToEdit(target, carryOver(source, target, await seedFor(target)));
     }),
 
+    isSettled: queued(books.isSettled),
     paymentDoubts: queued(books.paymentDoubts),
     markPaid: queued(books.markPaid),
     setPayment: queued(books.setPayment),
