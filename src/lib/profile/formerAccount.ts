@@ -9,6 +9,9 @@ import type { FormTemplate, Section } from '@/types/template';
 import { ACCOUNT, accountMark, ownDetailOf, PROFILE_ACCOUNT } from './ownDetails';
 import { isIssuedBy } from './profile';
 
+/** Export's caution leads to the editor's notice, and not to the field, whose keyboard would cover that. */
+export const FORMER_ACCOUNT_KEY = 'formerAccount';
+
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 /** None for an account that was put in place of the profile's on purpose. */
@@ -27,7 +30,7 @@ export function formerAccountIn(
   if (whenWritten ? papers !== whenWritten : !isIssuedBy(form, profile)) return undefined;
   const account = `${profile.bankName} ${profile.accountNumber}`.trim();
   return {
-    key,
+    key: FORMER_ACCOUNT_KEY,
     name: section.title,
     message: `지금 설정에 있는 계좌(${account})와 다릅니다.`,
     caution: true,

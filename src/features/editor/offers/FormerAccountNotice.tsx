@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { ScrollTarget } from '@/features/editor/fields/ScrollTarget';
 import { useEditor, useEditorState } from '@/features/editor/state/editorContext';
-import { formerAccountIn, todaysAccount } from '@/lib/profile/formerAccount';
+import { FORMER_ACCOUNT_KEY, formerAccountIn, todaysAccount } from '@/lib/profile/formerAccount';
 import { accountMark } from '@/lib/profile/ownDetails';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { Section } from '@/types/template';
@@ -14,18 +15,20 @@ function Question({ text }: { text: string }) {
   const settled = useQuery({ queryKey: ['settled', documentId], queryFn: () => isSettled(documentId) });
   if (settled.isPending || settled.data) return null;
   return (
-    <Notice text={text}>
-      <Button
-        kind="solid"
-        label="지금 계좌로 바꾸기"
-        onPress={() => setValues(todaysAccount(template, profile()))}
-      />
-      <Button
-        kind="plain"
-        label="이 계좌로 두기"
-        onPress={() => setValues(accountMark(template, profile()))}
-      />
-    </Notice>
+    <ScrollTarget id={FORMER_ACCOUNT_KEY}>
+      <Notice text={text}>
+        <Button
+          kind="solid"
+          label="지금 계좌로 바꾸기"
+          onPress={() => setValues(todaysAccount(template, profile()))}
+        />
+        <Button
+          kind="plain"
+          label="이 계좌로 두기"
+          onPress={() => setValues(accountMark(template, profile()))}
+        />
+      </Notice>
+    </ScrollTarget>
   );
 }
 
