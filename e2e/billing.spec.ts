@@ -70,9 +70,19 @@ test('a bundle opens with what is still owed from before in sight', async ({ use
   await expect(user.text('청구금액 16,000원')).toBeVisible();
 
   await user.fill({ '문서 제목': '청구' });
-  await user.tap('다른 서식으로 이어 쓰기');
+  await user.back();
+  await writeStatement(user, '다음 납품', '다라물산', '20000');
+  await user.tap('전잔금 16,000원 넣기');
+  await user.unfoldAll();
+  await user.fill({ 입금액: '4000' });
+  await user.showDocuments();
+  await user.actOn('청구', '다른 서식으로 이어 쓰기');
   await user.answer('입금표');
+  await user.field('입금자').waitFor();
   await user.tap('입금 확인');
+  await user.answer('예, 그 청구서의 대금입니다');
   await user.showDocuments();
   await expect(user.documentCard('청구')).toContainText(/입금 \d{4}\./);
+  await writeStatement(user, '셋째 납품', '다라물산', '500');
+  await expect(user.button('전잔금 22,000원 넣기')).toBeVisible();
 });
