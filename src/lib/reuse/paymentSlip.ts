@@ -23,10 +23,15 @@ const valuesByMeaning = (template: FormTemplate, meanings: Meaning[], text: stri
 const vatRuleOf = (template: FormTemplate) =>
   singleFieldsOf(template).flatMap(({ derive }) => (derive?.op === 'vat' ? derive : []))[0];
 
+/** A bundle's line is a brief itself. */
+const AND_OTHERS = / 외 (\d+)건$/;
+
 /** 복사용지 외 2건 */
 export function itemsInBrief(form: FilledForm): string {
-  const [first = '', ...others] = form.lookUp(`${ITEMS}.name`).flatMap(({ text }) => text || []);
-  return others.length > 0 ? `${first} 외 ${others.length}건` : first;
+  const names = form.lookUp(`${ITEMS}.name`).flatMap(({ text }) => text || []);
+  const count = names.reduce((sum, name) => sum + 1 + Number(AND_OTHERS.exec(name)?.[1] ?? 0), 0);
+  const first = names[0]?.replace(AND_OTHERS, '') ?? '';
+  return count > 1 ? `${first} 외 ${count - 1}건` : first;
 }
 
 /** The source's figures on a form of one amount, such as 입금표. Undefined if it cannot show them. */

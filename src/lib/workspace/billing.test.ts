@@ -627,3 +627,14 @@ test('an 입금표 is for what the books say was left of its invoice', async () 
   expect([await slipFor(november), await slipFor(december)]).toEqual(['60', '300']);
   expect((await open(december)).pricing().due).toBe(360n);
 });
+
+test("a bundle's 입금표 counts the items of all its statements", async () => {
+  const { workspace, open, statement, bill } = await openShop();
+  const items = [item('1', '100', '양파'), item('1', '100', '두부')];
+  const bundle = await bill(
+    await statement('2026. 12. 5.', 0, { items }),
+    await statement('2026. 12. 6.', 0, { items }),
+  );
+  const slip = await open(await workspace.carryOver(bundle, 'payment-slip'));
+  expect(slip.read('subject').text).toBe('12/5 양파 외 3건');
+});
