@@ -140,6 +140,7 @@ test('a quotation becomes a statement in 3 taps, and keeps its total down to the
 });
 
 test('a number is never proposed twice, and a copy takes a new one in one tap', async ({ user }) => {
+  await user.setProfile();
   await user.writeQuotation('지울 거래처');
   await expect(user.field('견적번호')).toHaveValue(/^\d{4}-001$/);
   await user.showDocuments();
@@ -155,7 +156,12 @@ test('a number is never proposed twice, and a copy takes a new one in one tap', 
   await user.tap('사본 열기');
   await expect(user.field('견적일')).toHaveValue('2020. 3. 2.');
   await expect(user.field('견적번호')).toHaveValue(/-002$/);
-  await user.tap('오늘 날짜와 새 번호로 바꾸기');
+  // 미리보기 comes before the database has given the number.
+  await user
+    .button(/^(오늘 날짜와 새 번호로 바꾸기|미리보기)$/)
+    .evaluateAll((buttons: HTMLElement[]) => buttons.forEach((button) => button.click()));
+  await expect(user.paper()).toContainText(/\d{4}-003/);
+  await user.back();
   await expect(user.field('견적번호')).toHaveValue(/-003$/);
   await expect(user.field('견적일')).toHaveValue(today);
 

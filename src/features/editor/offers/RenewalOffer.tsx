@@ -6,7 +6,6 @@ import { useEditor, useEditorState } from '@/features/editor/state/editorContext
 import type { FilledForm } from '@/lib/document/fillForm';
 import { fieldMeaning } from '@/lib/document/places';
 import { plansAsResults, previewRenewal, renewDraft } from '@/lib/reuse/renewDraft';
-import { hideActionToast, showToast } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 import type { FormTemplate } from '@/types/template';
@@ -32,7 +31,7 @@ function answerFor(template: FormTemplate): string {
 
 function Offer() {
   const { renewalSeed, now } = useWorkspace();
-  const { template, store, edit } = useEditor();
+  const { template, store, edit, editWithUndo, flush } = useEditor();
   // Worded once, so that the form does not jump while it is typed in.
   const [question] = useState(() => questionFor(store.getState().form, now()));
   const hasPlans = useEditorState(({ form }) => plansAsResults(form) !== null);
@@ -42,15 +41,10 @@ function Offer() {
     const seed = await renewalSeed(store.getState().form);
     const copy = store.getState().form;
     const renewed = renewDraft(copy, seed);
-    edit({ ...renewed, values: (fromPlans && plansAsResults(copy, renewed.values)) || renewed.values });
-    const undo = () => edit({ replacedDetails: undefined, ...copy.draft });
-    showToast('새 서류로 바꾸었습니다.', { label: '되돌리기', onPress: undo });
-    // Undoing after a later edit would take that edit with it.
-    const stop = store.subscribe(({ form }, before) => {
-      if (form === before.form) return;
-      stop();
-      hideActionToast();
-    });
+    const values = (fromPlans && plansAsResults(copy, renewed.values)) || renewed.values;
+    editWithUndo({ ...renewed, values }, '새 서류로 바꾸었습니다.');
+    // 미리보기 may have been tapped while the number was being taken, and reads the paper next.
+    flush();
   }
 
   return (

@@ -84,12 +84,14 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
   }
   const setValues = (values: Values) => edit({ values: { ...draft().values, ...values } });
 
-  function setValuesWithUndo(values: Values, message: string) {
-    const former = draft().values;
-    setValues(values);
+  function editWithUndo(change: Partial<Draft>, message: string) {
+    const former = draft();
+    edit(change);
     undoable = store.getState().form;
-    showToast(message, { label: '되돌리기', onPress: () => edit({ values: former }) });
+    showToast(message, { label: '되돌리기', onPress: () => edit({ replacedDetails: undefined, ...former }) });
   }
+  const setValuesWithUndo = (values: Values, message: string) =>
+    editWithUndo({ values: { ...draft().values, ...values } }, message);
 
   /** Only the first key finds a name whole. */
   function ownersBeforeEditing(key: string): Values {
@@ -136,6 +138,7 @@ export function createEditor(workspace: Workspace, opened: FilledForm) {
     save,
     flush: autosave.flush,
     edit,
+    editWithUndo,
     setValue,
     setValues,
     setValuesWithUndo,
