@@ -62,3 +62,14 @@ test('a bundle asks about an 입금액 while an earlier invoice is owed', async 
   expect(await button(/^둘째 청구, .*미수, 11,000원/)).toBeOnTheScreen();
   expect(await button(/^첫 청구, .*미수 7,000원/)).toBeOnTheScreen();
 });
+
+test("an invoice's receipt opens with the offer to mark it paid", async () => {
+  await tap(/^청구서, /);
+  await type({ '문서 제목': '청구', '품명 1': '볼펜', '단가 1': '10000' });
+  await tap('다른 서식으로 이어 쓰기');
+  await tap('입금표');
+  await tap(/입금 확인$/);
+  await sees('입금을 확인했습니다.');
+  await showDocuments();
+  expect(await button(/^청구, 청구서.*입금 \d/)).toBeOnTheScreen();
+});

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { linking } from '@/platform/linking';
 import { dismissSheet, isAsking } from '@/shell/sheet';
-import { hideActionToast } from '@/shell/toast';
+import { changeToastWithScreen } from '@/shell/toast';
 import { WorkspaceContext } from '@/shell/workspaceContext';
 import { theme } from '@/theme/theme';
 import type { StackRoutes, TabRoutes } from '@/types/routes';
@@ -35,7 +35,7 @@ const stackOptions = {
 
 function clearOverlays() {
   dismissSheet();
-  hideActionToast();
+  changeToastWithScreen();
 }
 
 /** A browser's Back closes a sheet and stays, as Android's does. */

@@ -20,6 +20,18 @@ export const hideToast = (toast: Toast) =>
 export const hideActionToast = () =>
   useToast.setState((state) => (state.toast?.action ? { toast: null } : state));
 
+let forNextScreen: Toast | null = null;
+
+export function showToastOnNextScreen(message: string, action: Toast['action']) {
+  forNextScreen = { message, action };
+}
+
+export function changeToastWithScreen() {
+  hideActionToast();
+  if (forNextScreen) useToast.setState({ toast: forNextScreen });
+  forNextScreen = null;
+}
+
 export const DISK_FULL = '기기의 저장 공간이 부족합니다.';
 
 export const isDiskFull = (error: unknown) => hasFault(error, 'diskFull');

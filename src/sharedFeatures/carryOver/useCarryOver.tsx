@@ -2,7 +2,7 @@ import { AppText } from '@/components/AppText';
 import { MenuRow } from '@/components/MenuRow';
 import { INVOICE, RECEIPTS } from '@/lib/billing/papers';
 import { ask } from '@/shell/sheet';
-import { reportFailure, showToast } from '@/shell/toast';
+import { reportFailure, showToast, showToastOnNextScreen } from '@/shell/toast';
 import { useOneAtATime } from '@/shell/useOneAtATime';
 import { useWorkspace } from '@/shell/workspaceContext';
 
@@ -27,7 +27,7 @@ export function useCarryOver(onCreated: (id: string) => void) {
   async function offerToMarkPaid(id: string) {
     const [source] = await workspace.list({ text: '', id, limit: 1 });
     if (source?.standing?.state !== 'unpaid') return;
-    showToast('청구서는 아직 미수로 남아 있습니다.', {
+    showToastOnNextScreen('청구서는 아직 미수로 남아 있습니다.', {
       label: '입금 확인',
       onPress: () => markPaid(id).catch(reportFailure('입금 확인을 저장하지 못했습니다.')),
     });
@@ -54,8 +54,9 @@ export function useCarryOver(onCreated: (id: string) => void) {
     ));
     if (templateId === INVOICE && (await askAboutRebilling([id], rebillings)).length === 0) return;
     if (!templateId) return;
-    onCreated(await workspace.carryOver(id, templateId));
+    const createdId = await workspace.carryOver(id, templateId);
     if (RECEIPTS.includes(templateId)) await offerToMarkPaid(id);
+    onCreated(createdId);
   }
 
   return (id: string) => once(() => carry(id));
