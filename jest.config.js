@@ -25,6 +25,7 @@ function phone(platform) {
 module.exports = {
   // A suite's first test also compiles whatever the app loads lazily, which on a cold cache is most of it.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

@@ -10,7 +10,6 @@ const baseURL = `http://127.0.0.1:${port}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // A test spends much of its time waiting out the autosave and the guard against double taps.
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,

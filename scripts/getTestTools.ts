@@ -10,7 +10,7 @@ function hasFont(family: string): boolean {
 }
 
 const tools = [
-  { apt: 'chromium', brew: 'google-chrome', present: () => findChromium() !== undefined },
+  { apt: 'chromium-headless-shell', brew: 'google-chrome', present: () => findChromium() !== undefined },
   { apt: 'fontconfig', brew: 'fontconfig', present: () => runs('fc-list', '--version') },
   { apt: 'fonts-noto-cjk', brew: 'font-noto-sans-cjk', present: () => hasFont('Noto Sans CJK KR') },
   {
@@ -19,6 +19,7 @@ const tools = [
     present: () => hasFont('Noto Color Emoji'),
   },
   { apt: 'fonts-tlwg-loma-otf', brew: 'font-noto-sans-thai', present: () => hasFont(':lang=th') },
+  { apt: 'procps', brew: '', present: () => runs('ps') },
   { apt: 'poppler-utils', brew: 'poppler', present: () => runs('pdftotext', '-v') },
 ];
 

@@ -15,10 +15,10 @@ export function AppText({ look = 'body', tone = 'ink', style, ...props }: Props)
     <Text
       allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
-      style={[useTypeStyle(look, tone), styles.copy, fitted, style]}
+      style={[useTypeStyle(look, tone), styles.text, fitted, style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ copy: { flexShrink: 1, ...styleHints.prose } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, ...styleHints.prose } });

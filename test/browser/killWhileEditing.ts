@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -20,10 +21,12 @@ type Options = {
   /** Added to both promises, for a busy machine. */ slackMs: number;
 };
 
-async function processIdOf(context: BrowserContext): Promise<number> {
+/** Playwright starts a browser in a group of its own, which holds the renderer and the storage service too. */
+async function processGroupOf(context: BrowserContext): Promise<number> {
   const session = await context.browser()!.newBrowserCDPSession();
   const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-  return processInfo.find(({ type }) => type === 'browser')!.id;
+  const { id } = processInfo.find(({ type }) => type === 'browser')!;
+  return Number(execFileSync('ps', ['-o', 'pgid=', '-p', String(id)], { encoding: 'utf8' }));
 }
 
 /** Edit n goes to the note when even and to the item's price when odd, so a save spans two tables. */
@@ -54,7 +57,12 @@ async function inspect(user: AppUser, url: string): Promise<number> {
 }
 
 /** Types until the browser is killed. Returns the last edit that has to survive, and the last one begun. */
-async function typeUntilKilled(user: AppUser, processId: number, from: number, { random, slackMs }: Options) {
+async function typeUntilKilled(
+  user: AppUser,
+  processGroup: number,
+  from: number,
+  { random, slackMs }: Options,
+) {
   const typedAt = new Map<number, number>();
   const pauses = random() < 0.5;
   let killedAt = Infinity;
@@ -62,8 +70,7 @@ async function typeUntilKilled(user: AppUser, processId: number, from: number, {
   let edit = from;
   const killed = sleep(random() * (LONGEST_ROUND_MS + slackMs)).then(() => {
     killedAt = Date.now();
-    // The browser leads its own process group, which holds the renderer and the storage service too.
-    process.kill(-processId, 'SIGKILL');
+    process.kill(-processGroup, 'SIGKILL');
   });
 
   while (killedAt === Infinity) {
@@ -93,7 +100,7 @@ export async function killWhileEditing(options: Options): Promise<number> {
       const closed = app.context.waitForEvent('close');
       const { promised, begun } = await typeUntilKilled(
         app.user,
-        await processIdOf(app.context),
+        await processGroupOf(app.context),
         kept,
         options,
       );
